@@ -1,0 +1,38 @@
+import psycopg
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.database import DatabaseSetupError, get_database_url, prepare_database
+from underhook.app import create_app
+from underhook.database import Base
+from underhook.settings import Settings
+
+
+@pytest.fixture(scope="session")
+def migrated_database_url():
+    database_url = get_database_url("_test")
+    try:
+        prepare_database(database_url, recreate=True)
+    except DatabaseSetupError as error:
+        pytest.exit(str(error), returncode=1)
+    return database_url
+
+
+@pytest.fixture
+def database_url(migrated_database_url):
+    """The URL of the test database, with every table empty."""
+    with psycopg.connect(migrated_database_url) as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            connection.execute(f'DELETE FROM "{table.name}"')
+    return migrated_database_url
+
+
+@pytest.fixture
+def settings(database_url):
+    return Settings(database_url=database_url)
+
+
+@pytest.fixture
+def client(settings):
+    with TestClient(create_app(settings)) as client:
+        yield client

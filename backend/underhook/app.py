@@ -1,0 +1,35 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from http import HTTPStatus
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from underhook.database import create_database_engine
+from underhook.errors import add_exception_handlers, build_error_responses
+from underhook.health.router import router as health_router
+from underhook.settings import Settings
+
+
+def create_app(settings: Settings) -> FastAPI:
+    engine = create_database_engine(str(settings.database_url))
+
+    @asynccontextmanager
+    async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
+        yield
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Underhook API",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        generate_unique_id_function=lambda route: route.name,
+        responses=build_error_responses(
+            HTTPStatus.UNPROCESSABLE_ENTITY, HTTPStatus.SERVICE_UNAVAILABLE
+        ),
+    )
+    app.state.engine = engine
+    app.add_middleware(GZipMiddleware)
+    add_exception_handlers(app)
+    app.include_router(health_router)
+    return app

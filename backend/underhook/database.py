@@ -1,0 +1,57 @@
+from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, registry
+
+CONNECT_TIMEOUT_SEC = 5
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    registry = registry(
+        metadata=metadata, type_annotation_map={str: Text, datetime: DateTime(timezone=True)}
+    )
+
+
+def build_driver_url(database_url: str) -> URL:
+    """Return `database_url`, a standard postgresql:// URL, with the psycopg driver selected."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(database_url),
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SEC},
+        # Statement parameters contain user data, which must not reach a log.
+        hide_parameters=True,
+    )
+
+
+async def get_engine(connection: HTTPConnection) -> AsyncEngine:
+    engine: AsyncEngine = connection.app.state.engine
+    return engine
+
+
+EngineDependency = Annotated[AsyncEngine, Depends(get_engine)]
+
+
+async def begin_transaction(engine: EngineDependency) -> AsyncIterator[AsyncConnection]:
+    async with engine.begin() as connection:
+        yield connection
+
+
+# scope="function" commits before the response starts, so a failed commit is reported.
+TransactionDependency = Annotated[AsyncConnection, Depends(begin_transaction, scope="function")]

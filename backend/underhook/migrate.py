@@ -1,0 +1,16 @@
+from alembic import command
+from alembic.config import Config
+
+from underhook.settings import DatabaseSettings
+
+
+def upgrade_database(database_url: str, script_location: str) -> None:
+    """Apply the pending migrations in `script_location` to `database_url`."""
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", script_location)
+    command.upgrade(config, "head")
+
+
+def main() -> None:
+    """Run `underhook-migrate`, which applies the migrations packaged in the wheel."""
+    upgrade_database(str(DatabaseSettings().database_url), "underhook:migrations")
