@@ -7,17 +7,20 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from underhook.database import create_database_engine
 from underhook.errors import add_exception_handlers, build_error_responses
+from underhook.feed.router import router as feed_router
 from underhook.health.router import router as health_router
 from underhook.settings import Settings
 
 
 def create_app(settings: Settings) -> FastAPI:
     engine = create_database_engine(str(settings.database_url))
+    read_engine = create_database_engine(str(settings.database_url), autocommit=True)
 
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
         yield
         await engine.dispose()
+        await read_engine.dispose()
 
     app = FastAPI(
         title="Underhook API",
@@ -29,7 +32,9 @@ def create_app(settings: Settings) -> FastAPI:
         ),
     )
     app.state.engine = engine
+    app.state.read_engine = read_engine
     app.add_middleware(GZipMiddleware)
     add_exception_handlers(app)
     app.include_router(health_router)
+    app.include_router(feed_router)
     return app

@@ -1,0 +1,81 @@
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Path, Query, Response
+from pydantic import StringConstraints
+
+from underhook.database import ReadEngineDependency
+from underhook.errors import build_error_responses
+from underhook.feed import service
+from underhook.feed.cursor import CURSOR_PATTERN
+from underhook.feed.schemas import ID_PATTERN, Channel, FeedPage, Section, Video
+
+CACHE_CONTROL = "public, max-age=60"
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 100
+MAX_QUERY_LENGTH = 200
+MAX_CHANNEL_ID_COUNT = 200
+
+CursorParameter = Annotated[
+    str, Query(pattern=f"^({CURSOR_PATTERN})?$", description="`nextCursor` of the previous page.")
+]
+SearchParameter = Annotated[
+    str,
+    Query(
+        max_length=MAX_QUERY_LENGTH,
+        # PostgreSQL text cannot contain NUL.
+        pattern=r"^[^\x00]*$",
+        description="Words that must all occur in the title or the channel name.",
+    ),
+]
+ChannelIdsParameter = Annotated[
+    tuple[Annotated[str, StringConstraints(pattern=f"^({ID_PATTERN})?$")], ...],
+    Query(alias="channelId", max_length=MAX_CHANNEL_ID_COUNT),
+]
+
+router = APIRouter(tags=["feed"])
+
+
+@router.get("/feed")
+async def get_feed(
+    engine: ReadEngineDependency,
+    response: Response,
+    section: Section,
+    cursor: CursorParameter = "",
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+    q: SearchParameter = "",
+    channel_ids: ChannelIdsParameter = (),
+) -> FeedPage:
+    """List the videos of active channels, newest first. Empty filter values are ignored."""
+    response.headers["Cache-Control"] = CACHE_CONTROL
+    async with engine.connect() as connection:
+        return await service.load_feed_page(
+            connection,
+            section=section,
+            cursor=cursor,
+            limit=limit,
+            query=q,
+            channel_ids=[channel_id for channel_id in channel_ids if channel_id],
+        )
+
+
+@router.get("/channels")
+async def list_channels(
+    engine: ReadEngineDependency, response: Response, section: Section | None = None
+) -> list[Channel]:
+    """List the active channels by name."""
+    response.headers["Cache-Control"] = CACHE_CONTROL
+    async with engine.connect() as connection:
+        return await service.load_channels(connection, section)
+
+
+@router.get("/videos/{id}", responses=build_error_responses(HTTPStatus.NOT_FOUND))
+async def get_video(
+    engine: ReadEngineDependency,
+    response: Response,
+    video_id: Annotated[str, Path(alias="id", pattern=f"^{ID_PATTERN}$")],
+) -> Video:
+    """Return one video, even if it has left the feed."""
+    response.headers["Cache-Control"] = CACHE_CONTROL
+    async with engine.connect() as connection:
+        return await service.load_video(connection, video_id)
