@@ -1,12 +1,15 @@
 """Dev entry point: `python -m dev`."""
 
 import argparse
+import asyncio
 import sys
 
 import uvicorn
 
-from dev.app import create_dev_app
+from dev.app import DevFeedSettings, create_dev_app
 from dev.database import DatabaseSetupError, get_database_url, prepare_database
+from dev.feed.source import FixtureSource
+from underhook.feed.command import force_refresh
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -31,7 +34,12 @@ def main() -> None:
         prepare_database(database_url, recreate=bool(arguments.temporary_database))
     except DatabaseSetupError as error:
         sys.exit(str(error))
-    uvicorn.run(create_dev_app(database_url), host=arguments.host, port=arguments.port)
+    feed_settings = DevFeedSettings()
+    if feed_settings.dev_video_source == "fixture":
+        # The feed is complete before the server answers its first request.
+        asyncio.run(force_refresh(database_url, FixtureSource()))
+    app = create_dev_app(database_url, feed_settings)
+    uvicorn.run(app, host=arguments.host, port=arguments.port)
 
 
 if __name__ == "__main__":

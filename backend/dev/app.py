@@ -1,12 +1,36 @@
-from fastapi import FastAPI
-from fastapi.middleware.cors import CORSMiddleware
+from typing import Literal
 
+from fastapi import FastAPI
+from fastapi.middleware import Middleware
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic import SecretStr
+from pydantic_settings import SettingsConfigDict
+
+from dev.database import DevDatabaseSettings
+from dev.feed.origin_middleware import RequestOriginMiddleware
+from dev.feed.router import router as thumbnail_router
+from dev.feed.source import FixtureSource
 from underhook.app import create_app
+from underhook.feed.youtube import create_youtube_source
 from underhook.settings import Settings
 
 
-def create_dev_app(database_url: str) -> FastAPI:
-    app = create_app(Settings(database_url=database_url))
+class DevFeedSettings(DevDatabaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    dev_video_source: Literal["fixture", "youtube"] = "fixture"
+    youtube_api_key: SecretStr | None = None
+
+
+def create_dev_app(database_url: str, feed_settings: DevFeedSettings) -> FastAPI:
+    uses_youtube = feed_settings.dev_video_source == "youtube"
+    app = create_app(
+        Settings(database_url=database_url, feed_refresh_enabled=uses_youtube),
+        create_youtube_source(feed_settings.youtube_api_key) if uses_youtube else FixtureSource(),
+    )
+    app.include_router(thumbnail_router)
+    # The last middleware is the innermost, so it receives each body before compression.
+    app.user_middleware.append(Middleware(RequestOriginMiddleware))
     # The browser preview is served from another port.
     app.add_middleware(
         CORSMiddleware,

@@ -2,9 +2,9 @@
 
 import json
 
-from dev.app import create_dev_app
+from dev.app import DevFeedSettings, create_dev_app
 from dev.database import BACKEND_DIRECTORY, get_database_url
 
 if __name__ == "__main__":
-    schema = create_dev_app(get_database_url()).openapi()
+    schema = create_dev_app(get_database_url(), DevFeedSettings()).openapi()
     (BACKEND_DIRECTORY / "openapi.json").write_text(json.dumps(schema, indent=2) + "\n")

@@ -3,6 +3,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.database import DatabaseSetupError, get_database_url, prepare_database
+from tests.feed.mock_youtube import MockYouTube
 from underhook.app import create_app
 from underhook.database import Base
 from underhook.settings import Settings
@@ -28,11 +29,26 @@ def database_url(migrated_database_url):
 
 
 @pytest.fixture
-def settings(database_url):
-    return Settings(database_url=database_url)
+def unreachable_database_url(free_tcp_port):
+    return f"postgresql://127.0.0.1:{free_tcp_port}/underhook"
 
 
 @pytest.fixture
-def client(settings):
-    with TestClient(create_app(settings)) as client:
+def settings(database_url):
+    return Settings(database_url=database_url, feed_refresh_enabled=False)
+
+
+@pytest.fixture
+def youtube():
+    return MockYouTube()
+
+
+@pytest.fixture
+def app(settings, youtube):
+    return create_app(settings, youtube.create_source())
+
+
+@pytest.fixture
+def client(app):
+    with TestClient(app) as client:
         yield client

@@ -1,4 +1,4 @@
-from pydantic import PostgresDsn
+from pydantic import PostgresDsn, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -11,5 +11,12 @@ class DatabaseSettings(BaseSettings):
     database_url: PostgresDsn
 
 
-class Settings(DatabaseSettings):
+class FeedSettings(DatabaseSettings):
+    """Settings for the feed refresh."""
+
+    feed_refresh_enabled: bool = True
+    youtube_api_key: SecretStr | None = None
+
+
+class Settings(FeedSettings):
     """Server settings, read from environment variables."""

@@ -4,10 +4,12 @@ from datetime import UTC, datetime, timedelta
 
 from underhook.feed.schemas import ID_PATTERN
 
-# Every value of up to 17 digits is within the range of datetime.
-CURSOR_PATTERN = rf"[0-9]{{1,17}}\.{ID_PATTERN}"
+# A timestamp with more digits can exceed the range of datetime.
+MAX_DIGIT_COUNT = 17
+CURSOR_PATTERN = rf"[0-9]{{1,{MAX_DIGIT_COUNT}}}\.{ID_PATTERN}"
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MICROSECOND = timedelta(microseconds=1)
+MAX_PUBLISHED_AT = EPOCH + (10**MAX_DIGIT_COUNT - 1) * MICROSECOND
 
 
 def encode_cursor(published_at: datetime, video_id: str) -> str:

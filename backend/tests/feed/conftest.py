@@ -1,0 +1,25 @@
+import asyncio
+from datetime import UTC, datetime
+
+import pytest
+
+from underhook.database import create_database_engine
+from underhook.feed.refresh import refresh_feed
+
+
+@pytest.fixture
+def run_refresh(database_url, youtube):
+    """A function that refreshes the test database from the current state of `youtube`."""
+    engine = create_database_engine(database_url)
+    with asyncio.Runner() as runner:
+
+        def run_refresh(*, api_key=None, force=False):
+            return runner.run(refresh_feed(engine, youtube.create_source(api_key), force=force))
+
+        yield run_refresh
+        runner.run(engine.dispose())
+
+
+@pytest.fixture
+def advance_clock(time_machine):
+    return lambda interval: time_machine.move_to(datetime.now(UTC) + interval)
