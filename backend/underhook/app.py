@@ -38,7 +38,8 @@ def create_app(settings: Settings, video_source: VideoSource) -> FastAPI:
     )
     app.state.engine = engine
     app.state.read_engine = read_engine
-    app.add_middleware(GZipMiddleware)
+    # Higher levels take up to three times as long to make a feed page a tenth smaller.
+    app.add_middleware(GZipMiddleware, compresslevel=1)
     add_exception_handlers(app)
     app.include_router(health_router)
     app.include_router(feed_router)
