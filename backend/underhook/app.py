@@ -41,6 +41,7 @@ def create_app(settings: Settings, video_source: VideoSource) -> FastAPI:
     # Higher levels take up to three times as long to make a feed page a tenth smaller.
     app.add_middleware(GZipMiddleware, compresslevel=1)
     add_exception_handlers(app)
-    app.include_router(health_router)
+    # Routers are matched in order, so the most requested one comes first.
     app.include_router(feed_router)
+    app.include_router(health_router)
     return app

@@ -39,6 +39,7 @@ def create_database_engine(database_url: str, *, autocommit: bool = False) -> As
     return create_async_engine(
         build_driver_url(database_url),
         isolation_level="AUTOCOMMIT" if autocommit else "READ COMMITTED",
+        skip_autocommit_rollback=True,
         # An overflow connection is closed when released, so overflow reconnects under load.
         pool_size=POOL_SIZE,
         max_overflow=0,

@@ -96,7 +96,7 @@ def build_outfit(color: str, variant: int, *, wears_gi: bool) -> Outfit:
     if wears_gi:
         belt = BELT_COLORS[variant % len(BELT_COLORS)]
         return Outfit(top=color, trousers=color, forearm=color, skin=skin, hair=hair, belt=belt)
-    trousers = "#9aa3b8" if color == WHITE else "#353a4f"
+    trousers = "#9aa3b8" if color == WHITE else "#566080"
     return Outfit(top=color, trousers=trousers, forearm=skin, skin=skin, hair=hair, belt=None)
 
 
