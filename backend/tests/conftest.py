@@ -2,7 +2,9 @@ import psycopg
 import pytest
 from fastapi.testclient import TestClient
 
+from dev.app import DEV_JWT_SECRET
 from dev.database import DatabaseSetupError, get_database_url, prepare_database
+from dev.mailer import ConsoleMailer
 from tests.feed.mock_youtube import MockYouTube
 from underhook.app import create_app
 from underhook.database import Base
@@ -34,8 +36,13 @@ def unreachable_database_url(free_tcp_port):
 
 
 @pytest.fixture
-def settings(database_url):
-    return Settings(database_url=database_url, feed_refresh_enabled=False)
+def settings(database_url, tmp_path):
+    return Settings(
+        database_url=database_url,
+        feed_refresh_enabled=False,
+        jwt_secret=DEV_JWT_SECRET,
+        media_directory=tmp_path / "media",
+    )
 
 
 @pytest.fixture
@@ -45,7 +52,7 @@ def youtube():
 
 @pytest.fixture
 def app(settings, youtube):
-    return create_app(settings, youtube.create_source())
+    return create_app(settings, youtube.create_source(), ConsoleMailer())
 
 
 @pytest.fixture

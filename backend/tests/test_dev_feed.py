@@ -13,9 +13,9 @@ from underhook.feed.command import force_refresh
 
 
 @pytest.fixture
-def app(database_url):
+def app(database_url, tmp_path):
     asyncio.run(force_refresh(database_url, FixtureSource()))
-    return create_dev_app(database_url, DevFeedSettings(dev_video_source="fixture"))
+    return create_dev_app(database_url, DevFeedSettings(dev_video_source="fixture"), tmp_path)
 
 
 @pytest.mark.parametrize("section", ["bjj", "mobility"])

@@ -5,24 +5,46 @@ from http import HTTPStatus
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from underhook.account.quota import DEFAULT_QUOTA, Quota
+from underhook.account.router import router as account_router
+from underhook.auth.mailer import Mailer
+from underhook.auth.rate_limit import DEFAULT_RATE_LIMITS, RateLimits
+from underhook.auth.router import router as auth_router
+from underhook.body_limit import MAX_BODY_BYTES, JsonBodyLimitMiddleware
 from underhook.database import create_database_engine
 from underhook.errors import add_exception_handlers, build_error_responses
 from underhook.feed.router import router as feed_router
 from underhook.feed.scheduler import schedule_feed_refresh
 from underhook.feed.source import VideoSource
 from underhook.health.router import router as health_router
+from underhook.live.listener import EventListener
+from underhook.live.router import router as live_router
+from underhook.media.router import router as media_router
+from underhook.media.storage import MediaStorage
 from underhook.settings import Settings
+from underhook.sync.router import router as sync_router
 
 
-def create_app(settings: Settings, video_source: VideoSource) -> FastAPI:
+def create_app(
+    settings: Settings,
+    video_source: VideoSource,
+    mailer: Mailer,
+    *,
+    rate_limits: RateLimits = DEFAULT_RATE_LIMITS,
+    quota: Quota = DEFAULT_QUOTA,
+) -> FastAPI:
     engine = create_database_engine(str(settings.database_url))
     read_engine = create_database_engine(str(settings.database_url), autocommit=True)
+    event_listener = EventListener(str(settings.database_url))
+    media_storage = MediaStorage(settings.media_directory)
 
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
+        media_storage.create_root_directory()
         async with AsyncExitStack() as stack:
             stack.push_async_callback(engine.dispose)
             stack.push_async_callback(read_engine.dispose)
+            await stack.enter_async_context(event_listener.run_in_background())
             if settings.feed_refresh_enabled:
                 await stack.enter_async_context(schedule_feed_refresh(engine, video_source))
             yield
@@ -38,10 +60,22 @@ def create_app(settings: Settings, video_source: VideoSource) -> FastAPI:
     )
     app.state.engine = engine
     app.state.read_engine = read_engine
+    app.state.settings = settings
+    app.state.mailer = mailer
+    app.state.rate_limits = rate_limits
+    app.state.quota = quota
+    app.state.event_listener = event_listener
+    app.state.media_storage = media_storage
+    app.add_middleware(JsonBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     # Higher levels take up to three times as long to make a feed page a tenth smaller.
     app.add_middleware(GZipMiddleware, compresslevel=1)
     add_exception_handlers(app)
     # Routers are matched in order, so the most requested one comes first.
     app.include_router(feed_router)
     app.include_router(health_router)
+    app.include_router(sync_router)
+    app.include_router(media_router)
+    app.include_router(live_router)
+    app.include_router(auth_router)
+    app.include_router(account_router)
     return app

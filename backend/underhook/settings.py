@@ -1,12 +1,22 @@
-from pydantic import PostgresDsn, SecretStr
+from pathlib import Path
+from typing import Annotated, Literal, Self
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from pydantic import Field, PostgresDsn, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTER_COUNT = 8
 
-class DatabaseSettings(BaseSettings):
-    """Settings for commands that need only the database."""
 
+class EnvironmentSettings(BaseSettings):
     # Validation errors omit input values, because settings contain secrets.
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    """Settings for commands that need only the database."""
 
     database_url: PostgresDsn
 
@@ -20,3 +30,42 @@ class FeedSettings(DatabaseSettings):
 
 class Settings(FeedSettings):
     """Server settings, read from environment variables."""
+
+    jwt_secret: SecretStr
+    media_directory: Path
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def check_secret_strength(cls, secret: SecretStr) -> SecretStr:
+        value = secret.get_secret_value()
+        if len(value) < MIN_SECRET_LENGTH or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTER_COUNT:
+            raise ValueError(
+                f"JWT_SECRET must be at least {MIN_SECRET_LENGTH} random characters."
+                " Generate one with `openssl rand -hex 32`"
+            )
+        return secret
+
+
+class SmtpSettings(EnvironmentSettings):
+    """Settings for the SMTP server that delivers sign-in codes."""
+
+    smtp_host: str
+    smtp_port: Annotated[int, Field(ge=1, le=65535)] | None = None
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: Annotated[str, Field(pattern=r"^[^\r\n]+@[^\r\n]+$")]
+
+    @model_validator(mode="after")
+    def check_credentials(self) -> Self:
+        if (self.smtp_username is None) != (self.smtp_password is None):
+            raise ValueError("Set both SMTP_USERNAME and SMTP_PASSWORD, or neither")
+        return self
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    settings: Settings = connection.app.state.settings
+    return settings
+
+
+SettingsDependency = Annotated[Settings, Depends(get_settings)]

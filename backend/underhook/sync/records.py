@@ -1,0 +1,96 @@
+"""The record of each entity, and their union."""
+
+from typing import Annotated, Literal, Self
+
+from pydantic import Discriminator, RootModel, model_validator
+
+from underhook.sync import entities
+from underhook.sync.fields import RecordId, StrictModel, UpdatedAt
+
+
+class Record(StrictModel):
+    entity: str
+    id: RecordId
+    updated_at: UpdatedAt
+    deleted: bool
+    data: StrictModel | None
+
+    @model_validator(mode="after")
+    def check_data_presence(self) -> Self:
+        if self.deleted != (self.data is None):
+            raise ValueError("data must be null if and only if deleted is true")
+        return self
+
+
+class JournalEntryRecord(Record):
+    entity: Literal["journal_entry"]
+    data: entities.JournalEntryData | None
+
+
+class PlaylistRecord(Record):
+    entity: Literal["playlist"]
+    data: entities.PlaylistData | None
+
+
+class PlaylistItemRecord(Record):
+    entity: Literal["playlist_item"]
+    data: entities.PlaylistItemData | None
+
+
+class TimerPresetRecord(Record):
+    entity: Literal["timer_preset"]
+    data: entities.TimerPresetData | None
+
+
+class ChallengeRecord(Record):
+    entity: Literal["challenge"]
+    data: entities.ChallengeData | None
+
+
+class ChallengeLogRecord(Record):
+    entity: Literal["challenge_log"]
+    data: entities.ChallengeLogData | None
+
+
+class TrainerRecord(Record):
+    entity: Literal["trainer"]
+    data: entities.TrainerData | None
+
+
+class LessonPlanRecord(Record):
+    entity: Literal["lesson_plan"]
+    data: entities.LessonPlanData | None
+
+
+class ClassSlotRecord(Record):
+    entity: Literal["class_slot"]
+    data: entities.ClassSlotData | None
+
+
+class ClassOverrideRecord(Record):
+    entity: Literal["class_override"]
+    data: entities.ClassOverrideData | None
+
+
+class TaughtClassRecord(Record):
+    entity: Literal["taught_class"]
+    data: entities.TaughtClassData | None
+
+
+class SyncRecord(RootModel[Record]):
+    """One version of a row. `data` is null if and only if `deleted` is true."""
+
+    root: Annotated[
+        JournalEntryRecord
+        | PlaylistRecord
+        | PlaylistItemRecord
+        | TimerPresetRecord
+        | ChallengeRecord
+        | ChallengeLogRecord
+        | TrainerRecord
+        | LessonPlanRecord
+        | ClassSlotRecord
+        | ClassOverrideRecord
+        | TaughtClassRecord,
+        Discriminator("entity"),
+    ]

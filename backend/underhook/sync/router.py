@@ -1,0 +1,35 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter
+
+from underhook.account.quota import QuotaDependency
+from underhook.auth.dependencies import SessionDependency
+from underhook.database import TransactionDependency
+from underhook.errors import BODY_ERROR_STATUSES, build_error_responses
+from underhook.sync import service
+from underhook.sync.schemas import SyncRequest, SyncResponse
+
+router = APIRouter(tags=["sync"])
+
+
+@router.post(
+    "/sync",
+    responses=build_error_responses(
+        *BODY_ERROR_STATUSES, HTTPStatus.UNAUTHORIZED, HTTPStatus.CONFLICT
+    ),
+)
+async def sync_records(
+    body: SyncRequest,
+    session: SessionDependency,
+    connection: TransactionDependency,
+    quota: QuotaDependency,
+) -> SyncResponse:
+    """Store each record whose `updatedAt` is later than the stored one, and return changes.
+
+    The response has up to 500 records stored after `cursor`, this request's included, plus the
+    stored version of each submitted record that was not later. A record that is invalid or exceeds
+    the account's quota is listed in `rejectedRecords` and does not affect the others.
+
+    Errors: 409 `cursor_conflict`, after which the client sends every record again from cursor 0.
+    """
+    return await service.exchange_records(connection, session, quota, body)
