@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const nativeWindOptions = require('../nativewind.config');
+
+const config = getDefaultConfig(__dirname);
+// expo-sqlite runs as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, nativeWindOptions);
