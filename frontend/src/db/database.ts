@@ -1,0 +1,66 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import { createMutex } from '@/utils/mutex';
+
+import { applyMigrations } from './applyMigrations';
+import { runInTransaction, type SqliteConnection } from './sqliteConnection';
+
+/** Either the database or an open transaction. */
+export type Reader = Pick<SqliteRemoteDatabase, 'select'>;
+
+export type Transaction = Pick<
+  SqliteRemoteDatabase,
+  'select' | 'insert' | 'update' | 'delete' | 'run'
+>;
+
+type CommitListener = (changedTableNames: ReadonlySet<string>) => void;
+
+export interface Database extends Reader {
+  /**
+   * The only way to write. Other statements wait until it ends, so `task` must use its
+   * `transaction` argument: awaiting the database itself there would deadlock.
+   */
+  runTransaction<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Calls `listener` after each transaction that wrote to a table. Returns the unsubscribe. */
+  subscribeToCommits(listener: CommitListener): () => void;
+}
+
+const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from) "(\w+)"/i;
+
+function createOrm(executeStatement: SqliteConnection['executeStatement']): SqliteRemoteDatabase {
+  return drizzle(async (sql, parameters) => ({ rows: await executeStatement(sql, parameters) }));
+}
+
+export async function openDatabase(connection: SqliteConnection): Promise<Database> {
+  await applyMigrations(connection);
+
+  // On one connection, an unrelated statement would otherwise join an open transaction.
+  const runExclusive = createMutex();
+  const listeners = new Set<CommitListener>();
+  const reader = createOrm((sql, parameters) =>
+    runExclusive(() => connection.executeStatement(sql, parameters)),
+  );
+
+  return {
+    select: reader.select.bind(reader),
+
+    async runTransaction(task) {
+      const changedTableNames = new Set<string>();
+      const transaction = createOrm((sql, parameters) => {
+        const tableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
+        if (tableName) changedTableNames.add(tableName);
+        return connection.executeStatement(sql, parameters);
+      });
+      const result = await runExclusive(() =>
+        runInTransaction(connection, () => task(transaction)),
+      );
+      if (changedTableNames.size > 0) listeners.forEach((listener) => listener(changedTableNames));
+      return result;
+    },
+
+    subscribeToCommits(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import type { JournalEntry } from '@/utils/journal/journalEntry';
+import { splitPartnerNames } from '@/utils/journal/partners';
+import { getSpellingKey } from '@/utils/techniques';
+import { normalizeText } from '@/utils/text';
+
+import { challengeLogs, challenges } from './schema/challenges';
+import { classOverrides, classSlots, lessonPlans, taughtClasses, trainers } from './schema/coach';
+import { journalEntries } from './schema/journal';
+import { playlistItems, playlists } from './schema/playlists';
+import type { RecordOf, SyncedTable } from './schema/syncColumns';
+import { timerPresets } from './schema/timer';
+import type { SyncedEntity } from './syncedRecords';
+
+function buildSearchText(...texts: (string | null)[]): string {
+  return normalizeText(texts.join('\n'));
+}
+
+/** Defines an entity without derived columns. */
+function defineEntity<Table extends SyncedTable>(
+  table: Table,
+): SyncedEntity<RecordOf<Table> & { id: string }> {
+  return { table };
+}
+
+const journalEntry: SyncedEntity<JournalEntry> = {
+  table: journalEntries,
+  deriveColumns({ notes, partner, techniques }) {
+    const techniqueNames = techniques.map(({ name }) => name);
+    return {
+      partnerKeys: splitPartnerNames(partner).map(normalizeText),
+      techniqueKeys: techniqueNames.map(getSpellingKey),
+      searchText: buildSearchText(notes, partner, ...techniqueNames),
+    };
+  },
+};
+
+const lessonPlan: SyncedEntity<RecordOf<typeof lessonPlans, 'searchText'>> = {
+  table: lessonPlans,
+  deriveColumns: ({ title, focus, body }) => ({ searchText: buildSearchText(title, focus, body) }),
+};
+
+const taughtClass: SyncedEntity<RecordOf<typeof taughtClasses, 'searchText'>> = {
+  table: taughtClasses,
+  deriveColumns: (record) => ({
+    searchText: buildSearchText(
+      record.classTitle,
+      record.trainerName,
+      record.lessonTitle,
+      record.lessonFocus,
+      record.lessonBody,
+      record.notes,
+    ),
+  }),
+};
+
+/** Every synced entity, keyed by its name in the sync protocol. */
+export const ENTITIES = {
+  journal_entry: journalEntry,
+  playlist: defineEntity(playlists),
+  playlist_item: defineEntity(playlistItems),
+  timer_preset: defineEntity(timerPresets),
+  challenge: defineEntity(challenges),
+  challenge_log: defineEntity(challengeLogs),
+  trainer: defineEntity(trainers),
+  lesson_plan: lessonPlan,
+  class_slot: defineEntity(classSlots),
+  class_override: defineEntity(classOverrides),
+  taught_class: taughtClass,
+};

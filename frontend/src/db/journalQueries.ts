@@ -1,0 +1,155 @@
+import { parseISO } from 'date-fns/parseISO';
+import { and, count, desc, eq, gte, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import type { Category } from '@/constants/journal';
+import { type Day, type DayRange, shiftDay } from '@/utils/dates';
+import type { JournalEntry } from '@/utils/journal/journalEntry';
+import { getMonthSpan, type JournalPage, type MonthTotal } from '@/utils/journal/journalList';
+import { listSpellingKeys } from '@/utils/techniques';
+import { normalizeText } from '@/utils/text';
+
+import { containsEveryWord, isLive } from './conditions';
+import type { Reader, Transaction } from './database';
+import { ENTITIES } from './entities';
+import { journalEntries } from './schema/journal';
+import { deleteRecords, saveRecords } from './syncedRecords';
+
+export const JOURNAL_PAGE_SIZE = 30;
+
+export interface JournalFilter {
+  searchQuery?: string;
+  category?: Category | null;
+  partnerName?: string;
+  techniqueName?: string;
+}
+
+export type JournalCursor = Pick<JournalEntry, 'startedAt' | 'id'>;
+
+/** The session's own day. SQLite's `date()` would convert `startedAt` to UTC. */
+export const entryDay = sql<Day>`substr(${journalEntries.startedAt}, 1, 10)`;
+
+export const sessionTotalColumns = {
+  sessionCount: count(),
+  totalMin: sql<number>`coalesce(sum(${journalEntries.durationMin}), 0)`,
+};
+
+const entryColumns = {
+  id: journalEntries.id,
+  startedAt: journalEntries.startedAt,
+  sessionType: journalEntries.sessionType,
+  category: journalEntries.category,
+  durationMin: journalEntries.durationMin,
+  partner: journalEntries.partner,
+  notes: journalEntries.notes,
+  imageKey: journalEntries.imageKey,
+  techniques: journalEntries.techniques,
+};
+
+/** Matches the live entries whose day is in the range. */
+export function isLiveEntryInRange({ startDay, endDay }: DayRange): SQL | undefined {
+  return and(
+    isLive(journalEntries),
+    gte(journalEntries.startedAt, startDay),
+    lt(journalEntries.startedAt, shiftDay(endDay, 1)),
+  );
+}
+
+function containsAnyKey(jsonArrayColumn: SQLiteColumn, keys: string[]): SQL {
+  return sql`exists (select 1 from json_each(${jsonArrayColumn}) where value in ${keys})`;
+}
+
+/** Matches the entries that list `techniqueName` under any spelling or alias. */
+export function hasTechnique(techniqueName: string): SQL {
+  return containsAnyKey(journalEntries.techniqueKeys, listSpellingKeys(techniqueName));
+}
+
+function hasPartner(partnerName: string): SQL {
+  return containsAnyKey(journalEntries.partnerKeys, [normalizeText(partnerName)]);
+}
+
+function matchesFilter(filter: JournalFilter): SQL | undefined {
+  const { searchQuery, category, partnerName, techniqueName } = filter;
+  return and(
+    category ? eq(journalEntries.category, category) : undefined,
+    partnerName ? hasPartner(partnerName) : undefined,
+    techniqueName ? hasTechnique(techniqueName) : undefined,
+    searchQuery?.trim()
+      ? or(containsEveryWord(journalEntries.searchText, searchQuery), hasTechnique(searchQuery))
+      : undefined,
+  );
+}
+
+/** Returns the live entries that match `condition`, newest first. */
+export async function listEntries(
+  reader: Reader,
+  { condition, limit }: { condition?: SQL; limit?: number } = {},
+): Promise<JournalEntry[]> {
+  const query = reader
+    .select(entryColumns)
+    .from(journalEntries)
+    .where(and(isLive(journalEntries), condition))
+    .orderBy(desc(journalEntries.startedAt), desc(journalEntries.id));
+  return limit === undefined ? query : query.limit(limit);
+}
+
+export async function findEntry(reader: Reader, id: string): Promise<JournalEntry | null> {
+  const [entry] = await listEntries(reader, { condition: eq(journalEntries.id, id) });
+  return entry ?? null;
+}
+
+/** Returns the latest entry on the weekday of `day`, else the latest entry. */
+export async function findTemplateEntry(reader: Reader, day: Day): Promise<JournalEntry | null> {
+  const condition = sql`strftime('%w', ${entryDay}) = ${String(parseISO(day).getDay())}`;
+  const [sameWeekdayEntry] = await listEntries(reader, { condition, limit: 1 });
+  return sameWeekdayEntry ?? (await listEntries(reader, { limit: 1 }))[0] ?? null;
+}
+
+async function listMonthTotals(
+  reader: Reader,
+  filter: JournalFilter,
+  range: DayRange,
+): Promise<MonthTotal[]> {
+  const month = sql<string>`substr(${journalEntries.startedAt}, 1, 7)`;
+  return reader
+    .select({ month, ...sessionTotalColumns })
+    .from(journalEntries)
+    .where(and(isLiveEntryInRange(range), matchesFilter(filter)))
+    .groupBy(month);
+}
+
+/** Returns the entries after `cursor`, with the totals of the months that they fall in. */
+export async function getJournalPage(
+  reader: Reader,
+  filter: JournalFilter,
+  cursor: JournalCursor | null = null,
+): Promise<JournalPage> {
+  const isAfterCursor = cursor
+    ? sql`(${journalEntries.startedAt}, ${journalEntries.id}) < (${cursor.startedAt}, ${cursor.id})`
+    : undefined;
+  const entries = await listEntries(reader, {
+    condition: and(isAfterCursor, matchesFilter(filter)),
+    limit: JOURNAL_PAGE_SIZE,
+  });
+  const monthSpan = getMonthSpan(entries);
+  const monthTotals = monthSpan ? await listMonthTotals(reader, filter, monthSpan) : [];
+  return { entries, monthTotals };
+}
+
+export async function listEntryImageKeys(reader: Reader): Promise<string[]> {
+  // Filtering `deleted` in SQL would make SQLite prefer the timeline index and read every row.
+  const rows = await reader
+    .select({ imageKey: sql<string>`${journalEntries.imageKey}`, deleted: journalEntries.deleted })
+    .from(journalEntries)
+    .where(isNotNull(journalEntries.imageKey))
+    .orderBy(journalEntries.imageKey);
+  return rows.filter(({ deleted }) => !deleted).map(({ imageKey }) => imageKey);
+}
+
+export function saveEntries(transaction: Transaction, entries: JournalEntry[]): Promise<void> {
+  return saveRecords(transaction, ENTITIES.journal_entry, entries);
+}
+
+export function deleteEntry(transaction: Transaction, id: string): Promise<void> {
+  return deleteRecords(transaction, ENTITIES.journal_entry, eq(journalEntries.id, id));
+}

@@ -1,0 +1,39 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Category, SessionType } from '@/constants/journal';
+import type { EntryTechnique } from '@/utils/journal/journalEntry';
+
+import { syncColumns } from './syncColumns';
+
+export const journalEntries = sqliteTable(
+  'journal_entry',
+  {
+    ...syncColumns,
+    startedAt: text('started_at').notNull(),
+    sessionType: text('session_type').$type<SessionType>().notNull(),
+    category: text('category').$type<Category>().notNull(),
+    durationMin: integer('duration_min').notNull(),
+    partner: text('partner'),
+    imageKey: text('image_key'),
+    techniques: text('techniques', { mode: 'json' }).$type<EntryTechnique[]>().notNull(),
+    notes: text('notes').notNull(),
+    // Derived on this device, because SQLite folds the case of ASCII only.
+    partnerKeys: text('partner_keys', { mode: 'json' }).$type<string[]>().notNull(),
+    techniqueKeys: text('technique_keys', { mode: 'json' }).$type<string[]>().notNull(),
+    searchText: text('search_text').notNull(),
+  },
+  (table) => [
+    // Orders the list and covers the stats queries, so that they never read notes.
+    index('journal_entry_timeline').on(
+      table.deleted,
+      table.startedAt,
+      table.id,
+      table.category,
+      table.durationMin,
+      table.partner,
+      table.techniques,
+    ),
+    index('journal_entry_image_key').on(table.imageKey),
+    index('journal_entry_dirty').on(table.dirty, table.id),
+  ],
+);

@@ -1,0 +1,87 @@
+import { minutesInDay, minutesInHour, minutesInMonth, minutesInYear } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { getCalendars } from 'expo-localization';
+
+import { type ClockTime, type Day, type DayRange, DAYS_PER_WEEK, shiftDay } from './dates';
+import { formatCount } from './numberFormat';
+
+const DAY_STYLES = {
+  weekdayInitial: { weekday: 'narrow' },
+  weekdayShort: { weekday: 'short' },
+  weekdayLong: { weekday: 'long' },
+  dayMonth: { day: 'numeric', month: 'short' },
+  dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekdayDayMonthLong: { weekday: 'long', day: 'numeric', month: 'long' },
+  monthYear: { month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DayStyle = keyof typeof DAY_STYLES;
+
+// Constructing a formatter costs far more than using one.
+const formatterCache = new Map<string, Intl.DateTimeFormat>();
+
+/** Reads and formats `localTimestamp` as UTC, so the device's time zone cannot shift it. */
+function formatLocalTimestamp(localTimestamp: string, options: Intl.DateTimeFormatOptions): string {
+  const cacheKey = JSON.stringify(options);
+  const formatter =
+    formatterCache.get(cacheKey) ??
+    new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+  formatterCache.set(cacheKey, formatter);
+  return formatter.format(new Date(`${localTimestamp}:00Z`));
+}
+
+/** Returns undefined, which selects the locale's default, if the device has no such setting. */
+function getHourCycle(): 'h23' | 'h12' | undefined {
+  const { uses24hourClock } = getCalendars()[0];
+  if (uses24hourClock === null) return undefined;
+  return uses24hourClock ? 'h23' : 'h12';
+}
+
+export function formatDay(day: Day, style: DayStyle): string {
+  return formatLocalTimestamp(`${day}T00:00`, DAY_STYLES[style]);
+}
+
+/** "18:30" or "6:30 PM", following the device's clock setting. */
+export function formatClockTime(time: ClockTime): string {
+  return formatLocalTimestamp(`2000-01-01T${time}`, {
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: getHourCycle(),
+  });
+}
+
+/** "4 Jan", with the year when it differs from that of `referenceDay`. */
+export function formatShortDay(day: Day, referenceDay: Day): string {
+  const isSameYear = day.slice(0, 4) === referenceDay.slice(0, 4);
+  return formatDay(day, isSameYear ? 'dayMonth' : 'dayMonthYear');
+}
+
+/** "Today", "Yesterday", "Tomorrow", otherwise as `formatShortDay`. */
+export function formatRelativeDay(day: Day, today: Day): string {
+  if (day === today) return 'Today';
+  if (day === shiftDay(today, -1)) return 'Yesterday';
+  if (day === shiftDay(today, 1)) return 'Tomorrow';
+  return formatShortDay(day, today);
+}
+
+/** "4 Jan – 10 Jan", with years where they differ from that of `today`. */
+export function formatDayRange({ startDay, endDay }: DayRange, today: Day): string {
+  if (startDay === endDay) return formatShortDay(endDay, today);
+  return `${formatShortDay(startDay, endDay)} – ${formatShortDay(endDay, today)}`;
+}
+
+/** "just now", "2 min ago", "3 h ago", "5 days ago", up to years. */
+export function formatAge(timestamp: string, now: Date): string {
+  const ageMin = differenceInMinutes(now, timestamp);
+  const countUnits = (unitMin: number): number => Math.floor(ageMin / unitMin);
+  const minutesInWeek = DAYS_PER_WEEK * minutesInDay;
+
+  if (ageMin < 1) return 'just now';
+  if (ageMin < minutesInHour) return `${ageMin} min ago`;
+  if (ageMin < minutesInDay) return `${countUnits(minutesInHour)} h ago`;
+  if (ageMin < minutesInWeek) return `${formatCount(countUnits(minutesInDay), 'day')} ago`;
+  if (ageMin < minutesInMonth) return `${formatCount(countUnits(minutesInWeek), 'week')} ago`;
+  if (ageMin < minutesInYear) return `${formatCount(countUnits(minutesInMonth), 'month')} ago`;
+  return `${formatCount(countUnits(minutesInYear), 'year')} ago`;
+}

@@ -1,0 +1,68 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfWeek } from 'date-fns/startOfWeek';
+
+/** A calendar day without a time zone, `yyyy-MM-dd`. Days compare correctly as text. */
+export type Day = string;
+
+/** A wall-clock time, `HH:mm`. */
+export type ClockTime = string;
+
+/** 0 is Sunday, as in `Date.getDay` and SQLite. */
+export type WeekdayIndex = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+
+/** Both ends are inclusive. */
+export interface DayRange {
+  startDay: Day;
+  endDay: Day;
+}
+
+export const DAYS_PER_WEEK = 7;
+
+export function getLocalDay(date: Date): Day {
+  return formatISO(date, { representation: 'date' });
+}
+
+export function getLocalTime(date: Date): ClockTime {
+  return lightFormat(date, 'HH:mm');
+}
+
+export function shiftDay(day: Day, dayCount: number): Day {
+  return getLocalDay(addDays(parseISO(day), dayCount));
+}
+
+export function countDays({ startDay, endDay }: DayRange): number {
+  return differenceInCalendarDays(parseISO(endDay), parseISO(startDay)) + 1;
+}
+
+export function getWeekStart(day: Day, weekStartsOn: WeekdayIndex): Day {
+  return getLocalDay(startOfWeek(parseISO(day), { weekStartsOn }));
+}
+
+export function getWeekRange(weekStart: Day): DayRange {
+  return { startDay: weekStart, endDay: shiftDay(weekStart, DAYS_PER_WEEK - 1) };
+}
+
+export function listWeekDays(weekStart: Day): Day[] {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => shiftDay(weekStart, index));
+}
+
+/** Returns `day` and `time` with the device's UTC offset: `2027-01-04T07:00:00+09:00`. */
+export function buildOffsetTimestamp(day: Day, time: ClockTime): string {
+  const localTimestamp = `${day}T${time}:00`;
+  const offset = formatISO(parseISO(localTimestamp)).slice(localTimestamp.length);
+  return localTimestamp + offset.replace('Z', '+00:00');
+}
+
+/** Returns the day written in `timestamp`, whatever the device's time zone. */
+export function getTimestampDay(timestamp: string): Day {
+  return timestamp.slice(0, 10);
+}
+
+/** Returns the time written in `timestamp`, whatever the device's time zone. */
+export function getTimestampTime(timestamp: string): ClockTime {
+  return timestamp.slice(11, 16);
+}

@@ -1,0 +1,101 @@
+import * as z from 'zod/mini';
+
+import { CATEGORIES, SESSION_TYPES } from '@/constants/journal';
+import {
+  EARLIEST_DAY,
+  MAX_DURATION_MIN,
+  MAX_MULTILINE_LENGTH,
+  MAX_SINGLE_LINE_LENGTH,
+  MAX_SUBMISSION_COUNT,
+  MAX_TECHNIQUES_PER_ENTRY,
+  MIN_DURATION_MIN,
+} from '@/constants/limits';
+
+import {
+  buildOffsetTimestamp,
+  type Day,
+  getLocalDay,
+  getTimestampDay,
+  getTimestampTime,
+  shiftDay,
+} from '../dates';
+import {
+  createIntegerTextSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+} from '../fieldSchemas';
+import type { JournalEntry } from './journalEntry';
+
+/** An entry may be dated at most one day ahead. */
+export function getLatestEntryDay(today: Day): Day {
+  return shiftDay(today, 1);
+}
+
+const submissionCountSchema = z
+  .int()
+  .check(
+    z.gte(0),
+    z.lte(MAX_SUBMISSION_COUNT, `Count at most ${MAX_SUBMISSION_COUNT} submissions`),
+  );
+
+const techniqueSchema = z.object({
+  name: createRequiredTextSchema(MAX_SINGLE_LINE_LENGTH, 'Name the technique'),
+  landedCount: submissionCountSchema,
+  concededCount: submissionCountSchema,
+});
+
+export const entryFormSchema = z.object({
+  day: z.iso.date('Choose a date').check(
+    z.refine((day) => day >= EARLIEST_DAY, 'Choose a date from 1950 on'),
+    z.refine(
+      (day) => day <= getLatestEntryDay(getLocalDay(new Date())),
+      'The date can’t be later than tomorrow',
+    ),
+  ),
+  time: z.iso.time({ precision: -1, error: 'Choose a time' }),
+  sessionType: z.enum(SESSION_TYPES),
+  category: z.pipe(z.nullable(z.enum(CATEGORIES)), z.enum(CATEGORIES, 'Choose a category')),
+  durationMin: createIntegerTextSchema(
+    MIN_DURATION_MIN,
+    MAX_DURATION_MIN,
+    `Duration must be ${MIN_DURATION_MIN}–${MAX_DURATION_MIN} minutes`,
+  ),
+  partner: createTextSchema(MAX_SINGLE_LINE_LENGTH),
+  notes: createTextSchema(MAX_MULTILINE_LENGTH),
+  imageKey: z.nullable(z.string()),
+  techniques: z
+    .array(techniqueSchema)
+    .check(
+      z.maxLength(MAX_TECHNIQUES_PER_ENTRY, `Add at most ${MAX_TECHNIQUES_PER_ENTRY} techniques`),
+    ),
+});
+
+/** What the form holds while it is being edited, valid or not. */
+export type EntryFormValues = z.input<typeof entryFormSchema>;
+export type ValidEntryFormValues = z.output<typeof entryFormSchema>;
+
+export function convertEntryToFormValues(entry: JournalEntry): EntryFormValues {
+  return {
+    day: getTimestampDay(entry.startedAt),
+    time: getTimestampTime(entry.startedAt),
+    sessionType: entry.sessionType,
+    category: entry.category,
+    durationMin: String(entry.durationMin),
+    partner: entry.partner ?? '',
+    notes: entry.notes,
+    imageKey: entry.imageKey,
+    techniques: entry.techniques,
+  };
+}
+
+/** Keeps `savedStartedAt`, and so its UTC offset, unless the day or time was changed. */
+export function convertFormValuesToEntry(
+  id: string,
+  { day, time, partner, ...fields }: ValidEntryFormValues,
+  savedStartedAt?: string,
+): JournalEntry {
+  const startedAt = savedStartedAt?.startsWith(`${day}T${time}`)
+    ? savedStartedAt
+    : buildOffsetTimestamp(day, time);
+  return { ...fields, id, startedAt, partner: partner.replace(/^[\s,]+|[\s,]+$/g, '') || null };
+}

@@ -1,0 +1,36 @@
+import { minutesInHour, secondsInHour, secondsInMinute } from 'date-fns/constants';
+
+const numberFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
+
+function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Formats `value` for the device locale with at most one decimal: "1,204", "3.2". */
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+export function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
+/** "1 session", "4 sessions". */
+export function formatCount(count: number, singular: string, plural?: string): string {
+  return `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`;
+}
+
+/** "45m", "5h 30m". */
+export function formatMinutes(totalMin: number): string {
+  const hours = Math.floor(totalMin / minutesInHour);
+  const minutes = totalMin % minutesInHour;
+  return hours === 0 ? `${minutes}m` : `${formatNumber(hours)}h ${padToTwoDigits(minutes)}m`;
+}
+
+/** "0:30", "9:04", "1:02:03". */
+export function formatSeconds(totalSec: number): string {
+  const hours = Math.floor(totalSec / secondsInHour);
+  const minutes = Math.floor((totalSec % secondsInHour) / secondsInMinute);
+  const seconds = padToTwoDigits(totalSec % secondsInMinute);
+  return hours === 0 ? `${minutes}:${seconds}` : `${hours}:${padToTwoDigits(minutes)}:${seconds}`;
+}

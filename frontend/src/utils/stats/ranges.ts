@@ -1,0 +1,44 @@
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
+
+import { countDays, type Day, type DayRange, DAYS_PER_WEEK, getLocalDay, shiftDay } from '../dates';
+
+export const STATS_PERIODS = ['4_weeks', '3_months', '12_months', 'all_time'] as const;
+export type StatsPeriod = (typeof STATS_PERIODS)[number];
+
+export const STATS_PERIOD_LABELS: Record<StatsPeriod, string> = {
+  '4_weeks': '4 weeks',
+  '3_months': '3 months',
+  '12_months': '12 months',
+  all_time: 'All time',
+};
+
+export const DEFAULT_STATS_PERIOD: StatsPeriod = '3_months';
+
+function getMonthRangeStart(endDay: Day, monthCount: number): Day {
+  return shiftDay(getLocalDay(subMonths(parseISO(endDay), monthCount)), 1);
+}
+
+/** The range ends today, or tomorrow if the journal has an entry after today. */
+export function resolveStatsRange(
+  period: StatsPeriod,
+  today: Day,
+  journalSpan: DayRange,
+): DayRange {
+  const endDay = journalSpan.endDay > today ? shiftDay(today, 1) : today;
+  const startDays: Record<StatsPeriod, Day> = {
+    '4_weeks': shiftDay(endDay, 1 - 4 * DAYS_PER_WEEK),
+    '3_months': getMonthRangeStart(endDay, 3),
+    '12_months': getMonthRangeStart(endDay, 12),
+    all_time: journalSpan.startDay < endDay ? journalSpan.startDay : endDay,
+  };
+  return { startDay: startDays[period], endDay };
+}
+
+/** Returns the range of equal length that ends on the day before `range` starts. */
+export function getPreviousRange(range: DayRange): DayRange {
+  return {
+    startDay: shiftDay(range.startDay, -countDays(range)),
+    endDay: shiftDay(range.startDay, -1),
+  };
+}

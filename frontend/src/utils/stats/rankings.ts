@@ -1,0 +1,45 @@
+import { groupBy, sumBy } from '../arrays';
+import { splitPartnerNames } from '../journal/partners';
+import { getCanonicalTechniqueName, getTechniqueKey } from '../techniques';
+import { normalizeText } from '../text';
+
+export interface SubmissionTotal {
+  name: string;
+  landedCount: number;
+  concededCount: number;
+}
+
+export interface PartnerTotal {
+  name: string;
+  sessionCount: number;
+}
+
+function countSubmissions({ landedCount, concededCount }: SubmissionTotal): number {
+  return landedCount + concededCount;
+}
+
+/** Merges the spellings and aliases of each technique, and omits those that were only drilled. */
+export function mergeSubmissionTotals(totalsBySpelling: SubmissionTotal[]): SubmissionTotal[] {
+  const groups = groupBy(totalsBySpelling, ({ name }) => getTechniqueKey(name));
+  return Array.from(groups.values(), (group) => ({
+    name: getCanonicalTechniqueName(group[0].name),
+    landedCount: sumBy(group, ({ landedCount }) => landedCount),
+    concededCount: sumBy(group, ({ concededCount }) => concededCount),
+  }))
+    .filter((total) => countSubmissions(total) > 0)
+    .sort((a, b) => countSubmissions(b) - countSubmissions(a));
+}
+
+/** Totals each name in the comma-separated partner fields, under its first spelling. */
+export function mergePartnerTotals(
+  totalsByField: { partner: string | null; sessionCount: number }[],
+): PartnerTotal[] {
+  const totalsBySpelling = totalsByField.flatMap(({ partner, sessionCount }) =>
+    splitPartnerNames(partner).map((name) => ({ name, sessionCount })),
+  );
+  const groups = groupBy(totalsBySpelling, ({ name }) => normalizeText(name));
+  return Array.from(groups.values(), (group) => ({
+    name: group[0].name,
+    sessionCount: sumBy(group, ({ sessionCount }) => sessionCount),
+  })).sort((a, b) => b.sessionCount - a.sessionCount);
+}
