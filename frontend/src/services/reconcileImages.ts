@@ -1,0 +1,28 @@
+import type { Reader } from '@/db/database';
+import { listEntryImageKeys } from '@/db/journalQueries';
+import { listEntryDrafts, saveEntryDraft } from '@/store/entryDraftStore';
+
+import type { ImageStore } from './types/imageStore';
+
+/** The form saves its draft before it opens the picker, so the photo belongs to the latest draft. */
+async function attachPendingImage(imageStore: ImageStore): Promise<void> {
+  const imageKey = await imageStore.recoverPendingImage();
+  const [draft] = listEntryDrafts();
+  if (imageKey && draft) saveEntryDraft({ ...draft, values: { ...draft.values, imageKey } });
+}
+
+async function deleteUnreferencedImages(reader: Reader, imageStore: ImageStore): Promise<void> {
+  // A reference moves from draft to entry, so reading in this order misses no concurrent save.
+  const storedKeys = await imageStore.listImageKeys();
+  const draftKeys = listEntryDrafts().map(({ values }) => values.imageKey);
+  const referencedKeys = new Set([...draftKeys, ...(await listEntryImageKeys(reader))]);
+  for (const imageKey of storedKeys) {
+    if (!referencedKeys.has(imageKey)) await imageStore.deleteImage(imageKey);
+  }
+}
+
+/** Brings the stored photos in line with the entries and drafts. Runs at startup. */
+export async function reconcileImages(reader: Reader, imageStore: ImageStore): Promise<void> {
+  await attachPendingImage(imageStore);
+  await deleteUnreferencedImages(reader, imageStore);
+}

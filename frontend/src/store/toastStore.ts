@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+export interface ToastContent {
+  message: string;
+  isError: boolean;
+  action?: ToastAction;
+}
+
+/** Holds a toast until `ToastPresenter` has shown it. */
+export const useToastStore = create<{ pendingToast: ToastContent | null }>(() => ({
+  pendingToast: null,
+}));
+
+export function showToast(message: string, action?: ToastAction): void {
+  useToastStore.setState({ pendingToast: { message, isError: false, action } });
+}
+
+export function showErrorToast(message: string, action?: ToastAction): void {
+  useToastStore.setState({ pendingToast: { message, isError: true, action } });
+}
