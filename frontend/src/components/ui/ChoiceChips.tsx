@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Option } from '@/utils/options';
+
+import { Chip } from './Chip';
+import { HorizontalScroll } from './HorizontalScroll';
+
+const CHIP_CLASS_NAMES = { scroll: '', wrap: '', fill: 'grow', threeColumns: 'grow basis-[30%]' };
+
+interface ChoiceChipsProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: Option<Value>[];
+  value: Value | null;
+  onChange(value: Value): void;
+  layout?: keyof typeof CHIP_CLASS_NAMES;
+}
+
+/** A single choice among chips. */
+export function ChoiceChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  layout = 'fill',
+}: ChoiceChipsProps<Value>): ReactElement {
+  const chipClassName = CHIP_CLASS_NAMES[layout];
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row gap-1.5 ${layout === 'scroll' ? '' : 'flex-wrap'}`}
+    >
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          accessibleLabel={option.accessibleLabel}
+          isSelected={option.value === value}
+          isDense={chipClassName !== ''}
+          className={chipClassName}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  return layout === 'scroll' ? <HorizontalScroll>{group}</HorizontalScroll> : group;
+}

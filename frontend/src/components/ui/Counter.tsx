@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface CounterProps {
+  /** Read by screen readers: "Increase {label}". */
+  label: string;
+  value: number;
+  max: number;
+  onChange(value: number): void;
+  color?: ColorName;
+}
+
+/** Minus and plus buttons around an integer from 0 to `max`. */
+export function Counter({ label, value, max, onChange, color }: CounterProps): ReactElement {
+  return (
+    <View className="flex-row items-center justify-between">
+      <IconButton
+        icon="remove"
+        label={`Decrease ${label}`}
+        disabled={value <= 0}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text
+        role="status"
+        aria-label={`${label}: ${value}`}
+        aria-live="polite"
+        variant="numberMedium"
+        color={value === 0 ? 'secondary' : color}
+        className="min-w-8 text-center"
+      >
+        {value}
+      </Text>
+      <IconButton
+        icon="add"
+        label={`Increase ${label}`}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
+  );
+}

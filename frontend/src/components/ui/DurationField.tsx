@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+import { View } from 'react-native';
+
+import { ChoiceChips } from './ChoiceChips';
+import { Field } from './Field';
+import { Input } from './Input';
+import { Text } from './Text';
+
+const QUICK_OPTIONS = ['45', '60', '90', '120'].map((value) => ({
+  value,
+  label: value,
+  accessibleLabel: `${value} minutes`,
+}));
+
+interface DurationFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A form field for typed minutes, with chips for the usual class lengths. */
+export function DurationField<Values extends FieldValues, Output>(
+  props: DurationFieldProps<Values, Output>,
+): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error, invalid },
+  } = useController(props);
+
+  return (
+    <Field label="Duration" error={error?.message}>
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <Input
+          ref={ref}
+          label="Duration in minutes"
+          value={value}
+          onChangeText={onChange}
+          isInvalid={invalid}
+          isMonospaced
+          inputMode="numeric"
+          selectTextOnFocus
+          className="min-w-28 grow"
+          trailing={
+            <Text
+              variant="caption"
+              color="secondary"
+              maxFontSizeMultiplier={1}
+              className="-ml-2 pr-3"
+            >
+              min
+            </Text>
+          }
+        />
+        <View className="grow-[3]">
+          <ChoiceChips
+            label="Usual durations"
+            options={QUICK_OPTIONS}
+            value={value}
+            onChange={onChange}
+          />
+        </View>
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,17 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+/** A row that scrolls through the screen gutter to the edges of the screen. */
+export function HorizontalScroll({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 shrink-0 grow-0"
+      contentContainerClassName="items-center gap-1.5 px-4"
+    >
+      {children}
+    </ScrollView>
+  );
+}

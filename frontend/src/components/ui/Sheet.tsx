@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_GUTTER } from '@/constants/theme';
+import { useAnimationDuration } from '@/hooks/useAnimationDuration';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+export interface SheetVisibilityProps {
+  isVisible: boolean;
+  /** Called by the close button, the backdrop and Android's back button. */
+  onClose(): void;
+}
+
+interface SheetProps extends SheetVisibilityProps {
+  title: string;
+  /** Called after the closing animation. Navigate or open another sheet only from here. */
+  onHidden?(): void;
+  /** Fixed above the scrolling content. */
+  header?: ReactNode;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
+  /** Keeps the height constant for content that changes, such as search results. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet that stays above the keyboard. Its content is mounted only while it shows. */
+export function Sheet(props: SheetProps): ReactElement {
+  const { isVisible, onClose, title, onHidden, header, footer, isFullHeight, children } = props;
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const duration = useAnimationDuration();
+
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={title}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
+      useNativeDriver
+      statusBarTranslucent
+      // On Android the window height can exclude the system bars, which the backdrop must cover.
+      deviceHeight={frame.height}
+      style={{ margin: 0 }}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1 }}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={{ minHeight: insets.top + 24, flexGrow: isFullHeight ? 0 : 1 }}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          className="shrink gap-3 rounded-t-sheet border-2 border-b-0 border-border bg-background px-4 pt-4"
+          style={{ paddingBottom: insets.bottom + SCREEN_GUTTER, flexGrow: isFullHeight ? 1 : 0 }}
+        >
+          <View className="flex-row items-center gap-3">
+            <Text
+              role="heading"
+              aria-level={1}
+              variant="heading"
+              numberOfLines={3}
+              className="flex-1"
+            >
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          {header}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="-mx-4"
+            contentContainerClassName="gap-2.5 px-4"
+          >
+            {children}
+          </ScrollView>
+          {footer}
+        </View>
+      </KeyboardAvoidingView>
+      {isVisible && <ToastHost />}
+    </Modal>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+
+import { Text } from './Text';
+
+export interface Action {
+  label: string;
+  onPress(): void;
+}
+
+interface TextButtonProps extends Action {
+  color?: ColorName;
+}
+
+export function TextButton({ label, onPress, color = 'brand' }: TextButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="min-h-11 min-w-11 items-center justify-center px-2 active:opacity-50"
+    >
+      <Text variant="captionBold" color={color}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

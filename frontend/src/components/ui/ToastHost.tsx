@@ -1,0 +1,71 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { useAnimationDuration } from '@/hooks/useAnimationDuration';
+import { type ToastContent, useToastStore } from '@/store/toastStore';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+const SHORT_VISIBILITY_MS = 2500;
+const LONG_VISIBILITY_MS = 8000;
+// Keeps the header's buttons reachable while a toast shows.
+const HEADER_HEIGHT = 72;
+
+function renderToast({ isVisible, props }: ToastConfigParams<ToastContent>): ReactElement | null {
+  if (!isVisible) return null;
+  const { message, isError, action } = props;
+  return (
+    <View className="mx-4 min-h-12 flex-row items-center gap-2.5 self-stretch rounded-control border-2 border-b-4 border-placeholder bg-control pl-3.5 pr-2">
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        color={isError ? 'destructive' : 'brand'}
+      />
+      <Text role="alert" className="flex-1 py-2.5">
+        {message}
+      </Text>
+      {action && (
+        <TextButton
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG = { success: renderToast };
+
+/** Draws toasts. The host that mounted last receives them, so a sheet mounts its own. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const duration = useAnimationDuration();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + HEADER_HEIGHT}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
+}
+
+/** Shows the pending toast after render, when a closing sheet has already removed its host. */
+export function ToastPresenter(): null {
+  const toast = useToastStore((state) => state.pendingToast);
+
+  useEffect(() => {
+    if (!toast) return;
+    const visibilityTime = toast.isError || toast.action ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS;
+    Toast.show({ props: toast, visibilityTime });
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    useToastStore.setState({ pendingToast: null });
+  }, [toast]);
+
+  return null;
+}

@@ -1,0 +1,10 @@
+import { useServices } from '@/services/servicesContext';
+import { showErrorToast } from '@/store/toastStore';
+
+/** Returns a function that opens the system's share sheet. */
+export function useShareText(): (text: string) => void {
+  const { documentAccess } = useServices();
+  return (text) => {
+    documentAccess.shareText(text).catch(() => showErrorToast('Couldn’t share that. Try again.'));
+  };
+}

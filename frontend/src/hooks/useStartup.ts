@@ -1,0 +1,30 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import { type Database, openDatabase } from '@/db/database';
+import { reconcileImages } from '@/services/reconcileImages';
+import { useServices } from '@/services/servicesContext';
+import { hydratePersistedStores } from '@/store/persistedStore';
+
+import { refetchTableQueries } from './useDatabase';
+
+/** Loads the persisted stores, and opens and migrates the database. `refetch` retries. */
+export function useStartup(): UseQueryResult<Database> {
+  const { openSqliteConnection, imageStore } = useServices();
+  const queryClient = useQueryClient();
+
+  return useQuery({
+    queryKey: ['startup'],
+    networkMode: 'always',
+    retry: false,
+    staleTime: 'static',
+    async queryFn() {
+      const [connection] = await Promise.all([openSqliteConnection(), hydratePersistedStores()]);
+      const database = await openDatabase(connection);
+      database.subscribeToCommits((tableNames) => refetchTableQueries(queryClient, tableNames));
+      reconcileImages(database, imageStore).catch((error: unknown) =>
+        console.warn('reconcileImages failed and runs again at the next startup', error),
+      );
+      return database;
+    },
+  });
+}
