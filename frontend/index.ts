@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/createApp';
+import { createApiClient } from '@/services/api/apiClient';
+import { DateTimePicker } from '@/services/native/DateTimePicker';
+import { VideoPlayer } from '@/services/native/VideoPlayer';
+import { getApiUrl } from '@/services/native/apiUrl';
+import { documentAccess } from '@/services/native/documentAccess';
+import { imageStore } from '@/services/native/imageStore';
+import { speechRecognizer } from '@/services/native/speechRecognizer';
+import { openSqliteConnection } from '@/services/native/sqliteConnection';
+import { tokenStore } from '@/services/native/tokenStore';
+
+registerRootComponent(
+  createApp({
+    openSqliteConnection,
+    api: createApiClient(getApiUrl()),
+    tokenStore,
+    imageStore,
+    speechRecognizer,
+    documentAccess,
+    VideoPlayer,
+    DateTimePicker,
+  }),
+);

@@ -1,0 +1,20 @@
+import { type ErrorBoundaryProps, Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppProviders } from '@/components/providers/AppProviders';
+import { FatalErrorScreen } from '@/components/providers/FatalErrorScreen';
+
+// A link to any other screen opens it on top of the tabs, so that Back has a destination.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  return <FatalErrorScreen title="Something went wrong" onRetry={retry} />;
+}
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppProviders>
+      <Stack screenOptions={{ headerShown: false }} />
+    </AppProviders>
+  );
+}

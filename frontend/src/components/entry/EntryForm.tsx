@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+
+import {
+  CATEGORIES,
+  CATEGORY_LABELS,
+  SESSION_TYPE_LABELS,
+  SESSION_TYPES,
+} from '@/constants/journal';
+import { useEntryForm } from '@/hooks/journal/useEntryForm';
+import type { EntryFormSource } from '@/hooks/journal/useEntryFormSource';
+import { buildOptions } from '@/utils/options';
+
+import { NotesField } from './NotesField';
+import { PartnerField } from './PartnerField';
+import { PhotoField } from './PhotoField';
+import { StartField } from './StartField';
+import { TechniquesField } from './TechniquesField';
+import { Banner } from '../ui/Banner';
+import { ChoiceField } from '../ui/ChoiceField';
+import { DurationField } from '../ui/DurationField';
+import { FormBody } from '../ui/FormBody';
+import { SubmitButton } from '../ui/SubmitButton';
+
+const CATEGORY_OPTIONS = buildOptions(CATEGORIES, CATEGORY_LABELS);
+const SESSION_TYPE_OPTIONS = buildOptions(SESSION_TYPES, SESSION_TYPE_LABELS);
+
+interface EntryFormProps {
+  source: EntryFormSource;
+  onSaved(): void;
+}
+
+export function EntryForm({ source, onSaved }: EntryFormProps): ReactElement {
+  const entryForm = useEntryForm(source, onSaved);
+  const { control } = entryForm.form;
+
+  return (
+    <FormBody
+      footer={
+        <SubmitButton
+          control={control}
+          label="Save session"
+          isSaving={entryForm.isSaving}
+          hasSaveFailed={entryForm.hasSaveFailed}
+          onPress={entryForm.submitEntry}
+        />
+      }
+    >
+      {entryForm.isDraftRestored && (
+        <Banner
+          icon="create-outline"
+          color="highlight"
+          message="Draft restored"
+          action={{ label: 'Discard draft', onPress: entryForm.discardDraft }}
+        />
+      )}
+      <StartField control={control} />
+      <ChoiceField
+        control={control}
+        name="category"
+        label="Category"
+        layout="threeColumns"
+        options={CATEGORY_OPTIONS}
+      />
+      <ChoiceField
+        control={control}
+        name="sessionType"
+        label="Type"
+        options={SESSION_TYPE_OPTIONS}
+      />
+      <DurationField control={control} name="durationMin" />
+      <PartnerField control={control} />
+      <NotesField control={control} />
+      <TechniquesField control={control} />
+      <PhotoField control={control} onBeforePick={entryForm.saveDraft} />
+    </FormBody>
+  );
+}

@@ -1,0 +1,44 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatSeconds } from '@/utils/numberFormat';
+
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface VideoThumbnailProps {
+  url: string | null;
+  durationSec?: number | null;
+  /** Width and corner radius. */
+  className?: string;
+}
+
+/** Crops to 16:9, which removes YouTube's letterbox. The placeholder shows until the image covers it. */
+export function VideoThumbnail({
+  url,
+  durationSec,
+  className = '',
+}: VideoThumbnailProps): ReactElement {
+  return (
+    <View
+      className={`aspect-video items-center justify-center overflow-hidden bg-control ${className}`}
+    >
+      <Icon name="film-outline" size={28} color="placeholder" />
+      {url !== null && (
+        <Image
+          source={url}
+          recyclingKey={url}
+          accessibilityLabel=""
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {durationSec ? (
+        <View className="absolute bottom-1.5 right-1.5 rounded-md bg-black px-1.5">
+          <Text variant="number">{formatSeconds(durationSec)}</Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CATEGORY_COLORS, CATEGORY_LABELS, SESSION_TYPE_LABELS } from '@/constants/journal';
+import { formatClockTime, formatDay } from '@/utils/dateFormat';
+import { getTimestampDay, getTimestampTime } from '@/utils/dates';
+import type { JournalEntry } from '@/utils/journal/journalEntry';
+import { formatCount } from '@/utils/numberFormat';
+
+import { EntryPhoto } from './EntryPhoto';
+import { Badge } from '../ui/Badge';
+import { PressableCard } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+const MAX_EXCERPT_LENGTH = 120;
+
+function getExcerpt({ notes, techniques }: JournalEntry): string {
+  const text = notes || techniques.map(({ name }) => name).join(', ');
+  return text.slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
+}
+
+export const EntryCard = memo(function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
+  const day = getTimestampDay(entry.startedAt);
+  const timeText = formatClockTime(getTimestampTime(entry.startedAt));
+  const typeLabel = SESSION_TYPE_LABELS[entry.sessionType];
+  const categoryLabel = CATEGORY_LABELS[entry.category];
+  const excerpt = getExcerpt(entry);
+  const labelParts = [
+    `${categoryLabel} ${typeLabel}`,
+    formatCount(entry.durationMin, 'minute'),
+    `${formatDay(day, 'weekdayDayMonthLong')} ${timeText}`,
+    entry.partner,
+    excerpt,
+  ];
+
+  return (
+    <View className="justify-center">
+      <PressableCard
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id: entry.id } })}
+        className="min-h-[88px]"
+        contentClassName={`flex-row items-center gap-3 py-2.5 pl-3 ${entry.imageKey ? 'pr-20' : 'pr-3'}`}
+      >
+        <View className="min-w-9 items-center">
+          <Text variant="label" color="secondary">
+            {formatDay(day, 'weekdayShort')}
+          </Text>
+          <Text variant="numberMedium">{day.slice(-2)}</Text>
+        </View>
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="heading">{typeLabel}</Text>
+            <Badge label={categoryLabel} color={CATEGORY_COLORS[entry.category]} />
+            <Text variant="number" className="ml-auto">
+              {entry.durationMin}m
+            </Text>
+          </View>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {entry.partner ? `${timeText} · ${entry.partner}` : timeText}
+          </Text>
+          {excerpt !== '' && <Text numberOfLines={1}>{excerpt}</Text>}
+        </View>
+      </PressableCard>
+      {entry.imageKey !== null && (
+        <EntryPhoto imageKey={entry.imageKey} className="absolute right-3.5 top-3.5 h-14 w-14" />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,33 @@
+import { DarkTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { COLORS } from '@/constants/theme';
+
+import { QueryProvider } from './QueryProvider';
+import { StartupGate } from './StartupGate';
+import { ToastHost, ToastPresenter } from '../ui/ToastHost';
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: COLORS.background, primary: COLORS.brand },
+};
+
+export function AppProviders({ children }: PropsWithChildren): ReactElement {
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLORS.background }}>
+      <KeyboardProvider>
+        <ThemeProvider value={NAVIGATION_THEME}>
+          <StatusBar style="light" />
+          <QueryProvider>
+            <StartupGate>{children}</StartupGate>
+          </QueryProvider>
+          <ToastHost />
+          <ToastPresenter />
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { RangeStats } from '@/db/statsQueries';
+import { useLifetimeStats, useRangeStats } from '@/hooks/stats/useStats';
+import { countDays } from '@/utils/dates';
+import { formatCount } from '@/utils/numberFormat';
+import { DEFAULT_STATS_PERIOD } from '@/utils/stats/ranges';
+import { calculateSessionMetrics } from '@/utils/stats/totals';
+
+import { MenuCard } from '../ui/MenuCard';
+
+function formatSummary(stats: RangeStats, streakWeekCount: number): string {
+  const { sessionsPerWeek } = calculateSessionMetrics(stats.total, countDays(stats.range));
+  const frequencyText = `${formatCount(Number(sessionsPerWeek.toFixed(1)), 'session')} a week`;
+  return streakWeekCount > 0 ? `${frequencyText} · ${streakWeekCount} week streak` : frequencyText;
+}
+
+export function StatsMenuCard(): ReactElement {
+  const { data: stats } = useRangeStats(DEFAULT_STATS_PERIOD);
+  const streakWeekCount = useLifetimeStats().data?.currentWeekCount ?? 0;
+  return (
+    <MenuCard
+      icon="stats-chart"
+      color="brand"
+      title="Stats"
+      summary={
+        stats?.total.sessionCount
+          ? formatSummary(stats, streakWeekCount)
+          : 'Mat time, streaks and submissions'
+      }
+      onPress={() => router.navigate('/stats')}
+    />
+  );
+}

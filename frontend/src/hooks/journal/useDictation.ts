@@ -1,0 +1,80 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { MAX_MULTILINE_LENGTH } from '@/constants/limits';
+import { TECHNIQUE_CATALOGUE } from '@/constants/techniques';
+import { useServices } from '@/services/servicesContext';
+import type { SpeechErrorReason, SpeechSession } from '@/services/types/speechRecognizer';
+import {
+  applySpeechResult,
+  composeDictatedText,
+  createDictationState,
+} from '@/utils/journal/dictation';
+
+// iOS accepts at most 100 phrases.
+const CONTEXTUAL_STRINGS = TECHNIQUE_CATALOGUE.map(({ name }) => name).slice(0, 100);
+
+export type DictationNotice = SpeechErrorReason | 'length_limit';
+
+interface DictationTarget {
+  text: string;
+  getCursorIndex(): number;
+  onChangeText(text: string): void;
+  /** Reports the end of the dictated text, where a further dictation should continue. */
+  onMoveCursor(cursorIndex: number): void;
+}
+
+interface Dictation {
+  isListening: boolean;
+  notice: DictationNotice | null;
+  toggleListening(): Promise<void>;
+  /** Stops at once and keeps the text dictated so far. */
+  abortListening(): void;
+}
+
+/** Inserts speech at the cursor. Interim text goes straight into the field, so nothing can lose it. */
+export function useDictation(target: DictationTarget): Dictation {
+  const { speechRecognizer } = useServices();
+  const [isListening, setIsListening] = useState(false);
+  const [notice, setNotice] = useState<DictationNotice | null>(null);
+  const sessionRef = useRef<SpeechSession | null>(null);
+
+  function endListening(nextNotice: DictationNotice | null): void {
+    setIsListening(false);
+    setNotice(nextNotice);
+  }
+
+  const startSession = useEffectEvent(() => {
+    let state = createDictationState(target.text, target.getCursorIndex());
+    return speechRecognizer.startSession({
+      contextualStrings: CONTEXTUAL_STRINGS,
+      onResult(result) {
+        state = applySpeechResult(state, result);
+        const text = composeDictatedText(state, MAX_MULTILINE_LENGTH);
+        target.onChangeText(text);
+        target.onMoveCursor(text.length - state.suffix.length);
+        if (text.length >= MAX_MULTILINE_LENGTH) endListening('length_limit');
+      },
+      onEnd(errorReason) {
+        sessionRef.current = null;
+        endListening(errorReason);
+      },
+    });
+  });
+
+  useEffect(() => {
+    if (!isListening) return;
+    sessionRef.current = startSession();
+    return () => sessionRef.current?.abort();
+  }, [isListening]);
+
+  async function toggleListening(): Promise<void> {
+    if (isListening) return sessionRef.current?.stop();
+    if (target.text.length >= MAX_MULTILINE_LENGTH) return setNotice('length_limit');
+
+    const isGranted = await speechRecognizer.requestPermission();
+    setNotice(isGranted ? null : 'permission_denied');
+    setIsListening(isGranted);
+  }
+
+  return { isListening, notice, toggleListening, abortListening: () => endListening(null) };
+}
