@@ -1,0 +1,41 @@
+import type { FeedApi } from '@/services/api/feedApi';
+import type { Channel, Video } from '@/types/api';
+import { matchesSearch } from '@/utils/text';
+
+export interface FakeFeedApi extends FeedApi {
+  channels: Channel[];
+  /** Newest first. */
+  videos: Video[];
+}
+
+export function createFakeFeedApi(): FakeFeedApi {
+  return {
+    channels: [],
+    videos: [],
+
+    async getFeedPage({ section, cursor, limit = 20, q, channelId }) {
+      const matches = this.videos.filter(
+        (video) =>
+          video.section === section &&
+          (!channelId?.length || channelId.includes(video.channelId)) &&
+          matchesSearch(`${video.title} ${video.channelName}`, q ?? ''),
+      );
+      const startIndex = Number(cursor ?? 0);
+      const endIndex = startIndex + limit;
+      return {
+        items: matches.slice(startIndex, endIndex),
+        nextCursor: endIndex < matches.length ? String(endIndex) : null,
+      };
+    },
+
+    async listChannels(section) {
+      return this.channels.filter((channel) => channel.section === section);
+    },
+
+    async getVideo(videoId) {
+      const video = this.videos.find(({ id }) => id === videoId);
+      if (!video) throw new Error(`No video with videoId ${videoId}`);
+      return video;
+    },
+  };
+}
