@@ -1,0 +1,114 @@
+import path from 'node:path';
+
+import { expectAccessibleScreen } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import {
+  getTextbox,
+  logSession,
+  pressButton,
+  pressTab,
+  selectOption,
+} from './support/interactions';
+
+const PHOTO_PATH = path.join(__dirname, '../assets/images/icon.png');
+
+const getEntryCards = (page) => page.getByRole('button', { name: /\d+ minutes/ });
+
+test('acceptance 1: a new entry replaces the empty state', async ({ page }) => {
+  await page.goto('/');
+  await pressTab(page, 'Journal');
+  await expect(page.getByText('No sessions yet')).toBeVisible();
+
+  await logSession(page, { category: 'No-Gi', durationMin: 60, partner: 'Sam' });
+
+  await expect(getEntryCards(page)).toHaveAccessibleName(/^No-Gi Class, 60 minutes.*Sam$/);
+});
+
+test('acceptance 2: a duration of 0 blocks Save', async ({ page }) => {
+  await page.goto('/entry/new');
+  await selectOption(page, 'Gi');
+  await getTextbox(page, 'Duration in minutes').fill('0');
+
+  await pressButton(page, 'Save session');
+
+  await expect(page.getByText('Duration must be 1–600 minutes')).toBeVisible();
+});
+
+test('acceptance 3: speech is inserted into the notes at the cursor', async ({ page, context }) => {
+  await context.grantPermissions(['microphone']);
+  await page.goto('/entry/new');
+  await getTextbox(page, 'Notes').fill('Good rounds.');
+  await page.keyboard.press('Home');
+
+  await pressButton(page, 'Dictate notes');
+
+  await expect(getTextbox(page, 'Notes')).toHaveValue(
+    'Win the underhook first, then slide the knee to the mat. Good rounds.',
+  );
+});
+
+test('acceptance 4: a denied microphone shows a tip and changes nothing', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions([]);
+  await page.goto('/entry/new');
+  await getTextbox(page, 'Notes').fill('Good rounds.');
+
+  await pressButton(page, 'Dictate notes');
+
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await expect(getTextbox(page, 'Notes')).toHaveValue('Good rounds.');
+});
+
+test('an entry survives a restart', async ({ page }) => {
+  await page.goto('/journal');
+  await logSession(page, { category: 'Judo' });
+
+  await page.reload();
+
+  await expect(getEntryCards(page)).toHaveAccessibleName(/^Judo Class/);
+});
+
+test('a draft with a photo survives a restart', async ({ page }) => {
+  await page.goto('/entry/new');
+  await pressButton(page, 'Add photo');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose from library');
+  await (await fileChooser).setFiles(PHOTO_PATH);
+  await page.getByRole('button', { name: 'View photo' }).waitFor();
+
+  await page.reload();
+  await pressButton(page, 'View photo');
+
+  await expect(page.getByRole('img', { name: 'Session photo' })).toBeVisible();
+});
+
+test('scrolling loads entries beyond the first page', async ({ page }) => {
+  await page.clock.setFixedTime('2027-01-08T12:00:00');
+  await page.goto('/journal?sample');
+  await getEntryCards(page).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 700);
+    await expect(page.getByText('August 2026')).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+});
+
+test('the journal screens are accessible on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/journal?sample');
+  await getEntryCards(page).first().waitFor();
+  await expectAccessibleScreen(page);
+
+  await getEntryCards(page).nth(1).click();
+  await pressButton(page, 'View photo');
+  await expectAccessibleScreen(page);
+
+  await pressButton(page, 'Back');
+  await expectAccessibleScreen(page);
+
+  await pressButton(page, 'Add technique');
+  await page.getByRole('button', { name: 'Armbar', exact: true }).hover();
+  await expectAccessibleScreen(page);
+});
