@@ -2,8 +2,12 @@ import { openDatabase } from '@/db/database';
 import { syncClock } from '@/db/schema/syncClock';
 import type { SqliteConnection } from '@/db/sqliteConnection';
 
+import { insertChallengeSample } from './challengeSample';
+import { insertCoachSample } from './coachSample';
 import { insertJournalSample } from './journalSample';
+import { insertPlaylistSample } from './playlistSample';
 import type { SampleContext } from './sampleContext';
+import { insertTimerSample } from './timerSample';
 
 /** Fills a database that has never been written to. */
 export async function loadSampleData(
@@ -15,5 +19,9 @@ export async function loadSampleData(
 
   await database.runTransaction(async (transaction) => {
     await insertJournalSample(transaction, context);
+    await insertPlaylistSample(transaction, context);
+    await insertChallengeSample(transaction, context);
+    await insertCoachSample(transaction, context);
+    await insertTimerSample(transaction, context);
   });
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { AccountSettings } from '@/components/account/AccountSettings';
+import { CsvSettings } from '@/components/csv/CsvSettings';
 import { TrainingSettings } from '@/components/settings/TrainingSettings';
 import { StackScreen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -8,7 +10,9 @@ export default function SettingsRoute(): ReactElement {
   return (
     <StackScreen title="Settings">
       <ScrollBody>
+        <AccountSettings />
         <TrainingSettings />
+        <CsvSettings />
       </ScrollBody>
     </StackScreen>
   );

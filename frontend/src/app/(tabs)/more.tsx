@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { ChallengesMenuCard } from '@/components/challenges/ChallengesMenuCard';
+import { CoachMenuCard } from '@/components/coach/CoachMenuCard';
+import { PlaylistsMenuCard } from '@/components/playlists/PlaylistsMenuCard';
 import { SettingsMenuCard } from '@/components/settings/SettingsMenuCard';
 import { StatsMenuCard } from '@/components/stats/StatsMenuCard';
 import { TabScreen } from '@/components/ui/Screen';
@@ -9,7 +12,10 @@ export default function MoreRoute(): ReactElement {
   return (
     <TabScreen overline="Underhook" title="More">
       <ScrollBody>
+        <PlaylistsMenuCard />
+        <ChallengesMenuCard />
         <StatsMenuCard />
+        <CoachMenuCard />
         <SettingsMenuCard />
       </ScrollBody>
     </TabScreen>

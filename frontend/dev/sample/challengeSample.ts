@@ -1,0 +1,8 @@
+import type { Transaction } from '@/db/database';
+
+import type { SampleContext } from './sampleContext';
+
+export async function insertChallengeSample(
+  _transaction: Transaction,
+  _context: SampleContext,
+): Promise<void> {}

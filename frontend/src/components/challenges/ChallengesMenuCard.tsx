@@ -1,0 +1,3 @@
+export function ChallengesMenuCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CoachMenuCard(): null {
+  return null;
+}

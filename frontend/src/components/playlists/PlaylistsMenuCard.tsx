@@ -1,0 +1,3 @@
+export function PlaylistsMenuCard(): null {
+  return null;
+}
