@@ -11,6 +11,7 @@ from underhook.auth.mailer import Mailer
 from underhook.auth.rate_limit import DEFAULT_RATE_LIMITS, RateLimits
 from underhook.auth.router import router as auth_router
 from underhook.body_limit import MAX_BODY_BYTES, JsonBodyLimitMiddleware
+from underhook.cleanup import schedule_cleanup
 from underhook.database import create_database_engine
 from underhook.errors import add_exception_handlers, build_error_responses
 from underhook.feed.router import router as feed_router
@@ -45,6 +46,7 @@ def create_app(
             stack.push_async_callback(engine.dispose)
             stack.push_async_callback(read_engine.dispose)
             await stack.enter_async_context(event_listener.run_in_background())
+            await stack.enter_async_context(schedule_cleanup(engine, media_storage))
             if settings.feed_refresh_enabled:
                 await stack.enter_async_context(schedule_feed_refresh(engine, video_source))
             yield

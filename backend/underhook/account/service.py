@@ -10,6 +10,10 @@ from underhook.account.quota import Usage
 from underhook.auth.sessions import InvalidTokenError
 
 
+class AccountDeletedError(InvalidTokenError):
+    """Another transaction deleted the account after its id was read."""
+
+
 @dataclass
 class LockedAccount:
     """The counters of an account that the current transaction has locked."""
@@ -38,7 +42,7 @@ async def lock_account(connection: AsyncConnection, account_id: UUID) -> LockedA
     )
     row = result.one_or_none()
     if row is None:
-        raise InvalidTokenError("The token's account was deleted")
+        raise AccountDeletedError("The token's account was deleted")
     return LockedAccount(
         row.id, row.revision, row.cursor_offset, Usage(row.record_count, row.stored_bytes)
     )

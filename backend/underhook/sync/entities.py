@@ -1,4 +1,7 @@
-"""The `data` of each entity: the app's columns, without sync metadata and derived columns."""
+"""The `data` of each entity: the app's columns, without sync metadata and derived columns.
+
+Stored records are read through these models too, so a stricter rule needs a data migration.
+"""
 
 from typing import Annotated, Literal
 

@@ -1,13 +1,16 @@
+"""Runs a server in a child process, for the tests and the benchmarks."""
+
 import os
 import socket
 import subprocess
 import sys
 import time
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
+from pathlib import Path
 
-from dev.app import DEV_JWT_SECRET, DEV_MEDIA_DIRECTORY
+from dev.app import DEV_JWT_SECRET
 from dev.database import BACKEND_DIRECTORY
 
 HOST = "127.0.0.1"
@@ -18,6 +21,10 @@ STARTUP_TIMEOUT_SEC = 20
 class Server:
     port: int
     process: subprocess.Popen[bytes]
+
+    @property
+    def url(self) -> str:
+        return f"http://{HOST}:{self.port}"
 
     def wait_until_listening(self) -> None:
         deadline = time.monotonic() + STARTUP_TIMEOUT_SEC
@@ -33,14 +40,23 @@ class Server:
 
 
 @contextmanager
-def run_server(factory_name: str, database_url: str) -> Iterator[Server]:
-    """Serve the app of `factory_name`, a function in bench.apps, with one uvicorn worker."""
+def run_server(
+    app_arguments: Sequence[str], database_url: str, media_directory: Path
+) -> Iterator[Server]:
+    """Serve the app that uvicorn's `app_arguments` name, with one worker on a free port."""
     with socket.create_server((HOST, 0)) as free_socket:
         port = free_socket.getsockname()[1]
-    command = [sys.executable, "-m", "uvicorn", "--factory", f"bench.apps:{factory_name}"]
+    command = [sys.executable, "-m", "uvicorn", *app_arguments]
     options = [f"--host={HOST}", f"--port={port}", "--workers=1", "--log-level=warning"]
-    environment = {**os.environ, "DATABASE_URL": database_url, "JWT_SECRET": DEV_JWT_SECRET}
-    environment["MEDIA_DIRECTORY"] = str(DEV_MEDIA_DIRECTORY)
+    environment = {
+        **os.environ,
+        "DATABASE_URL": database_url,
+        "FEED_REFRESH_ENABLED": "false",
+        "JWT_SECRET": DEV_JWT_SECRET,
+        "MAIL_FROM": "underhook@example.com",
+        "MEDIA_DIRECTORY": str(media_directory),
+        "SMTP_HOST": HOST,
+    }
     with subprocess.Popen(command + options, cwd=BACKEND_DIRECTORY, env=environment) as process:
         try:
             server = Server(port, process)

@@ -1,0 +1,40 @@
+"""The `underhook-invalidate-cursors` command, which follows a database restore.
+
+A restored database reuses the revisions that it has lost. Without this command, a device's old
+cursor becomes valid again once other devices have written past it, and the device skips records.
+"""
+
+import asyncio
+import sys
+import time
+
+from sqlalchemy import update
+from sqlalchemy.exc import OperationalError
+
+from underhook.account.models import AccountRow
+from underhook.database import create_database_engine
+from underhook.settings import DatabaseSettings
+
+
+async def invalidate_cursors(database_url: str) -> int:
+    """Make every issued cursor a conflict, and return the number of accounts."""
+    # Microseconds pass faster than revisions, so this offset exceeds every cursor issued so far.
+    # It is a safe JavaScript integer until the year 2255.
+    cursor_offset = time.time_ns() // 1000
+    engine = create_database_engine(database_url)
+    try:
+        async with engine.begin() as connection:
+            result = await connection.execute(
+                update(AccountRow).values(cursor_offset=cursor_offset)
+            )
+            return result.rowcount
+    finally:
+        await engine.dispose()
+
+
+def main() -> None:
+    try:
+        account_count = asyncio.run(invalidate_cursors(str(DatabaseSettings().database_url)))
+    except OperationalError as error:
+        sys.exit(f"Cannot use PostgreSQL. Check DATABASE_URL: {error.orig}")
+    print(f"Accounts whose devices will upload their data again: {account_count}")
