@@ -1,13 +1,24 @@
+import asyncio
+from contextlib import ExitStack
+from datetime import UTC, datetime
+
+import httpx2
 import psycopg
 import pytest
 from fastapi.testclient import TestClient
 
 from dev.app import DEV_JWT_SECRET
 from dev.database import DatabaseSetupError, get_database_url, prepare_database
-from dev.mailer import ConsoleMailer
+from dev.server_process import run_server
+from tests.device import EMAIL, Device, request_code, verify_code
+from tests.fake_mailer import FakeMailer
 from tests.feed.mock_youtube import MockYouTube
+from tests.waiting import TIMEOUT_SEC
+from underhook import cleanup
+from underhook.account.quota import DEFAULT_QUOTA
 from underhook.app import create_app
-from underhook.database import Base
+from underhook.database import Base, create_database_engine
+from underhook.media.storage import MediaStorage
 from underhook.settings import Settings
 
 
@@ -36,12 +47,28 @@ def unreachable_database_url(free_tcp_port):
 
 
 @pytest.fixture
-def settings(database_url, tmp_path):
+def database(database_url):
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        yield connection
+
+
+@pytest.fixture
+def media_directory(tmp_path):
+    return tmp_path / "media"
+
+
+@pytest.fixture
+def list_media_files(media_directory):
+    return lambda: sorted(path.name for path in media_directory.rglob("*") if path.is_file())
+
+
+@pytest.fixture
+def settings(database_url, media_directory):
     return Settings(
         database_url=database_url,
         feed_refresh_enabled=False,
         jwt_secret=DEV_JWT_SECRET,
-        media_directory=tmp_path / "media",
+        media_directory=media_directory,
     )
 
 
@@ -51,11 +78,62 @@ def youtube():
 
 
 @pytest.fixture
-def app(settings, youtube):
-    return create_app(settings, youtube.create_source(), ConsoleMailer())
+def mailer():
+    return FakeMailer()
+
+
+@pytest.fixture
+def quota():
+    return DEFAULT_QUOTA
+
+
+@pytest.fixture
+def app(settings, youtube, mailer, quota):
+    return create_app(settings, youtube.create_source(), mailer, quota=quota)
 
 
 @pytest.fixture
 def client(app):
     with TestClient(app) as client:
         yield client
+
+
+@pytest.fixture
+def sign_in(client, mailer):
+    def sign_in(email=EMAIL):
+        request_code(client, email).raise_for_status()
+        response = verify_code(client, mailer.last_code, email).raise_for_status()
+        return Device(client, response.json()["token"])
+
+    return sign_in
+
+
+@pytest.fixture
+def device(sign_in):
+    return sign_in()
+
+
+@pytest.fixture
+def start_server(database_url, media_directory):
+    """A function that starts a server process and returns it with an HTTP client for it."""
+    with ExitStack() as stack:
+
+        def start_server(app_path="underhook.main:app"):
+            server = stack.enter_context(run_server([app_path], database_url, media_directory))
+            client = httpx2.Client(base_url=server.url, timeout=TIMEOUT_SEC, trust_env=False)
+            return server, stack.enter_context(client)
+
+        yield start_server
+
+
+@pytest.fixture
+def run_cleanup(database_url, media_directory):
+    engine = create_database_engine(database_url)
+    with asyncio.Runner() as runner:
+        yield lambda: runner.run(cleanup.run_cleanup(engine, MediaStorage(media_directory)))
+        runner.run(engine.dispose())
+
+
+@pytest.fixture
+def advance_clock(time_machine):
+    return lambda interval: time_machine.move_to(datetime.now(UTC) + interval)

@@ -60,6 +60,10 @@ class SmtpSettings(EnvironmentSettings):
     def check_credentials(self) -> Self:
         if (self.smtp_username is None) != (self.smtp_password is None):
             raise ValueError("Set both SMTP_USERNAME and SMTP_PASSWORD, or neither")
+        password = self.smtp_password.get_secret_value() if self.smtp_password else ""
+        # smtplib encodes credentials as ASCII.
+        if not f"{self.smtp_username}{password}".isascii():
+            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be ASCII")
         return self
 
 

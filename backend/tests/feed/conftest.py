@@ -1,5 +1,4 @@
 import asyncio
-from datetime import UTC, datetime
 
 import pytest
 
@@ -18,8 +17,3 @@ def run_refresh(database_url, youtube):
 
         yield run_refresh
         runner.run(engine.dispose())
-
-
-@pytest.fixture
-def advance_clock(time_machine):
-    return lambda interval: time_machine.move_to(datetime.now(UTC) + interval)

@@ -1,24 +1,14 @@
 import asyncio
 import threading
-import time
 from datetime import timedelta
 
 import pytest
 from fastapi.testclient import TestClient
 
 from tests.feed.requests import fetch_video_ids
+from tests.waiting import wait_until
 from underhook.feed import scheduler
 from underhook.feed.youtube import YouTubeSource
-
-TIMEOUT_SEC = 10
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SEC
-    while not (value := condition()):
-        assert time.monotonic() < deadline, f"condition is false after {TIMEOUT_SEC} s"
-        time.sleep(0.02)
-    return value
 
 
 @pytest.fixture

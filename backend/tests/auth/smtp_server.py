@@ -1,0 +1,85 @@
+"""An SMTP server on loopback, with STARTTLS, implicit TLS and AUTH PLAIN."""
+
+import ssl
+import subprocess
+from base64 import b64decode
+from contextlib import ExitStack, suppress
+from email import message_from_bytes, policy
+from socketserver import BaseRequestHandler, TCPServer
+
+HOST = "127.0.0.1"
+USERNAME = "mailer"
+PASSWORD = "correct password"
+
+
+def create_tls_context(certificate_path, subject_alt_name):
+    """Write a self-signed certificate to `certificate_path` and return a context that serves it."""
+    key_path = certificate_path.with_suffix(".key")
+    command = ["openssl", "req", "-x509", "-nodes", "-days", "1", "-subj", "/CN=Test SMTP"]
+    command += ["-newkey", "rsa:2048", "-addext", f"subjectAltName={subject_alt_name}"]
+    command += ["-keyout", key_path, "-out", certificate_path]
+    subprocess.run(command, check=True, capture_output=True)
+    context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+    context.load_cert_chain(certificate_path, key_path)
+    return context
+
+
+class SmtpServer(TCPServer):
+    def __init__(self, security, tls_context):
+        super().__init__((HOST, 0), SmtpHandler)
+        self.security = security
+        self.tls_context = tls_context
+        self.accepts_recipients = True
+        self.plaintext_verbs = []
+        self.recipients = []
+        self.messages = []
+
+
+class SmtpHandler(BaseRequestHandler):
+    def handle(self):
+        with suppress(OSError), ExitStack() as self.stack:
+            self.reader = self.stack.enter_context(self.request.makefile("rb"))
+            if self.server.security == "tls":
+                self.start_tls()
+            self.send_reply("220 Ready")
+            while line := self.reader.readline():
+                verb, _, argument = line.decode().strip().partition(" ")
+                self.handle_command(verb.upper(), argument)
+
+    def handle_command(self, verb, argument):
+        if not isinstance(self.request, ssl.SSLSocket):
+            self.server.plaintext_verbs.append(verb)
+        match verb:
+            case "EHLO" if self.server.security == "starttls":
+                self.send_reply("250-Hello\r\n250-STARTTLS\r\n250 AUTH PLAIN")
+            case "EHLO":
+                self.send_reply("250-Hello\r\n250 AUTH PLAIN")
+            case "STARTTLS":
+                self.send_reply("220 Ready")
+                self.start_tls()
+            case "AUTH" if b64decode(argument.split()[1]).decode() == f"\0{USERNAME}\0{PASSWORD}":
+                self.send_reply("235 Authenticated")
+            case "AUTH":
+                self.send_reply("535 Authentication failed")
+            case "RCPT" if self.server.accepts_recipients:
+                self.server.recipients.append(argument.partition(":")[2])
+                self.send_reply("250 OK")
+            case "RCPT":
+                self.send_reply(f"550 Unknown mailbox {argument}")
+            case "DATA":
+                self.send_reply("354 Continue")
+                content = b"".join(iter(self.reader.readline, b".\r\n"))
+                self.server.messages.append(message_from_bytes(content, policy=policy.default))
+                self.send_reply("250 Queued")
+            case "QUIT":
+                self.send_reply("221 Closing")
+            case _:
+                self.send_reply("250 OK")
+
+    def start_tls(self):
+        tls_socket = self.server.tls_context.wrap_socket(self.request, server_side=True)
+        self.request = self.stack.enter_context(tls_socket)
+        self.reader = self.stack.enter_context(tls_socket.makefile("rb"))
+
+    def send_reply(self, reply):
+        self.request.sendall(f"{reply}\r\n".encode())

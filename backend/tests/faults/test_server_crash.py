@@ -1,0 +1,74 @@
+import signal
+from concurrent.futures import ThreadPoolExecutor
+
+import httpx2
+import psycopg
+import pytest
+
+from tests.builders import PHOTO_KEY, build_image, build_records
+from tests.device import Device
+from tests.waiting import wait_for_blocked_queries
+
+PHOTO = build_image().ljust(1_500_000)
+
+
+def test_kill_during_a_sync_keeps_acknowledged_records_and_allows_a_retry(
+    device, start_server, database, database_url
+):
+    acknowledged, interrupted = build_records(3, "acknowledged"), build_records(3, "interrupted")
+    server, http_client = start_server()
+    remote_device = Device(http_client, device.token)
+    remote_device.sync_records(*acknowledged)
+
+    with ThreadPoolExecutor() as executor, psycopg.connect(database_url) as transaction:
+        # Blocks the sync after it writes its records and before it writes the account's revision.
+        transaction.execute("LOCK TABLE account IN SHARE MODE")
+        request = executor.submit(remote_device.sync_records, *interrupted)
+        wait_for_blocked_queries(database, 1)
+        server.process.kill()
+        server.process.wait()
+
+    assert isinstance(request.exception(), httpx2.TransportError)
+    assert device.restore_records() == acknowledged
+    assert device.sync_records(*interrupted)["records"] == interrupted
+
+
+def test_kill_while_receiving_an_upload_leaves_no_file(device, start_server, list_media_files):
+    server, http_client = start_server()
+    request = http_client.build_request(
+        "PUT", f"/media/{PHOTO_KEY}", files={"file": PHOTO}, headers=device.headers
+    )
+    body = request.read()
+
+    def generate_chunks():
+        yield body[:-100]
+        server.process.kill()
+        server.process.wait()
+        yield body[-100:]
+
+    with pytest.raises(httpx2.TransportError):
+        http_client.put(request.url, content=generate_chunks(), headers=request.headers)
+
+    assert list_media_files() == []
+
+
+class TestKillWhileWritingAnUpload:
+    @pytest.fixture(autouse=True)
+    def crash_server(self, device, start_server):
+        server, http_client = start_server("tests.faults.crashing_app:app")
+        with pytest.raises(httpx2.TransportError):
+            Device(http_client, device.token).upload_photo(PHOTO_KEY, PHOTO)
+        assert server.process.wait() == -signal.SIGKILL
+
+    def test_photo_is_missing_until_the_retry_stores_it_whole(self, device, list_media_files):
+        assert device.download_photo(PHOTO_KEY).status_code == 404
+
+        device.upload_photo(PHOTO_KEY, PHOTO)
+
+        assert device.download_photo(PHOTO_KEY).content == PHOTO
+        assert list_media_files() == [f"{PHOTO_KEY}.jpg"]
+
+    def test_cleanup_removes_the_temporary_file(self, run_cleanup, list_media_files):
+        run_cleanup()
+
+        assert list_media_files() == []
