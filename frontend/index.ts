@@ -9,6 +9,7 @@ import { documentAccess } from '@/services/native/documentAccess';
 import { imageStore } from '@/services/native/imageStore';
 import { speechRecognizer } from '@/services/native/speechRecognizer';
 import { openSqliteConnection } from '@/services/native/sqliteConnection';
+import { createTimerAudio } from '@/services/native/timer/timerAudio';
 import { tokenStore } from '@/services/native/tokenStore';
 
 registerRootComponent(
@@ -18,6 +19,7 @@ registerRootComponent(
     tokenStore,
     imageStore,
     speechRecognizer,
+    timerAudio: createTimerAudio(),
     documentAccess,
     VideoPlayer,
     DateTimePicker,

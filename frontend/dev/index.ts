@@ -9,6 +9,7 @@ import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { FakeVideoPlayer } from './browser/FakeVideoPlayer';
 import { browserDocumentAccess } from './browser/browserDocumentAccess';
 import { browserImageStore } from './browser/browserImageStore';
+import { browserTimerAudio } from './browser/browserTimerAudio';
 import { browserTokenStore } from './browser/browserTokenStore';
 import { scriptedSpeechRecognizer } from './browser/scriptedSpeechRecognizer';
 import { loadSampleData } from './sample/loadSampleData';
@@ -28,6 +29,7 @@ registerRootComponent(
     tokenStore: browserTokenStore,
     imageStore: browserImageStore,
     speechRecognizer: scriptedSpeechRecognizer,
+    timerAudio: browserTimerAudio,
     documentAccess: browserDocumentAccess,
     VideoPlayer: FakeVideoPlayer,
     DateTimePicker: BrowserDateTimePicker,

@@ -4,6 +4,7 @@ import { createFakeApiClient } from '@dev/fakeApi/fakeApiClient';
 
 import { createFakeImageStore } from './fakes/fakeImageStore';
 import { createFakeSpeechRecognizer } from './fakes/fakeSpeechRecognizer';
+import { createFakeTimerAudio } from './fakes/fakeTimerAudio';
 
 function createFakeTokenStore() {
   let storedToken = null;
@@ -22,6 +23,7 @@ export function createTestServices(connection) {
     tokenStore: createFakeTokenStore(),
     imageStore: createFakeImageStore(),
     speechRecognizer: createFakeSpeechRecognizer(),
+    timerAudio: createFakeTimerAudio(),
     documentAccess: {
       pickDocument: jest.fn(async () => null),
       shareCsvFile: jest.fn(async () => undefined),

@@ -7,6 +7,7 @@ import type { DateTimePickerProps } from './types/dateTimePicker';
 import type { DocumentAccess } from './types/documentAccess';
 import type { ImageStore } from './types/imageStore';
 import type { SpeechRecognizer } from './types/speechRecognizer';
+import type { TimerAudio } from './types/timerAudio';
 import type { TokenStore } from './types/tokenStore';
 import type { VideoPlayerProps } from './types/videoPlayer';
 
@@ -17,6 +18,7 @@ export interface Services {
   tokenStore: TokenStore;
   imageStore: ImageStore;
   speechRecognizer: SpeechRecognizer;
+  timerAudio: TimerAudio;
   documentAccess: DocumentAccess;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

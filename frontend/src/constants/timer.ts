@@ -1,0 +1,43 @@
+export interface TimerSettings {
+  rounds: number;
+  workSec: number;
+  restSec: number;
+  /** The time from the warning bell to the end of a round. 0 means no warning. */
+  warnSec: number;
+}
+
+export interface TimerPreset extends TimerSettings {
+  id: string;
+  name: string;
+}
+
+export type BellType = 'start' | 'warning' | 'end';
+
+/** `warning` is the last part of a round. Each phase is also the name of its colour. */
+export type TimerPhase = 'work' | 'warning' | 'rest';
+
+export const PHASE_LABELS: Record<TimerPhase, string> = {
+  work: 'Work',
+  warning: 'Warning',
+  rest: 'Rest',
+};
+
+export const TIMER_LIMITS: Record<keyof TimerSettings, { min: number; max: number }> = {
+  rounds: { min: 1, max: 50 },
+  workSec: { min: 10, max: 1800 },
+  restSec: { min: 0, max: 600 },
+  warnSec: { min: 0, max: 1799 },
+};
+
+export const DEFAULT_TIMER_SETTINGS: TimerSettings = {
+  rounds: 5,
+  workSec: 300,
+  restSec: 60,
+  warnSec: 30,
+};
+
+export const BUILT_IN_PRESETS: TimerPreset[] = [
+  { id: 'sparring', name: 'Sparring 5×5', ...DEFAULT_TIMER_SETTINGS },
+  { id: 'competition', name: 'Comp 3×6', rounds: 3, workSec: 360, restSec: 180, warnSec: 60 },
+  { id: 'drills', name: 'Drills 10×1', rounds: 10, workSec: 60, restSec: 15, warnSec: 10 },
+];

@@ -1,0 +1,72 @@
+import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
+import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
+
+import type { TimerSettings } from '@/constants/timer';
+
+import { getTimerPosition } from './timerPosition';
+
+/** Only the user's actions change a run. Its position follows from these timestamps. */
+export interface TimerRun {
+  name: string;
+  settings: TimerSettings;
+  startedAtMs: number;
+  /** The start of the current pause. */
+  pausedAtMs: number | null;
+  /** The total length of the pauses that have ended. */
+  pausedMs: number;
+  skippedWorkMs: number;
+  skippedRestMs: number;
+}
+
+export function createRun(name: string, settings: TimerSettings, nowMs: number): TimerRun {
+  return {
+    name,
+    settings,
+    startedAtMs: nowMs,
+    pausedAtMs: null,
+    pausedMs: 0,
+    skippedWorkMs: 0,
+    skippedRestMs: 0,
+  };
+}
+
+export function isRunPaused(run: TimerRun): boolean {
+  return run.pausedAtMs !== null;
+}
+
+/** Returns the offset into the schedule. It keeps growing after the end of the run. */
+export function getRunOffsetMs(run: TimerRun, nowMs: number): number {
+  const elapsedMs = (run.pausedAtMs ?? nowMs) - run.startedAtMs - run.pausedMs;
+  // The system clock can be set back.
+  return Math.max(0, elapsedMs + run.skippedWorkMs + run.skippedRestMs);
+}
+
+export function isRunFinished(run: TimerRun, nowMs: number): boolean {
+  const offsetSec = millisecondsToSeconds(getRunOffsetMs(run, nowMs));
+  return getTimerPosition(run.settings, offsetSec).isFinished;
+}
+
+export function applyPause(run: TimerRun, nowMs: number): TimerRun {
+  return isRunPaused(run) || isRunFinished(run, nowMs) ? run : { ...run, pausedAtMs: nowMs };
+}
+
+export function applyResume(run: TimerRun, nowMs: number): TimerRun {
+  if (run.pausedAtMs === null) return run;
+  return { ...run, pausedAtMs: null, pausedMs: run.pausedMs + nowMs - run.pausedAtMs };
+}
+
+/** Moves to the start of the next round or rest, or to the end of the run. */
+export function applySkip(run: TimerRun, nowMs: number): TimerRun {
+  const offsetMs = getRunOffsetMs(run, nowMs);
+  const offsetSec = millisecondsToSeconds(offsetMs);
+  const { phase, periodRemainingSec, isFinished } = getTimerPosition(run.settings, offsetSec);
+  if (isFinished) return run;
+
+  const skippedMs = secondsToMilliseconds(offsetSec + periodRemainingSec) - offsetMs;
+  const nextRun =
+    phase === 'rest'
+      ? { ...run, skippedRestMs: run.skippedRestMs + skippedMs }
+      : { ...run, skippedWorkMs: run.skippedWorkMs + skippedMs };
+  // A finished run is never paused.
+  return isRunFinished(nextRun, nowMs) ? applyResume(nextRun, nowMs) : nextRun;
+}
