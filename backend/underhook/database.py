@@ -4,6 +4,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from pydantic_core import from_json
 from sqlalchemy import URL, DateTime, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
@@ -44,6 +45,7 @@ def create_database_engine(database_url: str, *, autocommit: bool = False) -> As
         pool_size=POOL_SIZE,
         max_overflow=0,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SEC, "options": SESSION_OPTIONS},
+        json_deserializer=from_json,
         # Statement parameters contain user data, which must not reach a log.
         hide_parameters=True,
     )

@@ -1,7 +1,4 @@
-"""The `data` of each entity: the app's columns, without sync metadata and derived columns.
-
-Stored records are read through these models too, so a stricter rule needs a data migration.
-"""
+"""The `data` of each entity: the app's columns, without sync metadata and derived columns."""
 
 from typing import Annotated, Literal
 

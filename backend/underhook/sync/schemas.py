@@ -1,6 +1,6 @@
 from typing import Annotated, Literal
 
-from pydantic import Field, PlainValidator, ValidationError
+from pydantic import Field, PlainValidator, SerializeAsAny, SkipValidation, ValidationError
 
 from underhook.errors import format_validation_errors
 from underhook.schemas import ApiModel
@@ -52,6 +52,7 @@ class SyncRequest(ApiModel):
 
 class SyncResponse(ApiModel):
     cursor: int
-    records: list[SyncRecord]
+    # Not validated again, so that a rule added in a later release cannot fail a restore.
+    records: list[SerializeAsAny[SkipValidation[SyncRecord]]]
     rejected_records: list[RejectedRecord]
     has_more: bool

@@ -26,6 +26,22 @@ class MergeResult:
     rejected: list[RejectedRecord] = field(default_factory=list)
 
 
+def build_stored_record(record: Record, revision: int) -> StoredRecord:
+    data = None if record.data is None else record.data.model_dump(by_alias=True)
+    size_bytes = ROW_OVERHEAD_BYTES + len(to_json(data))
+    return StoredRecord(record.entity, record.id, record.updated_at, data, revision, size_bytes)
+
+
+def serialize_record(record: StoredRecord) -> dict[str, object]:
+    return {
+        "entity": record.entity,
+        "id": record.id,
+        "updatedAt": record.updated_at,
+        "deleted": record.data is None,
+        "data": record.data,
+    }
+
+
 def merge_records(
     account: LockedAccount,
     quota: Quota,
@@ -36,19 +52,20 @@ def merge_records(
     result = MergeResult()
     current_records = {stored.key: stored for stored in stored_records}
     for record in submitted_records:
-        key = RecordKey(record.entity, record.id)
+        key = (record.entity, record.id)
         current = current_records.get(key)
-        if current and current.record.updated_at >= record.updated_at:
+        if current and current.updated_at >= record.updated_at:
             result.retained[key] = current
             continue
-        size_bytes = ROW_OVERHEAD_BYTES + len(to_json(record.data))
-        candidate = StoredRecord(record, account.revision + 1, size_bytes)
+        candidate = build_stored_record(record, account.revision + 1)
         change = candidate.usage - current.usage if current else candidate.usage
         try:
             account.usage = quota.apply_change(account.usage, change)
         except AccountFullError as error:
             result.rejected.append(
-                RejectedRecord(entity=key.entity, id=key.id, code="account_full", reason=str(error))
+                RejectedRecord(
+                    entity=record.entity, id=record.id, code="account_full", reason=str(error)
+                )
             )
             continue
         account.revision = candidate.revision
@@ -82,7 +99,7 @@ async def exchange_records(
     returned_records = {stored.key: stored for stored in page} | result.retained
     return SyncResponse(
         cursor=encode_cursor(account, last_revision),
-        records=[stored.record for stored in returned_records.values()],
+        records=[serialize_record(stored) for stored in returned_records.values()],
         rejected_records=invalid_records + result.rejected,
         has_more=last_revision < account.revision,
     )
