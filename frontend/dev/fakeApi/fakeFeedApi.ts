@@ -6,14 +6,22 @@ export interface FakeFeedApi extends FeedApi {
   channels: Channel[];
   /** Newest first. */
   videos: Video[];
+  /** Every request fails while this is false. */
+  isReachable: boolean;
+}
+
+function assertReachable({ isReachable }: FakeFeedApi): void {
+  if (!isReachable) throw new Error('Network Error');
 }
 
 export function createFakeFeedApi(): FakeFeedApi {
   return {
     channels: [],
     videos: [],
+    isReachable: true,
 
     async getFeedPage({ section, cursor, limit = 20, q, channelId }) {
+      assertReachable(this);
       const matches = this.videos.filter(
         (video) =>
           video.section === section &&
@@ -29,10 +37,12 @@ export function createFakeFeedApi(): FakeFeedApi {
     },
 
     async listChannels(section) {
+      assertReachable(this);
       return this.channels.filter((channel) => channel.section === section);
     },
 
     async getVideo(videoId) {
+      assertReachable(this);
       const video = this.videos.find(({ id }) => id === videoId);
       if (!video) throw new Error(`No video with videoId ${videoId}`);
       return video;

@@ -23,3 +23,15 @@ export function buildVideo(overrides = {}) {
     ...overrides,
   };
 }
+
+/** Returns "Video 1" to "Video `count`", newest first and an hour apart. */
+export function buildVideos(count, overrides = {}) {
+  return Array.from({ length: count }, (_, index) =>
+    buildVideo({
+      id: `video-${index + 1}`,
+      title: `Video ${index + 1}`,
+      publishedAt: new Date(Date.UTC(2027, 0, 5, -index)).toISOString(),
+      ...overrides,
+    }),
+  );
+}

@@ -1,12 +1,20 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { type ReactElement, useCallback } from 'react';
+import { RefreshControl } from 'react-native';
 
-import { useFeedPages } from '@/hooks/feed/useFeedPages';
-import type { Section } from '@/types/api';
+import { COLORS } from '@/constants/theme';
+import { useFeed } from '@/hooks/feed/useFeed';
+import { useChannels } from '@/hooks/feed/useFeedCache';
+import { useFeedSelection } from '@/hooks/feed/useFeedSelection';
+import type { Section, Video } from '@/types/api';
 
+import { EmptyFeed } from './EmptyFeed';
+import { FeedControls } from './FeedControls';
+import { FeedFooter } from './FeedFooter';
 import { VideoCard } from './VideoCard';
-import { EmptyState } from '../ui/EmptyState';
+import { Banner } from '../ui/Banner';
+import { IconButton } from '../ui/IconButton';
 import { List } from '../ui/List';
-import { QueryView } from '../ui/QueryView';
 import { TabScreen } from '../ui/Screen';
 
 const HEADINGS: Record<Section, { overline: string; title: string }> = {
@@ -15,24 +23,60 @@ const HEADINGS: Record<Section, { overline: string; title: string }> = {
 };
 
 export function FeedScreen({ section }: { section: Section }): ReactElement {
-  const query = useFeedPages(section);
+  const selection = useFeedSelection(section);
+  const feed = useFeed(section, selection.filter);
+  const channels = useChannels(section).data;
+
+  const renderItem = useCallback(
+    ({ item }: { item: Video }) => (
+      <VideoCard
+        video={item}
+        avatarUrl={channels?.find(({ id }) => id === item.channelId)?.avatarUrl ?? null}
+      />
+    ),
+    [channels],
+  );
+
+  function openChannels(): void {
+    router.navigate({ pathname: '/channels', params: { section } });
+  }
+
   return (
-    <TabScreen {...HEADINGS[section]}>
+    <TabScreen
+      {...HEADINGS[section]}
+      actions={<IconButton icon="people" label="Channels" onPress={openChannels} />}
+    >
+      {feed.status === 'offline' && (
+        <Banner
+          icon="cloud-offline"
+          message="Offline – showing saved feed"
+          action={{ label: 'Retry', onPress: feed.refreshFeed }}
+        />
+      )}
       <List
-        data={query.data}
+        testID="feed-list"
+        data={feed.videos}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <VideoCard video={item} />}
-        refreshing={query.isRefetching}
-        onRefresh={() => query.refetch()}
-        onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+        renderItem={renderItem}
+        scrollResetKey={JSON.stringify(selection.filter)}
+        onEndReached={feed.loadNextPage}
+        onEndReachedThreshold={2}
+        refreshControl={
+          <RefreshControl
+            refreshing={feed.isRefreshing}
+            onRefresh={feed.refreshFeed}
+            tintColor={COLORS.brand}
+            colors={[COLORS.brand]}
+            progressBackgroundColor={COLORS.control}
+          />
+        }
+        ListHeaderComponent={<FeedControls section={section} selection={selection} />}
         ListFooterComponent={
-          <QueryView
-            query={query}
-            errorTitle="Couldn’t load videos"
-            skeleton={{ rowCount: 2, rowHeight: 280 }}
-          >
-            {(videos) => videos.length === 0 && <EmptyState icon="film" title="No videos yet" />}
-          </QueryView>
+          feed.videos.length > 0 ? (
+            <FeedFooter feed={feed} />
+          ) : (
+            <EmptyFeed feed={feed} selection={selection} onOpenChannels={openChannels} />
+          )
         }
       />
     </TabScreen>

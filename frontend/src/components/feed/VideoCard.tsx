@@ -1,33 +1,50 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Video } from '@/types/api';
 import { formatAge } from '@/utils/dateFormat';
+import { formatSeconds } from '@/utils/numberFormat';
 
 import { VideoThumbnail } from './VideoThumbnail';
+import { VideoByline } from './YouTubeAttribution';
 import { Avatar } from '../ui/Avatar';
-import { Card } from '../ui/Card';
+import { PressableCard } from '../ui/Card';
 import { Text } from '../ui/Text';
 
-export function VideoCard({ video }: { video: Video }): ReactElement {
-  return (
-    <Card className="">
-      <VideoThumbnail
-        url={video.thumbnailUrl}
-        durationSec={video.durationSec}
-        className="rounded-t-2xl"
-      />
-      <View className="flex-row items-center gap-3 p-3.5">
-        <Avatar name={video.channelName} />
-        <View className="flex-1">
-          <Text variant="bodyBold" numberOfLines={2}>
-            {video.title}
-          </Text>
-          <Text variant="caption" color="secondary" numberOfLines={1}>
-            {video.channelName} · {formatAge(video.publishedAt, new Date())}
-          </Text>
-        </View>
-      </View>
-    </Card>
-  );
+interface VideoCardProps {
+  video: Video;
+  avatarUrl: string | null;
 }
+
+export const VideoCard = memo(function VideoCard(props: VideoCardProps): ReactElement {
+  const { video, avatarUrl } = props;
+  const { id, title, channelName, durationSec } = video;
+  const ageText = formatAge(video.publishedAt, new Date());
+  const durationText = durationSec ? `, ${formatSeconds(durationSec)}` : '';
+
+  return (
+    <View>
+      <PressableCard
+        aria-label={`Watch ${title}, ${channelName}, ${ageText}${durationText}`}
+        contentClassName=""
+        onPress={() => router.navigate({ pathname: '/video/[id]', params: { id } })}
+      >
+        <VideoThumbnail
+          url={video.thumbnailUrl}
+          durationSec={durationSec}
+          className="rounded-t-2xl"
+        />
+        <View className="min-h-[76px] flex-row items-center gap-3 py-2 pl-3.5 pr-12">
+          <Avatar name={channelName} imageUrl={avatarUrl} />
+          <View className="flex-1">
+            <Text variant="bodyBold" numberOfLines={2}>
+              {title}
+            </Text>
+            <VideoByline channelName={channelName} ageText={ageText} />
+          </View>
+        </View>
+      </PressableCard>
+    </View>
+  );
+});

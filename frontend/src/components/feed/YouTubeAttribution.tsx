@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+// YouTube's terms require attribution wherever its content appears.
+
+interface VideoBylineProps {
+  channelName: string;
+  /** Stays visible when `channelName` is truncated. */
+  ageText?: string;
+}
+
+export function VideoByline({ channelName, ageText }: VideoBylineProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name="logo-youtube" size={13} color="secondary" />
+      <Text variant="caption" color="secondary" numberOfLines={1} className="shrink">
+        {channelName}
+      </Text>
+      {ageText ? (
+        <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.3} className="shrink-0">
+          · {ageText}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function YouTubeAttribution(): ReactElement {
+  return (
+    <View className="flex-row items-center justify-center gap-1.5 py-2">
+      <Icon name="logo-youtube" size={16} color="secondary" />
+      <Text variant="caption" color="secondary">
+        Videos from YouTube
+      </Text>
+    </View>
+  );
+}

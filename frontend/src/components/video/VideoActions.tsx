@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Linking, View } from 'react-native';
+
+import { useShareText } from '@/hooks/useShareText';
+import { showErrorToast } from '@/store/toastStore';
+
+import { Chip } from '../ui/Chip';
+
+interface VideoActionsProps {
+  url: string;
+  title: string | undefined;
+}
+
+export function VideoActions({ url, title }: VideoActionsProps): ReactElement {
+  const shareText = useShareText();
+
+  function openInYouTube(): void {
+    Linking.openURL(url).catch(() => showErrorToast('Couldn’t open YouTube on this phone.'));
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Chip
+        icon="share-outline"
+        label="Share"
+        className="grow"
+        onPress={() => shareText(title ? `${title}\n${url}` : url)}
+      />
+      <Chip icon="logo-youtube" label="Open in YouTube" className="grow" onPress={openInYouTube} />
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import type { Section } from '@/types/api';
+
+export const SECTIONS = ['bjj', 'mobility'] as const satisfies Section[];
+
+export const FEED_VIEWS = ['discover', 'following'] as const;
+export type FeedView = (typeof FEED_VIEWS)[number];
+
+export const FEED_VIEW_LABELS: Record<FeedView, string> = {
+  discover: 'Discover',
+  following: 'Following',
+};
+
+export const FEED_PAGE_SIZE = 20;

@@ -1,0 +1,58 @@
+import { useRoute } from 'expo-router';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+
+import type { FeedView } from '@/constants/feed';
+import { useFollows } from '@/store/followStore';
+import type { Channel, Section } from '@/types/api';
+import { resolveChannelSelection } from '@/utils/feed/channelSelection';
+import { buildSearchQuery, type FeedFilter } from '@/utils/feed/feedFilter';
+
+import { useChannels } from './useFeedCache';
+
+interface ControlValues {
+  view: FeedView;
+  searchText: string;
+  channelId: string | null;
+}
+
+export interface FeedSelection extends ControlValues {
+  /** The channels that the current view offers. */
+  channels: Channel[];
+  filter: FeedFilter;
+  updateSelection(changes: Partial<ControlValues>): void;
+}
+
+const INITIAL_VALUES: ControlValues = { view: 'discover', searchText: '', channelId: null };
+
+/** Holds the feed's controls and derives the filter. The route parameter `q` starts a new search. */
+export function useFeedSelection(section: Section): FeedSelection {
+  const [values, setValues] = useState(INITIAL_VALUES);
+  const sectionChannels = useChannels(section).data;
+  const follows = useFollows();
+
+  // Each navigation creates a new `params` object, so a repeated search is noticed too.
+  const { params } = useRoute();
+  const [appliedParams, setAppliedParams] = useState<object>();
+  if (params !== appliedParams) {
+    setAppliedParams(params);
+    if (params && 'q' in params && typeof params.q === 'string') {
+      setValues({ ...INITIAL_VALUES, searchText: params.q });
+    }
+  }
+
+  const { channels, channelId, channelIds } = useMemo(() => {
+    const followedIds =
+      values.view === 'following' ? follows.map((follow) => follow.channelId) : null;
+    return resolveChannelSelection(sectionChannels, followedIds, values.channelId);
+  }, [sectionChannels, follows, values.view, values.channelId]);
+
+  const searchQuery = useDeferredValue(buildSearchQuery(values.searchText));
+  const filter = useMemo(() => ({ searchQuery, channelIds }), [searchQuery, channelIds]);
+
+  const updateSelection = useCallback(
+    (changes: Partial<ControlValues>) => setValues((previous) => ({ ...previous, ...changes })),
+    [],
+  );
+
+  return { ...values, channelId, channels, filter, updateSelection };
+}

@@ -1,0 +1,22 @@
+import { journalEntries } from '@/db/schema/journal';
+import { listSubmissionTotals } from '@/db/statsQueries';
+import type { Section } from '@/types/api';
+import { shiftDay } from '@/utils/dates';
+import { listSearchSuggestions, type SearchSuggestion } from '@/utils/feed/searchSuggestions';
+
+import { useDatabaseQuery } from '../useDatabase';
+import { useToday } from '../useToday';
+
+const RECENT_DAY_COUNT = 30;
+
+export function useSearchSuggestions(section: Section): SearchSuggestion[] {
+  const today = useToday();
+  // An entry may be dated tomorrow.
+  const range = { startDay: shiftDay(today, -RECENT_DAY_COUNT), endDay: shiftDay(today, 1) };
+  const { data: submissionTotals = [] } = useDatabaseQuery({
+    queryKey: ['recentSubmissionTotals', range],
+    tables: [journalEntries],
+    queryFn: (reader) => listSubmissionTotals(reader, range),
+  });
+  return listSearchSuggestions(section, submissionTotals);
+}

@@ -1,0 +1,4 @@
+export function buildVideoUrl(videoId: string, startSec?: number | null): string {
+  const url = `https://www.youtube.com/watch?v=${encodeURIComponent(videoId)}`;
+  return startSec ? `${url}&t=${startSec}s` : url;
+}

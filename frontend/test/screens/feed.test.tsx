@@ -1,0 +1,205 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { buildVideo, buildVideos } from '@test/builders/feed';
+import { buildEntry, buildTechnique } from '@test/builders/journal';
+import {
+  listVideoTitles,
+  pullToRefresh,
+  renderFeedApp,
+  SEARCH_LABEL,
+  toggleCheckbox,
+  toggleFollow,
+} from '@test/feedDevice';
+import {
+  advanceTimers,
+  enterText,
+  flushAsyncWork,
+  pressButton,
+  pressElement,
+  pressTab,
+  selectOption,
+} from '@test/interactions';
+
+const FOLLOW_PROMPT = 'Follow channels to fill this feed';
+
+async function scrollToEnd() {
+  fireEvent(screen.getByTestId('feed-list'), 'endReached');
+  await flushAsyncWork();
+}
+
+async function findVideosFromStats(q) {
+  act(() => router.navigate('/stats'));
+  await flushAsyncWork();
+  act(() => router.dismissTo({ pathname: '/', params: { q } }));
+  await flushAsyncWork();
+}
+
+describe('Discover', () => {
+  it.each([
+    ['/', ['Knee cut basics', 'Armbar defence']],
+    ['/mobility', ['Hip opener']],
+  ])('lists the videos of the section at %s', async (url, expectedTitles) => {
+    await renderFeedApp(url);
+
+    expect(listVideoTitles()).toEqual(expectedTitles);
+  });
+
+  it('shows a duration badge only for a known duration', async () => {
+    await renderFeedApp();
+
+    expect(screen.getByText(/^\d+:\d\d$/)).toHaveTextContent('9:04');
+  });
+
+  it('requests the next 20 videos at the end of the list', async () => {
+    const { feedApi } = await renderFeedApp('/', { videos: buildVideos(25) });
+
+    await scrollToEnd();
+
+    expect(feedApi.getFeedPage.mock.lastCall[0]).toMatchObject({ cursor: '20', limit: 20 });
+  });
+
+  it('shows a new video after a pull to refresh', async () => {
+    const { feedApi } = await renderFeedApp();
+    feedApi.videos = [buildVideo({ id: 'new', title: 'New upload' }), ...feedApi.videos];
+
+    await pullToRefresh();
+
+    expect(listVideoTitles()).toContain('New upload');
+  });
+
+  it('bypasses the HTTP cache on a pull to refresh', async () => {
+    const { feedApi } = await renderFeedApp('/', { videos: buildVideos(45) });
+    await scrollToEnd();
+    feedApi.getFeedPage.mockClear();
+
+    await pullToRefresh();
+
+    expect(feedApi.getFeedPage.mock.calls[0]).toMatchObject([
+      { cursor: undefined },
+      { bypassesHttpCache: true },
+    ]);
+  });
+
+  it('filters by a channel chip', async () => {
+    await renderFeedApp();
+
+    await selectOption('Mat Notes');
+
+    expect(listVideoTitles()).toEqual(['Armbar defence']);
+  });
+});
+
+describe('search', () => {
+  it('sends one request for a burst of keystrokes', async () => {
+    const { feedApi } = await renderFeedApp();
+    feedApi.getFeedPage.mockClear();
+
+    for (const text of ['a', 'ar', 'arm']) {
+      fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), text);
+      await advanceTimers(100);
+    }
+    await flushAsyncWork();
+
+    expect(feedApi.getFeedPage.mock.calls.map(([{ q }]) => q)).toEqual(['arm']);
+  });
+
+  it('offers all videos when nothing matches', async () => {
+    await renderFeedApp();
+    await enterText(SEARCH_LABEL, 'berimbolo');
+
+    await pressButton('Show all videos');
+
+    expect(listVideoTitles()).toHaveLength(2);
+  });
+
+  it('first suggests the submission that the user was recently caught in', async () => {
+    const techniques = [buildTechnique('Toe hold', { concededCount: 2 })];
+    await renderFeedApp('/', { records: { journal_entry: [buildEntry({ techniques })] } });
+    fireEvent(screen.getByLabelText(SEARCH_LABEL), 'focus');
+    await flushAsyncWork();
+
+    await pressElement(screen.getAllByRole('button', { name: /^Search for/ })[0]);
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('Toe hold');
+  });
+
+  it('runs a search from another screen in Discover without a channel filter', async () => {
+    await renderFeedApp();
+    await toggleFollow('Guard Lab');
+    await pressTab('Following');
+    await selectOption('Guard Lab');
+
+    await findVideosFromStats('Armbar');
+
+    expect(listVideoTitles()).toEqual(['Armbar defence']);
+  });
+
+  it('runs the same search from another screen twice', async () => {
+    await renderFeedApp('/more');
+    await findVideosFromStats('Armbar');
+    await pressButton('Clear search');
+
+    await findVideosFromStats('Armbar');
+
+    expect(listVideoTitles()).toEqual(['Armbar defence']);
+  });
+
+  it('does not repeat a search from another screen after a change of tab', async () => {
+    await renderFeedApp();
+    await findVideosFromStats('Armbar');
+    await pressButton('Clear search');
+
+    await toggleFollow('Guard Lab');
+    await pressTab('Journal');
+    await pressTab('Train');
+
+    expect(listVideoTitles()).toHaveLength(2);
+  });
+});
+
+describe('Following', () => {
+  it('acceptance 6: shows the prompt until a followed channel has videos', async () => {
+    await renderFeedApp();
+    await toggleFollow('Open Mat');
+    await pressTab('Following');
+    expect(screen.getByText(FOLLOW_PROMPT)).toBeOnTheScreen();
+
+    await pressButton('Browse channels');
+    await toggleCheckbox('Follow Guard Lab');
+    await pressButton('Back');
+
+    expect(listVideoTitles()).toEqual(['Knee cut basics']);
+  });
+
+  it('makes no request without follows', async () => {
+    const { feedApi } = await renderFeedApp();
+    feedApi.getFeedPage.mockClear();
+
+    await pressTab('Following');
+    await pullToRefresh();
+
+    expect(feedApi.getFeedPage).not.toHaveBeenCalled();
+  });
+
+  it('drops the videos of a selected channel when it is unfollowed', async () => {
+    await renderFeedApp();
+    await toggleFollow('Guard Lab');
+    await pressTab('Following');
+    await selectOption('Guard Lab');
+
+    await toggleFollow('Guard Lab');
+
+    expect(screen.getByText(FOLLOW_PROMPT)).toBeOnTheScreen();
+  });
+
+  it('keeps follows after a restart', async () => {
+    const { launchApp } = await renderFeedApp();
+    await toggleFollow('Mat Notes');
+
+    await launchApp('/');
+    await pressTab('Following');
+
+    expect(listVideoTitles()).toEqual(['Armbar defence']);
+  });
+});
