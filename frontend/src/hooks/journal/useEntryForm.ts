@@ -5,6 +5,7 @@ import { type Control, useForm, type UseFormReturn } from 'react-hook-form';
 import { saveEntries } from '@/db/journalQueries';
 import { playHaptic } from '@/services/haptics';
 import { discardEntryDraft, saveEntryDraft } from '@/store/entryDraftStore';
+import { showToast } from '@/store/toastStore';
 import {
   convertFormValuesToEntry,
   entryFormSchema,
@@ -44,6 +45,7 @@ export function useEntryForm(source: EntryFormSource, onSaved: () => void): Entr
       onSuccess() {
         discardEntryDraft(entryId);
         playHaptic('success');
+        showToast('Session saved');
         onSaved();
       },
     },

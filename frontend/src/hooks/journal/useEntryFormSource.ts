@@ -22,12 +22,20 @@ export interface EntryFormSource {
 
 export type EntryFormTarget = { entryId: string } | { prefill: EntryPrefill };
 
-async function loadNewEntrySource(reader: Reader, prefill: EntryPrefill): Promise<EntryFormSource> {
+function findDraft(target: EntryFormTarget): EntryDraft | undefined {
+  const drafts = listEntryDrafts();
+  if ('entryId' in target) return drafts.find(({ entryId }) => entryId === target.entryId);
+  // A prefilled entry is another session, so it leaves an unfinished draft for later.
+  return Object.keys(target.prefill).length > 0 ? undefined : drafts.find(({ isNew }) => isNew);
+}
+
+async function loadNewEntrySource(
+  reader: Reader,
+  prefill: EntryPrefill,
+  draft: EntryDraft | undefined,
+): Promise<EntryFormSource> {
   const now = new Date();
   const template = await findTemplateEntry(reader, prefill.day ?? getLocalDay(now));
-  // A prefilled entry is another session, so it leaves an unfinished draft for later.
-  const hasPrefill = Object.keys(prefill).length > 0;
-  const draft = hasPrefill ? undefined : listEntryDrafts().find(({ isNew }) => isNew);
   return {
     entryId: draft?.entryId ?? randomUUID(),
     savedEntry: null,
@@ -39,15 +47,12 @@ async function loadNewEntrySource(reader: Reader, prefill: EntryPrefill): Promis
 async function loadSavedEntrySource(
   reader: Reader,
   entryId: string,
+  draft: EntryDraft | undefined,
 ): Promise<EntryFormSource | null> {
   const savedEntry = await findEntry(reader, entryId);
-  if (!savedEntry) return null;
-  return {
-    entryId,
-    savedEntry,
-    initialValues: convertEntryToFormValues(savedEntry),
-    draft: listEntryDrafts().find((draft) => draft.entryId === entryId),
-  };
+  // A draft outlives an entry that another device has deleted.
+  if (!savedEntry) return draft ? loadNewEntrySource(reader, {}, draft) : null;
+  return { entryId, savedEntry, initialValues: convertEntryToFormValues(savedEntry), draft };
 }
 
 /** Loads once per mount, so that no later write resets the form. Null means no such entry. */
@@ -59,7 +64,7 @@ export function useEntryFormSource(
     tables: [],
     queryFn: (reader) =>
       'entryId' in target
-        ? loadSavedEntrySource(reader, target.entryId)
-        : loadNewEntrySource(reader, target.prefill),
+        ? loadSavedEntrySource(reader, target.entryId, findDraft(target))
+        : loadNewEntrySource(reader, target.prefill, findDraft(target)),
   });
 }
