@@ -1,0 +1,169 @@
+import { screen } from '@testing-library/react-native';
+
+import { deleteEntry, listEntries } from '@/db/journalQueries';
+import { buildEntry, buildTechnique } from '@test/builders/journal';
+import { enterText, pickDateTime, pressButton } from '@test/interactions';
+import { renderApp } from '@test/testDevice';
+
+const SAVED_ENTRY = buildEntry({
+  partner: 'João',
+  notes: 'Saved notes',
+  techniques: [buildTechnique('Kimura')],
+});
+
+let device;
+
+const getNewestEntry = async () => (await listEntries(device.database))[0];
+
+beforeEach(async () => {
+  device = await renderApp('/journal', { records: { journal_entry: [SAVED_ENTRY] } });
+});
+
+describe('a new entry', () => {
+  beforeEach(() => pressButton('Add session'));
+
+  it('acceptance 2: a duration of 0 blocks Save', async () => {
+    await enterText('Duration in minutes', '0');
+
+    await pressButton('Save session');
+
+    expect(screen.getByText('Duration must be 1–600 minutes')).toBeOnTheScreen();
+    expect(await listEntries(device.database)).toEqual([SAVED_ENTRY]);
+  });
+
+  it('takes a picked date and time', async () => {
+    await pickDateTime('Date', new Date(2027, 0, 6));
+    await pickDateTime('Time', new Date(2027, 0, 6, 7, 15));
+
+    await pressButton('Save session');
+
+    expect((await getNewestEntry()).startedAt).toMatch(/^2027-01-06T07:15:00/);
+  });
+
+  it('adds a suggested partner to the typed ones', async () => {
+    await enterText('Partner', 'Sam, jo');
+
+    await pressButton('Add João');
+
+    expect(screen.getByLabelText('Partner')).toHaveDisplayValue('Sam, João');
+  });
+
+  it('counts a submission that was found by its alias', async () => {
+    await pressButton('Add technique');
+    await enterText('Search or type your own', 'mata leão');
+    await pressButton('Rear naked choke');
+    await pressButton('Increase Rear naked choke caught in');
+
+    await pressButton('Save session');
+
+    expect((await getNewestEntry()).techniques).toEqual([
+      { name: 'Rear naked choke', landedCount: 0, concededCount: 1 },
+    ]);
+  });
+
+  it('takes a custom technique', async () => {
+    await pressButton('Add technique');
+    await enterText('Search or type your own', 'Sam’s special');
+    await pressButton('Use “Sam’s special”');
+
+    await pressButton('Save session');
+
+    expect((await getNewestEntry()).techniques).toEqual([buildTechnique('Sam’s special')]);
+  });
+
+  it('offers recent techniques first', async () => {
+    await pressButton('Add technique');
+
+    const [firstMatch] = screen.getAllByRole('button', { name: /^(Armbar|Kimura)$/ });
+    expect(firstMatch).toHaveAccessibleName('Kimura');
+  });
+
+  it('is saved by a second try after a failed write', async () => {
+    await enterText('Notes', 'Hard rounds');
+    device.connection.failurePattern = /insert into "journal_entry"/;
+    await pressButton('Save session');
+    expect(screen.getByText('Not saved yet. What you entered is still here.')).toBeOnTheScreen();
+
+    device.connection.failurePattern = null;
+    await pressButton('Save session');
+
+    expect((await getNewestEntry()).notes).toBe('Hard rounds');
+  });
+});
+
+describe('the draft of a new entry', () => {
+  beforeEach(async () => {
+    await pressButton('Add session');
+    await enterText('Notes', 'Half written');
+  });
+
+  it('survives closing the form', async () => {
+    await pressButton('Close');
+
+    await pressButton('Add session');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Half written');
+  });
+
+  it('survives process termination', async () => {
+    await device.launchApp('/journal');
+
+    await pressButton('Continue');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Half written');
+  });
+
+  it('can be discarded', async () => {
+    await device.launchApp('/entry/new');
+    await pressButton('Discard draft');
+
+    await device.launchApp('/entry/new');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
+  });
+
+  it('is removed by Save', async () => {
+    await pressButton('Save session');
+
+    await pressButton('Add session');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
+  });
+
+  it('is kept when another feature logs a prefilled session', async () => {
+    await device.launchApp('/entry/new?durationMin=25');
+    await pressButton('Save session');
+
+    await device.launchApp('/entry/new');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Half written');
+  });
+});
+
+describe('the draft of a saved entry', () => {
+  beforeEach(async () => {
+    await pressButton(/^Gi Class/);
+    await enterText('Notes', 'Edited notes');
+    await pressButton('Close');
+  });
+
+  it('leaves the saved entry unchanged', async () => {
+    expect(await getNewestEntry()).toEqual(SAVED_ENTRY);
+  });
+
+  it('changes only the edited field when it is continued and saved', async () => {
+    await pressButton('Continue');
+
+    await pressButton('Save session');
+
+    expect(await listEntries(device.database)).toEqual([{ ...SAVED_ENTRY, notes: 'Edited notes' }]);
+  });
+
+  it('outlives the deletion of the entry on another device', async () => {
+    await device.database.runTransaction((transaction) => deleteEntry(transaction, SAVED_ENTRY.id));
+
+    await pressButton('Continue');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Edited notes');
+  });
+});
