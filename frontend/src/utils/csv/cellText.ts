@@ -1,0 +1,25 @@
+import { normalizeText } from '../text';
+
+/** Includes the apostrophe, so that escaping is reversible. */
+export const FORMULA_PATTERN = /^[=+\-@\t\r']/;
+
+// Longer than any header, date, time, duration or class title. It bounds the work of each pattern.
+const MAX_MATCHED_LENGTH = 200;
+
+/** Removes the apostrophe that an export puts before formula-like text. */
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA_PATTERN.test(text.slice(1)) ? text.slice(1) : text;
+}
+
+/** Returns `text` in the form that patterns match: lower case, plain hyphens and single spaces. */
+export function normalizeCell(text: string): string {
+  return normalizeText(text.slice(0, MAX_MATCHED_LENGTH))
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[\s\u200b-\u200f_]+/g, ' ')
+    .trim();
+}
+
+/** Returns whether `text` is a mark that people and databases write for "no value". */
+export function isPlaceholder(text: string): boolean {
+  return /^(?:[-–—?]+|#?n\/?a|none|null|nan)$/i.test(text);
+}

@@ -1,0 +1,140 @@
+import { normalizeCell } from './cellText';
+import type { DurationUnit } from './csvOptions';
+
+export type ColumnRole =
+  | 'date'
+  | 'startTime'
+  | 'endTime'
+  | 'utcOffset'
+  | 'duration'
+  | 'category'
+  | 'sessionType'
+  | 'title'
+  | 'status'
+  | 'partner'
+  | 'techniques'
+  | 'notes'
+  | 'unknown';
+
+export interface Column {
+  header: string;
+  role: ColumnRole;
+  /** The unit that the header names, as in "Duration (min)". */
+  unit?: DurationUnit;
+}
+
+/** A cell that is not empty. */
+export interface Cell {
+  column: Column;
+  text: string;
+}
+
+interface HeaderRule {
+  role: ColumnRole;
+  pattern: RegExp;
+  /** The rule also applies when another column already has the role. */
+  isRepeatable?: boolean;
+}
+
+const UNIT_WORDS = 'h|hrs?|hours?|m|mins?|minutes?|s|secs?|seconds?';
+const UNIT_SUFFIX = `( in)?( (decimal )?(${UNIT_WORDS}|decimal)| h?h mm( ss)?)`;
+const START_PATTERN = /^((start(s|ed)?|begins?|check(ed)? ?in) ?(time|at)?|time in|from)$/;
+const QUALIFIER_PATTERN = /^(session|training|class|workout|activity|event|lesson) (?=\w\w)/;
+
+// An earlier rule takes precedence, so "Date" is the date even beside "Timestamp" or "Day".
+const HEADER_RULES: HeaderRule[] = [
+  { role: 'date', pattern: /^(start )?dates?$/ },
+  {
+    role: 'date',
+    pattern:
+      /^(?!.*\b(end|birth|creat|updat|modif|book|join|expir|export|promot)).*\bdate(time)?\b/,
+  },
+  { role: 'date', pattern: /^(when|time ?stamp|datum|data|fecha)$/ },
+  { role: 'date', pattern: /^day$/ },
+  { role: 'date', pattern: START_PATTERN },
+  { role: 'startTime', pattern: START_PATTERN },
+  { role: 'startTime', pattern: /^(time( of day| 24 ?h| h?h mm| local)?|hour|hora|uhrzeit)$/ },
+  {
+    role: 'endTime',
+    pattern: /^((end(s|ed)?|finish(ed)?|stop|check(ed)? ?out) ?(time|at)?|time out|to|until)$/,
+  },
+  { role: 'endTime', pattern: /^end date( ?time)?$/ },
+  { role: 'utcOffset', pattern: /^((utc|gmt|time ?zone) )?offset$/ },
+  {
+    role: 'duration',
+    pattern: new RegExp(
+      `^((duration|dur|length|how long|dauer|duracao|duracion|(mat|elapsed) time)(${UNIT_SUFFIX})?` +
+        `|time (spent|trained|on (the )?mats?)(${UNIT_SUFFIX})?|time${UNIT_SUFFIX}` +
+        '|(mat )?(hrs?|hours|mins?|minutes|seconds)( trained| on (the )?mats?)?)$',
+    ),
+    isRepeatable: true,
+  },
+  // Beside another duration column, this is a running total.
+  { role: 'duration', pattern: /^total (time|duration|hrs|hours|mins?|minutes)\b/ },
+  { role: 'category', pattern: /^(category|categoria|gi (or )?no ?gi)$/ },
+  { role: 'category', pattern: /^(style|discipline|sport|(martial )?art|uniform|attire)$/ },
+  { role: 'sessionType', pattern: /^(type( of \w+)?|kind|format|tipo)$/ },
+  {
+    role: 'title',
+    pattern:
+      /^(class|session|training|workout|activity|event|lesson|program(me)?|course|title|subject|style|discipline)$/,
+    isRepeatable: true,
+  },
+  {
+    role: 'status',
+    pattern: /^(record type|(\w+ )?status|attended|attendance|present|trained)$/,
+    isRepeatable: true,
+  },
+  {
+    role: 'partner',
+    pattern: /^((sparring |rolling )?(partner|opponent)( ?s| names?| \d)?|(\w+ed )?with)$/,
+    isRepeatable: true,
+  },
+  { role: 'techniques', pattern: /^(technique( ?s)?|moves?)( learned| drilled| covered)?$/ },
+  {
+    role: 'notes',
+    pattern: /^(notes?|comments?|description|details|remarks|summary|journal|notas|notizen)$/,
+    isRepeatable: true,
+  },
+];
+
+/** "sessionDuration (min)" gives "duration min", and "Class name" gives "class". */
+function normalizeHeader(header: string): string {
+  return normalizeCell(header.replace(/([a-z])([A-Z])/g, '$1 $2'))
+    .replace(/[^a-z\d]+/g, ' ')
+    .trim()
+    .replace(/ name$/, '')
+    .replace(QUALIFIER_PATTERN, '');
+}
+
+function findHeaderUnit(name: string): DurationUnit | undefined {
+  if (/\b(h|hrs?|hours?)\b/.test(name)) return 'hours';
+  if (/\b(m|mins?|minutes?)\b/.test(name)) return 'minutes';
+  return /\b(s|secs?|seconds?)\b/.test(name) ? 'seconds' : undefined;
+}
+
+export function identifyColumns(headers: string[]): Column[] {
+  const columns = headers.map((header): Column & { name: string } => {
+    const name = normalizeHeader(header);
+    return { header, name, role: 'unknown', unit: findHeaderUnit(name) };
+  });
+  for (const { role, pattern, isRepeatable } of HEADER_RULES) {
+    for (const column of columns) {
+      if (column.role !== 'unknown' || !pattern.test(column.name)) continue;
+      if (isRepeatable || findColumnIndex(columns, role) === -1) column.role = role;
+    }
+  }
+  return columns.map(({ header, role, unit }) => ({ header, role, unit }));
+}
+
+export function findColumnIndex(columns: Column[], role: ColumnRole): number {
+  return columns.findIndex((column) => column.role === role);
+}
+
+export function findCell(cells: Cell[], role: ColumnRole): Cell | undefined {
+  return cells.find(({ column }) => column.role === role);
+}
+
+export function filterCells(cells: Cell[], role: ColumnRole): Cell[] {
+  return cells.filter(({ column }) => column.role === role);
+}

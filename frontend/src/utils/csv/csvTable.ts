@@ -1,0 +1,125 @@
+import Papa from 'papaparse';
+
+import { formatNumber } from '../numberFormat';
+import { unescapeFormula } from './cellText';
+import { type Column, findColumnIndex, identifyColumns } from './columns';
+import { CsvFileError } from './csvErrors';
+import { splitDateCell } from './dateCell';
+import { ENCODING_MESSAGE } from './readCsvText';
+
+const MAX_ROW_COUNT = 50_000;
+const MAX_COLUMN_COUNT = 500;
+const HEADER_SEARCH_ROW_COUNT = 50;
+const DELIMITERS = [',', ';', '\t', '|'];
+
+export interface CsvRow {
+  /** As a spreadsheet numbers it: from 1, counting title and empty rows. */
+  rowNumber: number;
+  /** Trimmed, and without the empty cells at the end. */
+  cellTexts: string[];
+}
+
+export interface CsvTable {
+  columns: Column[];
+  headerRowNumber: number;
+  /** Every row except the header, titles and empty rows. */
+  rows: CsvRow[];
+}
+
+interface Header {
+  delimiter: string;
+  newline: '\r' | '\n';
+  rowNumber: number;
+  columns: Column[];
+}
+
+function cleanCells(rawTexts: string[]): string[] {
+  const cellTexts = rawTexts.map((text) => unescapeFormula(text.trim()));
+  while (cellTexts.at(-1) === '') cellTexts.pop();
+  return cellTexts;
+}
+
+function hasDate(cellTexts: string[], columns: Column[]): boolean {
+  return splitDateCell(cellTexts[findColumnIndex(columns, 'date')] ?? '') !== null;
+}
+
+export function countKnownColumns(columns: Column[]): number {
+  return columns.filter(({ role }) => role !== 'unknown').length;
+}
+
+/** Returns the columns if `cellTexts` is a header: it names a date column and holds no date. */
+export function readHeaderRow(cellTexts: string[]): Column[] | null {
+  const headers = cellTexts.slice(0, MAX_COLUMN_COUNT).map((text) => text.trim());
+  const columns = identifyColumns(headers);
+  return findColumnIndex(columns, 'date') === -1 || headers.some(splitDateCell) ? null : columns;
+}
+
+function listHeaderCandidates(text: string, delimiter: string): Header[] {
+  // Fast mode would split the whole text into lines, despite `preview`.
+  const { data, meta } = Papa.parse<string[]>(text, {
+    delimiter,
+    preview: HEADER_SEARCH_ROW_COUNT,
+    fastMode: false,
+  });
+  // Splitting at LF also reads CRLF and a mix of both, because cells are trimmed.
+  const newline = meta.linebreak === '\r' ? '\r' : '\n';
+  const candidates: Header[] = [];
+  for (const [index, cellTexts] of data.entries()) {
+    if (candidates.some(({ columns }) => hasDate(cellTexts, columns))) break;
+    const columns = readHeaderRow(cellTexts);
+    if (columns) candidates.push({ delimiter, newline, rowNumber: index + 1, columns });
+  }
+  return candidates;
+}
+
+/** The header decides the delimiter: titles and decimal commas mislead papaparse's own guess. */
+function findHeader(text: string): Header {
+  const [header] = DELIMITERS.flatMap((delimiter) => listHeaderCandidates(text, delimiter)).sort(
+    (first, second) =>
+      countKnownColumns(second.columns) - countKnownColumns(first.columns) ||
+      second.rowNumber - first.rowNumber ||
+      second.columns.length - first.columns.length,
+  );
+  if (!header) {
+    throw new CsvFileError(
+      'No Date column was found. Add a first row that names the columns, such as Date, Category and Minutes.',
+    );
+  }
+  return header;
+}
+
+/** Splits `text` into its columns and rows, or throws a `CsvFileError`. */
+export function readCsvTable(text: string): CsvTable {
+  if (text.trim() === '') throw new CsvFileError('This file is empty.');
+  // UTF-16 without a byte order mark can be valid UTF-8.
+  if (text.slice(0, 2).includes('\u0000')) throw new CsvFileError(ENCODING_MESSAGE);
+
+  const { delimiter, newline, columns, rowNumber: headerRowNumber } = findHeader(text);
+  const rows: CsvRow[] = [];
+  let rowNumber = 0;
+
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline,
+    step({ data, errors }) {
+      rowNumber += 1;
+      // An unmatched quotation mark joins the following rows into one cell.
+      if (errors.length > 0) {
+        throw new CsvFileError(
+          `Row ${rowNumber} has a stray quotation mark ("). Remove it and choose the file again.`,
+        );
+      }
+      const cellTexts = cleanCells(data);
+      const isTitleOrHeader = rowNumber <= headerRowNumber && !hasDate(cellTexts, columns);
+      if (cellTexts.length > 0 && !isTitleOrHeader) rows.push({ rowNumber, cellTexts });
+      if (rows.length > MAX_ROW_COUNT) {
+        throw new CsvFileError(
+          `This file has more than ${formatNumber(MAX_ROW_COUNT)} rows. Split it and import each part.`,
+        );
+      }
+    },
+  });
+
+  if (rows.length === 0) throw new CsvFileError('This file has column names but no sessions.');
+  return { columns, headerRowNumber, rows };
+}

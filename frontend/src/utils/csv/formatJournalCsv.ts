@@ -1,0 +1,32 @@
+import Papa from 'papaparse';
+
+import { CATEGORY_LABELS, SESSION_TYPE_LABELS } from '@/constants/journal';
+
+import { getTimestampDay, getTimestampTime } from '../dates';
+import { FORMULA_PATTERN } from './cellText';
+import { formatTechniquesCell } from './techniquesCell';
+import type { JournalEntry } from '../journal/journalEntry';
+
+// Without it, Excel reads the file in a legacy encoding.
+const BYTE_ORDER_MARK = '\ufeff';
+
+const CELL_FORMATTERS: Record<string, (entry: JournalEntry) => string | number> = {
+  Date: ({ startedAt }) => getTimestampDay(startedAt),
+  Time: ({ startedAt }) => getTimestampTime(startedAt),
+  Type: ({ sessionType }) => SESSION_TYPE_LABELS[sessionType],
+  Category: ({ category }) => CATEGORY_LABELS[category],
+  'Duration (min)': ({ durationMin }) => durationMin,
+  Partner: ({ partner }) => partner ?? '',
+  Techniques: ({ techniques }) => formatTechniquesCell(techniques),
+  Notes: ({ notes }) => notes,
+  // A spreadsheet would take a bare "+09:00" for a formula.
+  'UTC offset': ({ startedAt }) => `UTC${/[+-]\d\d:\d\d$/.exec(startedAt)?.[0] ?? ''}`,
+};
+
+/** Returns a CSV file from which `parseJournalCsv` restores every field except id and photo. */
+export function formatJournalCsv(entries: JournalEntry[]): string {
+  const formatters = Object.values(CELL_FORMATTERS);
+  const data = entries.map((entry) => formatters.map((formatCell) => formatCell(entry)));
+  const fields = Object.keys(CELL_FORMATTERS);
+  return `${BYTE_ORDER_MARK}${Papa.unparse({ fields, data }, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}

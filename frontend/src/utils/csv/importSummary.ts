@@ -1,0 +1,33 @@
+import { CATEGORIES } from '@/constants/journal';
+
+import { sumBy } from '../arrays';
+import { type DayRange, getTimestampDay } from '../dates';
+import type { JournalEntry } from '../journal/journalEntry';
+import type { CategoryTotal, SessionTotal } from '../stats/totals';
+
+export interface ImportSummary extends SessionTotal {
+  dayRange: DayRange | null;
+  categoryTotals: CategoryTotal[];
+}
+
+/** Returns the first and last day of `entries`, which may be in any order. */
+export function getEntryDayRange(entries: JournalEntry[]): DayRange | null {
+  if (entries.length === 0) return null;
+  const days = entries.map(({ startedAt }) => getTimestampDay(startedAt));
+  return {
+    startDay: days.reduce((earliestDay, day) => (day < earliestDay ? day : earliestDay)),
+    endDay: days.reduce((latestDay, day) => (day > latestDay ? day : latestDay)),
+  };
+}
+
+export function summarizeEntries(entries: JournalEntry[]): ImportSummary {
+  return {
+    sessionCount: entries.length,
+    totalMin: sumBy(entries, ({ durationMin }) => durationMin),
+    dayRange: getEntryDayRange(entries),
+    categoryTotals: CATEGORIES.map((category) => ({
+      category,
+      sessionCount: entries.filter((entry) => entry.category === category).length,
+    })).filter(({ sessionCount }) => sessionCount > 0),
+  };
+}

@@ -1,0 +1,105 @@
+import {
+  type Category,
+  CATEGORY_LABELS,
+  SESSION_TYPE_LABELS,
+  type SessionType,
+} from '@/constants/journal';
+
+import { normalizeCell } from './cellText';
+import { type Cell, filterCells } from './columns';
+import { CsvRowError, quoteCell } from './csvErrors';
+
+export interface SessionLabels {
+  /** Null if the row names no category, or several in one cell. */
+  category: Category | null;
+  sessionType: SessionType;
+  /** The cells that say more than the category and type, such as "Beginners No-Gi". */
+  unusedCells: Cell[];
+}
+
+interface Label {
+  cell: Cell;
+  /** Normalised words, separated by single spaces. */
+  words: string;
+}
+
+const CATEGORY_PATTERNS: [Category, RegExp][] = [
+  ['gi', /\b(gi|kimono)\b/],
+  ['nogi', /\bnogi\b/],
+  ['wrestling', /\bwrestl(e|ing)\b/],
+  ['mma', /\b(mma|mixed martial arts)\b/],
+  ['judo', /\bjudo\b/],
+];
+
+// The first match counts: a "private class" is private, and a "competition class" is a class.
+const SESSION_TYPE_PATTERNS: [SessionType, RegExp][] = [
+  ['open_mat', /\bopen ?mats?\b/],
+  ['private', /\b(privates?|(1|one) (on|to) (1|one))\b/],
+  ['class', /\b(class|lesson)\b/],
+  ['roll', /\b(rolls?|rolling|spar|sparring|randori)\b/],
+  ['other', /\b(seminar|competition|tournament|camp)\b/],
+];
+
+const NO_GI_PATTERN = /\b(no|non|not|without|sem) ?(gi|kimono)\b/g;
+const ATTENDED_PATTERN =
+  /^(attend(ed|ance)|present|(check|sign)(ed)? ?in|completed?|done|y|yes|true|x|1)$/;
+const NOT_ATTENDED_PATTERN =
+  /^(n|0|false)$|\b(no|not|didn t|noshow|absent|missed|skipped|cancel(l?ed)?|wait ?list(ed)?|booked|reserved|registered|planned|promot(ed|ion)|payment)\b/;
+const NOT_A_SESSION_PATTERN =
+  /^(rest( day)?|(day )?off|sick|injured|missed|skipped|no (class|training)|promotion)$|\bcancell?ed\b/;
+
+function readLabel(cell: Cell): Label {
+  const words = normalizeCell(cell.text).replace(/[ !-/:-@[-`{-~]+/g, ' ');
+  return { cell, words: words.replace(NO_GI_PATTERN, 'nogi').trim() };
+}
+
+function findCategory(labels: Label[]): Category | null {
+  for (const { cell, words } of labels) {
+    if (words === 'other' && cell.column.role === 'category') return 'other';
+    const [match, secondMatch] = CATEGORY_PATTERNS.filter(([, pattern]) => pattern.test(words));
+    if (match) return secondMatch ? null : match[0];
+  }
+  return null;
+}
+
+function findSessionType(labels: Label[]): SessionType {
+  for (const { cell, words } of labels) {
+    if (words === 'other' && cell.column.role === 'sessionType') return 'other';
+    const match = SESSION_TYPE_PATTERNS.find(([, pattern]) => pattern.test(words));
+    if (match) return match[0];
+  }
+  return 'class';
+}
+
+function removeSeparators(text: string): string {
+  return text.toLowerCase().replace(/[ -]/g, '');
+}
+
+/** Reads what kind of session a row is. Throws a `CsvRowError` if it is no attended session. */
+export function readSessionLabels(cells: Cell[]): SessionLabels {
+  const statusLabels = filterCells(cells, 'status').map(readLabel);
+  const categoryLabels = filterCells(cells, 'category').map(readLabel);
+  const typeLabels = filterCells(cells, 'sessionType').map(readLabel);
+  const titleLabels = filterCells(cells, 'title').map(readLabel);
+  const labels = [...categoryLabels, ...typeLabels, ...titleLabels];
+
+  const excludingLabel =
+    statusLabels.find(({ words }) => NOT_ATTENDED_PATTERN.test(words)) ??
+    labels.find(({ words }) => NOT_A_SESSION_PATTERN.test(words));
+  if (excludingLabel) {
+    const { column, text } = excludingLabel.cell;
+    throw new CsvRowError(`Not a session you trained: ${column.header} is ${quoteCell(text)}`);
+  }
+
+  const category = findCategory(labels);
+  const sessionType = findSessionType([...typeLabels, ...titleLabels, ...categoryLabels]);
+  const hasOtherWords = ({ words }: Label): boolean =>
+    removeSeparators(words)
+      .replace(category ? removeSeparators(CATEGORY_LABELS[category]) : '', '')
+      .replace(removeSeparators(SESSION_TYPE_LABELS[sessionType]), '') !== '';
+  const unusedLabels = [
+    ...labels.filter(hasOtherWords),
+    ...statusLabels.filter(({ words }) => !ATTENDED_PATTERN.test(words)),
+  ];
+  return { category, sessionType, unusedCells: unusedLabels.map(({ cell }) => cell) };
+}

@@ -1,0 +1,98 @@
+import { minutesInHour } from 'date-fns/constants';
+
+import type { ClockTime } from '../dates';
+
+/** Times count minutes from midnight. */
+export interface TimeCell {
+  startMin: number | null;
+  /** The start has no AM, PM or leading zero, so "6:30" may mean the evening. */
+  mayBeAfternoon: boolean;
+  /** The end of a range such as "6:30-8pm". */
+  endMin: number | null;
+  /** `±HH:mm`, or `Z` for a time in UTC, which says nothing about the local time. */
+  utcOffset: string | null;
+  /** The text after the times, such as a duration. */
+  remainder: string;
+}
+
+export const NOON_MIN = 12 * minutesInHour;
+
+const TWELVE_HOUR_PATTERN =
+  /^(1[0-2]|0?[1-9])(?:[:.]?([0-5]\d)(?::\d\d)?)? ?([ap])(?:\.? ?m)?\b\.?/;
+const TWENTY_FOUR_HOUR_PATTERNS = [
+  /^(2[0-3]|[01]?\d|24(?=:00))[:.]([0-5]\d)(?:[:.]\d\d(?:[.,]\d+)?)?(?!\d)/,
+  /^(2[0-3]|[01]\d)([0-5]\d)(?!\d)/,
+  // "18h30" is a time of day, but "1h30" is a duration.
+  /^(2[0-3]|1\d|0?[5-9])h([0-5]\d)?\b/,
+];
+const RANGE_SEPARATOR_PATTERN = /^(?:-|to|until|→) ?/;
+
+function splitClockTime(text: string): { minuteOfDay: number; remainder: string } | null {
+  for (const pattern of [TWELVE_HOUR_PATTERN, ...TWENTY_FOUR_HOUR_PATTERNS]) {
+    const [timeText, hourText, minuteText = '0', meridiem] = pattern.exec(text) ?? [];
+    if (timeText === undefined) continue;
+    const writtenMin = Number(hourText) * minutesInHour + Number(minuteText);
+    return {
+      minuteOfDay: meridiem
+        ? (writtenMin % NOON_MIN) + (meridiem === 'p' ? NOON_MIN : 0)
+        : writtenMin,
+      remainder: text.slice(timeText.length).trim(),
+    };
+  }
+  return null;
+}
+
+/** Parses normalised text such as "utc+9" or "-0330" into `±HH:mm`. */
+export function parseUtcOffset(text: string): string | null {
+  if (/^(?:z|utc|gmt|0)$/.test(text)) return '+00:00';
+  const [, sign, hours, minutes = '00'] =
+    /^(?:utc|gmt)? ?([+-])(1[0-4]|0?\d)(?::?([0-5]\d))?$/.exec(text) ?? [];
+  return hours === undefined ? null : `${sign}${hours.padStart(2, '0')}:${minutes}`;
+}
+
+function splitTimeZone(text: string): { localText: string; utcOffset: string | null } {
+  const match = / ?(?:(z|utc|gmt)|((?:utc|gmt)?[+-][\d:]{1,5})|\b[a-z]{1,2}[sde]t)$/.exec(text);
+  if (!match) return { localText: text, utcOffset: null };
+
+  const [, utcName, offsetText] = match;
+  const localText = text.slice(0, match.index);
+  // An abbreviation such as EST names several zones, so it gives no offset.
+  if (offsetText === undefined) return { localText, utcOffset: utcName ? 'Z' : null };
+
+  // "09:00-10:00" is a range, whereas "T09:00-10:00" and "09:00:00-10:00" have an offset.
+  const isRange = offsetText.startsWith('-') && !/^t|:\d\d:/.test(localText);
+  const utcOffset = isRange ? null : parseUtcOffset(offsetText);
+  return { localText: utcOffset ? localText : text, utcOffset };
+}
+
+/** Splits normalised text such as "t18:30:00+09:00", "6:30-8pm" or "10:05 am 1h". */
+export function splitTimeCell(text: string): TimeCell {
+  const { localText, utcOffset } = splitTimeZone(text);
+  const start = splitClockTime(localText.replace(/^t/, ''));
+  if (!start) {
+    return {
+      startMin: null,
+      mayBeAfternoon: false,
+      endMin: null,
+      utcOffset: null,
+      remainder: text,
+    };
+  }
+
+  const end = RANGE_SEPARATOR_PATTERN.test(start.remainder)
+    ? splitClockTime(start.remainder.replace(RANGE_SEPARATOR_PATTERN, ''))
+    : null;
+  return {
+    startMin: start.minuteOfDay,
+    mayBeAfternoon: /^(?:[1-9]|1[01])[:.]\d\d(?![:\d]* ?[ap])/.test(localText),
+    endMin: end?.minuteOfDay ?? null,
+    utcOffset,
+    remainder: (end ?? start).remainder.replace(/^[ ,(/-]+|\)$|^(?:h|hrs)$/g, ''),
+  };
+}
+
+export function formatMinuteOfDay(minuteOfDay: number): ClockTime {
+  return [Math.floor(minuteOfDay / minutesInHour), minuteOfDay % minutesInHour]
+    .map((value) => String(value).padStart(2, '0'))
+    .join(':');
+}
