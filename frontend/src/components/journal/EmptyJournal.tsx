@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 export function EmptyJournal(): ReactElement {
@@ -10,6 +11,13 @@ export function EmptyJournal(): ReactElement {
       title="No sessions yet"
       description="Log a class, a roll or an open mat, and watch the hours add up."
       action={{ label: 'Log a session', onPress: () => router.navigate('/entry/new') }}
-    />
+    >
+      <Button
+        isCompact
+        variant="secondary"
+        label="Import history"
+        onPress={() => router.navigate('/import')}
+      />
+    </EmptyState>
   );
 }

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CATEGORY_COLORS, CATEGORY_LABELS } from '@/constants/journal';
+import type { ColorName } from '@/constants/theme';
+import type { ImportSummary } from '@/utils/csv/importSummary';
+import { formatDay } from '@/utils/dateFormat';
+import type { DayRange } from '@/utils/dates';
+import { formatMinutes, formatNumber } from '@/utils/numberFormat';
+
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface MetricProps {
+  label: string;
+  valueText: string;
+  color: ColorName;
+}
+
+function Metric({ label, valueText, color }: MetricProps): ReactElement {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${valueText}`} className="grow">
+      <Text variant="label" color="secondary">
+        {label}
+      </Text>
+      <Text variant="numberLarge" color={color}>
+        {valueText}
+      </Text>
+    </View>
+  );
+}
+
+/** Always includes the years, so that a misread one shows. */
+function formatFullDayRange({ startDay, endDay }: DayRange): string {
+  return [...new Set([startDay, endDay])].map((day) => formatDay(day, 'dayMonthYear')).join(' – ');
+}
+
+export function SummaryCard({
+  sessionCount,
+  totalMin,
+  dayRange,
+  categoryTotals,
+}: ImportSummary): ReactElement {
+  return (
+    <Card>
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+        <Metric label="New sessions" valueText={formatNumber(sessionCount)} color="brand" />
+        <Metric label="Mat time" valueText={formatMinutes(totalMin)} color="orange" />
+      </View>
+      {dayRange && (
+        <View className="flex-row items-center gap-2">
+          <Icon name="calendar-outline" size={18} color="secondary" />
+          <Text className="flex-1">{formatFullDayRange(dayRange)}</Text>
+        </View>
+      )}
+      <View className="flex-row flex-wrap gap-1.5">
+        {categoryTotals.map((total) => (
+          <Badge
+            key={total.category}
+            label={`${formatNumber(total.sessionCount)} ${CATEGORY_LABELS[total.category]}`}
+            color={CATEGORY_COLORS[total.category]}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
