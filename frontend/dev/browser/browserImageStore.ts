@@ -3,15 +3,28 @@ import type { ImageStore } from '@/services/types/imageStore';
 
 import { pickBrowserFile } from './pickBrowserFile';
 
+// A new object URL for the same photo would make it load again.
+const objectUrlByKey = new Map<string, string>();
+
 function openImageCache(): Promise<Cache> {
   return caches.open('images');
+}
+
+async function readImage(imageKey: string): Promise<Blob | null> {
+  const response = await (await openImageCache()).match(`/${imageKey}`);
+  return response ? response.blob() : null;
+}
+
+async function saveImage(imageKey: string, jpeg: ArrayBuffer | Blob): Promise<void> {
+  const response = new Response(jpeg, { headers: { 'Content-Type': 'image/jpeg' } });
+  await (await openImageCache()).put(`/${imageKey}`, response);
 }
 
 /** Stores the content of `canvas` as a JPEG and returns its key. */
 export async function storeCanvasImage(canvas: OffscreenCanvas): Promise<string> {
   const imageKey = crypto.randomUUID();
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 });
-  await (await openImageCache()).put(`/${imageKey}`, new Response(jpeg));
+  await saveImage(imageKey, jpeg);
   return imageKey;
 }
 
@@ -31,9 +44,15 @@ export const browserImageStore: ImageStore = {
   recoverPendingImage: async () => null,
 
   async getImageUri(imageKey) {
-    const response = await (await openImageCache()).match(`/${imageKey}`);
-    return response ? URL.createObjectURL(await response.blob()) : null;
+    const jpeg = await readImage(imageKey);
+    if (!jpeg) return null;
+    const objectUrl = objectUrlByKey.get(imageKey) ?? URL.createObjectURL(jpeg);
+    objectUrlByKey.set(imageKey, objectUrl);
+    return objectUrl;
   },
+
+  readImage,
+  saveImage,
 
   async listImageKeys() {
     const requests = await (await openImageCache()).keys();

@@ -10,8 +10,10 @@ import { generateUpdatedAt } from './syncClock';
 
 const ROWS_PER_STATEMENT = 500;
 
-export interface SyncedEntity<EntityRecord extends { id: string }> {
+export interface SyncedEntity<EntityRecord extends { id: string } = { id: string }> {
   table: SyncedTable;
+  /** The values that this version of the app can show, by property. */
+  enumValues?: Record<string, readonly unknown[]>;
   /** Computes the columns that exist only on this device, such as normalised search text. */
   deriveColumns?(record: EntityRecord): Record<string, unknown>;
 }

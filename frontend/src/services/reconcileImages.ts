@@ -11,7 +11,10 @@ async function attachPendingImage(imageStore: ImageStore): Promise<void> {
   if (imageKey && draft) saveEntryDraft({ ...draft, values: { ...draft.values, imageKey } });
 }
 
-async function deleteUnreferencedImages(reader: Reader, imageStore: ImageStore): Promise<void> {
+export async function deleteUnreferencedImages(
+  reader: Reader,
+  imageStore: ImageStore,
+): Promise<void> {
   // A reference moves from draft to entry, so reading in this order misses no concurrent save.
   const storedKeys = await imageStore.listImageKeys();
   const draftKeys = listEntryDrafts().map(({ values }) => values.imageKey);

@@ -7,3 +7,11 @@ export type Channel = Schemas['Channel'];
 export type Video = Schemas['Video'];
 export type FeedPage = Schemas['FeedPage'];
 export type FeedQuery = operations['get_feed']['parameters']['query'];
+
+export type ErrorResponse = Schemas['ErrorResponse'];
+export type VerifyResponse = Schemas['VerifyResponse'];
+export type SyncRecord = Schemas['SyncRecord'];
+export type EntityName = SyncRecord['entity'];
+export type SyncRequest = Schemas['SyncRequest'];
+export type SyncResponse = Schemas['SyncResponse'];
+export type RejectedRecord = Schemas['RejectedRecord'];

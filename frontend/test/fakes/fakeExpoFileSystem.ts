@@ -7,16 +7,6 @@ const ROOT_URIS = ['file:///documents', 'file:///cache'];
 const contentByUri = new Map();
 const directoryUris = new Set(ROOT_URIS);
 
-/** The server side of `File.upload` and `File.downloadFileAsync`. */
-export const fakeNetwork = {
-  /** Takes `{url, content, ...options}` and resolves to `{status, body, headers}`. */
-  handleUpload: jest.fn(),
-  /** Takes `{url, ...options}` and resolves to `{status, content, isTruncated}`. */
-  handleDownload: jest.fn(),
-};
-
-export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
-
 function getParentUri(uri) {
   return uri.slice(0, uri.lastIndexOf('/'));
 }
@@ -29,17 +19,6 @@ function writeContent(uri, content) {
 function readContent(uri) {
   if (!contentByUri.has(uri)) throw new Error(`No such file: ${uri}`);
   return contentByUri.get(uri);
-}
-
-function rejectOnAbort(signal, sendRequest) {
-  return new Promise((resolve, reject) => {
-    const abortError = Object.assign(new Error('The operation was aborted.'), {
-      name: 'AbortError',
-    });
-    if (signal?.aborted) throw abortError;
-    signal?.addEventListener('abort', () => reject(abortError));
-    Promise.resolve(sendRequest()).then(resolve, reject);
-  });
 }
 
 class FileSystemPath {
@@ -71,18 +50,6 @@ export class Directory extends FileSystemPath {
 }
 
 export class File extends FileSystemPath {
-  /** Reports the status only in its message. On Android, a broken response leaves a partial file. */
-  static async downloadFileAsync(url, destination, options = {}) {
-    const { status, content, isTruncated } = await rejectOnAbort(options.signal, () =>
-      fakeNetwork.handleDownload({ url, ...options }),
-    );
-    if (status >= 300) throw new Error(`Unable to download a file: response has status ${status}`);
-    if (destination.exists && !options.idempotent) throw new Error('Destination already exists');
-    writeContent(destination.uri, content);
-    if (isTruncated) throw new Error('unexpected end of stream');
-    return new File(destination.uri);
-  }
-
   get exists() {
     return contentByUri.has(this.uri);
   }
@@ -118,14 +85,6 @@ export class File extends FileSystemPath {
     this.delete();
     this.uri = destination.uri;
   }
-
-  /** Resolves for every status code. */
-  async upload(url, options = {}) {
-    const content = readContent(this.uri);
-    return rejectOnAbort(options.signal, () =>
-      fakeNetwork.handleUpload({ url, content, ...options }),
-    );
-  }
 }
 
 export const Paths = { document: new Directory(ROOT_URIS[0]), cache: new Directory(ROOT_URIS[1]) };
@@ -134,6 +93,4 @@ export function resetFakeFileSystem() {
   contentByUri.clear();
   directoryUris.clear();
   ROOT_URIS.forEach((uri) => directoryUris.add(uri));
-  fakeNetwork.handleUpload.mockReset();
-  fakeNetwork.handleDownload.mockReset();
 }

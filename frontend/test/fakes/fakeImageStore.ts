@@ -1,3 +1,4 @@
+import { Blob } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 
 export function createFakeImageStore() {
@@ -11,6 +12,8 @@ export function createFakeImageStore() {
     }),
     recoverPendingImage: jest.fn(async () => null),
     getImageUri: async (imageKey) => (imageKeys.has(imageKey) ? `file:///${imageKey}.jpg` : null),
+    readImage: async (imageKey) => (imageKeys.has(imageKey) ? new Blob([imageKey]) : null),
+    saveImage: jest.fn(async (imageKey) => void imageKeys.add(imageKey)),
     listImageKeys: async () => [...imageKeys],
     deleteImage: async (imageKey) => void imageKeys.delete(imageKey),
   };

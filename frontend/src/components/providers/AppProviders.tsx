@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { COLORS } from '@/constants/theme';
 
+import { AccountProvider } from './AccountProvider';
 import { QueryProvider } from './QueryProvider';
 import { StartupGate } from './StartupGate';
 import { ToastHost, ToastPresenter } from '../ui/ToastHost';
@@ -22,7 +23,9 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
         <ThemeProvider value={NAVIGATION_THEME}>
           <StatusBar style="light" />
           <QueryProvider>
-            <StartupGate>{children}</StartupGate>
+            <StartupGate>
+              <AccountProvider>{children}</AccountProvider>
+            </StartupGate>
           </QueryProvider>
           <ToastHost />
           <ToastPresenter />

@@ -146,6 +146,34 @@ CREATE TABLE `playlist` (
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `deferred_record` (
+	`key` text PRIMARY KEY NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `image_transfer` (
+	`image_key` text PRIMARY KEY NOT NULL,
+	`status` text NOT NULL,
+	`attempt_count` integer NOT NULL,
+	`retry_at_ms` integer
+);
+--> statement-breakpoint
+CREATE TABLE `sync_rejection` (
+	`entity` text NOT NULL,
+	`id` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`code` text NOT NULL,
+	PRIMARY KEY(`entity`, `id`)
+);
+--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`is_signed_in` integer NOT NULL,
+	`cursor` integer NOT NULL,
+	`last_sync_at` text
+);
+--> statement-breakpoint
 CREATE TABLE `sync_clock` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`max_updated_at` text NOT NULL

@@ -1,15 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
-
+import { imageTransfers } from '@/db/schema/sync';
 import { useServices } from '@/services/servicesContext';
+
+import { useDatabaseQuery } from '../useDatabase';
 
 /** Returns null while it loads, and for a photo that is not on this device. */
 export function useImageUri(imageKey: string): string | null {
   const { imageStore } = useServices();
-  const query = useQuery({
+  const query = useDatabaseQuery({
     queryKey: ['imageUri', imageKey],
+    // A download ends with a commit to this table.
+    tables: [imageTransfers],
     queryFn: () => imageStore.getImageUri(imageKey),
-    networkMode: 'always',
-    staleTime: Infinity,
   });
   return query.data ?? null;
 }

@@ -1,11 +1,17 @@
 import { create as createAxios } from 'axios';
 
+import { type AccountApi, createAccountApi } from './accountApi';
 import { createFeedApi, type FeedApi } from './feedApi';
+import { createMediaApi, type MediaApi } from './mediaApi';
+import { createSyncApi, type SyncApi } from './syncApi';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface ApiClient {
   feed: FeedApi;
+  account: AccountApi;
+  sync: SyncApi;
+  media: MediaApi;
 }
 
 export function createApiClient(baseUrl: string): ApiClient {
@@ -15,5 +21,10 @@ export function createApiClient(baseUrl: string): ApiClient {
     // Repeats an array parameter without brackets: channelId=a&channelId=b.
     paramsSerializer: { indexes: null },
   });
-  return { feed: createFeedApi(http) };
+  return {
+    feed: createFeedApi(http),
+    account: createAccountApi(http),
+    sync: createSyncApi(http, baseUrl),
+    media: createMediaApi(http, baseUrl),
+  };
 }

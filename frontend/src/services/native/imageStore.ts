@@ -16,14 +16,17 @@ function getImageFile(imageKey: string): File {
   return new File(getImageDirectory(), imageKey + FILE_EXTENSION);
 }
 
+async function moveIntoStore(temporaryFile: File, imageKey: string): Promise<void> {
+  getImageDirectory().create({ idempotent: true });
+  await temporaryFile.move(getImageFile(imageKey), { overwrite: true });
+}
+
 async function storePickedImage(result: ImagePicker.ImagePickerResult): Promise<string | null> {
   const asset = result.assets?.[0];
   if (!asset) return null;
 
   const imageKey = randomUUID();
-  const file = await encodeJpeg(asset.uri);
-  getImageDirectory().create({ idempotent: true });
-  await file.move(getImageFile(imageKey));
+  await moveIntoStore(await encodeJpeg(asset.uri), imageKey);
   return imageKey;
 }
 
@@ -47,6 +50,18 @@ export const imageStore: ImageStore = {
   async getImageUri(imageKey) {
     const file = getImageFile(imageKey);
     return file.exists ? file.uri : null;
+  },
+
+  async readImage(imageKey) {
+    const file = getImageFile(imageKey);
+    return file.exists ? file : null;
+  },
+
+  async saveImage(imageKey, jpeg) {
+    const temporaryFile = new File(Paths.cache, imageKey + FILE_EXTENSION);
+    temporaryFile.create({ overwrite: true });
+    temporaryFile.write(new Uint8Array(jpeg));
+    await moveIntoStore(temporaryFile, imageKey);
   },
 
   async listImageKeys() {

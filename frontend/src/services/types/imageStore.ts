@@ -13,6 +13,10 @@ export interface ImageStore {
   recoverPendingImage(): Promise<string | null>;
   /** Resolves to null if the file is not on this device. */
   getImageUri(imageKey: string): Promise<string | null>;
+  /** Returns the file as a `FormData` part for `fetch`, or null if it is not on this device. */
+  readImage(imageKey: string): Promise<Blob | null>;
+  /** Stores a downloaded JPEG. A failure leaves no partial file under `imageKey`. */
+  saveImage(imageKey: string, jpeg: ArrayBuffer): Promise<void>;
   listImageKeys(): Promise<string[]>;
   deleteImage(imageKey: string): Promise<void>;
 }

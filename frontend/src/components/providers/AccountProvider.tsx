@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { AccountContext } from '@/hooks/account/useAccount';
+import { useDatabase } from '@/hooks/useDatabase';
+import { useServices } from '@/services/servicesContext';
+import { createAccountService } from '@/services/sync/accountService';
+import { showErrorToast } from '@/store/toastStore';
+
+/** Runs backup for as long as the app is open. */
+export function AccountProvider({ children }: PropsWithChildren): ReactElement {
+  const { api, imageStore, tokenStore } = useServices();
+  const database = useDatabase();
+  const [service] = useState(() => createAccountService({ database, api, imageStore, tokenStore }));
+  const isExpired = useStore(service.store, ({ account }) => account.status === 'expired');
+
+  useEffect(() => service.startService(), [service]);
+
+  useEffect(() => {
+    if (!isExpired) return;
+    showErrorToast('You’re signed out, so backup has stopped', {
+      label: 'Sign in',
+      onPress: () => router.navigate('/sign-in'),
+    });
+  }, [isExpired]);
+
+  return <AccountContext value={service}>{children}</AccountContext>;
+}

@@ -1,0 +1,100 @@
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import type { EntityName, SyncRecord } from '@/types/api';
+import { getRecordKey } from '@/utils/account/recordKey';
+import { groupBy } from '@/utils/arrays';
+
+import type { Transaction } from './database';
+import { ENTITIES, ENTITY_NAMES, getDataColumns } from './entities';
+import { getRowVersions, isAnyOf, purgeRows, setDirtyFlag } from './rowVersions';
+import { deferredRecords } from './schema/sync';
+import { advanceSyncClock } from './syncClock';
+import { type SyncedEntity, upsertRows } from './syncedRecords';
+
+const DATA_COLUMNS_BY_ENTITY = new Map<EntityName, [string, SQLiteColumn][]>(
+  ENTITY_NAMES.map((name) => [name, Object.entries(getDataColumns(ENTITIES[name].table))]),
+);
+
+function fitsColumn(
+  value: unknown,
+  column: SQLiteColumn,
+  enumValues?: readonly unknown[],
+): boolean {
+  if (value === null || value === undefined) return !column.notNull;
+  if (enumValues) return enumValues.includes(value);
+  return column.dataType === 'json' ? Array.isArray(value) : typeof value === column.dataType;
+}
+
+/** A later version of the app, on another device, can add an entity or an enum value. */
+function isSupported({ entity, data }: SyncRecord): boolean {
+  const columns = DATA_COLUMNS_BY_ENTITY.get(entity);
+  if (!columns) return false;
+  if (data === null) return true;
+  const values: Record<string, unknown> = data;
+  return columns.every(([property, column]) =>
+    fitsColumn(values[property], column, ENTITIES[entity].enumValues?.[property]),
+  );
+}
+
+/** The greater `updatedAt` wins, and the server's version wins a tie. */
+async function mergeRecords(
+  transaction: Transaction,
+  incomingRecords: SyncRecord[],
+  { dirty }: { dirty: boolean },
+): Promise<void> {
+  for (const [entityName, records] of groupBy(incomingRecords, ({ entity }) => entity)) {
+    const entity: SyncedEntity = ENTITIES[entityName];
+    const versions = await getRowVersions(transaction, entity.table, records);
+    const isOutdated = ({ id, updatedAt }: SyncRecord): boolean =>
+      updatedAt < (versions.get(id) ?? '');
+    const currentRecords = records.filter((record) => !isOutdated(record));
+    const deletions = currentRecords.filter(({ deleted }) => deleted);
+    const rows = currentRecords
+      .filter(({ deleted }) => !deleted)
+      .map(({ id, updatedAt, data }) => ({ ...data, id, updatedAt, deleted: false, dirty }));
+
+    await purgeRows(transaction, entity.table, deletions);
+    await upsertRows(transaction, entity, rows);
+    // The newer row is dirty already, unless the server has lost a version that it acknowledged.
+    await setDirtyFlag(transaction, entity.table, records.filter(isOutdated), true);
+  }
+}
+
+async function deleteDeferredVersions(
+  transaction: Transaction,
+  records: SyncRecord[],
+): Promise<void> {
+  const keys = records.map(getRecordKey);
+  await transaction.delete(deferredRecords).where(isAnyOf(deferredRecords.key, keys));
+}
+
+/** Merges the records of one response, and defers those that this version cannot store. */
+export async function applyIncomingRecords(
+  transaction: Transaction,
+  records: SyncRecord[],
+): Promise<void> {
+  const maxUpdatedAt = records
+    .map(({ updatedAt }) => updatedAt)
+    .sort()
+    .at(-1);
+  if (!maxUpdatedAt) return;
+  await advanceSyncClock(transaction, maxUpdatedAt);
+
+  const recordsBySupport = groupBy(records, isSupported);
+  await mergeRecords(transaction, recordsBySupport.get(true) ?? [], { dirty: false });
+
+  await deleteDeferredVersions(transaction, records);
+  const deferredRows = (recordsBySupport.get(false) ?? [])
+    .filter(({ deleted }) => !deleted)
+    .map((record) => ({ key: getRecordKey(record), record }));
+  if (deferredRows.length > 0) await transaction.insert(deferredRecords).values(deferredRows);
+}
+
+/** Merges the deferred records that an update of the app has made storable. */
+export async function applyDeferredRecords(transaction: Transaction): Promise<void> {
+  const rows = await transaction.select().from(deferredRecords);
+  const records = rows.map(({ record }) => record).filter(isSupported);
+  // Dirty, because the account can have changed since they arrived.
+  await mergeRecords(transaction, records, { dirty: true });
+  await deleteDeferredVersions(transaction, records);
+}

@@ -1,0 +1,79 @@
+import { eq, getTableName } from 'drizzle-orm';
+
+import type { SyncRecord, SyncResponse } from '@/types/api';
+
+import type { Reader, Transaction } from './database';
+import { SYNCED_TABLES } from './entities';
+import { applyIncomingRecords } from './incomingRecords';
+import { acknowledgeRecords, clearRejections } from './outgoingRecords';
+import { deferredRecords, imageTransfers, syncState } from './schema/sync';
+import { syncClock } from './schema/syncClock';
+
+export const INITIAL_CURSOR = 0;
+
+export type SyncState = typeof syncState.$inferSelect;
+
+export async function findSyncState(reader: Reader): Promise<SyncState | null> {
+  const [state] = await reader.select().from(syncState);
+  return state ?? null;
+}
+
+export async function updateSyncState(
+  transaction: Transaction,
+  changes: Partial<SyncState>,
+): Promise<void> {
+  await transaction.update(syncState).set(changes);
+}
+
+/** Tells a user's commit from sync's: both advance the clock, but only sync saves a cursor. */
+export function isLocalChange(changedTableNames: ReadonlySet<string>): boolean {
+  return (
+    changedTableNames.has(getTableName(syncClock)) &&
+    !changedTableNames.has(getTableName(syncState))
+  );
+}
+
+export async function applySyncResponse(
+  transaction: Transaction,
+  sentRecords: SyncRecord[],
+  response: SyncResponse,
+): Promise<void> {
+  await acknowledgeRecords(transaction, sentRecords, response.rejectedRecords);
+  await applyIncomingRecords(transaction, response.records);
+  await updateSyncState(transaction, { cursor: response.cursor });
+}
+
+/** Makes the next sync send every record and photo, and read the account from its start. */
+export async function resetSyncHistory(transaction: Transaction): Promise<void> {
+  for (const table of SYNCED_TABLES) {
+    await transaction.update(table).set({ dirty: true }).where(eq(table.dirty, false));
+  }
+  await clearRejections(transaction);
+  await transaction.delete(imageTransfers);
+  await updateSyncState(transaction, { cursor: INITIAL_CURSOR, lastSyncAt: null });
+}
+
+export async function unlinkAccount(transaction: Transaction): Promise<void> {
+  await transaction.delete(syncState);
+}
+
+/** Marks the account as signed in. If it is not the previous one, it receives all local data. */
+export async function linkAccount(
+  transaction: Transaction,
+  { userId, email }: Pick<SyncState, 'userId' | 'email'>,
+): Promise<void> {
+  if ((await findSyncState(transaction))?.userId === userId) {
+    await updateSyncState(transaction, { email, isSignedIn: true });
+    return;
+  }
+  await unlinkAccount(transaction);
+  await transaction
+    .insert(syncState)
+    .values({ userId, email, isSignedIn: true, cursor: INITIAL_CURSOR });
+  await resetSyncHistory(transaction);
+}
+
+/** Removes every record from this device only: no deletion is left to upload. */
+export async function purgeAllRecords(transaction: Transaction): Promise<void> {
+  for (const table of [...SYNCED_TABLES, deferredRecords]) await transaction.delete(table);
+}

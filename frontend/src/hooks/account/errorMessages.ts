@@ -1,0 +1,30 @@
+import { minutesInHour, secondsInMinute } from 'date-fns/constants';
+
+import { ApiError, type ApiErrorCode } from '@/services/api/apiError';
+import { formatCount } from '@/utils/numberFormat';
+
+const MESSAGE_BY_CODE: Partial<Record<ApiErrorCode, string>> = {
+  invalid_code: 'That code is wrong or has expired. Check the newest email, or send a new code.',
+  invalid_request: 'We can’t send a code to that address. Check it for typos.',
+  invalid_token: 'You were signed out. Sign in and try again.',
+  mail_failed: 'We couldn’t send the email. Check the address, or try again in a few minutes.',
+  unreachable: 'Can’t reach the server. Check your connection and try again.',
+};
+
+function formatRetryDelay(retryAfterSec: number | undefined): string {
+  if (!retryAfterSec) return 'later';
+  const delayMin = Math.ceil(retryAfterSec / secondsInMinute);
+  if (delayMin <= minutesInHour) return `in ${formatCount(delayMin, 'minute')}`;
+  return `in ${formatCount(Math.ceil(delayMin / minutesInHour), 'hour')}`;
+}
+
+/** Says why a sign-in, a sign-out or an account deletion failed. */
+export function describeAccountError(error: Error): string {
+  if (!(error instanceof ApiError)) {
+    return 'Couldn’t save to this phone. Check its free space and try again.';
+  }
+  if (error.code === 'rate_limited') {
+    return `Too many attempts. Try again ${formatRetryDelay(error.retryAfterSec)}.`;
+  }
+  return MESSAGE_BY_CODE[error.code] ?? 'The server has a problem. Try again in a few minutes.';
+}

@@ -1,0 +1,34 @@
+import type { AxiosInstance } from 'axios';
+
+import type { VerifyResponse } from '@/types/api';
+
+import { throwApiError } from './apiError';
+import { buildAuthorizationHeader } from './authorization';
+
+/** Every method rejects with an `ApiError`. */
+export interface AccountApi {
+  requestCode(email: string): Promise<void>;
+  verifyCode(email: string, code: string): Promise<VerifyResponse>;
+  revokeToken(token: string): Promise<void>;
+  deleteAccount(token: string): Promise<void>;
+}
+
+export function createAccountApi(http: AxiosInstance): AccountApi {
+  return {
+    async requestCode(email) {
+      await http.post('/auth/request', { email }).catch(throwApiError);
+    },
+    async verifyCode(email, code) {
+      const request = http.post<VerifyResponse>('/auth/verify', { email, code });
+      return (await request.catch(throwApiError)).data;
+    },
+    async revokeToken(token) {
+      const headers = buildAuthorizationHeader(token);
+      await http.post('/auth/logout', undefined, { headers }).catch(throwApiError);
+    },
+    async deleteAccount(token) {
+      const headers = buildAuthorizationHeader(token);
+      await http.delete('/account', { headers }).catch(throwApiError);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { findBackupSummary } from '@/db/backupSummaryQueries';
+import { listPendingImages } from '@/db/imageTransferQueries';
+import { findSyncState, type SyncState } from '@/db/syncStateQueries';
+import { discardEntryDraft, listEntryDrafts } from '@/store/entryDraftStore';
+
+import { requeueFailedItems } from './requeueFailedItems';
+import type { SyncDependencies } from './syncContext';
+import { downloadImages } from './syncImages';
+import { downloadRecords } from './syncRecords';
+import { deleteUnreferencedImages } from '../reconcileImages';
+
+export interface PreviousAccount {
+  email: string;
+  /** The records, photos and drafts that exist only on this device. */
+  unsyncedChangeCount: number;
+}
+
+/** Returns the account that this device's data belongs to, unless it is `nextAccount`. */
+export async function findPreviousAccount(
+  { database, imageStore }: SyncDependencies,
+  nextAccount: Pick<SyncState, 'email'>,
+): Promise<PreviousAccount | null> {
+  const state = await findSyncState(database);
+  // The same address with another userId means a deleted account, so no other copy is left.
+  if (!state || state.email === nextAccount.email) return null;
+
+  const recordCount = (await findBackupSummary(database))?.dirtyRecordCount ?? 0;
+  const storedKeys = new Set(await imageStore.listImageKeys());
+  const pendingImages = await listPendingImages(database);
+  const imageCount = pendingImages.filter(({ imageKey }) => storedKeys.has(imageKey)).length;
+  return {
+    email: state.email,
+    unsyncedChangeCount: recordCount + imageCount + listEntryDrafts().length,
+  };
+}
+
+export async function removeDraftsAndImages({
+  database,
+  imageStore,
+}: SyncDependencies): Promise<void> {
+  listEntryDrafts().forEach(({ entryId }) => discardEntryDraft(entryId));
+  await deleteUnreferencedImages(database, imageStore).catch((error: unknown) =>
+    console.warn('deleteUnreferencedImages failed and runs again at the next startup', error),
+  );
+}
+
+/** Downloads the records and photos that only the server has, and uploads nothing. */
+export async function downloadMissingData(
+  dependencies: SyncDependencies,
+  token: string,
+): Promise<void> {
+  const context = { ...dependencies, session: { token, signal: new AbortController().signal } };
+  await requeueFailedItems(context);
+  await downloadRecords(context);
+  await downloadImages(context);
+}

@@ -1,0 +1,15 @@
+import { resetImageTransfers } from '@/db/imageTransferQueries';
+import { applyDeferredRecords } from '@/db/incomingRecords';
+import { clearRejections } from '@/db/outgoingRecords';
+
+import { runSessionTransaction, type SyncContext } from './syncContext';
+
+/** Gives rejected records, deferred records and incomplete or missing photos another attempt. */
+export async function requeueFailedItems(context: SyncContext): Promise<void> {
+  const storedImageKeys = await context.imageStore.listImageKeys();
+  await runSessionTransaction(context, async (transaction) => {
+    await clearRejections(transaction);
+    await applyDeferredRecords(transaction);
+    await resetImageTransfers(transaction, storedImageKeys);
+  });
+}

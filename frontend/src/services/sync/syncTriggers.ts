@@ -1,0 +1,55 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import { isLocalChange } from '@/db/syncStateQueries';
+
+import { subscribeToLiveUpdates } from './liveUpdates';
+import type { SyncContext } from './syncContext';
+
+/** Lets a burst of edits share one request. */
+export const CHANGE_DELAY_MS = 1500;
+
+/** Calls `requestSync` whenever a sync may have work to do. Returns the unsubscribe. */
+export function subscribeToSyncTriggers(
+  { database, api, session }: SyncContext,
+  requestSync: () => void,
+): () => void {
+  let changeTimer: ReturnType<typeof setTimeout> | undefined;
+  let stopLiveUpdates: (() => void) | undefined;
+
+  function flushChanges(): void {
+    clearTimeout(changeTimer);
+    changeTimer = undefined;
+    requestSync();
+  }
+
+  // A socket can die silently in the background or on a change of network, so it is replaced.
+  function restartLiveUpdates(): void {
+    stopLiveUpdates?.();
+    stopLiveUpdates = focusManager.isFocused()
+      ? subscribeToLiveUpdates(api.sync, session.token, requestSync)
+      : undefined;
+  }
+
+  const unsubscribeCallbacks = [
+    database.subscribeToCommits((tableNames) => {
+      if (isLocalChange(tableNames)) changeTimer ??= setTimeout(flushChanges, CHANGE_DELAY_MS);
+    }),
+    focusManager.subscribe((isFocused) => {
+      restartLiveUpdates();
+      // Timers stop in the background, so a waiting change is sent on the way there.
+      if (isFocused || changeTimer !== undefined) flushChanges();
+    }),
+    onlineManager.subscribe((isOnline) => {
+      if (!isOnline) return;
+      restartLiveUpdates();
+      requestSync();
+    }),
+  ];
+  restartLiveUpdates();
+
+  return () => {
+    clearTimeout(changeTimer);
+    stopLiveUpdates?.();
+    unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
+  };
+}

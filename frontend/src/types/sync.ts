@@ -1,0 +1,29 @@
+import type { SyncRecord } from './api';
+
+/** The result of the last attempt to upload or download a photo. */
+export type TransferStatus = 'complete' | 'failed' | 'not_on_server' | 'rejected' | 'account_full';
+
+export type SyncFailure = 'unreachable' | 'server_error' | 'device_storage';
+
+export type SyncProgress =
+  | { phase: 'records'; restoredCount: number }
+  | { phase: 'upload' | 'download'; completedCount: number; totalCount: number };
+
+export interface SyncActivity {
+  /** Null while no sync is running. */
+  progress: SyncProgress | null;
+  /** Why the last sync failed. The next successful one clears it. */
+  failure: SyncFailure | null;
+}
+
+export interface BackupSummary {
+  lastSyncAt: string | null;
+  /** The changes that the server has not stored, rejected ones included. */
+  dirtyRecordCount: number;
+  invalidRecordCount: number;
+  invalidRecordSamples: SyncRecord[];
+  deferredRecordCount: number;
+  /** The photos with no attempt yet are `queued`. */
+  imageCounts: Partial<Record<TransferStatus | 'queued', number>>;
+  isAccountFull: boolean;
+}

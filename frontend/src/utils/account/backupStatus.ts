@@ -1,0 +1,56 @@
+import type { BackupSummary, SyncActivity, SyncProgress } from '@/types/sync';
+
+import { listBackupProblems } from './backupProblems';
+import { sumBy } from '../arrays';
+import { formatCount, formatNumber } from '../numberFormat';
+
+export interface BackupStatus {
+  kind: 'running' | 'waiting' | 'complete' | 'incomplete';
+  title: string;
+  detail: string;
+}
+
+/** Counts the records and photos that are waiting, except those that another device must upload. */
+export function countPendingChanges({ dirtyRecordCount, imageCounts }: BackupSummary): number {
+  const statuses = ['queued', 'failed', 'rejected', 'account_full'] as const;
+  return dirtyRecordCount + sumBy(statuses, (status) => imageCounts[status] ?? 0);
+}
+
+function describeProgress(
+  progress: SyncProgress,
+  { dirtyRecordCount }: BackupSummary,
+): Omit<BackupStatus, 'kind'> {
+  if (progress.phase !== 'records') {
+    return {
+      title: progress.phase === 'upload' ? 'Backing up photos…' : 'Restoring photos…',
+      detail: `${formatNumber(progress.completedCount + 1)} of ${formatNumber(progress.totalCount)}`,
+    };
+  }
+  if (dirtyRecordCount > 0) {
+    return { title: 'Backing up…', detail: `${formatCount(dirtyRecordCount, 'change')} to go` };
+  }
+  if (progress.restoredCount > 0) {
+    return { title: 'Restoring…', detail: `${formatCount(progress.restoredCount, 'item')} so far` };
+  }
+  return { title: 'Checking your backup…', detail: 'Looking for changes' };
+}
+
+/** `lastSyncAge` is the formatted age of `summary.lastSyncAt`. */
+export function describeBackupStatus(
+  summary: BackupSummary,
+  { progress, failure }: SyncActivity,
+  lastSyncAge: string | null,
+): BackupStatus {
+  if (progress) return { kind: 'running', ...describeProgress(progress, summary) };
+
+  const pendingCount = countPendingChanges(summary);
+  const pendingChanges = formatCount(pendingCount, 'change');
+  const detail = lastSyncAge ? `Last backup ${lastSyncAge}` : 'No backup yet';
+  if (listBackupProblems(summary, failure).length > 0) {
+    const title = pendingCount > 0 ? `${pendingChanges} not synced` : 'Backup needs attention';
+    return { kind: 'incomplete', title, detail };
+  }
+  if (pendingCount > 0) return { kind: 'waiting', title: `${pendingChanges} waiting`, detail };
+  if (!lastSyncAge) return { kind: 'waiting', title: 'Backup is on', detail };
+  return { kind: 'complete', title: `Backed up ${lastSyncAge}`, detail: 'No changes waiting' };
+}
