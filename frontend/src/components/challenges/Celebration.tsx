@@ -1,0 +1,59 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
+
+import { useCelebration } from '@/hooks/challenges/useCelebration';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { unmarkCelebrated } from '@/store/celebrationStore';
+import { formatPace } from '@/utils/challenges/challengeText';
+import { getChallengeStatus } from '@/utils/challenges/progress';
+import { formatCount } from '@/utils/numberFormat';
+
+import { Confetti } from './Confetti';
+import type { ProgressProps } from './progressProps';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+function CelebrationOverlay({ progress, today }: ProgressProps): ReactElement | null {
+  const isPlaying = useCelebration(progress.challenge.id);
+  const isMotionReduced = useReducedMotion();
+  const bottomInset = useBottomInset();
+  if (!isPlaying) return null;
+
+  return (
+    <>
+      {!isMotionReduced && <Confetti />}
+      <View className="absolute left-4 right-4" style={{ bottom: bottomInset }}>
+        <Animated.View entering={isMotionReduced ? undefined : FadeInDown}>
+          <View className="flex-row items-center gap-4 rounded-card border-b-6 border-brand-border bg-brand p-4">
+            <Icon name="trophy" size={40} color="background" />
+            <View className="flex-1">
+              <Text variant="heading" color="background">
+                Challenge complete. Oss!
+              </Text>
+              <Text color="background">
+                {formatCount(progress.count, 'tap')} · {formatPace(progress, today)}
+              </Text>
+            </View>
+          </View>
+        </Animated.View>
+      </View>
+    </>
+  );
+}
+
+/** Plays once for each completion, when the user is looking at the challenge. */
+export function Celebration({ progress, today }: ProgressProps): ReactElement | null {
+  const { id } = progress.challenge;
+  const status = getChallengeStatus(progress, today);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    // After a mistaken completion is undone, the real one gets its own celebration.
+    if (status !== 'completed') unmarkCelebrated(id);
+  }, [id, status]);
+
+  if (status !== 'completed' || !isFocused) return null;
+  return <CelebrationOverlay progress={progress} today={today} />;
+}

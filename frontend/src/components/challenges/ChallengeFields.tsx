@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from 'react';
+import { type Control, useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import type { ChallengeGoal } from '@/utils/challenges/challenge';
+import { challengeFormSchema, type ChallengeFormValues } from '@/utils/challenges/challengeForm';
+
+import { GoalCard } from './GoalCard';
+import { TechniquePickerSheet } from '../techniques/TechniquePickerSheet';
+import { ChoiceChips } from '../ui/ChoiceChips';
+import { Field } from '../ui/Field';
+import { PickerButton } from '../ui/PickerButton';
+import { TextField } from '../ui/TextField';
+
+const NUMBER_FIELDS = {
+  targetCount: { label: 'Target', unit: 'submissions', quickValues: ['3', '5', '10', '25', '50'] },
+  days: { label: 'Days', unit: 'days', quickValues: ['7', '14', '30', '60', '90'] },
+};
+
+interface FieldProps {
+  control: Control<ChallengeFormValues, unknown, ChallengeGoal>;
+}
+
+function TechniqueField({ control }: FieldProps): ReactElement {
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'technique' });
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+
+  return (
+    <Field label="Submission" error={error?.message}>
+      <PickerButton
+        label="Submission"
+        icon="search"
+        valueText={value || 'Choose one'}
+        onPress={() => setIsPickerVisible(true)}
+      />
+      <TechniquePickerSheet
+        fixedKind="submission"
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+        onSelect={onChange}
+      />
+    </Field>
+  );
+}
+
+function NumberField({
+  control,
+  name,
+}: FieldProps & { name: keyof typeof NUMBER_FIELDS }): ReactElement {
+  const { label, unit, quickValues } = NUMBER_FIELDS[name];
+  const { value, onChange } = useController({ control, name }).field;
+  const options = quickValues.map((text) => ({
+    value: text,
+    label: text,
+    accessibleLabel: `${text} ${unit}`,
+  }));
+
+  return (
+    <View className="gap-2">
+      <TextField
+        control={control}
+        name={name}
+        label={label}
+        inputMode="numeric"
+        isMonospaced
+        selectTextOnFocus
+      />
+      <ChoiceChips
+        label={`Usual numbers of ${unit}`}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
+    </View>
+  );
+}
+
+function GoalPreview({ control }: FieldProps): ReactElement | null {
+  const { data: goal } = challengeFormSchema.safeParse(useWatch({ control }));
+  return goal ? <GoalCard goal={goal} color="brand" /> : null;
+}
+
+export function ChallengeFields({ control }: FieldProps): ReactElement {
+  return (
+    <>
+      <TechniqueField control={control} />
+      <NumberField control={control} name="targetCount" />
+      <NumberField control={control} name="days" />
+      <GoalPreview control={control} />
+    </>
+  );
+}

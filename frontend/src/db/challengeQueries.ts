@@ -1,0 +1,113 @@
+import { and, count, desc, eq, gt, inArray, not, type SQL, sql } from 'drizzle-orm';
+
+import { type Challenge, getCountedRange } from '@/utils/challenges/challenge';
+import type { ChallengeOverview } from '@/utils/challenges/challengeList';
+import type { ManualLog } from '@/utils/challenges/manualLogs';
+import {
+  calculateProgress,
+  type ChallengeProgress,
+  type LandedSession,
+} from '@/utils/challenges/progress';
+import type { Day } from '@/utils/dates';
+import { listSpellingKeys } from '@/utils/techniques';
+
+import { isLive } from './conditions';
+import type { Reader } from './database';
+import { isLiveEntryInRange } from './journalQueries';
+import { challengeLogs, challenges } from './schema/challenges';
+import { journalEntries } from './schema/journal';
+
+export const CHALLENGE_PAGE_SIZE = 10;
+
+const challengeColumns = {
+  id: challenges.id,
+  technique: challenges.technique,
+  targetCount: challenges.targetCount,
+  days: challenges.days,
+  startDate: challenges.startDate,
+  abandonedAt: challenges.abandonedAt,
+};
+
+const lastDay = sql<Day>`date(${challenges.startDate}, ${challenges.days} || ' days')`;
+
+/** The SQL form of `isChallengeOpen`. It needs no count, so closed challenges can be paged. */
+function isOpenOn(today: Day): SQL {
+  return sql`(${challenges.abandonedAt} is null and ${lastDay} >= ${today})`;
+}
+
+async function listLandedSessions(reader: Reader, challenge: Challenge): Promise<LandedSession[]> {
+  // `techniqueKeys` holds the spelling key of each item of `techniques`, at the same index.
+  const landedCount = sql<number>`sum(${journalEntries.techniques} -> spelling.key ->> 'landedCount')`;
+  return reader
+    .select({
+      id: journalEntries.id,
+      startedAt: journalEntries.startedAt,
+      category: journalEntries.category,
+      sessionType: journalEntries.sessionType,
+      landedCount,
+    })
+    .from(journalEntries)
+    .crossJoin(sql`json_each(${journalEntries.techniqueKeys}) as spelling`)
+    .where(
+      and(
+        isLiveEntryInRange(getCountedRange(challenge)),
+        inArray(sql`spelling.value`, listSpellingKeys(challenge.technique)),
+      ),
+    )
+    .groupBy(journalEntries.startedAt, journalEntries.id)
+    .having(gt(landedCount, 0));
+}
+
+export async function listManualLogs(reader: Reader, challengeId: string): Promise<ManualLog[]> {
+  return reader
+    .select({ id: challengeLogs.id, at: challengeLogs.at, delta: challengeLogs.delta })
+    .from(challengeLogs)
+    .where(and(isLive(challengeLogs), eq(challengeLogs.challengeId, challengeId)));
+}
+
+async function loadProgress(reader: Reader, challenge: Challenge): Promise<ChallengeProgress> {
+  const sessions = await listLandedSessions(reader, challenge);
+  const logs = await listManualLogs(reader, challenge.id);
+  return calculateProgress(challenge, sessions, logs);
+}
+
+export async function findChallengeProgress(
+  reader: Reader,
+  id: string,
+): Promise<ChallengeProgress | null> {
+  const [challenge] = await reader
+    .select(challengeColumns)
+    .from(challenges)
+    .where(and(isLive(challenges), eq(challenges.id, id)));
+  return challenge ? loadProgress(reader, challenge) : null;
+}
+
+export async function getChallengeOverview(reader: Reader, today: Day): Promise<ChallengeOverview> {
+  const [total] = await reader
+    .select({ count: count() })
+    .from(challenges)
+    .where(isLive(challenges));
+  const rows = await reader
+    .select(challengeColumns)
+    .from(challenges)
+    .where(and(isLive(challenges), isOpenOn(today)))
+    .orderBy(lastDay, challenges.id);
+  const openChallenges = await Promise.all(rows.map((row) => loadProgress(reader, row)));
+  return { openChallenges, totalCount: total?.count ?? 0 };
+}
+
+/** Returns a page of the challenges that are not open, the most recently closed first. */
+export async function listClosedChallenges(
+  reader: Reader,
+  today: Day,
+  pageIndex: number,
+): Promise<ChallengeProgress[]> {
+  const rows = await reader
+    .select(challengeColumns)
+    .from(challenges)
+    .where(and(isLive(challenges), not(isOpenOn(today))))
+    .orderBy(desc(sql`coalesce(${challenges.abandonedAt}, ${lastDay})`), challenges.id)
+    .limit(CHALLENGE_PAGE_SIZE)
+    .offset(pageIndex * CHALLENGE_PAGE_SIZE);
+  return Promise.all(rows.map((row) => loadProgress(reader, row)));
+}

@@ -1,0 +1,83 @@
+import { keepPreviousData, useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+
+import {
+  CHALLENGE_PAGE_SIZE,
+  findChallengeProgress,
+  getChallengeOverview,
+  listClosedChallenges,
+} from '@/db/challengeQueries';
+import { challengeLogs, challenges } from '@/db/schema/challenges';
+import { journalEntries } from '@/db/schema/journal';
+import {
+  buildChallengeListItems,
+  type ChallengeListItem,
+  type ChallengeOverview,
+} from '@/utils/challenges/challengeList';
+import type { ChallengeProgress } from '@/utils/challenges/progress';
+
+import { getDatabaseQueryDefaults, useDatabase, useDatabaseQuery } from '../useDatabase';
+import { useToday } from '../useToday';
+
+const PROGRESS_TABLES = [challenges, challengeLogs, journalEntries];
+
+interface ChallengeListQuery {
+  data: ChallengeListItem[] | undefined;
+  isError: boolean;
+  refetch(): void;
+  fetchNextPage(): void;
+}
+
+/** Null means that there is no such challenge. */
+export function useChallengeProgress(id: string): UseQueryResult<ChallengeProgress | null> {
+  return useDatabaseQuery({
+    queryKey: ['challengeProgress', id],
+    tables: PROGRESS_TABLES,
+    queryFn: (reader) => findChallengeProgress(reader, id),
+  });
+}
+
+export function useChallengeOverview(): UseQueryResult<ChallengeOverview> {
+  const today = useToday();
+  return useDatabaseQuery({
+    queryKey: ['challengeOverview', today],
+    tables: PROGRESS_TABLES,
+    queryFn: (reader) => getChallengeOverview(reader, today),
+    keepsPreviousData: true,
+  });
+}
+
+/** Loads the open challenges at once and the closed ones a page at a time. */
+export function useChallengeList(): ChallengeListQuery {
+  const database = useDatabase();
+  const today = useToday();
+  const overviewQuery = useChallengeOverview();
+  const closedQuery = useInfiniteQuery({
+    ...getDatabaseQueryDefaults(PROGRESS_TABLES),
+    queryKey: ['closedChallenges', today],
+    queryFn: ({ pageParam }) => listClosedChallenges(database, today, pageParam),
+    initialPageParam: 0,
+    getNextPageParam: (page, pages) => (page.length === CHALLENGE_PAGE_SIZE ? pages.length : null),
+    placeholderData: keepPreviousData,
+    // Otherwise each +1 on the detail screen would reload every page behind it.
+    enabled: useIsFocused(),
+  });
+  const overview = overviewQuery.data;
+  const closedPages = closedQuery.data?.pages;
+
+  return {
+    data: useMemo(
+      () => overview && closedPages && buildChallengeListItems(overview, closedPages.flat(), today),
+      [overview, closedPages, today],
+    ),
+    isError: overviewQuery.isError || closedQuery.isError,
+    refetch() {
+      overviewQuery.refetch();
+      closedQuery.refetch();
+    },
+    fetchNextPage() {
+      if (closedQuery.hasNextPage) closedQuery.fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}

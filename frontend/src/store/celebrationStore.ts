@@ -1,0 +1,25 @@
+import { createPersistedStore } from './persistedStore';
+
+/** The completed challenges whose celebration this device has shown. */
+export const useCelebrationStore = createPersistedStore<{ celebratedIds: string[] }>(
+  'celebrations',
+  { celebratedIds: [] },
+);
+
+export function isCelebrated(challengeId: string): boolean {
+  return useCelebrationStore.getState().celebratedIds.includes(challengeId);
+}
+
+export function markCelebrated(challengeId: string): void {
+  if (isCelebrated(challengeId)) return;
+  useCelebrationStore.setState(({ celebratedIds }) => ({
+    celebratedIds: [...celebratedIds, challengeId],
+  }));
+}
+
+export function unmarkCelebrated(challengeId: string): void {
+  if (!isCelebrated(challengeId)) return;
+  useCelebrationStore.setState(({ celebratedIds }) => ({
+    celebratedIds: celebratedIds.filter((id) => id !== challengeId),
+  }));
+}
