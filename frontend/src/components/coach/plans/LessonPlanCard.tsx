@@ -1,0 +1,75 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useCoachDraftStore } from '@/store/coachDraftStore';
+import { formatLastTaught, type LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
+import { formatDay } from '@/utils/dateFormat';
+import type { Day } from '@/utils/dates';
+
+import { Badge } from '../../ui/Badge';
+import { PressableCard } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { openLessonPlan } from '../shared/navigation';
+
+interface LessonPlanCardProps {
+  plan: LessonPlanSummary;
+  today: Day;
+  onOpenMenu(plan: LessonPlanSummary): void;
+}
+
+export const LessonPlanCard = memo(function LessonPlanCard({
+  plan,
+  today,
+  onOpenMenu,
+}: LessonPlanCardProps): ReactElement {
+  const { id, title, focus, nextDate, isWeekly } = plan;
+  const hasDraft = useCoachDraftStore(({ drafts }) => id in drafts);
+  const datesText = [
+    nextDate && formatDay(nextDate, 'weekdayDayMonth'),
+    formatLastTaught(plan, today),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const labelParts = [
+    title,
+    focus,
+    datesText,
+    isWeekly && 'every week',
+    hasDraft && 'unsaved changes',
+  ];
+
+  return (
+    <View>
+      <PressableCard
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        onPress={() => openLessonPlan(id)}
+        contentClassName="gap-1 py-3 pl-4 pr-12"
+      >
+        <Text variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {datesText}
+        </Text>
+        <View className="flex-row flex-wrap gap-1.5">
+          {focus !== '' && (
+            <View className="max-w-full">
+              <Badge label={focus} color="purple" />
+            </View>
+          )}
+          {isWeekly && <Badge label="Every week" color="gray" />}
+          {hasDraft && <Badge label="Unsaved changes" color="highlight" />}
+        </View>
+      </PressableCard>
+      <View className="absolute right-1.5 top-1">
+        <IconButton
+          variant="flat"
+          icon="ellipsis-horizontal"
+          label={`More for ${title}`}
+          onPress={() => onOpenMenu(plan)}
+        />
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,63 @@
+import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
+
+import { useLessonPlanPages } from '@/hooks/coach/useLessonPlans';
+import { useSheetTarget } from '@/hooks/useSheetTarget';
+import { useToday } from '@/hooks/useToday';
+import { useWeekStartsOn } from '@/store/preferencesStore';
+import { getPlanSectionTitle, type LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
+
+import { LessonPlanCard } from './LessonPlanCard';
+import { LessonPlanMenu } from './LessonPlanMenu';
+import { NewPlanDrafts } from './NewPlanDrafts';
+import { EmptyState } from '../../ui/EmptyState';
+import { SearchField } from '../../ui/SearchField';
+import { PagedSectionList } from '../shared/PagedSectionList';
+import { openNewLessonPlan } from '../shared/navigation';
+
+export function LessonPlansTab(): ReactElement {
+  const today = useToday();
+  const weekStartsOn = useWeekStartsOn();
+  const [searchText, setSearchText] = useState('');
+  const searchQuery = useDeferredValue(searchText.trim());
+  const query = useLessonPlanPages({ searchQuery, startDay: today });
+  const menu = useSheetTarget<LessonPlanSummary>();
+  const getSectionTitle = useCallback(
+    (plan: LessonPlanSummary) => getPlanSectionTitle(plan, today, weekStartsOn),
+    [today, weekStartsOn],
+  );
+
+  return (
+    <>
+      <SearchField label="Search lesson plans" value={searchText} onChangeText={setSearchText} />
+      <PagedSectionList
+        query={query}
+        getSectionTitle={getSectionTitle}
+        renderRow={(plan) => (
+          <LessonPlanCard plan={plan} today={today} onOpenMenu={menu.openSheet} />
+        )}
+        scrollResetKey={searchQuery}
+        header={<NewPlanDrafts />}
+        errorTitle="Couldn’t load your lesson plans"
+        emptyState={
+          searchQuery ? (
+            <EmptyState
+              icon="search"
+              title="No lesson plans match"
+              action={{ label: 'Show all plans', onPress: () => setSearchText('') }}
+            />
+          ) : (
+            <EmptyState
+              icon="document-text"
+              title="No lesson plans yet"
+              description="Write a lesson once, then use it in any class."
+              action={{ label: 'Write a plan', onPress: openNewLessonPlan }}
+            />
+          )
+        }
+      />
+      {menu.target && (
+        <LessonPlanMenu plan={menu.target} isVisible={menu.isVisible} onClose={menu.closeSheet} />
+      )}
+    </>
+  );
+}

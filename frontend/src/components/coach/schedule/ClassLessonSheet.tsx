@@ -1,0 +1,72 @@
+import { type ReactElement, useState } from 'react';
+
+import { useAssignLessonPlan } from '@/hooks/coach/useSchedule';
+import { useDeferredSheetAction } from '@/hooks/useDeferredSheetAction';
+import { useToday } from '@/hooks/useToday';
+import { listSiblingClasses, type ScheduledClass } from '@/utils/coach/schedule';
+import { formatCount } from '@/utils/numberFormat';
+
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import type { SheetVisibilityProps } from '../../ui/Sheet';
+import { LessonPickerSheet } from '../plans/LessonPickerSheet';
+import { CheckRow } from '../shared/CheckRow';
+import { openNewLessonPlan } from '../shared/navigation';
+
+interface ClassLessonSheetProps extends SheetVisibilityProps {
+  title: string;
+  scheduledClass: ScheduledClass;
+  weekClasses: ScheduledClass[];
+}
+
+/** Chooses the lesson of one class, or of the classes with its title in that week. */
+export function ClassLessonSheet({
+  scheduledClass,
+  weekClasses,
+  ...props
+}: ClassLessonSheetProps): ReactElement {
+  const { classTitle, date, lessonPlanId, hasDefaultLesson } = scheduledClass;
+  // The choice persists between openings, so that a term takes three taps a week.
+  const [includesSiblings, setIncludesSiblings] = useState(false);
+  const { closeAndRun, runPendingAction } = useDeferredSheetAction(props.onClose);
+  const assignLessonPlan = useAssignLessonPlan();
+  const siblings = listSiblingClasses(scheduledClass, weekClasses, useToday());
+  const classIds = [scheduledClass, ...(includesSiblings ? siblings : [])].map(({ id }) => id);
+  const siblingsText = formatCount(
+    siblings.length,
+    `more ${classTitle} class`,
+    `more ${classTitle} classes`,
+  );
+
+  return (
+    <LessonPickerSheet
+      {...props}
+      day={date}
+      emptyLabel={hasDefaultLesson ? 'The usual lesson' : 'No lesson'}
+      selectedId={lessonPlanId}
+      onSelect={(plan) => assignLessonPlan({ classIds, lessonPlanId: plan?.id ?? null })}
+      onHidden={runPendingAction}
+      footer={
+        <>
+          {siblings.length > 0 && (
+            <Card className="px-3.5 py-0.5">
+              <CheckRow
+                role="checkbox"
+                title={`Also for ${siblingsText} this week`}
+                isChecked={includesSiblings}
+                onPress={() => setIncludesSiblings(!includesSiblings)}
+              />
+            </Card>
+          )}
+          <Button
+            label="New lesson plan"
+            variant="secondary"
+            icon="add"
+            isCompact
+            onPress={() => closeAndRun(() => openNewLessonPlan(classIds.join()))}
+          />
+        </>
+      }
+    />
+  );
+}

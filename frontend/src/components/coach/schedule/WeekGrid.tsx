@@ -1,0 +1,65 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatHour } from '@/utils/coach/classTimes';
+import { needsLesson, type WeekSchedule } from '@/utils/coach/schedule';
+import { buildGridRows, summarizeClasses } from '@/utils/coach/weekGrid';
+import { formatDayRange } from '@/utils/dateFormat';
+import { getWeekRange, listWeekDays } from '@/utils/dates';
+
+import { NoLessonMark } from './ClassBlock';
+import { DAY_HEADER_HEIGHT, DayColumn, getRowHeight } from './DayColumn';
+import type { DaySelectionProps } from './WeekNavigator';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+
+/** A column per day and a row per hour in which a class starts. Classes in one hour are stacked. */
+export const WeekGrid = memo(function WeekGrid({
+  week: { weekStart, classes },
+  today,
+  selectedDay,
+  onSelectDay,
+}: DaySelectionProps & { week: WeekSchedule }): ReactElement {
+  const rows = buildGridRows(classes);
+  const summary = summarizeClasses(classes);
+
+  return (
+    <Card
+      role="figure"
+      aria-label={`Schedule for ${formatDayRange(getWeekRange(weekStart), today)}: ${summary}`}
+      className="gap-1.5 px-1 py-2"
+    >
+      <View className="flex-row">
+        <View aria-hidden className="gap-1 pr-0.5">
+          <View style={{ height: DAY_HEADER_HEIGHT }} />
+          {rows.map((row) => (
+            <View key={row.hour} className="items-end" style={{ height: getRowHeight(row) }}>
+              <Text variant="small" color="secondary" maxFontSizeMultiplier={1}>
+                {formatHour(row.hour)}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <View role="radiogroup" aria-label="Day" className="flex-1 flex-row">
+          {listWeekDays(weekStart).map((day) => (
+            <DayColumn
+              key={day}
+              day={day}
+              rows={rows}
+              summary={summarizeClasses(classes.filter(({ date }) => date === day))}
+              isToday={day === today}
+              isSelected={day === selectedDay}
+              onPress={() => onSelectDay(day)}
+            />
+          ))}
+        </View>
+      </View>
+      <View className="flex-row items-center justify-center gap-1.5 px-2">
+        {classes.some(needsLesson) && <NoLessonMark />}
+        <Text variant="caption" color="secondary" className="shrink">
+          {summary}
+        </Text>
+      </View>
+    </Card>
+  );
+});

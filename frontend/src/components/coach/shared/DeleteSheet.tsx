@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { type RecordKind, useDeleteRecord } from '@/hooks/coach/useDeleteRecord';
+
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import type { SheetVisibilityProps } from '../../ui/Sheet';
+
+export const RECORD_NOUNS: Record<RecordKind, string> = {
+  slot: 'class',
+  lessonPlan: 'lesson plan',
+  trainer: 'trainer',
+  taughtClass: 'record',
+};
+
+const MESSAGES: Record<RecordKind, string> = {
+  slot: 'It comes off this weekday in every week. Your lesson plans and History stay as they are.',
+  lessonPlan: 'It comes off the classes that use it. History keeps what was taught.',
+  trainer: 'Their classes stay on the schedule without them. History keeps their name.',
+  taughtClass: 'The class and its notes leave History, and it no longer counts as taught.',
+};
+
+interface DeleteSheetProps extends SheetVisibilityProps {
+  kind: RecordKind;
+  id: string;
+  onDeleted?(): void;
+}
+
+export function DeleteSheet({ kind, id, onDeleted, ...props }: DeleteSheetProps): ReactElement {
+  const deleteRecord = useDeleteRecord(kind, onDeleted);
+  return (
+    <ConfirmSheet
+      {...props}
+      title={`Delete this ${RECORD_NOUNS[kind]}?`}
+      message={MESSAGES[kind]}
+      confirmLabel="Delete"
+      onConfirm={() => deleteRecord(id)}
+    />
+  );
+}

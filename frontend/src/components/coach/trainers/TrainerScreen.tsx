@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { BELT_LABELS, BELTS } from '@/constants/coach';
+import {
+  type TrainerFormSource,
+  useTrainerForm,
+  useTrainerFormSource,
+} from '@/hooks/coach/useTrainerForm';
+import { buildOptions } from '@/utils/options';
+
+import { ChoiceField } from '../../ui/ChoiceField';
+import { TextField } from '../../ui/TextField';
+import { BeltIcon } from '../shared/BeltIcon';
+import { DraftFormBody } from '../shared/DraftFormBody';
+import { RecordScreen } from '../shared/RecordScreen';
+
+const BELT_OPTIONS = buildOptions(BELTS, BELT_LABELS);
+
+function TrainerForm({ source }: { source: TrainerFormSource }): ReactElement {
+  const draftForm = useTrainerForm(source);
+  const { control } = draftForm.form;
+  const belt = useWatch({ control, name: 'belt' });
+
+  return (
+    <DraftFormBody draftForm={draftForm} submitLabel="Save trainer">
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <ChoiceField control={control} name="belt" label="Belt" options={BELT_OPTIONS} />
+      <View aria-hidden className="items-center">
+        <BeltIcon belt={belt} width={128} />
+      </View>
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Specialities, availability, phone number"
+        multiline
+      />
+    </DraftFormBody>
+  );
+}
+
+/** Without `id`, adds a trainer. */
+export function TrainerScreen({ id }: { id?: string }): ReactElement {
+  const query = useTrainerFormSource(id);
+  return (
+    <RecordScreen kind="trainer" title={id ? 'Edit trainer' : 'New trainer'} query={query}>
+      {(source) => <TrainerForm source={source} />}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,104 @@
+import { COACH_PAGE_SIZE } from '@/constants/coach';
+import { shiftDay } from '@/utils/dates';
+import { buildOverride, buildSlot, buildTaughtClass, MARCUS } from '@test/builders/coach';
+import { createTestDatabase } from '@test/testDatabase';
+
+import { findRecordableClass, getHistoryPage, listFocusCoverage } from './historyQueries';
+
+const BY_MARCUS = { trainerId: MARCUS.id, trainerName: MARCUS.name };
+
+const createHistory = (...records) => createTestDatabase({ taught_class: records });
+
+describe('getHistoryPage', () => {
+  it('pages newest first', async () => {
+    const dates = Array.from({ length: COACH_PAGE_SIZE + 2 }, (_, index) =>
+      shiftDay('2026-11-01', index),
+    );
+    const database = await createHistory(...dates.map((date) => buildTaughtClass(date)));
+
+    const secondPage = await getHistoryPage(database, {}, COACH_PAGE_SIZE);
+
+    expect(secondPage.map(({ date }) => date)).toEqual(['2026-11-02', '2026-11-01']);
+  });
+
+  it.each([
+    ['trainer', { trainerId: MARCUS.id }],
+    ['the trainer’s name', { searchQuery: 'marcus' }],
+    ['notes without their accents', { searchQuery: 'joao' }],
+    ['an alias of the focus', { searchQuery: 'RNC' }],
+    ['focus', { focusSpellings: ['Rear naked choke'] }],
+  ])('filters by %s', async (_description, filter) => {
+    const expectedRecord = buildTaughtClass('2026-12-28', {
+      ...BY_MARCUS,
+      lessonFocus: 'Rear naked choke',
+      notes: 'João visited',
+    });
+    const database = await createHistory(buildTaughtClass('2027-01-04'), expectedRecord);
+
+    expect(await getHistoryPage(database, filter)).toMatchObject([expectedRecord]);
+  });
+});
+
+describe('listFocusCoverage', () => {
+  it('returns when and by whom a focus was last taught', async () => {
+    const database = await createHistory(
+      buildTaughtClass('2027-01-04'),
+      buildTaughtClass('2027-01-04', { ...BY_MARCUS, id: 'evening', startTime: '20:00' }),
+      buildTaughtClass('2026-12-28'),
+    );
+
+    expect(await listFocusCoverage(database, {})).toMatchObject([
+      {
+        focus: 'Half guard',
+        taughtCount: 3,
+        lastTaughtDate: '2027-01-04',
+        lastTrainerName: 'Marcus',
+      },
+    ]);
+  });
+
+  it('merges the spellings and aliases of a technique', async () => {
+    const database = await createHistory(
+      buildTaughtClass('2026-12-28', { lessonFocus: 'arm-bar' }),
+      buildTaughtClass('2027-01-04', { lessonFocus: 'Juji gatame' }),
+    );
+
+    expect(await listFocusCoverage(database, {})).toMatchObject([
+      { focus: 'Armbar', taughtCount: 2, lastTaughtDate: '2027-01-04' },
+    ]);
+  });
+
+  it('omits classes without a focus', async () => {
+    const database = await createHistory(
+      buildTaughtClass('2026-12-28', { lessonFocus: '' }),
+      buildTaughtClass('2027-01-04', { lessonFocus: null }),
+    );
+
+    expect(await listFocusCoverage(database, {})).toEqual([]);
+  });
+});
+
+describe('findRecordableClass', () => {
+  async function findClass(classId) {
+    const database = await createTestDatabase({
+      class_slot: [buildSlot()],
+      class_override: [buildOverride('fundamentals', '2026-12-28', { cancelled: true })],
+    });
+    return findRecordableClass(database, classId, '2027-01-04');
+  }
+
+  it('returns today’s class', async () => {
+    expect(await findClass('fundamentals:2027-01-04')).toMatchObject({
+      classTitle: 'Fundamentals',
+    });
+  });
+
+  it.each([
+    ['a future class', 'fundamentals:2027-01-11'],
+    ['a cancelled class', 'fundamentals:2026-12-28'],
+    ['a date on another weekday', 'fundamentals:2027-01-03'],
+    ['a malformed id', 'fundamentals'],
+  ])('returns null for %s', async (_description, classId) => {
+    expect(await findClass(classId)).toBeNull();
+  });
+});

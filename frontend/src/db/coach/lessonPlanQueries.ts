@@ -1,0 +1,114 @@
+import { and, desc, eq, exists, gte, inArray, isNotNull, max, min, sql } from 'drizzle-orm';
+
+import { COACH_PAGE_SIZE } from '@/constants/coach';
+import type { LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
+import type { LessonPlan } from '@/utils/coach/records';
+import type { Day } from '@/utils/dates';
+
+import { containsEveryWord, isLive } from '../conditions';
+import type { Reader, Transaction } from '../database';
+import { ENTITIES } from '../entities';
+import { classOverrides, classSlots, lessonPlans, taughtClasses } from '../schema/coach';
+import { deleteRecords, saveRecords } from '../syncedRecords';
+import { clearLinks } from './clearLinks';
+import { listLessonPlans, listOverrides } from './liveRecords';
+import { assignLessonPlan } from './scheduleQueries';
+
+export interface LessonPlanFilter {
+  searchQuery: string;
+  /** The first day that counts as upcoming. */
+  startDay: Day;
+}
+
+// An override is left on the old weekday when its slot moves. In SQLite, Sunday is weekday 0.
+const isOnSlotWeekday = sql`cast(strftime('%w', ${classOverrides.date}) as integer) = ${classSlots.weekday} % 7`;
+
+export async function findLessonPlan(reader: Reader, id: string): Promise<LessonPlan | null> {
+  const [plan] = await listLessonPlans(reader, eq(lessonPlans.id, id));
+  return plan ?? null;
+}
+
+/** Returns upcoming plans by date, then unscheduled plans by title, then past plans. */
+export async function getLessonPlanPage(
+  reader: Reader,
+  { searchQuery, startDay }: LessonPlanFilter,
+  offset = 0,
+): Promise<LessonPlanSummary[]> {
+  const nextClasses = reader
+    .select({
+      lessonPlanId: classOverrides.lessonPlanId,
+      date: min(classOverrides.date).as('next_class_date'),
+    })
+    .from(classOverrides)
+    .innerJoin(classSlots, and(eq(classSlots.id, classOverrides.slotId), isLive(classSlots)))
+    .where(
+      and(
+        isLive(classOverrides),
+        gte(classOverrides.date, startDay),
+        eq(classOverrides.cancelled, false),
+        isOnSlotWeekday,
+      ),
+    )
+    .groupBy(classOverrides.lessonPlanId)
+    .as('next_class');
+  const lastTaughtDate = reader
+    .select({ date: max(taughtClasses.date) })
+    .from(taughtClasses)
+    .where(and(eq(taughtClasses.lessonPlanId, lessonPlans.id), isLive(taughtClasses)));
+  const linkedSlots = reader
+    .select({ id: classSlots.id })
+    .from(classSlots)
+    .where(and(eq(classSlots.lessonPlanId, lessonPlans.id), isLive(classSlots)));
+  const { id, title, focus, body, plannedFor } = lessonPlans;
+  const nextDate = sql<Day | null>`case
+    when ${plannedFor} between ${startDay} and coalesce(${nextClasses.date}, ${plannedFor})
+    then ${plannedFor} else ${nextClasses.date} end`;
+
+  return reader
+    .select({
+      id,
+      title,
+      focus,
+      body,
+      plannedFor,
+      nextDate,
+      lastTaughtDate: sql<Day | null>`${lastTaughtDate}`,
+      isWeekly: exists(linkedSlots).mapWith(Boolean),
+    })
+    .from(lessonPlans)
+    .leftJoin(nextClasses, eq(nextClasses.lessonPlanId, id))
+    .where(and(isLive(lessonPlans), containsEveryWord(lessonPlans.searchText, searchQuery)))
+    .orderBy(
+      sql`${nextDate} nulls last`,
+      isNotNull(plannedFor),
+      desc(plannedFor),
+      // The search text starts with the normalised title.
+      lessonPlans.searchText,
+      id,
+    )
+    .limit(COACH_PAGE_SIZE)
+    .offset(offset);
+}
+
+/** Saves `plan`, attaches it to `classIds` and detaches it from the rest of `previousClassIds`. */
+export async function saveLessonPlan(
+  transaction: Transaction,
+  plan: LessonPlan,
+  classIds: string[] = [],
+  previousClassIds: string[] = [],
+): Promise<void> {
+  await saveRecords(transaction, ENTITIES.lesson_plan, [plan]);
+  const attachedOverrides = await listOverrides(
+    transaction,
+    and(inArray(classOverrides.id, previousClassIds), eq(classOverrides.lessonPlanId, plan.id)),
+  );
+  const removedIds = attachedOverrides.map(({ id }) => id).filter((id) => !classIds.includes(id));
+  const addedIds = classIds.filter((id) => !previousClassIds.includes(id));
+  await assignLessonPlan(transaction, removedIds, null);
+  await assignLessonPlan(transaction, addedIds, plan.id);
+}
+
+export async function deleteLessonPlan(transaction: Transaction, id: string): Promise<void> {
+  await deleteRecords(transaction, ENTITIES.lesson_plan, eq(lessonPlans.id, id));
+  await clearLinks(transaction, 'lessonPlanId', id);
+}

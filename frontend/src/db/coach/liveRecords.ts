@@ -1,0 +1,50 @@
+import { and, type SQL } from 'drizzle-orm';
+
+import type {
+  ClassOverride,
+  ClassSlot,
+  LessonPlan,
+  TaughtClass,
+  Trainer,
+} from '@/utils/coach/records';
+
+import { isLive } from '../conditions';
+import type { Reader } from '../database';
+import { classOverrides, classSlots, lessonPlans, taughtClasses, trainers } from '../schema/coach';
+
+/** Sorted by name. */
+export async function listTrainers(reader: Reader, condition?: SQL): Promise<Trainer[]> {
+  const rows = await reader
+    .select()
+    .from(trainers)
+    .where(and(isLive(trainers), condition));
+  return rows.sort((first, second) => first.name.localeCompare(second.name));
+}
+
+export async function listLessonPlans(reader: Reader, condition?: SQL): Promise<LessonPlan[]> {
+  return reader
+    .select()
+    .from(lessonPlans)
+    .where(and(isLive(lessonPlans), condition));
+}
+
+export async function listSlots(reader: Reader, condition?: SQL): Promise<ClassSlot[]> {
+  return reader
+    .select()
+    .from(classSlots)
+    .where(and(isLive(classSlots), condition));
+}
+
+export async function listOverrides(reader: Reader, condition?: SQL): Promise<ClassOverride[]> {
+  return reader
+    .select()
+    .from(classOverrides)
+    .where(and(isLive(classOverrides), condition));
+}
+
+export async function listTaughtClasses(reader: Reader, condition?: SQL): Promise<TaughtClass[]> {
+  return reader
+    .select()
+    .from(taughtClasses)
+    .where(and(isLive(taughtClasses), condition));
+}

@@ -1,0 +1,90 @@
+import { eq, inArray } from 'drizzle-orm';
+
+import { OverlapError } from '@/utils/coach/overlapError';
+import { type ClassOverride, parseClassId } from '@/utils/coach/records';
+import {
+  findOverlappingClass,
+  listAdjacentDates,
+  listClassesOnDate,
+  type ScheduledClass,
+} from '@/utils/coach/schedule';
+import type { Day } from '@/utils/dates';
+
+import type { Reader, Transaction } from '../database';
+import { ENTITIES } from '../entities';
+import { classOverrides, classSlots, lessonPlans, taughtClasses } from '../schema/coach';
+import { deleteRecords, saveRecords } from '../syncedRecords';
+import {
+  listLessonPlans,
+  listOverrides,
+  listSlots,
+  listTaughtClasses,
+  listTrainers,
+} from './liveRecords';
+
+export type ClassChanges = Partial<Pick<ClassOverride, 'trainerId' | 'lessonPlanId' | 'cancelled'>>;
+
+/** Returns the classes of each of `dates`, by start time within a date. */
+export async function listScheduledClasses(
+  reader: Reader,
+  dates: Day[],
+): Promise<ScheduledClass[]> {
+  const slots = await listSlots(reader);
+  const overrides = await listOverrides(reader, inArray(classOverrides.date, dates));
+  const planIds = [...slots, ...overrides].flatMap(({ lessonPlanId }) => lessonPlanId ?? []);
+  const records = {
+    slots,
+    overrides,
+    taughtClasses: await listTaughtClasses(reader, inArray(taughtClasses.date, dates)),
+    trainers: await listTrainers(reader),
+    lessonPlans: await listLessonPlans(reader, inArray(lessonPlans.id, planIds)),
+  };
+  return dates.flatMap((date) => listClassesOnDate(records, date));
+}
+
+/** Changes one date of a slot. Throws `OverlapError` if its trainer would have two classes. */
+export async function changeClass(
+  transaction: Transaction,
+  classId: string,
+  changes: ClassChanges,
+): Promise<void> {
+  const { slotId, date } = parseClassId(classId);
+  const [slot] = await listSlots(transaction, eq(classSlots.id, slotId));
+  // Sync can delete the slot while its class is on screen.
+  if (!slot) return;
+
+  const hasClassId = eq(classOverrides.id, classId);
+  const [savedOverride] = await listOverrides(transaction, hasClassId);
+  const override: ClassOverride = {
+    id: classId,
+    slotId,
+    date,
+    trainerId: null,
+    lessonPlanId: null,
+    cancelled: false,
+    ...savedOverride,
+    ...changes,
+  };
+  if (override.trainerId === slot.trainerId) override.trainerId = null;
+
+  if (override.trainerId || override.lessonPlanId || override.cancelled) {
+    await saveRecords(transaction, ENTITIES.class_override, [override]);
+  } else {
+    await deleteRecords(transaction, ENTITIES.class_override, hasClassId);
+  }
+
+  if ('trainerId' in changes || 'cancelled' in changes) {
+    const classes = await listScheduledClasses(transaction, listAdjacentDates(date));
+    const otherClass = findOverlappingClass(classId, classes);
+    if (otherClass) throw new OverlapError(otherClass);
+  }
+}
+
+/** Gives each class `lessonPlanId`. Null returns a class to its slot's default. */
+export async function assignLessonPlan(
+  transaction: Transaction,
+  classIds: string[],
+  lessonPlanId: string | null,
+): Promise<void> {
+  for (const classId of classIds) await changeClass(transaction, classId, { lessonPlanId });
+}

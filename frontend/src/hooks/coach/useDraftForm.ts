@@ -1,0 +1,86 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Resolver,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+
+import type { Transaction } from '@/db/database';
+import { playHaptic } from '@/services/haptics';
+import { discardCoachDraft, findCoachDraft, saveCoachDraft } from '@/store/coachDraftStore';
+
+import { useCloseScreen } from '../useCloseScreen';
+import { useDatabaseMutation } from '../useDatabase';
+import type { FormSource } from './useFormSource';
+
+interface DraftFormOptions<Values extends FieldValues, Output> {
+  source: FormSource<NoInfer<Values & DefaultValues<Values>>>;
+  resolver: Resolver<Values, unknown, Output>;
+  saveValues(transaction: Transaction, values: Output): Promise<void>;
+  onSaved?(values: Output): void;
+}
+
+export interface DraftForm<Values extends FieldValues, Output = Values> {
+  form: UseFormReturn<Values, unknown, Output>;
+  isDraftRestored: boolean;
+  isSaving: boolean;
+  /** The failure of the last save, until the next edit. */
+  saveError: Error | null;
+  discardDraft(): void;
+  submitForm(): void;
+}
+
+/** Holds a form, keeps every change in a draft until it is saved, and then closes the screen. */
+export function useDraftForm<Values extends FieldValues, Output>({
+  source: { draftKey, initialValues },
+  resolver,
+  saveValues,
+  onSaved,
+}: DraftFormOptions<Values, Output>): DraftForm<Values, Output> {
+  const closeScreen = useCloseScreen();
+  const [restoredChanges, setRestoredChanges] = useState(() => findCoachDraft(draftKey));
+  const form = useForm<Values, unknown, Output>({
+    resolver,
+    defaultValues: { ...initialValues, ...restoredChanges },
+  });
+
+  const saveMutation = useDatabaseMutation(saveValues, {
+    onSuccess(_result, values) {
+      discardCoachDraft(draftKey);
+      playHaptic('success');
+      closeScreen();
+      onSaved?.(values);
+    },
+    // The form shows `saveError` beside its button instead of a toast.
+    onError: undefined,
+  });
+
+  const updateDraft = useEffectEvent(() => {
+    if (saveMutation.isError) saveMutation.reset();
+    const changedEntries = Object.entries(form.getValues()).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name]),
+    );
+    if (changedEntries.length === 0 || saveMutation.isSuccess) discardCoachDraft(draftKey);
+    else saveCoachDraft(draftKey, Object.fromEntries(changedEntries));
+  });
+
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: () => updateDraft() }),
+    [form],
+  );
+
+  return {
+    form,
+    isDraftRestored: restoredChanges !== undefined,
+    isSaving: saveMutation.isPending,
+    saveError: saveMutation.error,
+    discardDraft() {
+      form.reset(initialValues);
+      discardCoachDraft(draftKey);
+      setRestoredChanges(undefined);
+    },
+    submitForm: form.handleSubmit((values) => saveMutation.mutate(values)),
+  };
+}

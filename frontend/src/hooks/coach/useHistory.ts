@@ -1,0 +1,26 @@
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+
+import { getHistoryPage, type HistoryFilter, listFocusCoverage } from '@/db/coach/historyQueries';
+import { taughtClasses } from '@/db/schema/coach';
+import type { FocusCoverage } from '@/utils/coach/coverage';
+import type { TaughtClass } from '@/utils/coach/records';
+
+import { useDatabaseQuery } from '../useDatabase';
+import { usePagedRows } from './usePagedRows';
+
+export function useHistoryPages(filter: HistoryFilter): UseInfiniteQueryResult<TaughtClass[]> {
+  return usePagedRows({
+    queryKey: ['coachHistory', filter],
+    tables: [taughtClasses],
+    getPage: (reader, offset) => getHistoryPage(reader, filter, offset),
+  });
+}
+
+export function useFocusCoverage(filter: HistoryFilter): UseQueryResult<FocusCoverage[]> {
+  return useDatabaseQuery({
+    queryKey: ['focusCoverage', filter],
+    tables: [taughtClasses],
+    queryFn: (reader) => listFocusCoverage(reader, filter),
+    keepsPreviousData: true,
+  });
+}

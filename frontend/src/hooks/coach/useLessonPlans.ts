@@ -1,0 +1,52 @@
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
+import { MAX_SINGLE_LINE_LENGTH } from '@/constants/limits';
+import {
+  findLessonPlan,
+  getLessonPlanPage,
+  type LessonPlanFilter,
+  saveLessonPlan,
+} from '@/db/coach/lessonPlanQueries';
+import { classOverrides, classSlots, lessonPlans, taughtClasses } from '@/db/schema/coach';
+import type { LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
+import type { LessonPlan } from '@/utils/coach/records';
+
+import { useDatabaseMutation, useDatabaseQuery } from '../useDatabase';
+import { usePagedRows } from './usePagedRows';
+
+const COPY_SUFFIX = ' (copy)';
+
+export function useLessonPlanPages(
+  filter: LessonPlanFilter,
+): UseInfiniteQueryResult<LessonPlanSummary[]> {
+  return usePagedRows({
+    queryKey: ['lessonPlans', filter],
+    tables: [lessonPlans, classSlots, classOverrides, taughtClasses],
+    getPage: (reader, offset) => getLessonPlanPage(reader, filter, offset),
+  });
+}
+
+export function useLessonPlan(id: string | null): UseQueryResult<LessonPlan | null> {
+  return useDatabaseQuery({
+    queryKey: ['lessonPlan', id],
+    tables: [lessonPlans],
+    queryFn: async (reader) => (id === null ? null : findLessonPlan(reader, id)),
+    keepsPreviousData: true,
+  });
+}
+
+/** Returns a function that saves an unscheduled copy of a plan. */
+export function useDuplicateLessonPlan(
+  onDuplicated: (copyId: string) => void,
+): (plan: LessonPlan) => void {
+  return useDatabaseMutation(
+    async (transaction, { title, focus, body }: LessonPlan) => {
+      const id = randomUUID();
+      const copyTitle = title.slice(0, MAX_SINGLE_LINE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
+      await saveLessonPlan(transaction, { id, title: copyTitle, focus, body, plannedFor: null });
+      return id;
+    },
+    { onSuccess: onDuplicated },
+  ).mutate;
+}

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import type { Control } from 'react-hook-form';
+
+import { WEEKDAYS } from '@/constants/coach';
+import { findSlot, saveSlots } from '@/db/coach/slotQueries';
+import { useWeekStartsOn } from '@/store/preferencesStore';
+import {
+  slotFormSchema,
+  type SlotFormValues,
+  type ValidSlotFormValues,
+} from '@/utils/coach/formSchemas';
+
+import { useToday } from '../useToday';
+import { type DraftForm, useDraftForm } from './useDraftForm';
+import { type FormSource, useFormSource } from './useFormSource';
+
+export type SlotFormSource = FormSource<SlotFormValues>;
+export type SlotFormControl = Control<SlotFormValues, unknown, ValidSlotFormValues>;
+
+/** A saved slot, or a new one with `weekday` selected. */
+export type SlotFormTarget = { id: string } | { weekday: number };
+
+function buildNewSlotValues(selectedWeekday: number): SlotFormValues {
+  return {
+    title: '',
+    weekdays: WEEKDAYS.filter((weekday) => weekday === selectedWeekday),
+    startTime: '18:00',
+    durationMin: '60',
+    trainerId: null,
+    lessonPlanId: null,
+  };
+}
+
+export function useSlotFormSource(target: SlotFormTarget): UseQueryResult<SlotFormSource | null> {
+  return useFormSource<SlotFormSource>(async (reader) => {
+    if ('weekday' in target) {
+      const initialValues = buildNewSlotValues(target.weekday);
+      return { id: randomUUID(), isNew: true, draftKey: 'newSlot', initialValues };
+    }
+    const slot = await findSlot(reader, target.id);
+    if (!slot) return null;
+    const initialValues = {
+      ...slot,
+      weekdays: [slot.weekday],
+      durationMin: String(slot.durationMin),
+    };
+    return { id: slot.id, isNew: false, draftKey: slot.id, initialValues };
+  });
+}
+
+export function useSlotForm(
+  source: SlotFormSource,
+): DraftForm<SlotFormValues, ValidSlotFormValues> {
+  const calendar = { today: useToday(), weekStartsOn: useWeekStartsOn() };
+  // A new class saves one slot per weekday. Fixed ids make a repeated save write the same rows.
+  const [newSlotKeys] = useState(() => WEEKDAYS.map((weekday) => ({ id: randomUUID(), weekday })));
+
+  return useDraftForm({
+    source,
+    resolver: zodResolver(slotFormSchema),
+    saveValues(transaction, { weekdays, ...fields }) {
+      const slotKeys = source.isNew
+        ? newSlotKeys.filter(({ weekday }) => weekdays.includes(weekday))
+        : weekdays.map((weekday) => ({ id: source.id, weekday }));
+      const slots = slotKeys.map((slotKey) => ({ ...fields, ...slotKey }));
+      return saveSlots(transaction, slots, calendar);
+    },
+  });
+}

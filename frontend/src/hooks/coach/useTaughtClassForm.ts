@@ -1,0 +1,50 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { findRecordableClass, saveTaughtClass } from '@/db/coach/historyQueries';
+import { taughtClassFormSchema, type TaughtClassFormValues } from '@/utils/coach/formSchemas';
+import type { TaughtClass } from '@/utils/coach/records';
+
+import { useToday } from '../useToday';
+import { type DraftForm, useDraftForm } from './useDraftForm';
+import { type FormSource, useFormSource } from './useFormSource';
+
+export interface TaughtClassFormSource extends FormSource<TaughtClassFormValues> {
+  record: TaughtClass;
+}
+
+function convertRecordToFormValues(record: TaughtClass): TaughtClassFormValues {
+  const { trainerId, trainerName, lessonPlanId, lessonTitle, lessonFocus, lessonBody } = record;
+  return {
+    trainer: { trainerId, trainerName },
+    lesson: { lessonPlanId, lessonTitle, lessonFocus, lessonBody },
+    notes: record.notes,
+  };
+}
+
+export function useTaughtClassFormSource(id: string): UseQueryResult<TaughtClassFormSource | null> {
+  const today = useToday();
+  return useFormSource(async (reader) => {
+    const record = await findRecordableClass(reader, id, today);
+    if (!record) return null;
+    const initialValues = convertRecordToFormValues(record);
+    return { id, isNew: record.status !== 'taught', draftKey: id, initialValues, record };
+  });
+}
+
+/** The form holds the recorded text itself, so only choosing another trainer or lesson changes it. */
+export function useTaughtClassForm(
+  source: TaughtClassFormSource,
+  onSaved: (record: TaughtClass) => void,
+): DraftForm<TaughtClassFormValues> {
+  function buildRecord({ trainer, lesson, notes }: TaughtClassFormValues): TaughtClass {
+    return { ...source.record, ...trainer, ...lesson, notes };
+  }
+
+  return useDraftForm({
+    source,
+    resolver: zodResolver(taughtClassFormSchema),
+    saveValues: (transaction, values) => saveTaughtClass(transaction, buildRecord(values)),
+    onSaved: (values) => onSaved(buildRecord(values)),
+  });
+}

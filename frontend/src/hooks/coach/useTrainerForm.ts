@@ -1,0 +1,36 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
+import { findTrainer, saveTrainer } from '@/db/coach/trainerQueries';
+import { trainerFormSchema, type TrainerFormValues } from '@/utils/coach/formSchemas';
+
+import { type DraftForm, useDraftForm } from './useDraftForm';
+import { type FormSource, useFormSource } from './useFormSource';
+
+export type TrainerFormSource = FormSource<TrainerFormValues>;
+
+const NEW_TRAINER_VALUES: TrainerFormValues = { name: '', belt: 'black', notes: '' };
+
+export function useTrainerFormSource(id?: string): UseQueryResult<TrainerFormSource | null> {
+  return useFormSource<TrainerFormSource>(async (reader) => {
+    if (id === undefined) {
+      return {
+        id: randomUUID(),
+        isNew: true,
+        draftKey: 'newTrainer',
+        initialValues: NEW_TRAINER_VALUES,
+      };
+    }
+    const trainer = await findTrainer(reader, id);
+    return trainer && { id, isNew: false, draftKey: id, initialValues: trainer };
+  });
+}
+
+export function useTrainerForm(source: TrainerFormSource): DraftForm<TrainerFormValues> {
+  return useDraftForm({
+    source,
+    resolver: zodResolver(trainerFormSchema),
+    saveValues: (transaction, values) => saveTrainer(transaction, { ...values, id: source.id }),
+  });
+}

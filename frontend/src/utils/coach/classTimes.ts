@@ -1,0 +1,56 @@
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+
+import { type DayStyle, formatClockTime, formatDay } from '../dateFormat';
+import { type ClockTime, type Day, DAYS_PER_WEEK, shiftDay, type WeekdayIndex } from '../dates';
+
+const REFERENCE_MONDAY = '2024-01-01';
+
+export interface ClassTime {
+  startTime: ClockTime;
+  durationMin: number;
+}
+
+/** Returns 1 for Monday to 7 for Sunday. */
+export function getWeekday(day: Day): number {
+  return getISODay(parseISO(day));
+}
+
+/** Returns the number of days from the first day of the week to `weekday`. */
+export function getWeekdayOffset(weekday: number, weekStartsOn: WeekdayIndex): number {
+  return (weekday - weekStartsOn + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
+/** Returns the day with `weekday` in the week of `day`. */
+export function moveToWeekday(day: Day, weekday: number, weekStartsOn: WeekdayIndex): Day {
+  const currentOffset = getWeekdayOffset(getWeekday(day), weekStartsOn);
+  return shiftDay(day, getWeekdayOffset(weekday, weekStartsOn) - currentOffset);
+}
+
+export function getMinuteOfDay(time: ClockTime): number {
+  return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
+}
+
+function getEndTime({ startTime, durationMin }: ClassTime): ClockTime {
+  const endMinute = (getMinuteOfDay(startTime) + durationMin) % minutesInDay;
+  return [Math.floor(endMinute / minutesInHour), endMinute % minutesInHour]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+export function formatWeekday(weekday: number, style: DayStyle): string {
+  return formatDay(shiftDay(REFERENCE_MONDAY, weekday - 1), style);
+}
+
+/** "18:00–19:00" or "6:00–7:00 PM". A suffix that both times have is written once. */
+export function formatTimeRange(classTime: ClassTime): string {
+  const startText = formatClockTime(classTime.startTime);
+  const endText = formatClockTime(getEndTime(classTime));
+  return `${startText.replace(/\D+$/, (suffix) => (endText.endsWith(suffix) ? '' : suffix))}–${endText}`;
+}
+
+/** "18:00" or "6 PM" for the `hour` "18". */
+export function formatHour(hour: string): string {
+  return formatClockTime(`${hour}:00`).replace(/:00(?=\s)/, '');
+}

@@ -1,0 +1,26 @@
+import { groupBy, sumBy } from '../arrays';
+import type { Day } from '../dates';
+import { getCanonicalTechniqueName, getTechniqueKey } from '../techniques';
+
+export interface FocusTotal {
+  focus: string;
+  taughtCount: number;
+  lastTaughtDate: Day;
+  lastTrainerName: string | null;
+}
+
+export interface FocusCoverage extends FocusTotal {
+  /** Every recorded spelling and alias of `focus`. */
+  spellings: string[];
+}
+
+/** Merges the totals of one technique's spellings. `totals` must be sorted newest first. */
+export function mergeFocusTotals(totals: FocusTotal[]): FocusCoverage[] {
+  const groups = groupBy(totals, ({ focus }) => getTechniqueKey(focus));
+  return Array.from(groups.values(), (group) => ({
+    ...group[0],
+    focus: getCanonicalTechniqueName(group[0].focus),
+    taughtCount: sumBy(group, ({ taughtCount }) => taughtCount),
+    spellings: group.map(({ focus }) => focus),
+  }));
+}

@@ -1,0 +1,34 @@
+import { formatDayRange, formatShortDay } from '../dateFormat';
+import {
+  type Day,
+  DAYS_PER_WEEK,
+  getWeekRange,
+  getWeekStart,
+  shiftDay,
+  type WeekdayIndex,
+} from '../dates';
+import type { LessonPlan } from './records';
+
+export interface LessonPlanSummary extends LessonPlan {
+  /** The earliest upcoming date among `plannedFor` and the classes that have this plan. */
+  nextDate: Day | null;
+  lastTaughtDate: Day | null;
+  /** A slot links this plan as its default. */
+  isWeekly: boolean;
+}
+
+export function getPlanSectionTitle(
+  { nextDate, plannedFor }: LessonPlanSummary,
+  today: Day,
+  weekStartsOn: WeekdayIndex,
+): string {
+  if (nextDate === null) return plannedFor === null ? 'Unscheduled' : 'Past';
+  const weekStart = getWeekStart(nextDate, weekStartsOn);
+  if (weekStart <= today) return 'This week';
+  if (weekStart <= shiftDay(today, DAYS_PER_WEEK)) return 'Next week';
+  return formatDayRange(getWeekRange(weekStart), today);
+}
+
+export function formatLastTaught({ lastTaughtDate }: LessonPlanSummary, today: Day): string {
+  return lastTaughtDate ? `Last taught ${formatShortDay(lastTaughtDate, today)}` : 'Not taught yet';
+}

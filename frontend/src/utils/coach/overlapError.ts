@@ -1,0 +1,28 @@
+import { formatDay } from '../dateFormat';
+import type { Day } from '../dates';
+import { type ClassTime, formatTimeRange, formatWeekday } from './classTimes';
+
+interface OverlappingClass extends ClassTime {
+  id: string;
+  classTitle: string;
+  trainerName: string | null;
+  weekday: number;
+  /** Absent when the overlap occurs every week. */
+  date?: Day;
+}
+
+/** Rolls back a write that would give a trainer two classes at once. */
+export class OverlapError extends Error {
+  readonly otherClass: OverlappingClass;
+
+  constructor(otherClass: OverlappingClass) {
+    super(`The class overlaps the class with id ${otherClass.id}`);
+    this.otherClass = otherClass;
+  }
+}
+
+export function formatOverlapError({ otherClass }: OverlapError): string {
+  const { classTitle, trainerName, weekday, date } = otherClass;
+  const dayText = date ? formatDay(date, 'weekdayDayMonth') : formatWeekday(weekday, 'weekdayLong');
+  return `Overlaps ${classTitle}, which ${trainerName} teaches on ${dayText}, ${formatTimeRange(otherClass)}`;
+}

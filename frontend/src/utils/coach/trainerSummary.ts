@@ -1,0 +1,24 @@
+import { groupBy } from '../arrays';
+import { formatClockTime } from '../dateFormat';
+import type { WeekdayIndex } from '../dates';
+import { formatWeekday, getWeekdayOffset } from './classTimes';
+import type { ClassSlot, Trainer } from './records';
+
+export interface TrainerSummary extends Trainer {
+  slots: ClassSlot[];
+  taughtCount: number;
+}
+
+/** Returns one line for each title and start time: "Fundamentals · Mon, Wed 6:00 PM". */
+export function formatWeeklyClasses(slots: ClassSlot[], weekStartsOn: WeekdayIndex): string[] {
+  const getSortKey = ({ weekday, startTime }: ClassSlot): string =>
+    `${getWeekdayOffset(weekday, weekStartsOn)} ${startTime}`;
+  const sortedSlots = [...slots].sort((first, second) =>
+    getSortKey(first).localeCompare(getSortKey(second)),
+  );
+  const groups = groupBy(sortedSlots, ({ title, startTime }) => `${startTime} ${title}`);
+  return Array.from(groups.values(), (group) => {
+    const weekdays = group.map(({ weekday }) => formatWeekday(weekday, 'weekdayShort'));
+    return `${group[0].title} · ${weekdays.join(', ')} ${formatClockTime(group[0].startTime)}`;
+  });
+}

@@ -1,0 +1,214 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { listOverrides, listSlots } from '@/db/coach/liveRecords';
+import { updatePreferences } from '@/store/preferencesStore';
+import {
+  ANA,
+  buildLessonPlan,
+  buildOverride,
+  buildSlot,
+  buildWrestlingSlot,
+  MARCUS,
+} from '@test/builders/coach';
+import {
+  enterText,
+  flushAsyncWork,
+  pickDateTime,
+  pressButton,
+  pressElement,
+  pressTab,
+  selectOption,
+} from '@test/interactions';
+import { renderApp } from '@test/testDevice';
+
+// The test device's clock is on Friday 8 January 2027.
+const FRIDAY = 5;
+
+const renderSchedule = (records) =>
+  renderApp('/coach', { records: { trainer: [ANA, MARCUS], ...records } });
+const toggleCheckbox = (name) => pressElement(screen.getByRole('checkbox', { name }));
+
+async function fillMondayClass(title) {
+  await pressButton('Add class');
+  await enterText('Title', title);
+  await toggleCheckbox('Friday');
+  await toggleCheckbox('Monday');
+  await pickDateTime('Time', new Date(2027, 0, 8, 18, 0));
+  await selectOption('Ana');
+}
+
+async function chooseMenuAction(label) {
+  await pressButton(/^More for Fundamentals/);
+  await pressButton(label);
+}
+
+it('acceptance 10: rejects a second Monday 18:00 class for the same trainer', async () => {
+  const { database } = await renderSchedule({});
+  await fillMondayClass('Fundamentals');
+  await pressButton('Save class');
+
+  await fillMondayClass('No-Gi');
+  await pressButton('Save class');
+
+  expect(
+    screen.getByText('Overlaps Fundamentals, which Ana teaches on Monday, 6:00–7:00 PM'),
+  ).toBeOnTheScreen();
+  expect(await listSlots(database)).toMatchObject([{ title: 'Fundamentals', weekday: 1 }]);
+});
+
+it('adds one slot per weekday on a double tap of Save', async () => {
+  const { database } = await renderSchedule({});
+  await fillMondayClass('Fundamentals');
+  await toggleCheckbox('Sunday');
+
+  const saveButton = screen.getByRole('button', { name: 'Save class' });
+  fireEvent.press(saveButton);
+  await pressElement(saveButton);
+
+  expect(await listSlots(database)).toMatchObject([{ weekday: 1 }, { weekday: 7 }]);
+});
+
+it('keeps the form when the write fails', async () => {
+  const { connection } = await renderSchedule({});
+  await fillMondayClass('Fundamentals');
+  connection.failurePattern = /insert into "class_slot"/;
+
+  await pressButton('Save class');
+
+  expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Fundamentals');
+});
+
+it('starts the grid on the preferred first day of the week', async () => {
+  await renderSchedule({ class_slot: [buildSlot()] });
+
+  act(() => updatePreferences({ weekStartsOn: 0 }));
+  await flushAsyncWork();
+
+  const [firstDay, secondDay] = screen.getAllByRole('radio');
+  expect(firstDay).toHaveAccessibleName('Sunday, January 3: 0 classes');
+  expect(secondDay).toHaveAccessibleName('Monday, January 4: 1 class, 1 with no lesson');
+});
+
+it('plans each further week of a programme in three taps', async () => {
+  const { database } = await renderSchedule({
+    class_slot: [buildSlot(), buildSlot({ id: 'friday', weekday: FRIDAY }), buildWrestlingSlot()],
+    lesson_plan: [buildLessonPlan(), buildLessonPlan({ id: 'escapes', title: 'Escapes' })],
+  });
+  await pressButton('Next week');
+  await pressButton(/^Plan lesson/);
+  await toggleCheckbox('Also for 1 more Fundamentals class this week');
+  await selectOption(/^Winning the underhook/);
+
+  await pressButton('Next week');
+  await pressButton(/^Plan lesson/);
+  await selectOption(/^Escapes/);
+
+  const overrides = await listOverrides(database);
+  expect(overrides.map(({ date, lessonPlanId }) => `${date} ${lessonPlanId}`).sort()).toEqual([
+    '2027-01-11 underhook',
+    '2027-01-15 underhook',
+    '2027-01-18 escapes',
+    '2027-01-22 escapes',
+  ]);
+});
+
+it('attaches a plan that is written from a class', async () => {
+  await renderSchedule({ class_slot: [buildSlot({ weekday: FRIDAY })] });
+  await chooseMenuAction('Plan lesson');
+  await pressButton('New lesson plan');
+  await enterText('Title', 'Escapes');
+
+  await pressButton('Save lesson plan');
+
+  expect(screen.getByText('Ana · Escapes')).toBeOnTheScreen();
+});
+
+it('shows a substitute on the card', async () => {
+  await renderSchedule({ class_slot: [buildSlot({ weekday: FRIDAY })] });
+  await chooseMenuAction('Choose substitute');
+
+  await selectOption('Marcus');
+
+  expect(screen.getByText(/^Marcus \(substitute\)/)).toBeOnTheScreen();
+});
+
+it('names the class that keeps a substitute busy', async () => {
+  await renderSchedule({
+    class_slot: [buildSlot({ weekday: FRIDAY }), buildWrestlingSlot({ weekday: FRIDAY })],
+  });
+  await chooseMenuAction('Choose substitute');
+
+  await selectOption('Marcus');
+
+  expect(
+    screen.getByText('Overlaps Wrestling, which Marcus teaches on Fri, Jan 8, 6:00–7:00 PM'),
+  ).toBeOnTheScreen();
+});
+
+it('does not offer to mark a cancelled class taught', async () => {
+  await renderSchedule({ class_slot: [buildSlot({ weekday: FRIDAY })] });
+
+  await chooseMenuAction('Cancel on this date');
+
+  expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Mark taught/ })).toBeNull();
+});
+
+it('restores a cancelled class', async () => {
+  await renderSchedule({
+    class_slot: [buildSlot({ weekday: FRIDAY })],
+    class_override: [buildOverride('fundamentals', '2027-01-08', { cancelled: true })],
+  });
+
+  await pressButton(/^Restore class/);
+
+  expect(screen.getByRole('button', { name: /^Mark taught/ })).toBeOnTheScreen();
+});
+
+it('warns of an overlap that sync produced', async () => {
+  await renderSchedule({
+    class_slot: [
+      buildSlot({ weekday: FRIDAY }),
+      buildWrestlingSlot({ weekday: FRIDAY, trainerId: ANA.id }),
+    ],
+  });
+
+  expect(screen.getByText('Ana also has Wrestling at this time')).toBeOnTheScreen();
+});
+
+it('shares the week on screen', async () => {
+  const { services } = await renderSchedule({ class_slot: [buildSlot()] });
+  await pressButton('Next week');
+
+  await pressButton('Share week');
+
+  expect(services.documentAccess.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/Monday, January 11\n.*Fundamentals · Ana$/),
+  );
+});
+
+it('shows the next class on the More screen', async () => {
+  await renderApp('/more', {
+    records: { class_slot: [buildSlot({ weekday: FRIDAY }), buildWrestlingSlot({ weekday: 6 })] },
+  });
+
+  expect(screen.getByText('Next: Wrestling, tomorrow 6:00 PM')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Schedule', 'No classes yet'],
+  ['Lesson Plans', 'No lesson plans yet'],
+  ['Trainers', 'No trainers yet'],
+  ['History', 'Nothing taught yet'],
+])('recovers from a failed load of %s with Retry', async (tabName, expectedText) => {
+  const { connection } = await renderApp('/more');
+  connection.failurePattern = /^select/;
+  await pressButton(/^Coach/);
+  await pressTab(tabName);
+  connection.failurePattern = null;
+
+  await pressButton('Retry');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
