@@ -6,7 +6,7 @@ const TECHNIQUE_PATTERN =
   / ?(?:"((?:[^"]|"")+)"|([^,;\n]+?))(?: \(landed (\d+), caught (\d+)\))?(?:[,;\n]|$)/g;
 
 function formatTechnique({ name, landedCount, concededCount }: EntryTechnique): string {
-  const quotedName = /[,;\n"]/.test(name) ? `"${name.replaceAll('"', '""')}"` : name;
+  const quotedName = /[,;\n"]|\(landed/.test(name) ? `"${name.replaceAll('"', '""')}"` : name;
   return landedCount + concededCount === 0
     ? quotedName
     : `${quotedName} (landed ${landedCount}, caught ${concededCount})`;

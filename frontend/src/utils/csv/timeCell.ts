@@ -24,6 +24,8 @@ const TWENTY_FOUR_HOUR_PATTERNS = [
   /^(2[0-3]|[01]\d)([0-5]\d)(?!\d)/,
   // "18h30" is a time of day, but "1h30" is a duration.
   /^(2[0-3]|1\d|0?[5-9])h([0-5]\d)?\b/,
+  // A bare hour counts only at the start of a range such as "6-7:30pm".
+  /^(1[0-2]|[1-9])(?= ?(?:-|to) ?[\d:.]+ ?[ap])/,
 ];
 const RANGE_SEPARATOR_PATTERN = /^(?:-|to|until|→) ?/;
 
@@ -84,7 +86,7 @@ export function splitTimeCell(text: string): TimeCell {
     : null;
   return {
     startMin: start.minuteOfDay,
-    mayBeAfternoon: /^(?:[1-9]|1[01])[:.]\d\d(?![:\d]* ?[ap])/.test(localText),
+    mayBeAfternoon: /^(?:[1-9]|1[01])\b(?![:.\d]* ?[ap])/.test(localText),
     endMin: end?.minuteOfDay ?? null,
     utcOffset,
     remainder: (end ?? start).remainder.replace(/^[ ,(/-]+|\)$|^(?:h|hrs)$/g, ''),

@@ -1,0 +1,45 @@
+import { readCsvTable } from './csvTable';
+
+const LINES = ['Date,Minutes,Notes', '2025-10-01,60,"a, b"', '2025-10-02,45,c'];
+const TEXT = LINES.join('\n');
+const listCells = (text) => readCsvTable(text).rows.map(({ cellTexts }) => cellTexts);
+const buildLongText = (rowCount) => `Date\n${'2025-10-01\n\n'.repeat(rowCount)}`;
+
+it.each([
+  ['a byte order mark', `\ufeff${TEXT}`],
+  ['CRLF', LINES.join('\r\n')],
+  ['CR', LINES.join('\r')],
+  ['mixed line endings', `${LINES[0]}\r\n${LINES[1]}\n${LINES[2]}\r\n`],
+  ['semicolons', TEXT.replace(/,(?! )/g, ';')],
+  ['tabs and unquoted commas', TEXT.replace(/,(?! )/g, '\t').replaceAll('"', '')],
+  ['Excel’s separator line', `sep=,\n${TEXT}`],
+  ['a title that mentions a date', `Attendance\nDate range: all time\n\n${TEXT}`],
+  ['empty rows and columns', LINES.map((line) => `${line},,\n,,,,`).join('\n')],
+  ['padded cells', TEXT.replace(',45,', ' , 45 , ')],
+])('reads a file with %s', (_description, text) => {
+  expect(listCells(text)).toEqual([
+    ['2025-10-01', '60', 'a, b'],
+    ['2025-10-02', '45', 'c'],
+  ]);
+});
+
+it('numbers rows as a spreadsheet does', () => {
+  const { rows } = readCsvTable('Log\nDate,Notes\n2025-10-01,"two\nlines"\n\n2025-10-02,');
+
+  expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([3, 5]);
+});
+
+it('accepts 50,000 rows, not counting empty ones', () => {
+  expect(readCsvTable(buildLongText(50_000)).rows).toHaveLength(50_000);
+});
+
+it.each([
+  ['no content', ' \n', 'This file is empty'],
+  ['only a header', LINES[0], 'no sessions'],
+  ['no header', LINES.slice(1).join('\n'), 'No Date column'],
+  ['an unclosed quotation mark', TEXT.replace('b"', 'b'), 'Row 2 has a stray quotation mark'],
+  ['UTF-16 without a byte order mark', Buffer.from(TEXT, 'utf16le').toString(), 'CSV UTF-8'],
+  ['50,001 rows', buildLongText(50_001), 'more than 50,000 rows'],
+])('refuses a file with %s', (_description, text, expectedMessage) => {
+  expect(() => readCsvTable(text)).toThrow(expectedMessage);
+});

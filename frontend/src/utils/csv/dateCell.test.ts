@@ -1,0 +1,104 @@
+import { buildCsv } from '@test/builders/csv';
+
+import { parseJournalCsv } from './parseJournalCsv';
+
+const parseDates = (dates, options?) =>
+  parseJournalCsv(
+    buildCsv(...dates.map((date) => ({ date, category: 'Gi', minutes: 60 }))),
+    options,
+  );
+const listDays = (dates, options?) =>
+  parseDates(dates, options).entries.map(({ startedAt }) => startedAt.slice(0, 10));
+
+it.each([
+  '2025-09-23',
+  '2025/9/23',
+  '2025. 09. 23.',
+  '20250923',
+  '23.09.2025',
+  '23/9/25',
+  '9/23/2025',
+  '09-23-25',
+  '23-Sep-25',
+  '23 Sept 2025',
+  '23rd of September 2025',
+  'Sep. 23, 2025',
+  '2025-Sep-23',
+  'Tuesday, September 23, 2025',
+  'Tue 23/09/2025',
+  '2025-09-23 (Tue)',
+  '２０２５－０９－２３',
+])('reads %s', (date) => {
+  expect(listDays([date])).toEqual(['2025-09-23']);
+});
+
+it('reads a two-digit year of the last century', () => {
+  expect(listDays(['23/09/98'])).toEqual(['1998-09-23']);
+});
+
+it.each([
+  ['25/06/2025', '2025-06-01'],
+  ['06/25/2025', '2025-01-06'],
+])('infers the order of the whole column from %s', (decisiveDate, expectedDay) => {
+  expect(listDays(['01/06/2025', decisiveDate])[0]).toBe(expectedDay);
+});
+
+it('infers the order despite a mistyped date', () => {
+  expect(listDays(['01/06/2025', '25/06/2025', '31/06/2025'])).toEqual([
+    '2025-06-01',
+    '2025-06-25',
+  ]);
+});
+
+it('asks instead of guessing when both orders fit', () => {
+  const { entries, questions } = parseDates(['01/06/2025', '02/06/2025']);
+
+  expect(entries).toEqual([]);
+  expect(questions).toMatchObject([
+    {
+      option: 'dateOrder',
+      cellText: '01/06/2025',
+      readings: [
+        { order: 'day_first', day: '2025-06-01' },
+        { order: 'month_first', day: '2025-01-06' },
+      ],
+    },
+  ]);
+});
+
+it.each([
+  ['day_first', '2025-06-01'],
+  ['month_first', '2025-01-06'],
+])('follows the answer %s', (dateOrder, expectedDay) => {
+  expect(listDays(['01/06/2025'], { dateOrder })).toEqual([expectedDay]);
+});
+
+it('does not ask when both orders give the same day', () => {
+  expect(listDays(['06/06/2025'])).toEqual(['2025-06-06']);
+});
+
+it('asks about the ambiguous dates of a column that mixes both orders', () => {
+  const result = parseDates(['25/06/2025', '06/26/2025', '07/01/2025']);
+
+  expect(result.entries).toHaveLength(2);
+  expect(result.questions).toMatchObject([{ option: 'dateOrder', cellText: '07/01/2025' }]);
+});
+
+it('offers year first when the first of three two-digit parts barely changes', () => {
+  const [{ readings }] = parseDates(['25-06-14', '25-06-17']).questions;
+
+  expect(readings).toContainEqual({ order: 'year_first', day: '2025-06-14' });
+});
+
+it.each([
+  ['', 'The date is missing'],
+  ['2025-02-29', 'isn’t a date in the calendar'],
+  ['3 Marathon 2025', 'isn’t a date in the calendar'],
+  ['23-Sep', 'isn’t a date with a day, month and year'],
+  ['Sep 23, 18:30', 'isn’t a date with a day, month and year'],
+  ['Sep 23 10 AM', 'isn’t a date with a day, month and year'],
+  ['23/09/202', 'isn’t a date with a day, month and year'],
+  ['45923', 'Format the column as dates'],
+])('skips the date "%s" with a reason', (date, expectedReason) => {
+  expect(parseDates([date]).skippedRows[0].reason).toContain(expectedReason);
+});

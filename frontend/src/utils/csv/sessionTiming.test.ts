@@ -1,0 +1,94 @@
+import { buildCsv } from '@test/builders/csv';
+
+import { parseJournalCsv } from './parseJournalCsv';
+
+const parseRecord = (record) =>
+  parseJournalCsv(buildCsv({ Date: '2025-09-23', Category: 'Gi', ...record }), {
+    defaultDurationMin: 60,
+  });
+const parseEntry = (record) => parseRecord(record).entries[0];
+
+beforeEach(() => setTimeZone('America/Los_Angeles'));
+
+it.each([
+  ['18:30', '18:30'],
+  ['18:30:59', '18:30'],
+  ['7:05', '07:05'],
+  ['18.30', '18:30'],
+  ['1830', '18:30'],
+  ['18h30', '18:30'],
+  ['6:30\u202fPM', '18:30'],
+  ['6:30:00 p.m.', '18:30'],
+  ['6pm', '18:00'],
+  ['12:15 AM', '00:15'],
+  ['12:15 PM', '12:15'],
+  ['12/30/1899 18:30:00', '18:30'],
+  ['', '12:00'],
+  ['-', '12:00'],
+])('reads the time "%s" as %s', (time, expectedTime) => {
+  expect(parseEntry({ Time: time }).startedAt).toBe(`2025-09-23T${expectedTime}:00-07:00`);
+});
+
+it.each([
+  ['2025-09-23 18:30', '2025-09-23T18:30:00-07:00'],
+  ['Sep 23, 2025 at 6:30 PM', '2025-09-23T18:30:00-07:00'],
+  ['2025/09/23 6:30:00 PM PDT', '2025-09-23T18:30:00-07:00'],
+  ['2025-12-23T18:30', '2025-12-23T18:30:00-08:00'],
+  ['2025-09-23T07:00:00+09:00', '2025-09-23T07:00:00+09:00'],
+  ['2025-09-23T09:00-10:00', '2025-09-23T09:00:00-10:00'],
+  ['2025-09-23 18:30:00 -0330', '2025-09-23T18:30:00-03:30'],
+])('reads the timestamp %s', (date, expectedStartedAt) => {
+  expect(parseEntry({ Date: date }).startedAt).toBe(expectedStartedAt);
+});
+
+it('moves a time in UTC to the device’s time zone', () => {
+  const { startedAt } = parseEntry({ Date: '2025-09-24T01:30:00.000Z' });
+
+  expect(startedAt).toBe('2025-09-23T18:30:00-07:00');
+});
+
+it.each(['9/23/2025 0:00', '2025-09-23T00:00:00Z'])(
+  'reads a column of %s as dates only',
+  (date) => {
+    expect(parseEntry({ Date: date }).startedAt).toBe('2025-09-23T12:00:00-07:00');
+  },
+);
+
+it.each([
+  [{ Start: '18:30', End: '20:00' }, '18:30', 90],
+  [{ Start: '11:40 PM', End: '12:25 AM' }, '23:40', 45],
+  [{ Start: '23:00', End: '24:00' }, '23:00', 60],
+  [{ Time: '09:00-10:15' }, '09:00', 75],
+  [{ Time: '6:30 – 8pm' }, '18:30', 90],
+  [{ Time: '6-7:30pm' }, '18:00', 90],
+  [{ Time: '11:30 to 1:00 PM' }, '11:30', 90],
+  [{ Date: '2025-09-23 18:30', End: '2025-09-23 19:15' }, '18:30', 45],
+])('takes the start and duration from %j', (record, expectedTime, durationMin) => {
+  expect(parseEntry(record)).toMatchObject({
+    startedAt: `2025-09-23T${expectedTime}:00-07:00`,
+    durationMin,
+    notes: '',
+  });
+});
+
+it('prefers the duration to an end time that disagrees, and notes the end time', () => {
+  const entry = parseEntry({ Start: '18:00', End: '20:00', Minutes: 45 });
+
+  expect(entry).toMatchObject({ durationMin: 45, notes: 'End: 20:00' });
+});
+
+it('notes a time in words', () => {
+  expect(parseEntry({ Time: 'Evening' })).toMatchObject({
+    startedAt: '2025-09-23T12:00:00-07:00',
+    notes: 'Time: Evening',
+  });
+});
+
+it.each([
+  [{ Time: '25:00' }, '“25:00” has no time like'],
+  [{ Start: '7' }, '“7” has no time like'],
+  [{ Date: '2025-09-23 18:00', End: '2025-09-24 19:00' }, 'Duration must be 1–600 minutes'],
+  [{ 'UTC offset': 'Lisbon' }, '“Lisbon” isn’t an offset'],
+])('skips %j with a reason', (record, expectedReason) => {
+  expect(parseRecord(record).skippedRows[0].reason).toContain(expectedReason);
+});

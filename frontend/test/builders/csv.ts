@@ -1,0 +1,12 @@
+import Papa from 'papaparse';
+
+/** Returns the text of a file with one row per record, whose keys are the column names. */
+export function buildCsv(...records) {
+  return Papa.unparse(records);
+}
+
+/** `content` is text, which is saved as UTF-8, or bytes. */
+export function buildDocument(content, overrides = {}) {
+  const bytes = Uint8Array.from(Buffer.from(content));
+  return { name: 'log.csv', byteCount: bytes.length, readBytes: async () => bytes, ...overrides };
+}
