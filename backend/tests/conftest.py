@@ -32,24 +32,23 @@ def migrated_database_url():
     return database_url
 
 
+@pytest.fixture(scope="session")
+def database(migrated_database_url):
+    with psycopg.connect(migrated_database_url, autocommit=True) as connection:
+        yield connection
+
+
 @pytest.fixture
-def database_url(migrated_database_url):
+def database_url(migrated_database_url, database):
     """The URL of the test database, with every table empty."""
-    with psycopg.connect(migrated_database_url) as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            connection.execute(f'DELETE FROM "{table.name}"')
+    for table in reversed(Base.metadata.sorted_tables):
+        database.execute(f'DELETE FROM "{table.name}"')
     return migrated_database_url
 
 
 @pytest.fixture
 def unreachable_database_url(free_tcp_port):
     return f"postgresql://127.0.0.1:{free_tcp_port}/underhook"
-
-
-@pytest.fixture
-def database(database_url):
-    with psycopg.connect(database_url, autocommit=True) as connection:
-        yield connection
 
 
 @pytest.fixture

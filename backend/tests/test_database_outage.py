@@ -1,4 +1,3 @@
-import psycopg
 import pytest
 
 pytestmark = pytest.mark.parametrize("path", ["/health", "/feed?section=bjj", "/channels"])
@@ -13,12 +12,11 @@ class TestUnreachableDatabase:
         assert client.get(path).status_code == 503
 
 
-def test_server_reconnects_after_postgresql_closes_its_connections(client, database_url, path):
+def test_server_reconnects_after_postgresql_closes_its_connections(client, database, path):
     client.get(path)
-    with psycopg.connect(database_url) as connection:
-        connection.execute(
-            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND usename = user AND pid <> pg_backend_pid()"
-        )
+    database.execute(
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND usename = user AND pid <> pg_backend_pid()"
+    )
 
     assert [client.get(path).status_code for _ in range(2)] == [503, 200]

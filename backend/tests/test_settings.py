@@ -1,6 +1,11 @@
+import os
+import subprocess
+import sys
+
 import pytest
 from pydantic import ValidationError
 
+from dev.database import BACKEND_DIRECTORY
 from underhook.settings import Settings, SmtpSettings
 
 SERVER_VALUES = {"database_url": "postgresql://localhost/underhook", "media_directory": "media"}
@@ -34,3 +39,14 @@ def test_smtp_username_needs_a_password():
 def test_smtp_password_must_be_ascii():
     with pytest.raises(ValidationError, match="ASCII"):
         SmtpSettings(**SMTP_VALUES, smtp_username="mailer", smtp_password="contraseña")
+
+
+def test_server_with_several_workers_exits_without_a_strong_secret():
+    command = [sys.executable, "-m", "uvicorn", "underhook.main:app", "--port=0", "--workers=2"]
+    environment = {**os.environ, "JWT_SECRET": "weak"}
+
+    result = subprocess.run(
+        command, cwd=BACKEND_DIRECTORY, env=environment, capture_output=True, timeout=60
+    )
+
+    assert b"JWT_SECRET must be" in result.stderr

@@ -1,4 +1,6 @@
-from collections.abc import AsyncIterator
+import sys
+from collections.abc import AsyncIterator, Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from typing import Annotated
 
@@ -6,6 +8,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from pydantic_core import from_json
 from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
@@ -49,6 +52,15 @@ def create_database_engine(database_url: str, *, autocommit: bool = False) -> As
         # Statement parameters contain user data, which must not reach a log.
         hide_parameters=True,
     )
+
+
+@contextmanager
+def exit_on_database_error() -> Iterator[None]:
+    """End a command with a message instead of a traceback if PostgreSQL is unavailable."""
+    try:
+        yield
+    except OperationalError as error:
+        sys.exit(f"Cannot use PostgreSQL. Check DATABASE_URL: {error.orig}")
 
 
 async def get_engine(connection: HTTPConnection) -> AsyncEngine:

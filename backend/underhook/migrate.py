@@ -1,6 +1,7 @@
 from alembic import command
 from alembic.config import Config
 
+from underhook.database import exit_on_database_error
 from underhook.settings import DatabaseSettings
 
 
@@ -13,4 +14,5 @@ def upgrade_database(database_url: str, script_location: str) -> None:
 
 def main() -> None:
     """Run `underhook-migrate`, which applies the migrations packaged in the wheel."""
-    upgrade_database(str(DatabaseSettings().database_url), "underhook:migrations")
+    with exit_on_database_error():
+        upgrade_database(str(DatabaseSettings().database_url), "underhook:migrations")

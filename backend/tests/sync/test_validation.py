@@ -30,7 +30,7 @@ INVALID_RECORDS = {
     "zero duration": (build_record(durationMin=0), "durationMin"),
     "number as text": (build_record(durationMin="60"), "durationMin"),
     "no offset": (build_record(startedAt="2027-01-04T07:00:00"), "startedAt"),
-    "unknown field": (build_record(searchText=""), "Extra inputs"),
+    "unknown field": (build_record(searchText=""), "expected 8 fields"),
     "missing field": (build_record() | {"data": {}}, "startedAt"),
     "data of another entity": (build_record() | {"data": SAMPLE_DATA["trainer"]}, "startedAt"),
     "no data": (build_record() | {"data": None}, "data must be null"),
@@ -70,7 +70,7 @@ def test_reasons_do_not_echo_input(device):
         build_record(notes=f"{SECRET}\0"),
         build_record(category=SECRET),
         build_record(startedAt=SECRET),
-        build_record(**{SECRET: 1}),
+        build_record(entity="trainer") | {"data": {SECRET: 1}},
         build_record() | {"entity": SECRET},
         SECRET,
     ]

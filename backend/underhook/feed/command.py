@@ -4,9 +4,7 @@ import asyncio
 import logging
 import sys
 
-from sqlalchemy.exc import OperationalError
-
-from underhook.database import create_database_engine
+from underhook.database import create_database_engine, exit_on_database_error
 from underhook.feed.refresh import RefreshInProgressError, RefreshResult, refresh_feed
 from underhook.feed.source import VideoSource
 from underhook.feed.youtube import create_youtube_source
@@ -24,11 +22,10 @@ async def force_refresh(database_url: str, source: VideoSource) -> RefreshResult
 def run_command(database_url: str, source: VideoSource) -> None:
     """Refresh the feed, print a summary and exit with status 1 if any part failed."""
     try:
-        result = asyncio.run(force_refresh(database_url, source))
+        with exit_on_database_error():
+            result = asyncio.run(force_refresh(database_url, source))
     except RefreshInProgressError as error:
         sys.exit(str(error))
-    except OperationalError as error:
-        sys.exit(f"Cannot use PostgreSQL. Check DATABASE_URL: {error.orig}")
     print(f"Refreshed {result.refreshed_channel_count} of {len(source.channels)} channels")
     if result.failed_channel_count or result.details_failed:
         sys.exit(1)

@@ -5,14 +5,12 @@ cursor becomes valid again once other devices have written past it, and the devi
 """
 
 import asyncio
-import sys
 import time
 
 from sqlalchemy import update
-from sqlalchemy.exc import OperationalError
 
 from underhook.account.models import AccountRow
-from underhook.database import create_database_engine
+from underhook.database import create_database_engine, exit_on_database_error
 from underhook.settings import DatabaseSettings
 
 
@@ -33,8 +31,6 @@ async def invalidate_cursors(database_url: str) -> int:
 
 
 def main() -> None:
-    try:
+    with exit_on_database_error():
         account_count = asyncio.run(invalidate_cursors(str(DatabaseSettings().database_url)))
-    except OperationalError as error:
-        sys.exit(f"Cannot use PostgreSQL. Check DATABASE_URL: {error.orig}")
     print(f"Accounts whose devices will upload their data again: {account_count}")

@@ -7,7 +7,7 @@ current time, because a device's clock can be wrong.
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
+from pydantic import AfterValidator, ConfigDict, Field, StringConstraints, model_validator
 
 from underhook.schemas import ApiModel
 
@@ -28,6 +28,14 @@ class StrictModel(ApiModel):
     """Rejects what it would otherwise convert or drop, so that a stored record is the sent one."""
 
     model_config = ConfigDict(strict=True, extra="forbid", validate_by_name=False)
+
+    @model_validator(mode="before")
+    @classmethod
+    def check_field_count(cls, value: object) -> object:
+        # Pydantic builds an error for each unknown field, which can take hundreds of megabytes.
+        if isinstance(value, dict) and len(value) > len(cls.model_fields):
+            raise ValueError(f"expected {len(cls.model_fields)} fields, found {len(value)}")
+        return value
 
 
 def check_calendar_date(text: str) -> str:
