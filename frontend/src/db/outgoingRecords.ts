@@ -11,7 +11,7 @@ import { getRowVersions, purgeRows, setDirtyFlag } from './rowVersions';
 import { syncRejections } from './schema/sync';
 
 export const MAX_BATCH_RECORD_COUNT = 500;
-export const MAX_BATCH_BYTES = 1_000_000;
+const MAX_BATCH_BYTES = 1_000_000;
 
 export type EntityCondition = (entity: EntityName) => SQL;
 

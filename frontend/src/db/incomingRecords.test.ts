@@ -1,0 +1,106 @@
+import { buildEntry } from '@test/builders/journal';
+import { buildSyncRecord } from '@test/builders/sync';
+import { listRows } from '@test/storedRecords';
+import { createTestDatabase, saveTestRecords } from '@test/testDatabase';
+
+import { ENTITIES } from './entities';
+import { applyDeferredRecords, applyIncomingRecords } from './incomingRecords';
+import { getJournalPage } from './journalQueries';
+import { deferredRecords } from './schema/sync';
+
+const PAST = '2000-01-01T00:00:00.000Z';
+const FUTURE = '2999-01-01T00:00:00.000Z';
+const localEntry = buildEntry({ notes: 'Local' });
+const remoteEntry = { ...localEntry, notes: 'Remote' };
+
+const applyRecords = (database, ...records) =>
+  database.runTransaction((transaction) => applyIncomingRecords(transaction, records));
+const listDeferredRecords = async (database) =>
+  (await database.select().from(deferredRecords)).map(({ record }) => record);
+
+afterEach(() => jest.restoreAllMocks());
+
+it.each([
+  ['an older record leaves', () => PAST, { notes: 'Local', dirty: true }],
+  ['a newer record replaces', () => FUTURE, { notes: 'Remote', dirty: false }],
+  ['a record of the same time replaces', (row) => row.updatedAt, { notes: 'Remote', dirty: false }],
+])('%s an unsent change', async (_name, getUpdatedAt, expectedRow) => {
+  const database = await createTestDatabase({ journal_entry: [localEntry] });
+  const [row] = await listRows(database);
+
+  await applyRecords(database, buildSyncRecord(remoteEntry, { updatedAt: getUpdatedAt(row) }));
+
+  expect(await listRows(database)).toMatchObject([expectedRow]);
+});
+
+it('sends a row again if the server returns an older version of it', async () => {
+  const database = await createTestDatabase();
+  await applyRecords(database, buildSyncRecord(localEntry, { updatedAt: FUTURE }));
+
+  await applyRecords(database, buildSyncRecord(remoteEntry, { updatedAt: PAST }));
+
+  expect(await listRows(database)).toMatchObject([{ notes: 'Local', dirty: true }]);
+});
+
+it('lets an edit win over a record from a device whose clock is ahead', async () => {
+  const database = await createTestDatabase();
+  await applyRecords(database, buildSyncRecord(remoteEntry, { updatedAt: FUTURE }));
+
+  await saveTestRecords(database, { journal_entry: [localEntry] });
+
+  expect(await listRows(database)).toMatchObject([{ updatedAt: '2999-01-01T00:00:00.001Z' }]);
+});
+
+it('makes a received entry searchable', async () => {
+  const database = await createTestDatabase();
+
+  await applyRecords(database, buildSyncRecord(buildEntry({ partner: 'João' })));
+
+  expect((await getJournalPage(database, { searchQuery: 'joao' })).entries).toHaveLength(1);
+});
+
+it('ignores a field that this version lacks', async () => {
+  const database = await createTestDatabase();
+
+  await applyRecords(database, buildSyncRecord({ ...remoteEntry, intensity: 7 }));
+
+  expect(await listRows(database)).toMatchObject([remoteEntry]);
+});
+
+describe('a record that this version cannot store', () => {
+  const samboRecord = buildSyncRecord({ ...remoteEntry, category: 'sambo' });
+
+  it.each([
+    ['an unknown entity', buildSyncRecord({ id: 'medal' }, { entity: 'competition' })],
+    ['an unknown enum value', samboRecord],
+    ['a missing value', buildSyncRecord(buildEntry({ durationMin: null }))],
+    ['a value of another type', buildSyncRecord(buildEntry({ techniques: 'Armbar' }))],
+  ])('is deferred for %s, and does not block the others', async (_name, record) => {
+    const database = await createTestDatabase();
+
+    await applyRecords(database, record, buildSyncRecord(buildEntry({ id: 'supported' })));
+
+    expect(await listDeferredRecords(database)).toEqual([record]);
+    expect(await listRows(database)).toMatchObject([{ id: 'supported' }]);
+  });
+
+  it('is applied once the app supports it', async () => {
+    const database = await createTestDatabase();
+    await applyRecords(database, samboRecord);
+    jest.replaceProperty(ENTITIES.journal_entry.enumValues, 'category', ['sambo']);
+
+    await database.runTransaction(applyDeferredRecords);
+
+    expect(await listRows(database)).toMatchObject([{ category: 'sambo' }]);
+    expect(await listDeferredRecords(database)).toEqual([]);
+  });
+
+  it('is dropped when its deletion arrives', async () => {
+    const database = await createTestDatabase();
+    await applyRecords(database, samboRecord);
+
+    await applyRecords(database, { ...samboRecord, updatedAt: FUTURE, deleted: true, data: null });
+
+    expect(await listDeferredRecords(database)).toEqual([]);
+  });
+});

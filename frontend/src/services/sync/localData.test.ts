@@ -1,0 +1,44 @@
+import { listEntryDrafts, saveEntryDraft, useEntryDraftStore } from '@/store/entryDraftStore';
+import { buildEntry } from '@test/builders/journal';
+import { createSignedInDevice, createSyncDevice, EMAIL, OTHER_EMAIL } from '@test/syncDevice';
+
+import { findPreviousAccount } from './localData';
+
+const draft = { entryId: 'draft', isNew: true, values: { imageKey: null } };
+
+beforeEach(() => useEntryDraftStore.setState({ drafts: [] }));
+
+it('finds no previous account before the first sign-in', async () => {
+  const device = await createSyncDevice({ entries: [buildEntry()] });
+
+  expect(await findPreviousAccount(device, { email: EMAIL })).toBeNull();
+});
+
+it('finds no previous account for the same address', async () => {
+  expect(await findPreviousAccount(await createSignedInDevice(), { email: EMAIL })).toBeNull();
+});
+
+it('counts the records, photos and drafts that were never backed up', async () => {
+  const device = await createSignedInDevice({ entries: [buildEntry({ imageKey: 'uploaded' })] });
+  await device.service.signOut();
+  device.imageStore.imageKeys.add('local');
+  await device.saveEntry(buildEntry({ imageKey: 'local' }));
+  saveEntryDraft(draft);
+
+  expect(await findPreviousAccount(device, { email: OTHER_EMAIL })).toEqual({
+    email: EMAIL,
+    unsyncedChangeCount: 3,
+  });
+});
+
+it.each([
+  ['merge', [draft]],
+  ['remove', []],
+])('applies the choice to %s to the drafts too', async (localDataChoice, expectedDrafts) => {
+  const device = await createSignedInDevice();
+  saveEntryDraft(draft);
+
+  await device.signIn(OTHER_EMAIL, localDataChoice);
+
+  expect(listEntryDrafts()).toEqual(expectedDrafts);
+});

@@ -1,0 +1,78 @@
+import { buildEntry, buildTechnique } from './journal';
+
+const TIMESTAMP = '2027-01-04T18:30:00.000Z';
+
+/** The wire form of a journal entry, or of another entity's record through `overrides`. */
+export function buildSyncRecord({ id, ...data }, overrides = {}) {
+  return { entity: 'journal_entry', id, updatedAt: TIMESTAMP, deleted: false, data, ...overrides };
+}
+
+/** One record of each entity, with `text` in every free-text field. */
+export function buildRecordsOfEveryEntity(text = 'Guard') {
+  const classLinks = {
+    id: 'slot:2027-01-04',
+    slotId: 'slot',
+    date: '2027-01-04',
+    trainerId: 'trainer',
+    lessonPlanId: null,
+  };
+  const classTime = { startTime: '18:00', durationMin: 60 };
+  return {
+    journal_entry: [buildEntry({ partner: text, notes: text, techniques: [buildTechnique(text)] })],
+    playlist: [
+      {
+        id: 'playlist',
+        name: text,
+        pinned: true,
+        sortIndex: -1024,
+        gameplanCategory: null,
+        createdAt: TIMESTAMP,
+      },
+    ],
+    playlist_item: [
+      {
+        id: 'playlist:video',
+        playlistId: 'playlist',
+        videoId: 'video',
+        sortIndex: 2 ** 40,
+        addedAt: TIMESTAMP,
+        note: text,
+        startSec: 0,
+        title: text,
+        channelName: text,
+        thumbnailUrl: 'https://example.com/video.jpg',
+        durationSec: null,
+      },
+    ],
+    timer_preset: [{ id: 'preset', name: text, rounds: 5, workSec: 300, restSec: 60, warnSec: 10 }],
+    challenge: [
+      {
+        id: 'challenge',
+        technique: text,
+        targetCount: 3,
+        days: 7,
+        startDate: '2027-01-04',
+        abandonedAt: null,
+      },
+    ],
+    challenge_log: [{ id: 'log', challengeId: 'challenge', at: TIMESTAMP, delta: -1 }],
+    trainer: [{ id: 'trainer', name: text, belt: 'brown', notes: text }],
+    lesson_plan: [{ id: 'plan', title: text, focus: text, plannedFor: null, body: text }],
+    class_slot: [
+      { id: 'slot', weekday: 1, ...classTime, title: text, trainerId: null, lessonPlanId: 'plan' },
+    ],
+    class_override: [{ ...classLinks, cancelled: false }],
+    taught_class: [
+      {
+        ...classLinks,
+        ...classTime,
+        classTitle: text,
+        trainerName: text,
+        lessonTitle: text,
+        lessonFocus: null,
+        lessonBody: text,
+        notes: text,
+      },
+    ],
+  };
+}

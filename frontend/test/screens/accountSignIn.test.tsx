@@ -1,0 +1,151 @@
+import { screen } from '@testing-library/react-native';
+
+import { listEntries } from '@/db/journalQueries';
+import { ApiError } from '@/services/api/apiError';
+import { enterLastCode, requestCode, signIn, signOut } from '@test/accountInteractions';
+import { buildEntry } from '@test/builders/journal';
+import { advanceTimers, enterText, pressButton } from '@test/interactions';
+import { EMAIL, listServerRecords, OTHER_EMAIL } from '@test/syncDevice';
+import { renderApp } from '@test/testDevice';
+
+async function renderSettings(entries = []) {
+  const { database, services } = await renderApp('/settings', {
+    records: { journal_entry: entries },
+  });
+  return { database, ...services };
+}
+
+const expectBackedUp = () => expect(screen.getByText('Backed up just now')).toBeOnTheScreen();
+
+it('signs in with an address and a code as people paste them', async () => {
+  const { api } = await renderSettings();
+
+  await requestCode(' Ana@Example.com ');
+  await enterText('Six-digit code', api.server.codesByEmail.get(EMAIL).replace(/^.../, '$& '));
+
+  expectBackedUp();
+});
+
+it('refuses an incomplete address', async () => {
+  await renderSettings();
+
+  await requestCode('ana@example');
+
+  expect(screen.getByText(/^Enter an email address/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['unreachable', /^Can’t reach the server/],
+  ['rate_limited', 'Too many attempts. Try again in 12 minutes.'],
+  ['mail_failed', /^We couldn’t send the email/],
+  ['database_unavailable', /^The server has a problem/],
+])('explains a code request that fails with %s', async (code, expectedMessage) => {
+  const { api } = await renderSettings();
+  jest
+    .spyOn(api.account, 'requestCode')
+    .mockRejectedValue(new ApiError(code, { retryAfterSec: 700 }));
+
+  await requestCode();
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('accepts an earlier code after a rate limit', async () => {
+  const { api } = await renderSettings();
+  await api.account.requestCode(EMAIL);
+  jest.spyOn(api.account, 'requestCode').mockRejectedValue(new ApiError('rate_limited'));
+  await requestCode();
+
+  await pressButton('I already have a code');
+  await enterLastCode(api);
+
+  expectBackedUp();
+});
+
+it('explains a refused code and clears it', async () => {
+  await renderSettings();
+  await requestCode();
+
+  await enterText('Six-digit code', '999999');
+
+  expect(screen.getByText(/^That code is wrong or has expired/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
+});
+
+it('keeps the code for a retry when the server is unreachable', async () => {
+  const { api } = await renderSettings();
+  await requestCode();
+  api.server.isReachable = false;
+  await enterLastCode(api);
+
+  api.server.isReachable = true;
+  await pressButton('Verify code');
+
+  expectBackedUp();
+});
+
+it('offers a new code after 30 seconds', async () => {
+  const { api } = await renderSettings();
+  await requestCode();
+  const firstCode = api.server.codesByEmail.get(EMAIL);
+  expect(screen.queryByRole('button', { name: 'Resend code' })).toBeNull();
+
+  await advanceTimers(30_000);
+  await pressButton('Resend code');
+
+  expect(api.server.codesByEmail.get(EMAIL)).not.toBe(firstCode);
+});
+
+it('keeps the address when the user goes back to correct it', async () => {
+  await renderSettings();
+  await requestCode('ana@exampel.com');
+
+  await pressButton('Change email');
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('ana@exampel.com');
+});
+
+describe('signing in to a different account', () => {
+  /** The previous account refused the phone's only entry, so that entry has no backup. */
+  async function reachAccountChoice() {
+    const device = await renderSettings([buildEntry()]);
+    jest.spyOn(device.api.sync, 'getRejectionCode').mockReturnValueOnce('account_full');
+    await signIn(device.api);
+    await signOut();
+    await signIn(device.api, OTHER_EMAIL);
+    return device;
+  }
+
+  it('warns of changes that were never backed up', async () => {
+    await reachAccountChoice();
+
+    expect(screen.getByText('1 change on this phone never got backed up.')).toBeOnTheScreen();
+  });
+
+  it('changes nothing if the user leaves without a choice', async () => {
+    const { api, tokenStore } = await reachAccountChoice();
+
+    await pressButton('Close');
+
+    expect(await tokenStore.getToken()).toBeNull();
+    expect(listServerRecords(api, OTHER_EMAIL)).toEqual([]);
+  });
+
+  it('merges the phone’s data', async () => {
+    const { api } = await reachAccountChoice();
+
+    await pressButton('Merge');
+
+    expect(listServerRecords(api, OTHER_EMAIL)).toHaveLength(1);
+  });
+
+  it('removes the phone’s data only after a confirmation', async () => {
+    const { database } = await reachAccountChoice();
+
+    await pressButton('Remove');
+    expect(await listEntries(database)).toHaveLength(1);
+
+    await pressButton('Remove and sign in');
+    expect(await listEntries(database)).toHaveLength(0);
+  });
+});
