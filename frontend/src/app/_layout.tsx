@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppProviders } from '@/components/providers/AppProviders';
 import { FatalErrorScreen } from '@/components/providers/FatalErrorScreen';
+import { TimerLifecycle } from '@/components/timer/TimerLifecycle';
 
 // A link to any other screen opens it on top of the tabs, so that Back has a destination.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -14,7 +15,11 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
 export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="timer-run" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
+      <TimerLifecycle />
     </AppProviders>
   );
 }

@@ -6,6 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { COLORS } from '@/constants/theme';
 import { playHaptic } from '@/services/haptics';
 
+import { CompactTimerBar } from '../timer/CompactTimerBar';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -40,6 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
     >
       <LinearGradient colors={FADE_COLORS} style={StyleSheet.absoluteFill} />
+      <CompactTimerBar />
       <View
         role="tablist"
         className="flex-row rounded-sheet border-2 border-b-6 border-border bg-card p-1"

@@ -18,6 +18,8 @@ export interface TimerRun {
   skippedRestMs: number;
 }
 
+export type RunStatus = 'idle' | 'running' | 'paused' | 'finished';
+
 export function createRun(name: string, settings: TimerSettings, nowMs: number): TimerRun {
   return {
     name,
@@ -44,6 +46,12 @@ export function getRunOffsetMs(run: TimerRun, nowMs: number): number {
 export function isRunFinished(run: TimerRun, nowMs: number): boolean {
   const offsetSec = millisecondsToSeconds(getRunOffsetMs(run, nowMs));
   return getTimerPosition(run.settings, offsetSec).isFinished;
+}
+
+export function getRunStatus(run: TimerRun | null, offsetSec: number): RunStatus {
+  if (!run) return 'idle';
+  if (getTimerPosition(run.settings, offsetSec).isFinished) return 'finished';
+  return isRunPaused(run) ? 'paused' : 'running';
 }
 
 export function applyPause(run: TimerRun, nowMs: number): TimerRun {

@@ -1,0 +1,1 @@
+export { TimerRunScreen as default } from '@/components/timer/TimerRunScreen';

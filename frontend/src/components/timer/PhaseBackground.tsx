@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+
+import { COLORS } from '@/constants/theme';
+import { useTimerPosition } from '@/hooks/timer/useTimerRun';
+import type { TimerRun } from '@/utils/timer/timerRun';
+
+/** Tints the whole screen, so that the phase shows from farther away than any text. */
+export function PhaseBackground({ run }: { run: TimerRun }): ReactElement {
+  const phase = useTimerPosition(run, (position) => position.phase);
+  return (
+    <View aria-hidden className="absolute inset-0">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <RadialGradient id={phase} cx="50%" cy="40%" r="75%">
+            <Stop offset={0} stopColor={COLORS[phase]} stopOpacity={0.3} />
+            <Stop offset={1} stopColor={COLORS[phase]} stopOpacity={0.04} />
+          </RadialGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${phase})`} />
+      </Svg>
+    </View>
+  );
+}

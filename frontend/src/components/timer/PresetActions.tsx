@@ -1,0 +1,83 @@
+import { randomUUID } from 'expo-crypto';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BUILT_IN_PRESETS, type TimerPreset, type TimerSettings } from '@/constants/timer';
+import { useDeletePreset } from '@/hooks/timer/useTimerPresets';
+import { useSheetTarget } from '@/hooks/useSheetTarget';
+
+import { PresetNameForm } from './PresetNameForm';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Sheet } from '../ui/Sheet';
+
+interface PresetActionsProps {
+  presets: TimerPreset[];
+  selectedPreset: TimerPreset | undefined;
+  settings: TimerSettings | undefined;
+}
+
+/** Rename and Delete while one of the user's presets is selected, and Save otherwise. */
+export function PresetActions(props: PresetActionsProps): ReactElement {
+  const { presets, selectedPreset, settings } = props;
+  const nameSheet = useSheetTarget<TimerPreset>();
+  const deleteSheet = useSheetTarget<TimerPreset>();
+  const deletePreset = useDeletePreset();
+
+  return (
+    <>
+      {selectedPreset && !BUILT_IN_PRESETS.includes(selectedPreset) ? (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label="Rename"
+            accessibleLabel="Rename preset"
+            icon="pencil"
+            variant="secondary"
+            className="grow"
+            onPress={() => nameSheet.openSheet(selectedPreset)}
+          />
+          <Button
+            label="Delete"
+            accessibleLabel="Delete preset"
+            icon="trash-outline"
+            variant="secondary"
+            className="grow"
+            onPress={() => deleteSheet.openSheet(selectedPreset)}
+          />
+        </View>
+      ) : (
+        <Button
+          label="Save as preset"
+          icon="bookmark-outline"
+          variant="secondary"
+          disabled={!settings}
+          onPress={() =>
+            settings && nameSheet.openSheet({ ...settings, id: randomUUID(), name: '' })
+          }
+        />
+      )}
+      <Sheet
+        title={nameSheet.target?.name ? 'Rename preset' : 'New preset'}
+        isVisible={nameSheet.isVisible}
+        onClose={nameSheet.closeSheet}
+      >
+        {nameSheet.target && (
+          <PresetNameForm
+            key={nameSheet.target.id}
+            preset={nameSheet.target}
+            allPresets={presets}
+            onSaved={nameSheet.closeSheet}
+          />
+        )}
+      </Sheet>
+      <ConfirmSheet
+        title={`Delete “${deleteSheet.target?.name}”?`}
+        message="The timer keeps its current settings."
+        confirmLabel="Delete"
+        isVisible={deleteSheet.isVisible}
+        onClose={deleteSheet.closeSheet}
+        onConfirm={() => deleteSheet.target && deletePreset(deleteSheet.target.id)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { ANIMATION_DURATION_MS } from '@/constants/theme';
+import { useTimerClockStore, useTimerRunStore } from '@/store/timerRunStore';
+import { getTimerPosition, type TimerPosition } from '@/utils/timer/timerPosition';
+import { getRunStatus, type RunStatus, type TimerRun } from '@/utils/timer/timerRun';
+
+/** Re-renders on the user's actions, and never on a tick. */
+export function useTimerRun(): TimerRun | null {
+  return useTimerRunStore((state) => state.run);
+}
+
+export function useRunStatus(): RunStatus {
+  const run = useTimerRun();
+  return useTimerClockStore(({ offsetSec }) => getRunStatus(run, offsetSec));
+}
+
+/** Returns one value of the current position, and re-renders only when that value changes. */
+export function useTimerPosition<Value extends string | number | boolean>(
+  { settings }: TimerRun,
+  selectValue: (position: TimerPosition) => Value,
+): Value {
+  return useTimerClockStore(({ offsetSec }) => selectValue(getTimerPosition(settings, offsetSec)));
+}
+
+/** Follows one value of the current position on the UI thread, without re-rendering. */
+export function useAnimatedTimerPosition(
+  { settings }: TimerRun,
+  selectValue: (position: TimerPosition) => number,
+): SharedValue<number> {
+  const sharedValue = useSharedValue(
+    selectValue(getTimerPosition(settings, useTimerClockStore.getState().offsetSec)),
+  );
+
+  useEffect(() => {
+    function animateValue({ offsetSec }: { offsetSec: number }): void {
+      const value = selectValue(getTimerPosition(settings, offsetSec));
+      sharedValue.set(withTiming(value, { duration: ANIMATION_DURATION_MS }));
+    }
+    animateValue(useTimerClockStore.getState());
+    return useTimerClockStore.subscribe(animateValue);
+  }, [settings, selectValue, sharedValue]);
+
+  return sharedValue;
+}
