@@ -10,17 +10,22 @@ const SAMPLE_PRESETS = [
   { name: 'Open mat', rounds: 10, workSec: 420, restSec: 90, warnSec: 30 },
 ];
 
-/** `?presetCopies=50` adds that many numbered copies of each preset, for the benchmark. */
+/** `?presets=100` adds numbered presets up to that total. */
 export async function insertTimerSample(
   transaction: Transaction,
   { searchParams }: SampleContext,
 ): Promise<void> {
-  const copies = Array.from({ length: Number(searchParams.get('presetCopies')) }, (_, index) =>
-    SAMPLE_PRESETS.map((preset) => ({ ...preset, name: `${preset.name} ${index + 2}` })),
-  );
+  const numberedCount = Math.max(0, Number(searchParams.get('presets')) - SAMPLE_PRESETS.length);
+  const numberedPresets = Array.from({ length: numberedCount }, (_, index) => ({
+    name: `Class ${index + 1}`,
+    rounds: 6,
+    workSec: 180,
+    restSec: 30,
+    warnSec: 10,
+  }));
   await saveRecords(
     transaction,
     ENTITIES.timer_preset,
-    [SAMPLE_PRESETS, ...copies].flat().map((preset) => ({ ...preset, id: randomUUID() })),
+    [...SAMPLE_PRESETS, ...numberedPresets].map((preset) => ({ ...preset, id: randomUUID() })),
   );
 }

@@ -73,7 +73,7 @@ export function PresetActions(props: PresetActionsProps): ReactElement {
       <ConfirmSheet
         title={`Delete “${deleteSheet.target?.name}”?`}
         message="The timer keeps its current settings."
-        confirmLabel="Delete"
+        confirmLabel="Yes, delete"
         isVisible={deleteSheet.isVisible}
         onClose={deleteSheet.closeSheet}
         onConfirm={() => deleteSheet.target && deletePreset(deleteSheet.target.id)}

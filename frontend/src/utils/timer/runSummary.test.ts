@@ -1,0 +1,39 @@
+import { buildTimerSettings } from '@test/builders/timer';
+
+import { buildRunEntryPrefill, summarizeRun } from './runSummary';
+import { applyPause, applyResume, applySkip, createRun } from './timerRun';
+
+const buildRun = (overrides = {}, startedAtMs = 0) =>
+  createRun('Sparring', buildTimerSettings(overrides), startedAtMs);
+
+it('leaves skipped time out of the summary', () => {
+  const run = applySkip(applySkip(buildRun(), 4000), 5000);
+
+  expect(summarizeRun(run)).toEqual({ workSec: 14, totalSec: 15 });
+});
+
+it('leaves pauses out of the summary', () => {
+  const run = applyResume(applyPause(buildRun(), 4000), 600_000);
+
+  expect(summarizeRun(run)).toEqual({ workSec: 20, totalSec: 25 });
+});
+
+it('prefills the entry with the local start of a run that passes midnight', () => {
+  setTimeZone('Asia/Tokyo');
+  const run = buildRun({ rounds: 5, workSec: 300, restSec: 60 }, Date.UTC(2027, 0, 8, 14, 50));
+
+  expect(buildRunEntryPrefill(run)).toEqual({
+    day: '2027-01-08',
+    time: '23:50',
+    sessionType: 'roll',
+    durationMin: '29',
+    notes: 'Sparring: 5 rounds of 5:00, 1:00 rest.',
+  });
+});
+
+it.each([
+  [{ rounds: 1 }, '1'],
+  [{ rounds: 50, workSec: 1800 }, '600'],
+])('keeps the duration of %j within the journal’s limits', (overrides, expectedDurationMin) => {
+  expect(buildRunEntryPrefill(buildRun(overrides)).durationMin).toBe(expectedDurationMin);
+});
