@@ -9,6 +9,7 @@ Close codes:
 - 4400: the first message is not `{token}`, or the client sent a second message.
 - 4401: the token is invalid, expired or signed out, or its account was deleted. Do not reconnect.
 - 4408: no message arrived within TOKEN_TIMEOUT_SEC.
+- 1009: a message exceeds uvicorn's --ws-max-size.
 - 1012: the server is restarting. Reconnect with backoff.
 - 1013: PostgreSQL is unavailable. Reconnect with backoff.
 """
