@@ -36,7 +36,7 @@ export const TIMETABLE: TimetableRow[] = [
   ['Fundamentals', [2, 4], '11:00', 60, 'sample-yuki'],
   ['Open mat', [6, 7], '11:00', 120, 'sample-marcus'],
   ['Competition team', [1, 3], '19:00', 90, 'sample-ana'],
-  ['Women’s class', [6], '10:00', 60, 'sample-ana'],
+  ['Women’s Gi', [6], '10:00', 60, 'sample-ana'],
   ['Kids', [6, 7], '10:00', 45, 'sample-yuki'],
 ];
 

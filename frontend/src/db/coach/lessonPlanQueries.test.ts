@@ -16,13 +16,13 @@ const MONDAY = '2027-01-11';
 const buildLessonOverride = (slotId, date, changes = {}) =>
   buildOverride(slotId, date, { lessonPlanId: 'underhook', ...changes });
 
-async function listPlans(records, searchQuery = '') {
+async function listPlans(records, filter = {}) {
   const database = await createTestDatabase({
     class_slot: [buildSlot()],
     lesson_plan: [buildLessonPlan()],
     ...records,
   });
-  return getLessonPlanPage(database, { searchQuery, startDay: TODAY });
+  return getLessonPlanPage(database, { searchQuery: '', today: TODAY, ...filter });
 }
 
 it('lists upcoming plans by date, then unscheduled plans by title, then past plans', async () => {
@@ -36,6 +36,17 @@ it('lists upcoming plans by date, then unscheduled plans by title, then past pla
   ].map(([title, plannedFor]) => buildLessonPlan({ id: title, title, plannedFor }));
 
   expect(await listPlans({ lesson_plan: [...expectedPlans].reverse() })).toMatchObject(
+    expectedPlans,
+  );
+});
+
+it('lists the plans of the preferred week first, and unscheduled plans second', async () => {
+  const expectedPlans = ['2027-01-20', null, MONDAY, '2026-06-01'].map((plannedFor) =>
+    buildLessonPlan({ id: String(plannedFor), plannedFor }),
+  );
+  const preferredWeek = { startDay: '2027-01-18', endDay: '2027-01-24' };
+
+  expect(await listPlans({ lesson_plan: expectedPlans }, { preferredWeek })).toMatchObject(
     expectedPlans,
   );
 });
@@ -83,7 +94,9 @@ it('marks the default plan of a slot as weekly', async () => {
 it('searches the title, focus and body', async () => {
   const records = { lesson_plan: [buildLessonPlan(), buildLessonPlan({ id: 'other', body: '' })] };
 
-  expect(await listPlans(records, 'SWIM half underhook')).toMatchObject([{ id: 'underhook' }]);
+  expect(await listPlans(records, { searchQuery: 'SWIM half underhook' })).toMatchObject([
+    { id: 'underhook' },
+  ]);
 });
 
 it('moves a plan from its previous classes to the chosen ones', async () => {

@@ -1,9 +1,21 @@
-import { and, desc, eq, exists, gte, inArray, isNotNull, max, min, sql } from 'drizzle-orm';
+import {
+  and,
+  between,
+  desc,
+  eq,
+  exists,
+  gte,
+  inArray,
+  isNotNull,
+  max,
+  min,
+  sql,
+} from 'drizzle-orm';
 
 import { COACH_PAGE_SIZE } from '@/constants/coach';
 import type { LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
 import type { LessonPlan } from '@/utils/coach/records';
-import type { Day } from '@/utils/dates';
+import type { Day, DayRange } from '@/utils/dates';
 
 import { containsEveryWord, isLive } from '../conditions';
 import type { Reader, Transaction } from '../database';
@@ -16,8 +28,9 @@ import { assignLessonPlan } from './scheduleQueries';
 
 export interface LessonPlanFilter {
   searchQuery: string;
-  /** The first day that counts as upcoming. */
-  startDay: Day;
+  today: Day;
+  /** Lists the plans dated in this week first, and the unscheduled plans second. */
+  preferredWeek?: DayRange;
 }
 
 // An override is left on the old weekday when its slot moves. In SQLite, Sunday is weekday 0.
@@ -31,7 +44,7 @@ export async function findLessonPlan(reader: Reader, id: string): Promise<Lesson
 /** Returns upcoming plans by date, then unscheduled plans by title, then past plans. */
 export async function getLessonPlanPage(
   reader: Reader,
-  { searchQuery, startDay }: LessonPlanFilter,
+  { searchQuery, today, preferredWeek }: LessonPlanFilter,
   offset = 0,
 ): Promise<LessonPlanSummary[]> {
   const nextClasses = reader
@@ -44,7 +57,7 @@ export async function getLessonPlanPage(
     .where(
       and(
         isLive(classOverrides),
-        gte(classOverrides.date, startDay),
+        gte(classOverrides.date, today),
         eq(classOverrides.cancelled, false),
         isOnSlotWeekday,
       ),
@@ -61,8 +74,16 @@ export async function getLessonPlanPage(
     .where(and(eq(classSlots.lessonPlanId, lessonPlans.id), isLive(classSlots)));
   const { id, title, focus, body, plannedFor } = lessonPlans;
   const nextDate = sql<Day | null>`case
-    when ${plannedFor} between ${startDay} and coalesce(${nextClasses.date}, ${plannedFor})
+    when ${plannedFor} between ${today} and coalesce(${nextClasses.date}, ${plannedFor})
     then ${plannedFor} else ${nextClasses.date} end`;
+  const preferredOrder = preferredWeek
+    ? [
+        sql`case
+    when ${between(plannedFor, preferredWeek.startDay, preferredWeek.endDay)} then 0
+    when ${between(nextDate, preferredWeek.startDay, preferredWeek.endDay)} then 0
+    when coalesce(${plannedFor}, ${nextDate}) is null then 1 else 2 end`,
+      ]
+    : [];
 
   return reader
     .select({
@@ -79,6 +100,7 @@ export async function getLessonPlanPage(
     .leftJoin(nextClasses, eq(nextClasses.lessonPlanId, id))
     .where(and(isLive(lessonPlans), containsEveryWord(lessonPlans.searchText, searchQuery)))
     .orderBy(
+      ...preferredOrder,
       sql`${nextDate} nulls last`,
       isNotNull(plannedFor),
       desc(plannedFor),

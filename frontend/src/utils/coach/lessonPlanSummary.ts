@@ -1,4 +1,4 @@
-import { formatDayRange, formatShortDay } from '../dateFormat';
+import { formatDay, formatDayRange, formatShortDay } from '../dateFormat';
 import {
   type Day,
   DAYS_PER_WEEK,
@@ -29,6 +29,13 @@ export function getPlanSectionTitle(
   return formatDayRange(getWeekRange(weekStart), today);
 }
 
-export function formatLastTaught({ lastTaughtDate }: LessonPlanSummary, today: Day): string {
-  return lastTaughtDate ? `Last taught ${formatShortDay(lastTaughtDate, today)}` : 'Not taught yet';
+/** "Mon, Jan 11 · Last taught Jan 4". */
+export function formatPlanDates(
+  { nextDate, lastTaughtDate }: LessonPlanSummary,
+  today: Day,
+): string {
+  const taughtText = lastTaughtDate
+    ? `Last taught ${formatShortDay(lastTaughtDate, today)}`
+    : 'Not taught yet';
+  return nextDate ? `${formatDay(nextDate, 'weekdayDayMonth')} · ${taughtText}` : taughtText;
 }

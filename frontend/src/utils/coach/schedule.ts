@@ -30,8 +30,8 @@ export interface ScheduledClass extends TaughtClass {
   weekday: number;
   trainerBelt: Belt | null;
   hasSubstitute: boolean;
-  /** The slot links a lesson plan, which applies unless the date has its own. */
-  hasDefaultLesson: boolean;
+  /** The slot's lesson plan, which applies unless the date has its own. */
+  defaultLessonPlanId: string | null;
 }
 
 export interface WeekSchedule {
@@ -55,7 +55,7 @@ function resolveTaughtClass(records: ScheduleRecords, taughtClass: TaughtClass):
     weekday: getWeekday(taughtClass.date),
     trainerBelt: findById(records.trainers, taughtClass.trainerId)?.belt ?? null,
     hasSubstitute: false,
-    hasDefaultLesson: false,
+    defaultLessonPlanId: null,
   };
 }
 
@@ -80,7 +80,7 @@ function resolveSlot(records: ScheduleRecords, slot: ClassSlot, date: Day): Sche
     weekday: slot.weekday,
     trainerBelt: trainer?.belt ?? null,
     hasSubstitute: trainer !== defaultTrainer,
-    hasDefaultLesson: defaultPlan !== undefined,
+    defaultLessonPlanId: defaultPlan?.id ?? null,
   };
 }
 

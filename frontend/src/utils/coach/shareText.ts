@@ -21,7 +21,12 @@ export function formatWeekText({ weekStart, classes }: WeekSchedule, today: Day)
   return [`Classes, ${formatDayRange(getWeekRange(weekStart), today)}`, ...paragraphs].join('\n\n');
 }
 
-export function formatLessonPlanText({ title, focus, plannedFor, body }: LessonPlan): string {
+export function formatLessonPlanText({
+  title,
+  focus,
+  plannedFor,
+  body,
+}: Omit<LessonPlan, 'id'>): string {
   const headerLines = [
     title,
     focus && `Focus: ${focus}`,

@@ -14,17 +14,23 @@ import { TextButton } from '../../ui/TextButton';
 import { CheckRow } from '../shared/CheckRow';
 
 interface ClassChecklistProps {
+  planId: string;
   day: Day;
   classIds: string[];
   onChange(classIds: string[]): void;
 }
 
-function describeClass({ date, startTime, trainerName, lessonTitle }: ScheduledClass): string {
+function describeClass(scheduledClass: ScheduledClass, planId: string): string {
+  const { date, startTime, trainerName, lessonPlanId, lessonTitle } = scheduledClass;
+  const hasOtherLesson = lessonPlanId !== null && lessonPlanId !== planId;
   const startText = `${formatDay(date, 'weekdayShort')} ${formatClockTime(startTime)}`;
-  return [startText, trainerName, lessonTitle && `Now: ${lessonTitle}`].filter(Boolean).join(' · ');
+  return [startText, trainerName, hasOtherLesson && `Now: ${lessonTitle}`]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function ClassRows({
+  planId,
   day,
   classIds,
   onChange,
@@ -32,9 +38,14 @@ function ClassRows({
 }: ClassChecklistProps & { weekClasses: ScheduledClass[] }): ReactElement {
   const today = useToday();
   const isChecked = ({ id }: ScheduledClass): boolean => classIds.includes(id);
+  // The slot form sets a weekly lesson, so unchecking it here would have no effect.
+  const hasPlanEveryWeek = ({ lessonPlanId, defaultLessonPlanId }: ScheduledClass): boolean =>
+    lessonPlanId === planId && defaultLessonPlanId === planId;
   const offeredClasses = weekClasses.filter(
     (candidate) =>
-      candidate.status === 'scheduled' && (candidate.date === day || isChecked(candidate)),
+      candidate.status === 'scheduled' &&
+      !hasPlanEveryWeek(candidate) &&
+      (candidate.date === day || isChecked(candidate)),
   );
   const siblingIds = new Set(
     offeredClasses
@@ -60,7 +71,7 @@ function ClassRows({
           key={offeredClass.id}
           role="checkbox"
           title={offeredClass.classTitle}
-          subtitle={describeClass(offeredClass)}
+          subtitle={describeClass(offeredClass, planId)}
           isChecked={isChecked(offeredClass)}
           onPress={() => toggleClass(offeredClass.id)}
         />

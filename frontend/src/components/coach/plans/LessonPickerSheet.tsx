@@ -1,11 +1,12 @@
 import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useLessonPlanPages } from '@/hooks/coach/useLessonPlans';
 import { useToday } from '@/hooks/useToday';
 import { useWeekStartsOn } from '@/store/preferencesStore';
-import { formatLastTaught } from '@/utils/coach/lessonPlanSummary';
+import { formatPlanDates } from '@/utils/coach/lessonPlanSummary';
 import type { LessonPlan } from '@/utils/coach/records';
-import { type Day, getWeekStart } from '@/utils/dates';
+import { type Day, getWeekRange, getWeekStart } from '@/utils/dates';
 
 import { QueryView } from '../../ui/QueryView';
 import { SearchField } from '../../ui/SearchField';
@@ -37,8 +38,8 @@ function LessonOptions({
   onSelect,
 }: LessonChoiceProps & { searchQuery: string }): ReactElement {
   const today = useToday();
-  const startDay = getWeekStart(day ?? today, useWeekStartsOn());
-  const query = useLessonPlanPages({ searchQuery, startDay });
+  const preferredWeek = getWeekRange(getWeekStart(day ?? today, useWeekStartsOn()));
+  const query = useLessonPlanPages({ searchQuery, today, preferredWeek });
 
   return (
     <QueryView query={query} errorTitle="Couldn’t load your lesson plans">
@@ -49,7 +50,7 @@ function LessonOptions({
               key={plan.id}
               role="radio"
               title={plan.title}
-              subtitle={[plan.focus, formatLastTaught(plan, today)].filter(Boolean).join(' · ')}
+              subtitle={[plan.focus, formatPlanDates(plan, today)].filter(Boolean).join(' · ')}
               isChecked={plan.id === selectedId}
               onPress={() => onSelect(plan)}
             />
@@ -67,9 +68,18 @@ function LessonOptions({
 }
 
 export function LessonPickerSheet(props: LessonPickerSheetProps): ReactElement {
-  const { day, selectedId, onSelect, emptyLabel = 'No lesson', onHidden, ...sheetProps } = props;
+  const {
+    day,
+    selectedId,
+    onSelect,
+    emptyLabel = 'No lesson',
+    footer,
+    onHidden,
+    ...sheetProps
+  } = props;
   const [searchText, setSearchText] = useState('');
   const searchQuery = useDeferredValue(searchText.trim());
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
   function selectPlan(plan: LessonPlan | null): void {
     sheetProps.onClose();
@@ -86,6 +96,9 @@ export function LessonPickerSheet(props: LessonPickerSheetProps): ReactElement {
       {...sheetProps}
       isFullHeight
       onHidden={handleHidden}
+      // On a small phone, the keyboard and the footer together would cover the results.
+      footer={!isKeyboardVisible && footer}
+
       header={
         <SearchField label="Search lesson plans" value={searchText} onChangeText={setSearchText} />
       }

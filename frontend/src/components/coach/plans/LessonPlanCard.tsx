@@ -2,8 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useCoachDraftStore } from '@/store/coachDraftStore';
-import { formatLastTaught, type LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
-import { formatDay } from '@/utils/dateFormat';
+import { formatPlanDates, type LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
 import type { Day } from '@/utils/dates';
 
 import { Badge } from '../../ui/Badge';
@@ -23,14 +22,9 @@ export const LessonPlanCard = memo(function LessonPlanCard({
   today,
   onOpenMenu,
 }: LessonPlanCardProps): ReactElement {
-  const { id, title, focus, nextDate, isWeekly } = plan;
+  const { id, title, focus, isWeekly } = plan;
   const hasDraft = useCoachDraftStore(({ drafts }) => id in drafts);
-  const datesText = [
-    nextDate && formatDay(nextDate, 'weekdayDayMonth'),
-    formatLastTaught(plan, today),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const datesText = formatPlanDates(plan, today);
   const labelParts = [
     title,
     focus,

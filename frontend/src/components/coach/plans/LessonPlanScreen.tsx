@@ -6,16 +6,23 @@ import {
   useLessonPlanForm,
   useLessonPlanFormSource,
 } from '@/hooks/coach/useLessonPlanForm';
+import { useShareText } from '@/hooks/useShareText';
+import { formatLessonPlanText } from '@/utils/coach/shareText';
 
 import { FocusField } from './FocusField';
 import { PlannedDateField } from './PlannedDateField';
+import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
 import { DraftFormBody } from '../shared/DraftFormBody';
 import { RecordScreen } from '../shared/RecordScreen';
 
+const MIN_BODY_HEIGHT = 184;
+
 function LessonPlanForm({ source }: { source: LessonPlanFormSource }): ReactElement {
   const draftForm = useLessonPlanForm(source);
-  const { control } = draftForm.form;
+  const { control, handleSubmit } = draftForm.form;
+  const shareText = useShareText();
+
   return (
     <DraftFormBody draftForm={draftForm} submitLabel="Save lesson plan">
       <TextField
@@ -31,8 +38,16 @@ function LessonPlanForm({ source }: { source: LessonPlanFormSource }): ReactElem
         label="Plan"
         placeholder="Warm-up, techniques, drills and rounds"
         multiline
+        style={{ minHeight: MIN_BODY_HEIGHT }}
       />
-      <PlannedDateField control={control} />
+      <PlannedDateField control={control} planId={source.id} />
+      <Button
+        label="Share"
+        variant="secondary"
+        icon="share-outline"
+        isCompact
+        onPress={handleSubmit((values) => shareText(formatLessonPlanText(values)))}
+      />
     </DraftFormBody>
   );
 }

@@ -19,7 +19,7 @@ export function LessonPlansTab(): ReactElement {
   const weekStartsOn = useWeekStartsOn();
   const [searchText, setSearchText] = useState('');
   const searchQuery = useDeferredValue(searchText.trim());
-  const query = useLessonPlanPages({ searchQuery, startDay: today });
+  const query = useLessonPlanPages({ searchQuery, today });
   const menu = useSheetTarget<LessonPlanSummary>();
   const getSectionTitle = useCallback(
     (plan: LessonPlanSummary) => getPlanSectionTitle(plan, today, weekStartsOn),

@@ -10,7 +10,12 @@ import { DateTimeField } from '../../ui/DateTimeField';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { TextButton } from '../../ui/TextButton';
 
-export function PlannedDateField({ control }: { control: LessonPlanFormControl }): ReactElement {
+interface PlannedDateFieldProps {
+  control: LessonPlanFormControl;
+  planId: string;
+}
+
+export function PlannedDateField({ control, planId }: PlannedDateFieldProps): ReactElement {
   const { field: plannedFor, fieldState } = useController({ control, name: 'plannedFor' });
   const { field: classIds } = useController({ control, name: 'classIds' });
 
@@ -33,6 +38,7 @@ export function PlannedDateField({ control }: { control: LessonPlanFormControl }
             <TextButton label="Clear date" onPress={() => changeDate(null)} />
           </SectionHeader>
           <ClassChecklist
+            planId={planId}
             day={plannedFor.value}
             classIds={classIds.value}
             onChange={classIds.onChange}

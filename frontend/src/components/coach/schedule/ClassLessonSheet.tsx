@@ -25,7 +25,7 @@ export function ClassLessonSheet({
   weekClasses,
   ...props
 }: ClassLessonSheetProps): ReactElement {
-  const { classTitle, date, lessonPlanId, hasDefaultLesson } = scheduledClass;
+  const { classTitle, date, lessonPlanId, defaultLessonPlanId } = scheduledClass;
   // The choice persists between openings, so that a term takes three taps a week.
   const [includesSiblings, setIncludesSiblings] = useState(false);
   const { closeAndRun, runPendingAction } = useDeferredSheetAction(props.onClose);
@@ -42,8 +42,8 @@ export function ClassLessonSheet({
     <LessonPickerSheet
       {...props}
       day={date}
-      emptyLabel={hasDefaultLesson ? 'The usual lesson' : 'No lesson'}
-      selectedId={lessonPlanId}
+      emptyLabel={defaultLessonPlanId ? 'The usual lesson' : 'No lesson'}
+      selectedId={lessonPlanId === defaultLessonPlanId ? null : lessonPlanId}
       onSelect={(plan) => assignLessonPlan({ classIds, lessonPlanId: plan?.id ?? null })}
       onHidden={runPendingAction}
       footer={

@@ -23,6 +23,8 @@ import { RecordScreen } from '../shared/RecordScreen';
 import { SheetField } from '../shared/SheetField';
 import { openNewTrainer } from '../shared/navigation';
 
+const NO_DEFAULT_LESSON_LABEL = 'None, it changes each week';
+
 function SlotForm({ source }: { source: SlotFormSource }): ReactElement {
   const draftForm = useSlotForm(source);
   const { control } = draftForm.form;
@@ -64,13 +66,13 @@ function SlotForm({ source }: { source: SlotFormSource }): ReactElement {
       <SheetField
         label="Usual lesson"
         icon="document-text-outline"
-        valueText={lessonPlan?.title ?? 'Planned date by date'}
+        valueText={lessonPlan?.title ?? NO_DEFAULT_LESSON_LABEL}
       >
         {(sheetProps) => (
           <LessonPickerSheet
             {...sheetProps}
             title="Usual lesson"
-            emptyLabel="Planned date by date"
+            emptyLabel={NO_DEFAULT_LESSON_LABEL}
             selectedId={lessonPlanId.value}
             onSelect={(plan) => lessonPlanId.onChange(plan?.id ?? null)}
           />

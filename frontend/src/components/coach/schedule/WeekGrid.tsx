@@ -6,6 +6,7 @@ import { needsLesson, type WeekSchedule } from '@/utils/coach/schedule';
 import { buildGridRows, summarizeClasses } from '@/utils/coach/weekGrid';
 import { formatDayRange } from '@/utils/dateFormat';
 import { getWeekRange, listWeekDays } from '@/utils/dates';
+import { formatCount } from '@/utils/numberFormat';
 
 import { NoLessonMark } from './ClassBlock';
 import { DAY_HEADER_HEIGHT, DayColumn, getRowHeight } from './DayColumn';
@@ -21,12 +22,13 @@ export const WeekGrid = memo(function WeekGrid({
   onSelectDay,
 }: DaySelectionProps & { week: WeekSchedule }): ReactElement {
   const rows = buildGridRows(classes);
-  const summary = summarizeClasses(classes);
+  const unplannedCount = classes.filter(needsLesson).length;
+  const rangeText = formatDayRange(getWeekRange(weekStart), today);
 
   return (
     <Card
       role="figure"
-      aria-label={`Schedule for ${formatDayRange(getWeekRange(weekStart), today)}: ${summary}`}
+      aria-label={`Schedule for ${rangeText}: ${summarizeClasses(classes)}`}
       className="gap-1.5 px-1 py-2"
     >
       <View className="flex-row">
@@ -54,11 +56,18 @@ export const WeekGrid = memo(function WeekGrid({
           ))}
         </View>
       </View>
-      <View className="flex-row items-center justify-center gap-1.5 px-2">
-        {classes.some(needsLesson) && <NoLessonMark />}
-        <Text variant="caption" color="secondary" className="shrink">
-          {summary}
+      <View className="flex-row flex-wrap justify-center gap-x-4 px-2">
+        <Text variant="caption" color="secondary">
+          {formatCount(classes.length, 'class', 'classes')}
         </Text>
+        {unplannedCount > 0 && (
+          <View className="flex-row items-center gap-1.5">
+            <NoLessonMark />
+            <Text variant="caption" color="warning">
+              {unplannedCount} with no lesson
+            </Text>
+          </View>
+        )}
       </View>
     </Card>
   );
