@@ -146,6 +146,8 @@ test('three devices converge on the version with the greatest updatedAt', async 
   await fc.assert(fc.asyncProperty(historyArbitrary, checkConvergence), {
     seed: SEED,
     numRuns: HISTORY_COUNT,
+    // Shrinking against a server would outlast the timeout, which hides the failing history.
+    endOnFailure: true,
   });
 });
 

@@ -46,6 +46,12 @@ export function waitForBackup(page) {
   return expect(page.getByText('No changes waiting')).toBeVisible({ timeout: SYNC_TIMEOUT_MS });
 }
 
+export async function deleteAccount(page) {
+  await pressButton(page, 'Delete account and cloud data');
+  await pressButton(page, 'Delete account');
+  await page.getByRole('button', { name: 'Sign in', exact: true }).waitFor();
+}
+
 export async function logSessionWithPhoto(page) {
   await pressButton(page, 'Add session');
   await selectOption(page, 'Gi');

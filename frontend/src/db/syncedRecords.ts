@@ -24,8 +24,11 @@ export interface SyncMetadata {
   dirty: boolean;
 }
 
-function sanitizeJsonValue(_key: string, value: unknown): unknown {
-  return typeof value === 'string' ? sanitizeText(value) : value;
+function sanitizeStrings<Data>(data: Data): Data {
+  const json = JSON.stringify(data, (_key, value: unknown) =>
+    typeof value === 'string' ? sanitizeText(value) : value,
+  );
+  return JSON.parse(json);
 }
 
 /** Inserts or replaces complete rows. Local changes go through `saveRecords` instead. */
@@ -34,23 +37,19 @@ export async function upsertRows<EntityRecord extends { id: string }>(
   entity: SyncedEntity<EntityRecord>,
   rows: (NoInfer<EntityRecord> & SyncMetadata)[],
 ): Promise<void> {
+  if (rows.length === 0) return;
   const columns = Object.entries(getTableColumns(entity.table));
   const names = columns.map(([, { name }]) => `"${name}"`);
   const values = columns.map(([property]) => `value ->> '${property}'`);
   const assignments = names.map((name) => `${name} = excluded.${name}`);
 
-  for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
-    // One JSON parameter binds much faster than one parameter per value.
-    const json = JSON.stringify(
-      chunk.map((row) => ({ ...row, ...entity.deriveColumns?.(row) })),
-      sanitizeJsonValue,
-    );
-    // Without "where true", SQLite parses "on conflict" as a join constraint.
-    await transaction.run(sql`
-      insert into ${entity.table} (${sql.raw(names.join())})
-      select ${sql.raw(values.join())} from json_each(${json}) where true
-      on conflict (id) do update set ${sql.raw(assignments.join())}`);
-  }
+  // One JSON parameter binds much faster than one parameter per value.
+  const json = JSON.stringify(rows.map((row) => ({ ...row, ...entity.deriveColumns?.(row) })));
+  // Without "where true", SQLite parses "on conflict" as a join constraint.
+  await transaction.run(sql`
+    insert into ${entity.table} (${sql.raw(names.join())})
+    select ${sql.raw(values.join())} from json_each(${json}) where true
+    on conflict (id) do update set ${sql.raw(assignments.join())}`);
 }
 
 /** Creates or replaces `records` as a local change that the next sync uploads. */
@@ -60,8 +59,11 @@ export async function saveRecords<EntityRecord extends { id: string }>(
   records: NoInfer<EntityRecord>[],
 ): Promise<void> {
   const updatedAt = await generateUpdatedAt(transaction);
-  const rows = records.map((record) => ({ ...record, updatedAt, deleted: false, dirty: true }));
-  await upsertRows(transaction, entity, rows);
+  const metadata = { updatedAt, deleted: false, dirty: true };
+  for (const chunk of splitIntoChunks(records, ROWS_PER_STATEMENT)) {
+    const rows = sanitizeStrings(chunk).map((record) => ({ ...record, ...metadata }));
+    await upsertRows(transaction, entity, rows);
+  }
 }
 
 /** Soft-deletes the rows that match `condition`. Sync removes them once the server knows. */

@@ -3,7 +3,6 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { type Database, openDatabase } from '@/db/database';
 import { reconcileImages } from '@/services/reconcileImages';
 import { useServices } from '@/services/servicesContext';
-import { recoverOrphanedDrafts } from '@/services/sync/recoverOrphanedDrafts';
 import { hydratePersistedStores } from '@/store/persistedStore';
 
 import { refetchTableQueries } from './useDatabase';
@@ -22,11 +21,9 @@ export function useStartup(): UseQueryResult<Database> {
       const [connection] = await Promise.all([openSqliteConnection(), hydratePersistedStores()]);
       const database = await openDatabase(connection);
       database.subscribeToCommits((tableNames) => refetchTableQueries(queryClient, tableNames));
-      reconcileImages(database, imageStore)
-        .then(() => recoverOrphanedDrafts(database))
-        .catch((error: unknown) =>
-          console.warn('Reconciliation failed and runs again at the next startup', error),
-        );
+      reconcileImages(database, imageStore).catch((error: unknown) =>
+        console.warn('reconcileImages failed and runs again at the next startup', error),
+      );
       return database;
     },
   });

@@ -31,7 +31,7 @@ export function AccountSwitchStep({ credentials, previousAccount }: AccountSwitc
           icon="git-merge"
           color="brand"
           title="Keep it"
-          detail={`Adds it to the backup of ${credentials.email}.`}
+          detail={`It becomes part of the ${credentials.email} backup.`}
         />
         <Button
           label="Merge"

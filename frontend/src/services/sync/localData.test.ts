@@ -1,3 +1,4 @@
+import { useCoachDraftStore } from '@/store/coachDraftStore';
 import { listEntryDrafts, saveEntryDraft, useEntryDraftStore } from '@/store/entryDraftStore';
 import { buildEntry } from '@test/builders/journal';
 import { createSignedInDevice, createSyncDevice, EMAIL, OTHER_EMAIL } from '@test/syncDevice';
@@ -41,4 +42,13 @@ it.each([
   await device.signIn(OTHER_EMAIL, localDataChoice);
 
   expect(listEntryDrafts()).toEqual(expectedDrafts);
+});
+
+it('removes the coach drafts with the records', async () => {
+  const device = await createSignedInDevice();
+  useCoachDraftStore.setState({ drafts: { plan: { title: 'Back takes' } } });
+
+  await device.signIn(OTHER_EMAIL, 'remove');
+
+  expect(useCoachDraftStore.getState().drafts).toEqual({});
 });

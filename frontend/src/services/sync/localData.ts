@@ -1,7 +1,9 @@
 import { findBackupSummary } from '@/db/backupSummaryQueries';
 import { listPendingImages } from '@/db/imageTransferQueries';
 import { findSyncState, type SyncState } from '@/db/syncStateQueries';
-import { discardEntryDraft, listEntryDrafts } from '@/store/entryDraftStore';
+import { useCoachDraftStore } from '@/store/coachDraftStore';
+import { listEntryDrafts, useEntryDraftStore } from '@/store/entryDraftStore';
+import { useLastImportStore } from '@/store/lastImportStore';
 
 import { requeueFailedItems } from './requeueFailedItems';
 import type { SyncDependencies } from './syncContext';
@@ -28,17 +30,19 @@ export async function findPreviousAccount(
   const storedKeys = new Set(await imageStore.listImageKeys());
   const pendingImages = await listPendingImages(database);
   const imageCount = pendingImages.filter(({ imageKey }) => storedKeys.has(imageKey)).length;
-  return {
-    email: state.email,
-    unsyncedChangeCount: recordCount + imageCount + listEntryDrafts().length,
-  };
+  const coachDrafts = Object.values(useCoachDraftStore.getState().drafts);
+  const draftCount = listEntryDrafts().length + coachDrafts.length;
+  return { email: state.email, unsyncedChangeCount: recordCount + imageCount + draftCount };
 }
 
+/** Removes what the purged records have left outside the database. */
 export async function removeDraftsAndImages({
   database,
   imageStore,
 }: SyncDependencies): Promise<void> {
-  listEntryDrafts().forEach(({ entryId }) => discardEntryDraft(entryId));
+  useEntryDraftStore.setState({ drafts: [] });
+  useCoachDraftStore.setState({ drafts: {} });
+  useLastImportStore.setState({ lastImport: null });
   await deleteUnreferencedImages(database, imageStore).catch((error: unknown) =>
     console.warn('deleteUnreferencedImages failed and runs again at the next startup', error),
   );
