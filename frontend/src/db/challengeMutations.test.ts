@@ -54,7 +54,7 @@ describe('addManualLog', () => {
 
     await addLogs(database, [-1, -1, -1]);
 
-    expect(await listManualLogs(database, CHALLENGE_ID)).toHaveLength(2);
+    expect(await listManualLogs(database, [CHALLENGE_ID])).toHaveLength(2);
   });
 
   it('keeps the order of presses within one millisecond', async () => {
@@ -78,7 +78,7 @@ describe('addManualLog', () => {
 
     await addLogs(database, [1], new Date(2027, 0, 12));
 
-    expect(await listManualLogs(database, CHALLENGE_ID)).toEqual([]);
+    expect(await listManualLogs(database, [CHALLENGE_ID])).toEqual([]);
   });
 
   it('stores nothing for a deleted challenge', async () => {
@@ -87,7 +87,7 @@ describe('addManualLog', () => {
 
     await addLogs(database, [1]);
 
-    expect(await listManualLogs(database, CHALLENGE_ID)).toEqual([]);
+    expect(await listManualLogs(database, [CHALLENGE_ID])).toEqual([]);
   });
 });
 
@@ -115,5 +115,5 @@ it('deletes the logs with their challenge', async () => {
 
   await runMutation(database, deleteChallenge);
 
-  expect(await listManualLogs(database, CHALLENGE_ID)).toEqual([]);
+  expect(await listManualLogs(database, [CHALLENGE_ID])).toEqual([]);
 });

@@ -29,7 +29,7 @@ export async function addManualLog(
 ): Promise<void> {
   const progress = await findChallengeProgress(transaction, log.challengeId);
   if (!progress || !canApplyDelta(progress, log.delta, getLocalDay(now))) return;
-  const at = getNextLogTimestamp(await listManualLogs(transaction, log.challengeId), now);
+  const at = getNextLogTimestamp(await listManualLogs(transaction, [log.challengeId]), now);
   await saveRecords(transaction, ENTITIES.challenge_log, [{ ...log, at }]);
 }
 

@@ -1,5 +1,6 @@
 import { and, count, desc, eq, gt, inArray, not, type SQL, sql } from 'drizzle-orm';
 
+import { groupBy } from '@/utils/arrays';
 import { type Challenge, getCountedRange } from '@/utils/challenges/challenge';
 import type { ChallengeOverview } from '@/utils/challenges/challengeList';
 import type { ManualLog } from '@/utils/challenges/manualLogs';
@@ -58,28 +59,38 @@ async function listLandedSessions(reader: Reader, challenge: Challenge): Promise
     .having(gt(landedCount, 0));
 }
 
-export async function listManualLogs(reader: Reader, challengeId: string): Promise<ManualLog[]> {
+export async function listManualLogs(reader: Reader, challengeIds: string[]): Promise<ManualLog[]> {
+  const { id, challengeId, at, delta } = challengeLogs;
   return reader
-    .select({ id: challengeLogs.id, at: challengeLogs.at, delta: challengeLogs.delta })
+    .select({ id, challengeId, at, delta })
     .from(challengeLogs)
-    .where(and(isLive(challengeLogs), eq(challengeLogs.challengeId, challengeId)));
+    .where(and(isLive(challengeLogs), inArray(challengeId, challengeIds)));
 }
 
-async function loadProgress(reader: Reader, challenge: Challenge): Promise<ChallengeProgress> {
-  const sessions = await listLandedSessions(reader, challenge);
-  const logs = await listManualLogs(reader, challenge.id);
-  return calculateProgress(challenge, sessions, logs);
+async function listProgress(reader: Reader, rows: Challenge[]): Promise<ChallengeProgress[]> {
+  const challengeIds = rows.map(({ id }) => id);
+  const logsByChallengeId = groupBy(
+    await listManualLogs(reader, challengeIds),
+    (log) => log.challengeId,
+  );
+  return Promise.all(
+    rows.map(async (challenge) => {
+      const sessions = await listLandedSessions(reader, challenge);
+      return calculateProgress(challenge, sessions, logsByChallengeId.get(challenge.id) ?? []);
+    }),
+  );
 }
 
 export async function findChallengeProgress(
   reader: Reader,
   id: string,
 ): Promise<ChallengeProgress | null> {
-  const [challenge] = await reader
+  const rows = await reader
     .select(challengeColumns)
     .from(challenges)
     .where(and(isLive(challenges), eq(challenges.id, id)));
-  return challenge ? loadProgress(reader, challenge) : null;
+  const [progress] = await listProgress(reader, rows);
+  return progress ?? null;
 }
 
 export async function getChallengeOverview(reader: Reader, today: Day): Promise<ChallengeOverview> {
@@ -92,7 +103,7 @@ export async function getChallengeOverview(reader: Reader, today: Day): Promise<
     .from(challenges)
     .where(and(isLive(challenges), isOpenOn(today)))
     .orderBy(lastDay, challenges.id);
-  const openChallenges = await Promise.all(rows.map((row) => loadProgress(reader, row)));
+  const openChallenges = await listProgress(reader, rows);
   return { openChallenges, totalCount: total?.count ?? 0 };
 }
 
@@ -109,5 +120,5 @@ export async function listClosedChallenges(
     .orderBy(desc(sql`coalesce(${challenges.abandonedAt}, ${lastDay})`), challenges.id)
     .limit(CHALLENGE_PAGE_SIZE)
     .offset(pageIndex * CHALLENGE_PAGE_SIZE);
-  return Promise.all(rows.map((row) => loadProgress(reader, row)));
+  return listProgress(reader, rows);
 }

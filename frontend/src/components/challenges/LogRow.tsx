@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatSessionTitle } from '@/utils/challenges/challengeText';
@@ -19,7 +19,12 @@ interface LogRowProps {
 }
 
 /** The rows of a virtualised list have no common parent, so each draws its part of the card. */
-export function LogRow({ event, today, isFirst, isLast }: LogRowProps): ReactElement {
+export const LogRow = memo(function LogRow({
+  event,
+  today,
+  isFirst,
+  isLast,
+}: LogRowProps): ReactElement {
   const { day, delta, session } = event;
   const topClassName = isFirst ? 'rounded-t-card border-t-2 pt-1.5' : '';
   const bottomClassName = isLast ? 'rounded-b-card border-b-6 pb-1.5' : '';
@@ -58,4 +63,4 @@ export function LogRow({ event, today, isFirst, isLast }: LogRowProps): ReactEle
       )}
     </View>
   );
-}
+});

@@ -45,6 +45,8 @@ export function useChallengeOverview(): UseQueryResult<ChallengeOverview> {
     tables: PROGRESS_TABLES,
     queryFn: (reader) => getChallengeOverview(reader, today),
     keepsPreviousData: true,
+    // A covered screen refetches when it regains focus, not after every +1 or saved session.
+    enabled: useIsFocused(),
   });
 }
 
@@ -60,17 +62,20 @@ export function useChallengeList(): ChallengeListQuery {
     initialPageParam: 0,
     getNextPageParam: (page, pages) => (page.length === CHALLENGE_PAGE_SIZE ? pages.length : null),
     placeholderData: keepPreviousData,
-    // Otherwise each +1 on the detail screen would reload every page behind it.
     enabled: useIsFocused(),
   });
   const overview = overviewQuery.data;
   const closedPages = closedQuery.data?.pages;
 
+  const items = useMemo(() => {
+    if (!overview) return undefined;
+    // The open challenges show without waiting for the first page of closed ones.
+    if (!closedPages && overview.openChallenges.length === 0) return undefined;
+    return buildChallengeListItems(overview, closedPages?.flat() ?? [], today);
+  }, [overview, closedPages, today]);
+
   return {
-    data: useMemo(
-      () => overview && closedPages && buildChallengeListItems(overview, closedPages.flat(), today),
-      [overview, closedPages, today],
-    ),
+    data: items,
     isError: overviewQuery.isError || closedQuery.isError,
     refetch() {
       overviewQuery.refetch();

@@ -3,6 +3,7 @@ export type LogDelta = 1 | -1;
 /** One press of +1 or −1. */
 export interface ManualLog {
   id: string;
+  challengeId: string;
   /** UTC. */
   at: string;
   delta: LogDelta;
