@@ -7,7 +7,8 @@ import { inferDurationUnit, isLikelyDuration } from './durationCell';
 import { splitTimeCell } from './timeCell';
 
 export const ROWS_PER_STEP = 100;
-const TIME_COLUMN_SAMPLE_SIZE = 200;
+const SAMPLE_SIZE = 200;
+const TIME_HEADER_PATTERN = /^(?:(?:session|training|class|workout).?)?time(?: \(h?h:mm\))?$/i;
 
 type ColumnFormats = Pick<RowContext, 'dateOrders' | 'hasOnlyMidnightTimes' | 'inferredUnit'>;
 
@@ -20,15 +21,30 @@ function isAtMidnight(dateCell: DateCell): boolean {
   return startMin === 0 && endMin === null && remainder === '';
 }
 
-/** In a log without another source of durations, "Time" may mean how long instead of when. */
+function hasTimeOfDay(dateText: string): boolean {
+  return Boolean(splitTimeCell(splitDateCell(dateText)?.remainder ?? '').startMin);
+}
+
+function isTrueOfMostCells(
+  table: CsvTable,
+  columnIndex: number,
+  predicate: (text: string) => boolean,
+): boolean {
+  const texts = listColumnTexts(table, columnIndex).slice(0, SAMPLE_SIZE);
+  return texts.filter(predicate).length > texts.length / 2;
+}
+
+/** A column named "Time" may say how long a session was instead of when it started. */
 export function resolveTimeColumn(table: CsvTable): Column[] {
   const { columns } = table;
-  if (columns.some(({ role }) => role === 'duration' || role === 'endTime')) return columns;
+  const hasOtherDuration = columns.some(({ role }) => role === 'duration' || role === 'endTime');
   return columns.map((column, index) => {
-    if (!/^(?:(?:session|training|class|workout).?)?time\b/i.test(column.header)) return column;
-    const texts = listColumnTexts(table, index).slice(0, TIME_COLUMN_SAMPLE_SIZE);
-    const holdsDurations = texts.filter(isLikelyDuration).length > texts.length / 2;
-    return holdsDurations ? { ...column, role: 'duration' } : column;
+    const holdsDurations =
+      TIME_HEADER_PATTERN.test(column.header) && isTrueOfMostCells(table, index, isLikelyDuration);
+    if (!holdsDurations) return column;
+    if (!hasOtherDuration) return { ...column, role: 'duration' };
+    const hasOtherStart = isTrueOfMostCells(table, findColumnIndex(columns, 'date'), hasTimeOfDay);
+    return hasOtherStart ? { ...column, role: 'unknown' } : column;
   });
 }
 

@@ -20,7 +20,20 @@ it.each([
   ['partner', ['Partner(s)', 'Training partners', 'Rolled with']],
   ['techniques', ['Technique', 'Techniques learned']],
   ['notes', ['Note', 'Comments', 'Description']],
-  ['unknown', ['Coach', 'Rounds', 'Round length', 'Date of birth', 'Name', 'Sleep hours', '']],
+  [
+    'unknown',
+    [
+      'Coach',
+      'Rounds',
+      'Round length',
+      'Date of birth',
+      'Name',
+      'Sleep hours',
+      'HR',
+      'Payment status',
+      '',
+    ],
+  ],
 ])('gives the role %s to its synonyms', (expectedRole, headers) => {
   const roles = headers.map((header) => listRoles([header, 'Date'])[0]);
 

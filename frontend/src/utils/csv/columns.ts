@@ -65,7 +65,7 @@ const HEADER_RULES: HeaderRule[] = [
     pattern: new RegExp(
       `^((duration|dur|length|how long|dauer|duracao|duracion|(mat|elapsed) time)(${UNIT_SUFFIX})?` +
         `|time (spent|trained|on (the )?mats?)(${UNIT_SUFFIX})?|time${UNIT_SUFFIX}` +
-        '|(mat )?(hrs?|hours|mins?|minutes|seconds)( trained| on (the )?mats?)?)$',
+        '|(mat )?(hrs|hours|mins?|minutes|seconds)( trained| on (the )?mats?)?)$',
     ),
     isRepeatable: true,
   },
@@ -77,12 +77,13 @@ const HEADER_RULES: HeaderRule[] = [
   {
     role: 'title',
     pattern:
-      /^(class|session|training|workout|activity|event|lesson|program(me)?|course|title|subject|style|discipline)$/,
+      /^(class|session|training|workout|activity|event|lesson|program(me)?|course|title|subject|tags?|style|discipline)$/,
     isRepeatable: true,
   },
   {
     role: 'status',
-    pattern: /^(record type|(\w+ )?status|attended|attendance|present|trained)$/,
+    pattern:
+      /^(record type|((attendance|booking|reservation|visit|check ?in) )?status|attended|attendance|present|trained)$/,
     isRepeatable: true,
   },
   {

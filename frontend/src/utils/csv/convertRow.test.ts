@@ -27,6 +27,10 @@ it('splits techniques at commas, semicolons and line breaks', () => {
   expect(techniques.map(({ name }) => name)).toEqual(['Armbar', 'Knee cut', 'Kimura', 'Lasso']);
 });
 
+it('reads a dash as no technique', () => {
+  expect(parseEntry({ Techniques: '-' }).techniques).toEqual([]);
+});
+
 it('merges two spellings of one technique', () => {
   const entry = parseEntry({
     Techniques: 'RNC (landed 1, caught 0); mata leão (landed 1, caught 3)',
@@ -49,11 +53,14 @@ it.each([
   expect(parseRecord(record)).toMatchObject({ entries: [], skippedRows: [{ reason }] });
 });
 
-it('skips a row whose cells an unquoted comma has moved', () => {
-  const { skippedRows } = parseJournalCsv('Date,Hours,Notes\n2025-09-23,1,5,Frames');
+it.each(['1,5,Frames', '1,5,', '1,Frames, hips'])(
+  'skips the cells %s, which a comma has moved',
+  (cells) => {
+    const { skippedRows } = parseJournalCsv(`Date,Hours,Notes\n2025-09-23,${cells}`);
 
-  expect(skippedRows[0].reason).toBe('It has more cells than there are column names');
-});
+    expect(skippedRows[0].reason).toBe('It has more cells than there are column names');
+  },
+);
 
 it('reports a session above the header', () => {
   const { skippedRows } = parseJournalCsv('2025-09-22,60\nDate,Minutes\n2025-09-23,60');

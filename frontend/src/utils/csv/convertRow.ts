@@ -1,4 +1,4 @@
-import { type Cell, filterCells, findCell } from './columns';
+import { type Cell, type Column, filterCells, findCell } from './columns';
 import { CsvRowError } from './csvErrors';
 import { DEFAULT_CATEGORY, type RowContext } from './csvOptions';
 import { countKnownColumns, type CsvRow, type CsvTable } from './csvTable';
@@ -23,16 +23,29 @@ const MESSAGE_PREFIXES: Record<string, string> = {
   techniques: 'Techniques: ',
 };
 
-function listCells({ rowNumber, cellTexts }: CsvRow, table: CsvTable): Cell[] {
-  if (rowNumber < table.headerRowNumber) throw new CsvRowError('It is above the column names');
-  return cellTexts
-    .map((text, index) => {
-      const column = table.columns[index];
-      // An unquoted delimiter moves every later cell into another column.
-      if (!column) throw new CsvRowError('It has more cells than there are column names');
-      if (text.length > MAX_CELL_LENGTH) throw new CsvRowError('One of its cells is too long');
-      return { column, text };
-    })
+/** An unquoted delimiter, as in 1,5 hours, moves every later cell into the next column. */
+function hasShiftedCells(cellTexts: string[], columns: Column[]): boolean {
+  if (cellTexts.length <= columns.length) return false;
+  const hasSplitDuration = columns.some(
+    ({ role }, index) =>
+      role === 'duration' && /^\d,\d+$/.test(cellTexts.slice(index, index + 2).join()),
+  );
+  return hasSplitDuration || cellTexts.slice(columns.length).some(Boolean);
+}
+
+function listCells(
+  { rowNumber, cellTexts }: CsvRow,
+  { columns, headerRowNumber }: CsvTable,
+): Cell[] {
+  if (rowNumber < headerRowNumber) throw new CsvRowError('It is above the column names');
+  if (hasShiftedCells(cellTexts, columns)) {
+    throw new CsvRowError('It has more cells than there are column names');
+  }
+  if (cellTexts.some((text) => text.length > MAX_CELL_LENGTH)) {
+    throw new CsvRowError('One of its cells is too long');
+  }
+  return columns
+    .map((column, index) => ({ column, text: cellTexts[index] ?? '' }))
     .filter(({ text }) => text !== '');
 }
 

@@ -2,7 +2,8 @@ import { readCsvTable } from './csvTable';
 
 const LINES = ['Date,Minutes,Notes', '2025-10-01,60,"a, b"', '2025-10-02,45,c'];
 const TEXT = LINES.join('\n');
-const listCells = (text) => readCsvTable(text).rows.map(({ cellTexts }) => cellTexts);
+const listCells = (text) =>
+  readCsvTable(text).rows.map(({ cellTexts }) => cellTexts.filter(Boolean));
 const buildLongText = (rowCount) => `Date\n${'2025-10-01\n\n'.repeat(rowCount)}`;
 
 it.each([
@@ -15,6 +16,7 @@ it.each([
   ['Excel’s separator line', `sep=,\n${TEXT}`],
   ['a title that mentions a date', `Attendance\nDate range: all time\n\n${TEXT}`],
   ['empty rows and columns', LINES.map((line) => `${line},,\n,,,,`).join('\n')],
+  ['a space after each comma', TEXT.replace(/,(?! )/g, ', ')],
   ['padded cells', TEXT.replace(',45,', ' , 45 , ')],
 ])('reads a file with %s', (_description, text) => {
   expect(listCells(text)).toEqual([
@@ -39,6 +41,7 @@ it.each([
   ['no header', LINES.slice(1).join('\n'), 'No Date column'],
   ['an unclosed quotation mark', TEXT.replace('b"', 'b'), 'Row 2 has a stray quotation mark'],
   ['UTF-16 without a byte order mark', Buffer.from(TEXT, 'utf16le').toString(), 'CSV UTF-8'],
+  ['millions of empty rows', TEXT + '\n'.repeat(5_000_000), 'more than 50,000 rows'],
   ['50,001 rows', buildLongText(50_001), 'more than 50,000 rows'],
 ])('refuses a file with %s', (_description, text, expectedMessage) => {
   expect(() => readCsvTable(text)).toThrow(expectedMessage);

@@ -8,14 +8,17 @@ import { splitDateCell } from './dateCell';
 import { ENCODING_MESSAGE } from './readCsvText';
 
 const MAX_ROW_COUNT = 50_000;
+// A spreadsheet can write every row of its sheet, used or not.
+const MAX_ROW_NUMBER = 1_048_576;
 const MAX_COLUMN_COUNT = 500;
 const HEADER_SEARCH_ROW_COUNT = 50;
 const DELIMITERS = [',', ';', '\t', '|'];
+// Fast mode splits the whole text into lines before a row limit can stop it.
+const PARSER_CONFIG = { fastMode: false };
 
 export interface CsvRow {
   /** As a spreadsheet numbers it: from 1, counting title and empty rows. */
   rowNumber: number;
-  /** Trimmed, and without the empty cells at the end. */
   cellTexts: string[];
 }
 
@@ -33,10 +36,13 @@ interface Header {
   columns: Column[];
 }
 
-function cleanCells(rawTexts: string[]): string[] {
-  const cellTexts = rawTexts.map((text) => unescapeFormula(text.trim()));
-  while (cellTexts.at(-1) === '') cellTexts.pop();
-  return cellTexts;
+/** Lets papaparse see the quotes in `60, "Sam, Ana"`. Inside a cell, a quotation mark is doubled. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`[${delimiter}] +"(?!")`, 'g'), `${delimiter}"`);
+}
+
+function cleanCell(rawText: string): string {
+  return rawText === ' ""' ? '' : unescapeFormula(rawText.trim());
 }
 
 function hasDate(cellTexts: string[], columns: Column[]): boolean {
@@ -55,11 +61,10 @@ export function readHeaderRow(cellTexts: string[]): Column[] | null {
 }
 
 function listHeaderCandidates(text: string, delimiter: string): Header[] {
-  // Fast mode would split the whole text into lines, despite `preview`.
   const { data, meta } = Papa.parse<string[]>(text, {
+    ...PARSER_CONFIG,
     delimiter,
     preview: HEADER_SEARCH_ROW_COUNT,
-    fastMode: false,
   });
   // Splitting at LF also reads CRLF and a mix of both, because cells are trimmed.
   const newline = meta.linebreak === '\r' ? '\r' : '\n';
@@ -98,7 +103,8 @@ export function readCsvTable(text: string): CsvTable {
   const rows: CsvRow[] = [];
   let rowNumber = 0;
 
-  Papa.parse<string[]>(text, {
+  Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
+    ...PARSER_CONFIG,
     delimiter,
     newline,
     step({ data, errors }) {
@@ -109,10 +115,10 @@ export function readCsvTable(text: string): CsvTable {
           `Row ${rowNumber} has a stray quotation mark ("). Remove it and choose the file again.`,
         );
       }
-      const cellTexts = cleanCells(data);
+      const cellTexts = data.map(cleanCell);
       const isTitleOrHeader = rowNumber <= headerRowNumber && !hasDate(cellTexts, columns);
-      if (cellTexts.length > 0 && !isTitleOrHeader) rows.push({ rowNumber, cellTexts });
-      if (rows.length > MAX_ROW_COUNT) {
+      if (cellTexts.some(Boolean) && !isTitleOrHeader) rows.push({ rowNumber, cellTexts });
+      if (rows.length > MAX_ROW_COUNT || rowNumber > MAX_ROW_NUMBER) {
         throw new CsvFileError(
           `This file has more than ${formatNumber(MAX_ROW_COUNT)} rows. Split it and import each part.`,
         );

@@ -44,7 +44,7 @@ it.each([
   expect(listDurations(parseColumn(header, texts))).toEqual(expectedDurations);
 });
 
-it.each(['18:30', '6:30', '1:30 PM', '0630', '18h30'])(
+it.each(['18:30', '4:30', '1:30 PM', '0630', '18h30'])(
   'does not take the time %s for a duration',
   (text) => {
     expect(parseColumn('Time', [text]).questions).toMatchObject([{ option: 'defaultDurationMin' }]);
@@ -90,6 +90,7 @@ it.each([
 it.each([
   [{ Hours: 2, Minutes: 90 }, '“2” and “90” disagree'],
   [{ Hours: '1.30' }, 'could be decimal hours or hours and minutes'],
+  [{ Duration: '1.30h' }, 'could be decimal hours or hours and minutes'],
   [{ Minutes: '1.5' }, 'looks like hours'],
   [{ Duration: '0.0625' }, 'could be hours or days'],
   [{ Duration: '60-90' }, 'isn’t a duration'],

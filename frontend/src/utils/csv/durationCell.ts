@@ -11,6 +11,8 @@ const MINUTES_PER_UNIT = { hours: minutesInHour, minutes: 1, seconds: 1 / second
 const MAX_DURATION_HOURS = MAX_DURATION_MIN / minutesInHour;
 /** Below this, "1:30" can only be hours and minutes. "6:00" may also be one six-minute round. */
 const LONG_SESSION_HOURS = 5;
+// Under "Time", 4:30 is more likely an afternoon class than four and a half hours.
+const EARLIEST_CLASS_HOUR = 3;
 // A spreadsheet stores 1:30 as 0.0625 days, and writes that when the cell has lost its format.
 const MIN_DECIMAL_HOURS = 0.25;
 const MIN_INFERRED_SECONDS = 20 * secondsInMinute;
@@ -31,7 +33,7 @@ function parseDecimal(text = '0'): number {
 
 function sumMinutes(hours?: string, minutes?: string, seconds?: string): number {
   return (
-    parseDecimal(hours) * minutesInHour +
+    convertNumber(hours ?? '0', 'hours') +
     parseDecimal(minutes) +
     parseDecimal(seconds) / secondsInMinute
   );
@@ -46,7 +48,7 @@ function isDecimalHours(cellText: string): boolean {
 export function isLikelyDuration(cellText: string): boolean {
   const text = normalizeCell(cellText);
   const hourText = /^(\d\d?)(?:[:.]?\d\d|h)/.exec(text)?.[1];
-  if (Number(hourText) >= LONG_SESSION_HOURS) return false;
+  if (Number(hourText) >= EARLIEST_CLASS_HOUR) return false;
   return [NUMBER_PATTERN, COLON_PATTERN, WITH_UNITS_PATTERN].some((pattern) => pattern.test(text));
 }
 

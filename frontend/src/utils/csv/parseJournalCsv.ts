@@ -49,7 +49,7 @@ function countQuestions(rowQuestions: CsvQuestion[]): CountedQuestion[] {
 function rejectSecondTable({ rowNumber, cellTexts }: CsvRow, columns: Column[]): void {
   const otherColumns = cellTexts.some((text) => /\d/.test(text)) ? null : readHeaderRow(cellTexts);
   if (!otherColumns || countKnownColumns(otherColumns) < 2) return;
-  if (otherColumns.some(({ header }, index) => header !== columns[index]?.header)) {
+  if (otherColumns.some(({ header }, index) => header !== (columns[index]?.header ?? ''))) {
     throw new CsvFileError(
       `Row ${rowNumber} starts a second table with other columns. Save each table as its own file.`,
     );

@@ -11,6 +11,7 @@ it.each([
   ['Beginners NoGi', 'nogi', 'class'],
   ['NO–GI open mat', 'nogi', 'open_mat'],
   ['no_gi', 'nogi', 'class'],
+  ['Submission wrestling', 'nogi', 'class'],
   ['Beginners', 'other', 'class'],
   ['Girls only', 'other', 'class'],
   ['Judô randori', 'judo', 'roll'],

@@ -40,7 +40,8 @@ const SESSION_TYPE_PATTERNS: [SessionType, RegExp][] = [
   ['other', /\b(seminar|competition|tournament|camp)\b/],
 ];
 
-const NO_GI_PATTERN = /\b(no|non|not|without|sem) ?(gi|kimono)\b/g;
+const NO_GI_PATTERN =
+  /\b(no|non|not|without|sem) ?(gi|kimono)\b|\bsubmission (grappling|wrestling)\b/g;
 const ATTENDED_PATTERN =
   /^(attend(ed|ance)|present|(check|sign)(ed)? ?in|completed?|done|y|yes|true|x|1)$/;
 const NOT_ATTENDED_PATTERN =

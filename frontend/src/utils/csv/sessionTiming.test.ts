@@ -33,6 +33,7 @@ it.each([
   ['2025-09-23 18:30', '2025-09-23T18:30:00-07:00'],
   ['Sep 23, 2025 at 6:30 PM', '2025-09-23T18:30:00-07:00'],
   ['2025/09/23 6:30:00 PM PDT', '2025-09-23T18:30:00-07:00'],
+  ['September 23, 2025 6:30 PM (GMT+1)', '2025-09-23T18:30:00+01:00'],
   ['2025-12-23T18:30', '2025-12-23T18:30:00-08:00'],
   ['2025-09-23T07:00:00+09:00', '2025-09-23T07:00:00+09:00'],
   ['2025-09-23T09:00-10:00', '2025-09-23T09:00:00-10:00'],
@@ -75,6 +76,16 @@ it('prefers the duration to an end time that disagrees, and notes the end time',
   const entry = parseEntry({ Start: '18:00', End: '20:00', Minutes: 45 });
 
   expect(entry).toMatchObject({ durationMin: 45, notes: 'End: 20:00' });
+});
+
+it('does not take the Time of a sports watch for the start', () => {
+  const entry = parseEntry({
+    Date: '2025-09-23 18:30:12',
+    Time: '01:12:33',
+    'Elapsed Time': '01:20:00',
+  });
+
+  expect(entry).toMatchObject({ startedAt: '2025-09-23T18:30:00-07:00', durationMin: 80 });
 });
 
 it('notes a time in words', () => {

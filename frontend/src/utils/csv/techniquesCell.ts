@@ -1,4 +1,5 @@
 import { groupBy, sumBy } from '../arrays';
+import { isPlaceholder } from './cellText';
 import type { EntryTechnique } from '../journal/journalEntry';
 import { getTechniqueKey } from '../techniques';
 
@@ -6,7 +7,8 @@ const TECHNIQUE_PATTERN =
   / ?(?:"((?:[^"]|"")+)"|([^,;\n]+?))(?: \(landed (\d+), caught (\d+)\))?(?:[,;\n]|$)/g;
 
 function formatTechnique({ name, landedCount, concededCount }: EntryTechnique): string {
-  const quotedName = /[,;\n"]|\(landed/.test(name) ? `"${name.replaceAll('"', '""')}"` : name;
+  const needsQuotes = /[,;\n"]|\(landed/.test(name) || isPlaceholder(name);
+  const quotedName = needsQuotes ? `"${name.replaceAll('"', '""')}"` : name;
   return landedCount + concededCount === 0
     ? quotedName
     : `${quotedName} (landed ${landedCount}, caught ${concededCount})`;
@@ -28,6 +30,7 @@ function mergeRepeatedTechniques(techniques: EntryTechnique[]): EntryTechnique[]
 
 /** Reverses `formatTechniquesCell`, and also reads names separated by commas or line breaks. */
 export function parseTechniquesCell(text: string): EntryTechnique[] {
+  if (text === '' || isPlaceholder(text)) return [];
   const techniques = Array.from(
     text.matchAll(TECHNIQUE_PATTERN),
     ([, quotedName, plainName = '', landedCount = '0', concededCount = '0']) => ({

@@ -53,7 +53,9 @@ export function parseUtcOffset(text: string): string | null {
 }
 
 function splitTimeZone(text: string): { localText: string; utcOffset: string | null } {
-  const match = / ?(?:(z|utc|gmt)|((?:utc|gmt)?[+-][\d:]{1,5})|\b[a-z]{1,2}[sde]t)$/.exec(text);
+  const match = / ?\(?(?:(z|utc|gmt)|((?:utc|gmt)?[+-][\d:]{1,5})|\b[a-z]{1,2}[sde]t)\)?$/.exec(
+    text,
+  );
   if (!match) return { localText: text, utcOffset: null };
 
   const [, utcName, offsetText] = match;
