@@ -12,6 +12,8 @@ export const browserDocumentAccess: DocumentAccess = {
       name: file.name,
       byteCount: file.size,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+      // A browser reads the user's file in place.
+      deleteCopy: () => undefined,
     };
   },
 

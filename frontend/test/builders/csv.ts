@@ -8,5 +8,11 @@ export function buildCsv(...records) {
 /** `content` is text, which is saved as UTF-8, or bytes. */
 export function buildDocument(content, overrides = {}) {
   const bytes = Uint8Array.from(Buffer.from(content));
-  return { name: 'log.csv', byteCount: bytes.length, readBytes: async () => bytes, ...overrides };
+  return {
+    name: 'log.csv',
+    byteCount: bytes.length,
+    readBytes: async () => bytes,
+    deleteCopy: jest.fn(),
+    ...overrides,
+  };
 }

@@ -184,3 +184,14 @@ it('reports a file that the system cannot open', async () => {
 
   expect(screen.getByText(/^The file wouldn’t open/)).toBeOnTheScreen();
 });
+
+it('deletes its copy of a file that is too large', async () => {
+  const { services } = await renderApp('/import');
+  const document = buildDocument('', { byteCount: 900_000_000 });
+  services.documentAccess.pickDocument.mockResolvedValueOnce(document);
+
+  await pressButton('Choose a file');
+
+  expect(screen.getByText(/larger than 20 MB/)).toBeOnTheScreen();
+  expect(document.deleteCopy).toHaveBeenCalled();
+});

@@ -38,7 +38,11 @@ export function usePickCsvFile(): CsvFilePicker {
     async mutationFn() {
       const document = await documentAccess.pickDocument();
       if (!document) return;
-      setFile({ id: randomUUID(), name: document.name, text: await readCsvText(document) });
+      try {
+        setFile({ id: randomUUID(), name: document.name, text: await readCsvText(document) });
+      } finally {
+        document.deleteCopy();
+      }
     },
     onError: clearFile,
   });

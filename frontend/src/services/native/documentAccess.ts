@@ -8,10 +8,16 @@ import type { DocumentAccess } from '../types/documentAccess';
 export const documentAccess: DocumentAccess = {
   async pickDocument() {
     // No type filter: file providers report CSV under many MIME types.
-    const asset = (await getDocumentAsync()).assets?.[0];
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
     if (!asset) return null;
+    // `asset.uri` names a copy in the cache directory, never the user's own file.
     const file = new File(asset.uri);
-    return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+    return {
+      name: asset.name,
+      byteCount: file.size,
+      readBytes: () => file.bytes(),
+      deleteCopy: () => file.delete(),
+    };
   },
 
   async shareCsvFile(fileName, text) {

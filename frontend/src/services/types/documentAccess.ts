@@ -3,6 +3,8 @@ export interface PickedDocument {
   /** Known before reading, so that an oversized file is refused at once. */
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
+  /** Frees the app's temporary copy of the document. It cannot be read afterwards. */
+  deleteCopy(): void;
 }
 
 /** The system's document picker and share sheet. */
