@@ -4,6 +4,6 @@ import type { ReactElement } from 'react';
 import { VideoScreen } from '@/components/video/VideoScreen';
 
 export default function VideoRoute(): ReactElement {
-  const { id } = useLocalSearchParams<'/video/[id]'>();
-  return <VideoScreen key={id} videoId={id} />;
+  const { id, playlistId } = useLocalSearchParams<{ id: string; playlistId?: string }>();
+  return <VideoScreen key={id} videoId={id} playlistId={playlistId} />;
 }

@@ -6,12 +6,15 @@ import { COLORS } from '@/constants/theme';
 import { useFeed } from '@/hooks/feed/useFeed';
 import { useChannels } from '@/hooks/feed/useFeedCache';
 import { useFeedSelection } from '@/hooks/feed/useFeedSelection';
+import { useSheetTarget } from '@/hooks/useSheetTarget';
 import type { Section, Video } from '@/types/api';
+import type { VideoSnapshot } from '@/utils/playlists/playlist';
 
 import { EmptyFeed } from './EmptyFeed';
 import { FeedControls } from './FeedControls';
 import { FeedFooter } from './FeedFooter';
 import { VideoCard } from './VideoCard';
+import { AddToPlaylistSheet } from '../playlists/AddToPlaylistSheet';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { List } from '../ui/List';
@@ -26,15 +29,18 @@ export function FeedScreen({ section }: { section: Section }): ReactElement {
   const selection = useFeedSelection(section);
   const feed = useFeed(section, selection.filter);
   const channels = useChannels(section).data;
+  const playlistSheet = useSheetTarget<VideoSnapshot>();
+  const openPlaylistSheet = playlistSheet.openSheet;
 
   const renderItem = useCallback(
     ({ item }: { item: Video }) => (
       <VideoCard
         video={item}
         avatarUrl={channels?.find(({ id }) => id === item.channelId)?.avatarUrl ?? null}
+        onAddToPlaylist={openPlaylistSheet}
       />
     ),
-    [channels],
+    [channels, openPlaylistSheet],
   );
 
   function openChannels(): void {
@@ -79,6 +85,7 @@ export function FeedScreen({ section }: { section: Section }): ReactElement {
           )
         }
       />
+      <AddToPlaylistSheet sheet={playlistSheet} />
     </TabScreen>
   );
 }

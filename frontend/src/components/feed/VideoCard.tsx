@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { usePlaylistIdsWithVideo } from '@/hooks/playlists/usePlaylists';
 import type { Video } from '@/types/api';
 import { formatAge } from '@/utils/dateFormat';
 import { formatSeconds } from '@/utils/numberFormat';
@@ -10,11 +11,26 @@ import { VideoThumbnail } from './VideoThumbnail';
 import { VideoByline } from './YouTubeAttribution';
 import { Avatar } from '../ui/Avatar';
 import { PressableCard } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
 interface VideoCardProps {
   video: Video;
   avatarUrl: string | null;
+  onAddToPlaylist(video: Video): void;
+}
+
+function BookmarkButton({ video, onAddToPlaylist }: VideoCardProps): ReactElement {
+  const isSaved = Boolean(usePlaylistIdsWithVideo(video.id).data?.length);
+  return (
+    <IconButton
+      variant="flat"
+      icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+      color={isSaved ? 'brand' : 'secondary'}
+      label={`${isSaved ? 'Change playlists' : 'Add to playlist'}: ${video.title}`}
+      onPress={() => onAddToPlaylist(video)}
+    />
+  );
 }
 
 export const VideoCard = memo(function VideoCard(props: VideoCardProps): ReactElement {
@@ -41,10 +57,14 @@ export const VideoCard = memo(function VideoCard(props: VideoCardProps): ReactEl
             <Text variant="bodyBold" numberOfLines={2}>
               {title}
             </Text>
-            <VideoByline channelName={channelName} ageText={ageText} />
+            <VideoByline channelName={channelName} suffix={ageText} />
           </View>
         </View>
       </PressableCard>
+      {/* Outside the card, because screen readers cannot reach a nested button. */}
+      <View className="absolute bottom-[22px] right-1.5">
+        <BookmarkButton {...props} />
+      </View>
     </View>
   );
 });

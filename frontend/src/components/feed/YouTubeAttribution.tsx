@@ -9,19 +9,19 @@ import { Text } from '../ui/Text';
 interface VideoBylineProps {
   channelName: string;
   /** Stays visible when `channelName` is truncated. */
-  ageText?: string;
+  suffix?: string;
 }
 
-export function VideoByline({ channelName, ageText }: VideoBylineProps): ReactElement {
+export function VideoByline({ channelName, suffix }: VideoBylineProps): ReactElement {
   return (
     <View className="flex-row items-center gap-1">
       <Icon name="logo-youtube" size={13} color="secondary" />
       <Text variant="caption" color="secondary" numberOfLines={1} className="shrink">
         {channelName}
       </Text>
-      {ageText ? (
+      {suffix ? (
         <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.3} className="shrink-0">
-          · {ageText}
+          · {suffix}
         </Text>
       ) : null}
     </View>

@@ -1,3 +1,26 @@
-export function PlaylistsMenuCard(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { usePlaylistSummaries } from '@/hooks/playlists/usePlaylists';
+import { sumBy } from '@/utils/arrays';
+import { formatCount } from '@/utils/numberFormat';
+
+import { MenuCard } from '../ui/MenuCard';
+
+export function PlaylistsMenuCard(): ReactElement {
+  const playlists = usePlaylistSummaries().data ?? [];
+  const totalVideoCount = sumBy(playlists, ({ videoCount }) => videoCount);
+  return (
+    <MenuCard
+      icon="albums"
+      color="highlight"
+      title="Playlists"
+      summary={
+        playlists.length > 0
+          ? `${formatCount(playlists.length, 'playlist')} · ${formatCount(totalVideoCount, 'video')}`
+          : 'Save videos into your gameplan'
+      }
+      onPress={() => router.navigate('/playlists')}
+    />
+  );
 }

@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+
+import { addVideoToPlaylist } from '@/db/playlistItemQueries';
+import { usePlaylistIdsWithVideo, usePlaylistSummaries } from '@/hooks/playlists/usePlaylists';
+import { useRemovePlaylistItem } from '@/hooks/playlists/useRemovePlaylistItem';
+import { useDatabaseMutation } from '@/hooks/useDatabase';
+import { playHaptic } from '@/services/haptics';
+import {
+  buildPlaylistItemId,
+  type PlaylistSummary,
+  type VideoSnapshot,
+} from '@/utils/playlists/playlist';
+import { formatPlaylistSubtitle } from '@/utils/playlists/playlistFormat';
+import { matchesSearch } from '@/utils/text';
+
+import { VideoThumbnail } from '../feed/VideoThumbnail';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { QueryView } from '../ui/QueryView';
+import { SearchField } from '../ui/SearchField';
+import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+
+// A sheet is not virtualised, so a longer list gets a search field and shows in batches.
+const ROWS_PER_BATCH = 15;
+
+/** A checkbox for each playlist. A change is saved at once. */
+export function PlaylistChecklist({ video }: { video: VideoSnapshot }): ReactElement {
+  const query = usePlaylistSummaries();
+  const checkedIds = usePlaylistIdsWithVideo(video.id).data ?? [];
+  const addVideo = useDatabaseMutation(addVideoToPlaylist).mutate;
+  const removeItem = useRemovePlaylistItem();
+  const [searchText, setSearchText] = useState('');
+  const [rowLimit, setRowLimit] = useState(ROWS_PER_BATCH);
+
+  function renderRow(playlist: PlaylistSummary): ReactElement {
+    const isChecked = checkedIds.includes(playlist.id);
+    return (
+      <ListRow
+        key={playlist.id}
+        role="checkbox"
+        aria-label={playlist.name}
+        aria-checked={isChecked}
+        title={playlist.name}
+        subtitle={formatPlaylistSubtitle(playlist.gameplanCategory, playlist.videoCount)}
+        leading={<VideoThumbnail url={playlist.coverUrl} className="w-20 rounded-lg" />}
+        trailing={
+          <Icon
+            name={isChecked ? 'checkbox' : 'square-outline'}
+            size={26}
+            color={isChecked ? 'brand' : 'secondary'}
+          />
+        }
+        onPress={() => {
+          playHaptic('press');
+          if (isChecked) removeItem(buildPlaylistItemId(playlist.id, video.id));
+          else addVideo({ playlistId: playlist.id, video });
+        }}
+      />
+    );
+  }
+
+  function renderPlaylists(playlists: PlaylistSummary[]): ReactElement {
+    const matches = playlists.filter(({ name }) => matchesSearch(name, searchText));
+    return (
+      <>
+        {playlists.length > ROWS_PER_BATCH && (
+          <SearchField label="Search playlists" value={searchText} onChangeText={setSearchText} />
+        )}
+        {matches.slice(0, rowLimit).map(renderRow)}
+        {matches.length > rowLimit && (
+          <TextButton label="Show more" onPress={() => setRowLimit(rowLimit + ROWS_PER_BATCH)} />
+        )}
+        {matches.length === 0 && (
+          <Text color="secondary">
+            {searchText ? 'No playlists match.' : 'No playlists yet. Start one with this video.'}
+          </Text>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <QueryView query={query} errorTitle="Couldn’t load your playlists" skeleton={{ rowCount: 1 }}>
+      {renderPlaylists}
+    </QueryView>
+  );
+}

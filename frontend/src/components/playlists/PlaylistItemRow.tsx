@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useIsVideoUnavailable } from '@/store/unavailableVideoStore';
+import { formatSeconds } from '@/utils/numberFormat';
+import type { PlaylistItem } from '@/utils/playlists/playlist';
+
+import type { RowControls } from './ReorderableList';
+import { ReorderableRow } from './ReorderableRow';
+import type { RowAction } from './SwipeActions';
+import { VideoThumbnail } from '../feed/VideoThumbnail';
+import { VideoByline } from '../feed/YouTubeAttribution';
+import { Badge } from '../ui/Badge';
+import { Text } from '../ui/Text';
+
+interface PlaylistItemRowProps extends RowControls {
+  item: PlaylistItem;
+  swipeActions: RowAction[];
+  onOpenMenu(): void;
+}
+
+export function PlaylistItemRow({ item, ...props }: PlaylistItemRowProps): ReactElement {
+  const { playlistId, videoId, title, channelName, note } = item;
+  const isUnavailable = useIsVideoUnavailable(videoId);
+  const durationText = item.durationSec ? formatSeconds(item.durationSec) : undefined;
+  const startText = item.startSec ? `From ${formatSeconds(item.startSec)}` : null;
+  const labelParts = [
+    title,
+    isUnavailable && 'unavailable',
+    channelName,
+    durationText,
+    startText,
+    note,
+  ];
+
+  return (
+    <ReorderableRow
+      {...props}
+      name={title}
+      accessibleLabel={`Watch ${labelParts.filter(Boolean).join(', ')}`}
+      onPress={() =>
+        router.navigate({ pathname: '/video/[id]', params: { id: videoId, playlistId } })
+      }
+    >
+      <View className="flex-row items-center gap-3">
+        <VideoThumbnail
+          url={item.thumbnailUrl}
+          className={`w-[36%] rounded-[10px] ${isUnavailable ? 'opacity-40' : 'opacity-100'}`}
+        />
+        <View className="flex-1">
+          <Text variant="captionBold" numberOfLines={3}>
+            {title}
+          </Text>
+          <VideoByline channelName={channelName} suffix={durationText} />
+        </View>
+      </View>
+      {(isUnavailable || startText !== null) && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {isUnavailable && <Badge label="Unavailable" color="destructive" />}
+          {startText !== null && <Badge label={startText} color="brand" />}
+        </View>
+      )}
+      {note !== '' && (
+        <Text variant="caption" color="secondary" numberOfLines={2}>
+          {note}
+        </Text>
+      )}
+    </ReorderableRow>
+  );
+}

@@ -1,0 +1,113 @@
+import { and, eq, max, type SQL } from 'drizzle-orm';
+
+import {
+  buildPlaylistItemId,
+  createPlaylistItem,
+  type PlaylistDetail,
+  type PlaylistItem,
+  type VideoSnapshot,
+} from '@/utils/playlists/playlist';
+import type { ItemAnnotation } from '@/utils/playlists/playlistForms';
+import { calculateMoveUpdates, type Move, SORT_INDEX_GAP } from '@/utils/playlists/sortOrder';
+
+import { isLive } from './conditions';
+import type { Reader, Transaction } from './database';
+import { ENTITIES } from './entities';
+import { findPlaylist } from './playlistQueries';
+import { playlistItems, playlists } from './schema/playlists';
+import { deleteRecords, saveRecords } from './syncedRecords';
+
+const itemColumns = {
+  id: playlistItems.id,
+  playlistId: playlistItems.playlistId,
+  videoId: playlistItems.videoId,
+  sortIndex: playlistItems.sortIndex,
+  addedAt: playlistItems.addedAt,
+  note: playlistItems.note,
+  startSec: playlistItems.startSec,
+  title: playlistItems.title,
+  channelName: playlistItems.channelName,
+  thumbnailUrl: playlistItems.thumbnailUrl,
+  durationSec: playlistItems.durationSec,
+};
+
+async function listItems(reader: Reader, condition: SQL): Promise<PlaylistItem[]> {
+  return reader
+    .select(itemColumns)
+    .from(playlistItems)
+    .where(and(condition, isLive(playlistItems)))
+    .orderBy(playlistItems.sortIndex, playlistItems.id);
+}
+
+async function findItem(reader: Reader, id: string): Promise<PlaylistItem | null> {
+  const [item] = await listItems(reader, eq(playlistItems.id, id));
+  return item ?? null;
+}
+
+export async function findPlaylistDetail(
+  reader: Reader,
+  playlistId: string,
+): Promise<PlaylistDetail | null> {
+  const playlist = await findPlaylist(reader, playlistId);
+  if (!playlist) return null;
+  return { playlist, items: await listItems(reader, eq(playlistItems.playlistId, playlistId)) };
+}
+
+export async function listPlaylistIdsWithVideo(reader: Reader, videoId: string): Promise<string[]> {
+  const rows = await reader
+    .select({ id: playlists.id })
+    .from(playlistItems)
+    .innerJoin(playlists, eq(playlists.id, playlistItems.playlistId))
+    .where(and(eq(playlistItems.videoId, videoId), isLive(playlistItems), isLive(playlists)));
+  return rows.map(({ id }) => id);
+}
+
+/** Does nothing if the item's playlist has been deleted. */
+export async function savePlaylistItem(
+  transaction: Transaction,
+  item: PlaylistItem,
+): Promise<void> {
+  if (await findPlaylist(transaction, item.playlistId)) {
+    await saveRecords(transaction, ENTITIES.playlist_item, [item]);
+  }
+}
+
+/** Appends `video`, unless the playlist already holds it. */
+export async function addVideoToPlaylist(
+  transaction: Transaction,
+  { playlistId, video }: { playlistId: string; video: VideoSnapshot },
+): Promise<void> {
+  if (await findItem(transaction, buildPlaylistItemId(playlistId, video.id))) return;
+  const [row] = await transaction
+    .select({ maxSortIndex: max(playlistItems.sortIndex) })
+    .from(playlistItems)
+    .where(eq(playlistItems.playlistId, playlistId));
+  const sortIndex = (row?.maxSortIndex ?? 0) + SORT_INDEX_GAP;
+  await savePlaylistItem(transaction, createPlaylistItem(playlistId, video, sortIndex));
+}
+
+export async function annotatePlaylistItem(
+  transaction: Transaction,
+  id: string,
+  annotation: ItemAnnotation,
+): Promise<void> {
+  const item = await findItem(transaction, id);
+  if (item) await savePlaylistItem(transaction, { ...item, ...annotation });
+}
+
+export async function movePlaylistItem(transaction: Transaction, move: Move): Promise<void> {
+  const item = await findItem(transaction, move.id);
+  if (!item) return;
+  const items = await listItems(transaction, eq(playlistItems.playlistId, item.playlistId));
+  await saveRecords(transaction, ENTITIES.playlist_item, calculateMoveUpdates(items, move));
+}
+
+/** Returns the removed item, from which `savePlaylistItem` can restore it. */
+export async function removePlaylistItem(
+  transaction: Transaction,
+  id: string,
+): Promise<PlaylistItem | null> {
+  const item = await findItem(transaction, id);
+  await deleteRecords(transaction, ENTITIES.playlist_item, eq(playlistItems.id, id));
+  return item;
+}

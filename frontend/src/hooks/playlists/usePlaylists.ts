@@ -1,0 +1,37 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { findPlaylistDetail, listPlaylistIdsWithVideo } from '@/db/playlistItemQueries';
+import { listPlaylistSummaries } from '@/db/playlistQueries';
+import { playlistItems, playlists } from '@/db/schema/playlists';
+import type { PlaylistDetail, PlaylistSummary } from '@/utils/playlists/playlist';
+
+import { useDatabaseQuery } from '../useDatabase';
+
+const PLAYLIST_TABLES = [playlists, playlistItems];
+
+export function usePlaylistSummaries(): UseQueryResult<PlaylistSummary[]> {
+  return useDatabaseQuery({
+    queryKey: ['playlistSummaries'],
+    tables: PLAYLIST_TABLES,
+    queryFn: listPlaylistSummaries,
+  });
+}
+
+/** The data is null if there is no such playlist. */
+export function usePlaylistDetail(
+  playlistId: string | undefined,
+): UseQueryResult<PlaylistDetail | null> {
+  return useDatabaseQuery({
+    queryKey: ['playlistDetail', playlistId],
+    tables: PLAYLIST_TABLES,
+    queryFn: async (reader) => (playlistId ? findPlaylistDetail(reader, playlistId) : null),
+  });
+}
+
+export function usePlaylistIdsWithVideo(videoId: string): UseQueryResult<string[]> {
+  return useDatabaseQuery({
+    queryKey: ['playlistIdsWithVideo', videoId],
+    tables: PLAYLIST_TABLES,
+    queryFn: (reader) => listPlaylistIdsWithVideo(reader, videoId),
+  });
+}

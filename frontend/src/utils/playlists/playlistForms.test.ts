@@ -1,0 +1,44 @@
+import { convertItemToFormValues, createItemFormSchema, playlistFormSchema } from './playlistForms';
+
+const parseName = (name) => playlistFormSchema.safeParse({ name, gameplanCategory: null });
+const parseStart = (minutes, seconds, durationSec = 544) =>
+  createItemFormSchema(durationSec).safeParse({ note: '', minutes, seconds });
+const listMessages = ({ error }) => error.issues.map(({ message }) => message);
+
+it('trims a name before checking its length', () => {
+  expect(parseName(` ${'a'.repeat(60)} `).data.name).toBe('a'.repeat(60));
+});
+
+it.each([
+  ['  ', 'Give the playlist a name'],
+  ['a'.repeat(61), 'Use at most 60 characters'],
+])('rejects the name "%s"', (name, expectedMessage) => {
+  expect(listMessages(parseName(name))).toEqual([expectedMessage]);
+});
+
+it.each([
+  ['2', '30', 150],
+  ['', '45', 45],
+  ['', '', null],
+])('reads "%s" minutes and "%s" seconds as %s', (minutes, seconds, expectedSec) => {
+  expect(parseStart(minutes, seconds).data.startSec).toBe(expectedSec);
+});
+
+it.each([
+  ['2', '60', 'Seconds must be 0–59'],
+  ['2.5', '', 'Minutes must be 0–999'],
+  ['9', '4', 'This video ends at 9:04'],
+])('rejects "%s" minutes and "%s" seconds', (minutes, seconds, expectedMessage) => {
+  expect(listMessages(parseStart(minutes, seconds))).toEqual([expectedMessage]);
+});
+
+it('accepts a late start when the duration is unknown', () => {
+  expect(parseStart('90', '', null).data.startSec).toBe(5400);
+});
+
+it('splits a saved start time into minutes and seconds', () => {
+  expect(convertItemToFormValues({ note: '', startSec: 150 })).toMatchObject({
+    minutes: '2',
+    seconds: '30',
+  });
+});
