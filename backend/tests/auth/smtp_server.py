@@ -1,34 +1,25 @@
 """An SMTP server on loopback, with STARTTLS, implicit TLS and AUTH PLAIN."""
 
 import ssl
-import subprocess
 from base64 import b64decode
 from contextlib import ExitStack, suppress
 from email import message_from_bytes, policy
+from pathlib import Path
 from socketserver import BaseRequestHandler, TCPServer
 
 HOST = "127.0.0.1"
 USERNAME = "mailer"
 PASSWORD = "correct password"
-
-
-def create_tls_context(certificate_path, subject_alt_name):
-    """Write a self-signed certificate to `certificate_path` and return a context that serves it."""
-    key_path = certificate_path.with_suffix(".key")
-    command = ["openssl", "req", "-x509", "-nodes", "-days", "1", "-subj", "/CN=Test SMTP"]
-    command += ["-newkey", "rsa:2048", "-addext", f"subjectAltName={subject_alt_name}"]
-    command += ["-keyout", key_path, "-out", certificate_path]
-    subprocess.run(command, check=True, capture_output=True)
-    context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
-    context.load_cert_chain(certificate_path, key_path)
-    return context
+# Self-signed, and valid for HOST only.
+CERTIFICATE_PATH = Path(__file__).with_name("smtp_test_certificate.pem")
 
 
 class SmtpServer(TCPServer):
-    def __init__(self, security, tls_context):
+    def __init__(self, security):
         super().__init__((HOST, 0), SmtpHandler)
         self.security = security
-        self.tls_context = tls_context
+        self.tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+        self.tls_context.load_cert_chain(CERTIFICATE_PATH)
         self.accepts_recipients = True
         self.plaintext_verbs = []
         self.recipients = []

@@ -3,7 +3,7 @@ from threading import Thread
 
 import pytest
 
-from tests.auth.smtp_server import HOST, PASSWORD, USERNAME, SmtpServer, create_tls_context
+from tests.auth.smtp_server import CERTIFICATE_PATH, HOST, PASSWORD, USERNAME, SmtpServer
 from tests.device import EMAIL, get_error, request_code, verify_code
 from underhook.auth.mailer import SmtpMailer
 from underhook.settings import SmtpSettings
@@ -12,30 +12,14 @@ SENDER = "Underhook <codes@example.org>"
 TLS_MODES = ["starttls", "tls"]
 
 
-@pytest.fixture(scope="module")
-def certificates(tmp_path_factory):
-    """The path and server context of a certificate for HOST and of one for another host."""
-    directory = tmp_path_factory.mktemp("certificates")
-    alt_names = {"matching": f"IP:{HOST}", "other_host": "DNS:mail.example.org"}
-    return {
-        name: (directory / name, create_tls_context(directory / name, alt_name))
-        for name, alt_name in alt_names.items()
-    }
-
-
 @pytest.fixture
 def security():
     return "starttls"
 
 
 @pytest.fixture
-def served_certificate():
-    return "matching"
-
-
-@pytest.fixture
-def trusted_certificate(served_certificate):
-    return served_certificate
+def is_certificate_trusted():
+    return True
 
 
 @pytest.fixture
@@ -44,18 +28,17 @@ def overrides():
 
 
 @pytest.fixture
-def smtp_server(security, certificates, served_certificate):
-    _, tls_context = certificates[served_certificate]
-    with SmtpServer(security, tls_context) as server:
+def smtp_server(security):
+    with SmtpServer(security) as server:
         Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         yield server
         server.shutdown()
 
 
 @pytest.fixture
-def mailer(smtp_server, security, certificates, trusted_certificate, overrides, monkeypatch):
-    certificate_path, _ = certificates[trusted_certificate]
-    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+def mailer(smtp_server, security, is_certificate_trusted, overrides, monkeypatch):
+    if is_certificate_trusted:
+        monkeypatch.setenv("SSL_CERT_FILE", str(CERTIFICATE_PATH))
     values = {
         "smtp_host": HOST,
         "smtp_port": smtp_server.server_address[1],
@@ -94,14 +77,14 @@ def test_password_and_code_are_encrypted(client, smtp_server, expected_verbs):
 
 
 @pytest.mark.parametrize("security", TLS_MODES)
-@pytest.mark.parametrize("trusted_certificate", ["other_host"])
+@pytest.mark.parametrize("is_certificate_trusted", [False])
 def test_untrusted_certificate_is_refused(client, caplog):
     assert get_error(request_code(client)) == (503, "mail_failed")
     assert "CERTIFICATE_VERIFY_FAILED" in caplog.text
 
 
 @pytest.mark.parametrize("security", TLS_MODES)
-@pytest.mark.parametrize("served_certificate", ["other_host"])
+@pytest.mark.parametrize("overrides", [{"smtp_host": "localhost"}])
 def test_trusted_certificate_of_another_host_is_refused(client, caplog):
     assert get_error(request_code(client)) == (503, "mail_failed")
     assert "mismatch" in caplog.text
