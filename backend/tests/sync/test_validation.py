@@ -12,6 +12,8 @@ VALID_RECORDS = {
     "null fields": build_record(partner=None, imageKey=None, techniques=[], notes=""),
     "zero offset": build_record(startedAt="1950-01-01T00:00:00+00:00"),
     "negative offset": build_record(startedAt="2099-12-31T23:59:00-03:30"),
+    "microseconds": build_record(startedAt="2027-01-04T07:00:00.123456+09:00"),
+    "first instant": build_record(updated_at="0001-01-01T00:00:00.000Z"),
     "clock reset": build_record(updated_at="1970-01-01T00:00:00.000Z"),
     "clock far ahead": build_record(updated_at="8999-12-31T23:59:59.999Z"),
     "longest id": build_record("a" * 200),
@@ -37,7 +39,9 @@ INVALID_RECORDS = {
     "deletion with data": (build_record() | {"deleted": True}, "data must be null"),
     "unknown entity": (build_record() | {"entity": "follow"}, "Unknown"),
     "unsafe id": (build_record("a/b"), "id"),
-    "no milliseconds": (build_record(updated_at="2027-01-04T10:00:00Z"), "updatedAt"),
+    "no zone": (build_record(updated_at="2027-01-04T10:00:00"), "updatedAt"),
+    "number as timestamp": (build_record(updated_at=1_799_056_800), "updatedAt"),
+    "before the first instant": (build_record(updated_at="0001-01-01T00:00+09:00"), "updatedAt"),
     "trailing newline": (build_record(updated_at="2027-01-04T10:00:00.000Z\n"), "updatedAt"),
     "nonexistent instant": (build_record(updated_at="2027-13-01T10:00:00.000Z"), "updatedAt"),
     "last instant": (build_record(updated_at="9999-12-31T23:59:59.999Z"), "updatedAt"),
@@ -51,6 +55,16 @@ INVALID_RECORDS = {
 def test_valid_record_returns_unchanged(device, record):
     assert device.sync_records(record)["rejectedRecords"] == []
     assert device.restore_records() == [record]
+
+
+@pytest.mark.parametrize(
+    "entity", [name for name, data in SAMPLE_DATA.items() if None in data.values()]
+)
+def test_omitted_nullable_field_returns_as_null(device, entity):
+    record = build_record(entity=entity)
+    data = {name: value for name, value in record["data"].items() if value is not None}
+
+    assert device.sync_records(record | {"data": data})["records"] == [record]
 
 
 @pytest.mark.parametrize(

@@ -5,19 +5,16 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from underhook.sync.fields import (
-    ClockTime,
-    Day,
     LongText,
     NonNegativeInteger,
-    OffsetTimestamp,
     PlaylistName,
     PositiveInteger,
     RecordId,
     SafeInteger,
     ShortText,
     StrictModel,
-    UtcTimestamp,
 )
+from underhook.sync.timestamps import ClockTime, Day, Instant, OffsetTimestamp
 
 DurationMinutes = Annotated[int, Field(ge=1, le=600)]
 SubmissionCount = Annotated[int, Field(ge=0, le=99)]
@@ -34,8 +31,8 @@ class JournalEntryData(StrictModel):
     session_type: Literal["class", "open_mat", "roll", "private", "other"]
     category: Literal["gi", "nogi", "wrestling", "mma", "judo", "other"]
     duration_min: DurationMinutes
-    partner: ShortText | None
-    image_key: RecordId | None
+    partner: ShortText | None = None
+    image_key: RecordId | None = None
     techniques: Annotated[list[EntryTechnique], Field(max_length=50)]
     notes: LongText
 
@@ -44,22 +41,22 @@ class PlaylistData(StrictModel):
     name: PlaylistName
     pinned: bool
     sort_index: SafeInteger
-    gameplan_category: Literal["position", "submission", "concept"] | None
-    created_at: UtcTimestamp
+    gameplan_category: Literal["position", "submission", "concept"] | None = None
+    created_at: Instant
 
 
 class PlaylistItemData(StrictModel):
     playlist_id: RecordId
     video_id: RecordId
     sort_index: SafeInteger
-    added_at: UtcTimestamp
+    added_at: Instant
     note: LongText
-    start_sec: NonNegativeInteger | None
+    start_sec: NonNegativeInteger | None = None
     # Copied from the video, so no form limits their length.
     title: LongText
     channel_name: LongText
     thumbnail_url: LongText
-    duration_sec: NonNegativeInteger | None
+    duration_sec: NonNegativeInteger | None = None
 
 
 class TimerPresetData(StrictModel):
@@ -75,12 +72,12 @@ class ChallengeData(StrictModel):
     target_count: PositiveInteger
     days: PositiveInteger
     start_date: Day
-    abandoned_at: UtcTimestamp | None
+    abandoned_at: Instant | None = None
 
 
 class ChallengeLogData(StrictModel):
     challenge_id: RecordId
-    at: UtcTimestamp
+    at: Instant
     delta: Literal[1, -1]
 
 
@@ -93,7 +90,7 @@ class TrainerData(StrictModel):
 class LessonPlanData(StrictModel):
     title: ShortText
     focus: ShortText
-    planned_for: Day | None
+    planned_for: Day | None = None
     body: LongText
 
 
@@ -102,28 +99,28 @@ class ClassSlotData(StrictModel):
     start_time: ClockTime
     duration_min: DurationMinutes
     title: ShortText
-    trainer_id: RecordId | None
-    lesson_plan_id: RecordId | None
+    trainer_id: RecordId | None = None
+    lesson_plan_id: RecordId | None = None
 
 
 class ClassOverrideData(StrictModel):
     slot_id: RecordId
     date: Day
-    trainer_id: RecordId | None
-    lesson_plan_id: RecordId | None
+    trainer_id: RecordId | None = None
+    lesson_plan_id: RecordId | None = None
     cancelled: bool
 
 
 class TaughtClassData(StrictModel):
-    slot_id: RecordId | None
+    slot_id: RecordId | None = None
     date: Day
-    trainer_id: RecordId | None
-    lesson_plan_id: RecordId | None
+    trainer_id: RecordId | None = None
+    lesson_plan_id: RecordId | None = None
     class_title: ShortText
     start_time: ClockTime
     duration_min: DurationMinutes
-    trainer_name: ShortText | None
-    lesson_title: ShortText | None
-    lesson_focus: ShortText | None
-    lesson_body: LongText | None
+    trainer_name: ShortText | None = None
+    lesson_title: ShortText | None = None
+    lesson_focus: ShortText | None = None
+    lesson_body: LongText | None = None
     notes: LongText

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
@@ -20,7 +21,7 @@ class RecordRow(Base):
     id: Mapped[str] = mapped_column(primary_key=True)
     entity: Mapped[str] = mapped_column(primary_key=True)
     revision: Mapped[int] = mapped_column(BigInteger)
-    updated_at: Mapped[str]
+    updated_at: Mapped[datetime]
     # Null in a tombstone.
     data: Mapped[dict[str, object] | None] = mapped_column(JSONB(none_as_null=True))
     size_bytes: Mapped[int]

@@ -1,4 +1,5 @@
 from collections.abc import Iterable, Sequence
+from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
@@ -17,7 +18,7 @@ RecordKey = tuple[str, str]
 class StoredRecord(NamedTuple):
     entity: str
     id: str
-    updated_at: str
+    updated_at: datetime
     data: dict[str, object] | None
     revision: int
     size_bytes: int

@@ -5,13 +5,14 @@ from typing import Annotated, Literal, Self
 from pydantic import Discriminator, RootModel, model_validator
 
 from underhook.sync import entities
-from underhook.sync.fields import RecordId, StrictModel, UpdatedAt
+from underhook.sync.fields import RecordId, StrictModel
+from underhook.sync.timestamps import Instant
 
 
 class Record(StrictModel):
     entity: str
     id: RecordId
-    updated_at: UpdatedAt
+    updated_at: Instant
     deleted: bool
     data: StrictModel | None
 

@@ -30,6 +30,9 @@ async def sync_records(
     stored version of each submitted record that was not later. A record that is invalid or exceeds
     the account's quota is listed in `rejectedRecords` and does not affect the others.
 
+    A `date-time` field takes an ISO 8601 timestamp with a zone and returns in UTC with
+    milliseconds. `startedAt` keeps its offset. An omitted nullable field of `data` is null.
+
     Errors: 409 `cursor_conflict`, after which the client sends every record again from cursor 0.
     """
     return await service.exchange_records(connection, session, quota, body)

@@ -13,6 +13,7 @@ from underhook.sync.cursor import decode_cursor, encode_cursor
 from underhook.sync.queries import RecordKey, StoredRecord
 from underhook.sync.records import Record
 from underhook.sync.schemas import MAX_BATCH_SIZE, RejectedRecord, SyncRequest, SyncResponse
+from underhook.sync.timestamps import format_instant
 
 # Approximates a row's keys and index entries, so that the quota also bounds tombstones.
 ROW_OVERHEAD_BYTES = 300
@@ -36,7 +37,7 @@ def serialize_record(record: StoredRecord) -> dict[str, object]:
     return {
         "entity": record.entity,
         "id": record.id,
-        "updatedAt": record.updated_at,
+        "updatedAt": format_instant(record.updated_at),
         "deleted": record.data is None,
         "data": record.data,
     }
