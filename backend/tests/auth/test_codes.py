@@ -54,6 +54,10 @@ def test_request_rejects_invalid_address(client, mailer, email):
     assert mailer.recipients == []
 
 
+def test_request_accepts_the_test_domain(client):
+    assert request_code(client, "ana@gym.test").status_code == 202
+
+
 def test_responses_do_not_reveal_whether_an_account_exists(client, mailer, sign_in):
     def describe_responses(email):
         responses = [request_code(client, email), verify_code(client, mailer.incorrect_code, email)]

@@ -13,7 +13,10 @@ MAX_EMAIL_LENGTH = 254
 def normalize_email(text: str) -> str:
     """Return the address in lowercase ASCII, with an international domain in Punycode."""
     try:
-        address = validate_email(text, allow_smtputf8=False, check_deliverability=False).ascii_email
+        # test_environment accepts the .test domain, which local mail servers use.
+        address = validate_email(
+            text, allow_smtputf8=False, check_deliverability=False, test_environment=True
+        ).ascii_email
     except EmailNotValidError:
         # The library's message quotes the input.
         address = None
