@@ -34,14 +34,14 @@ def create_app(
     rate_limits: RateLimits = DEFAULT_RATE_LIMITS,
     quota: Quota = DEFAULT_QUOTA,
 ) -> FastAPI:
-    engine = create_database_engine(str(settings.database_url))
-    read_engine = create_database_engine(str(settings.database_url), autocommit=True)
-    event_listener = EventListener(str(settings.database_url))
+    engine = create_database_engine(settings.database_url)
+    read_engine = create_database_engine(settings.database_url, autocommit=True)
+    event_listener = EventListener(settings.database_url)
     media_storage = MediaStorage(settings.media_directory)
 
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
-        media_storage.create_root_directory()
+        media_storage.prepare_root_directory()
         async with AsyncExitStack() as stack:
             stack.push_async_callback(engine.dispose)
             stack.push_async_callback(read_engine.dispose)

@@ -87,15 +87,32 @@ def test_record_of_another_account_does_not_keep_a_photo(sign_in, run_cleanups, 
     assert list_media_files() == []
 
 
-def test_used_photo_that_is_newer_than_a_restored_database_is_kept(
-    device, database, run_cleanups, list_media_files
-):
-    device.sync_records(build_record())
-    database.execute("DELETE FROM media_file")
+class TestPhotoNewerThanRestoredDatabase:
+    @pytest.fixture(autouse=True)
+    def restore_database(self, device, database):
+        database.execute("DELETE FROM media_file")
+        database.execute("UPDATE account SET stored_bytes = 0")
 
-    run_cleanups(100)
+    def test_it_is_kept_for_a_record_that_arrives_later(
+        self, device, run_cleanups, list_media_files
+    ):
+        run_cleanups(29)
+        device.sync_records(build_record())
 
-    assert list_media_files() == [PHOTO_FILE]
+        run_cleanups(100)
+
+        assert list_media_files() == [PHOTO_FILE]
+
+    def test_it_is_removed_after_30_days_without_a_record(self, run_cleanups, list_media_files):
+        run_cleanups(30)
+
+        assert list_media_files() == []
+
+    def test_it_counts_once_against_the_quota(self, run_cleanups, database):
+        run_cleanups(1)
+
+        [(stored_bytes,)] = database.execute("SELECT stored_bytes FROM account")
+        assert stored_bytes == len(build_image())
 
 
 def test_empty_database_deletes_no_photo(database, run_cleanups, list_media_files):

@@ -3,9 +3,11 @@ from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import patch
 
 import pytest
+from fastapi.testclient import TestClient
 
 from tests.builders import PHOTO_KEY, build_image
 from tests.device import get_error
+from underhook.media.storage import StorageError
 
 PHOTO = build_image()
 INVALID_FILES = {
@@ -73,3 +75,12 @@ def test_full_disk_is_a_503_and_keeps_the_stored_photo(device, list_media_files)
     assert get_error(response) == (503, "storage_unavailable")
     assert device.download_photo(PHOTO_KEY).content == PHOTO
     assert list_media_files() == [f"{PHOTO_KEY}.jpg"]
+
+
+def test_server_does_not_start_with_a_read_only_media_directory(app, caplog):
+    error = OSError(errno.EROFS, "Read-only file system")
+
+    with patch("os.open", side_effect=error), pytest.raises(StorageError), TestClient(app):
+        pass
+
+    assert "Cannot use MEDIA_DIRECTORY" in caplog.text

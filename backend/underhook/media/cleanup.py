@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from underhook.account.models import AccountRow
 from underhook.account.quota import Usage
-from underhook.account.service import AccountDeletedError, lock_account, save_account
+from underhook.account.service import AccountDeletedError, LockedAccount, lock_account, save_account
 from underhook.media.models import DirectoryDeletionRow, MediaFileRow
 from underhook.media.storage import MediaStorage, StorageError
 from underhook.sync.models import RecordRow
@@ -64,16 +64,34 @@ async def load_used_keys(connection: AsyncConnection, account_id: UUID) -> set[s
     return {key.lower() for key in keys}
 
 
+async def load_registered_keys(connection: AsyncConnection, account_id: UUID) -> set[UUID]:
+    statement = select(MediaFileRow.key).where(MediaFileRow.account_id == account_id)
+    return set(await connection.scalars(statement))
+
+
+async def register_unknown_files(
+    connection: AsyncConnection, storage: MediaStorage, account: LockedAccount
+) -> None:
+    """Add a row for each photo that has none, such as one newer than a restored database."""
+    sizes_by_key = await storage.list_file_sizes(account.id)
+    for key in sizes_by_key.keys() - await load_registered_keys(connection, account.id):
+        size_bytes = sizes_by_key[key]
+        await connection.execute(
+            insert(MediaFileRow).values(account_id=account.id, key=key, size_bytes=size_bytes)
+        )
+        account.usage += Usage(stored_bytes=size_bytes)
+
+
 async def delete_unused_files(
     connection: AsyncConnection, storage: MediaStorage, account_id: UUID
 ) -> None:
     """Delete the photos unused for UNUSED_FILE_RETENTION, and what failed uploads have left."""
     now = datetime.now(UTC)
     account = await lock_account(connection, account_id)
+    await register_unknown_files(connection, storage, account)
     used_keys = await load_used_keys(connection, account_id)
     is_owned = MediaFileRow.account_id == account_id
-    key_text = cast(MediaFileRow.key, Text)
-    is_used = key_text == any_(cast(list(used_keys), ARRAY(Text)))
+    is_used = cast(MediaFileRow.key, Text) == any_(cast(list(used_keys), ARRAY(Text)))
 
     await connection.execute(
         update(MediaFileRow)
@@ -93,9 +111,7 @@ async def delete_unused_files(
     account.usage -= Usage(stored_bytes=sum(deleted_sizes))
     await save_account(connection, account)
 
-    registered_keys = await connection.scalars(select(key_text).where(is_owned))
-    # After a database restore, a photo that a record uses can have a file but no row.
-    await storage.delete_other_files(account_id, used_keys.union(registered_keys))
+    await storage.delete_other_files(account_id, await load_registered_keys(connection, account_id))
 
 
 async def clean_up_media(engine: AsyncEngine, storage: MediaStorage) -> None:

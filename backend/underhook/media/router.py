@@ -11,14 +11,14 @@ from underhook.database import EngineDependency
 from underhook.errors import BODY_ERROR_STATUSES, NotFoundError, build_error_responses
 from underhook.media.jpeg import check_jpeg
 from underhook.media.service import register_file
-from underhook.media.storage import MediaStorageDependency
+from underhook.media.storage import KEY_PATTERN, MediaStorageDependency
 
 JPEG_MEDIA_TYPE = "image/jpeg"
 JPEG_RESPONSE = {"content": {JPEG_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}
 DOWNLOAD_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
 
 # A pattern, because the errors of pydantic's UUID type quote the input.
-KeyParameter = Annotated[str, Path(pattern="^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$")]
+KeyParameter = Annotated[str, Path(pattern=f"^{KEY_PATTERN}$")]
 
 router = APIRouter(
     prefix="/media", tags=["media"], responses=build_error_responses(HTTPStatus.UNAUTHORIZED)

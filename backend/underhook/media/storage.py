@@ -1,11 +1,13 @@
 import asyncio
 import logging
 import os
+import re
 import shutil
 from collections.abc import Collection, Iterator
 from contextlib import contextmanager, suppress
 from http import HTTPStatus
 from pathlib import Path
+from tempfile import TemporaryFile
 from typing import Annotated
 from uuid import UUID
 
@@ -19,6 +21,7 @@ from underhook.schemas import ErrorCode
 logger = logging.getLogger(__name__)
 
 DIRECTORY_MODE = 0o750
+KEY_PATTERN = "[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}"
 
 
 class StorageError(DomainError):
@@ -59,8 +62,13 @@ async def write_atomically(path: Path, content: bytes) -> None:
     await asyncio.to_thread(flush_to_disk, path.parent)
 
 
-def build_file_name(key: UUID | str) -> str:
+def build_file_name(key: UUID) -> str:
     return f"{key}.jpg"
+
+
+def read_photo_sizes(directory: Path) -> dict[UUID, int]:
+    paths = [path for path in directory.glob("*.jpg") if re.fullmatch(KEY_PATTERN, path.stem)]
+    return {UUID(path.stem): path.stat().st_size for path in paths}
 
 
 class MediaStorage:
@@ -72,8 +80,11 @@ class MediaStorage:
     def __init__(self, root_directory: Path) -> None:
         self._root_directory = root_directory
 
-    def create_root_directory(self) -> None:
-        self._root_directory.mkdir(DIRECTORY_MODE, parents=True, exist_ok=True)
+    def prepare_root_directory(self) -> None:
+        """Create the directory if it is missing, and raise StorageError unless it is writable."""
+        with translate_os_errors():
+            self._root_directory.mkdir(DIRECTORY_MODE, parents=True, exist_ok=True)
+            TemporaryFile(dir=self._root_directory).close()
 
     async def write_file(self, account_id: UUID, key: UUID, content: bytes) -> None:
         directory = self._get_directory(account_id)
@@ -91,7 +102,12 @@ class MediaStorage:
                 return content
         return None
 
-    async def delete_other_files(self, account_id: UUID, retained_keys: Collection[str]) -> None:
+    async def list_file_sizes(self, account_id: UUID) -> dict[UUID, int]:
+        """Return the size in bytes of each photo of the account, by key."""
+        with translate_os_errors():
+            return await asyncio.to_thread(read_photo_sizes, self._get_directory(account_id))
+
+    async def delete_other_files(self, account_id: UUID, retained_keys: Collection[UUID]) -> None:
         """Delete every file of the account except the photos with `retained_keys`."""
         directory = self._get_directory(account_id)
         with translate_os_errors(), suppress(FileNotFoundError):
