@@ -15,6 +15,7 @@ from dev.app import DEV_MEDIA_DIRECTORY, DevFeedSettings, create_dev_app
 from dev.database import DatabaseSetupError, get_database_url, prepare_database
 from dev.feed.source import FixtureSource
 from underhook.feed.command import force_refresh
+from underhook.settings import load_settings_or_exit
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -48,7 +49,7 @@ def main() -> None:
         prepare_database(database_url, recreate=bool(arguments.temporary_database))
     except DatabaseSetupError as error:
         sys.exit(str(error))
-    feed_settings = DevFeedSettings()
+    feed_settings = load_settings_or_exit(DevFeedSettings)
     if feed_settings.dev_video_source == "fixture":
         # The feed is complete before the server answers its first request.
         asyncio.run(force_refresh(database_url, FixtureSource()))

@@ -5,7 +5,6 @@ from fastapi import FastAPI
 from fastapi.middleware import Middleware
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
-from pydantic_settings import SettingsConfigDict
 
 from dev.database import BACKEND_DIRECTORY, DevDatabaseSettings
 from dev.feed.origin_middleware import RequestOriginMiddleware
@@ -25,8 +24,6 @@ DEV_RATE_LIMITS = RateLimits(address_per_hour=10_000, address_per_day=10_000, ip
 
 
 class DevFeedSettings(DevDatabaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True)
-
     dev_video_source: Literal["fixture", "youtube"] = "fixture"
     youtube_api_key: SecretStr | None = None
 

@@ -1,22 +1,26 @@
 """Creates and migrates the databases of the dev server, the tests and the benchmarks."""
 
 from pathlib import Path
+from urllib.parse import urlsplit
 
 import psycopg
 from psycopg import sql
-from pydantic_settings import BaseSettings, SettingsConfigDict
-from sqlalchemy import make_url
+from psycopg.conninfo import conninfo_to_dict
+from pydantic_settings import SettingsConfigDict
+from sqlalchemy.exc import DBAPIError
 
 from underhook.database import CONNECT_TIMEOUT_SEC
 from underhook.migrate import upgrade_database
+from underhook.settings import DatabaseUrl, EnvironmentSettings, load_settings_or_exit
 
 BACKEND_DIRECTORY = Path(__file__).resolve().parent.parent
+DEFAULT_DATABASE_NAME = "underhook"
 
 
-class DevDatabaseSettings(BaseSettings):
+class DevDatabaseSettings(EnvironmentSettings):
     model_config = SettingsConfigDict(env_file=BACKEND_DIRECTORY.parent / ".env", extra="ignore")
 
-    database_url: str = "postgresql://localhost:5432/underhook"
+    database_url: DatabaseUrl = f"postgresql://localhost:5432/{DEFAULT_DATABASE_NAME}"
 
 
 class DatabaseSetupError(Exception):
@@ -25,24 +29,26 @@ class DatabaseSetupError(Exception):
 
 def get_database_url(suffix: str = "") -> str:
     """Return DATABASE_URL with `suffix` appended to the database name."""
-    url = make_url(DevDatabaseSettings().database_url)
-    return url.set(database=f"{url.database}{suffix}").render_as_string(hide_password=False)
+    url = urlsplit(load_settings_or_exit(DevDatabaseSettings).database_url, allow_fragments=False)
+    name = url.path.removeprefix("/") or DEFAULT_DATABASE_NAME
+    # geturl() would drop the "//" of a URL without a host.
+    return f"{url.scheme}://{url.netloc}/{name}{suffix}?{url.query}".removesuffix("?")
 
 
 def prepare_database(database_url: str, *, recreate: bool = False) -> None:
     """Create the database if it is missing and migrate it. `recreate` drops it first."""
     try:
         create_database(database_url, recreate=recreate)
-    except psycopg.Error as error:
+        upgrade_database(database_url, str(BACKEND_DIRECTORY / "migrations"))
+    except (psycopg.Error, DBAPIError) as error:
         cause = str(error).splitlines()[0]
         raise DatabaseSetupError(
             f"Cannot use PostgreSQL ({cause}). Check DATABASE_URL in the environment or .env."
         ) from error
-    upgrade_database(database_url, str(BACKEND_DIRECTORY / "migrations"))
 
 
 def create_database(database_url: str, *, recreate: bool) -> None:
-    name = str(make_url(database_url).database)
+    name = str(conninfo_to_dict(database_url)["dbname"])
     identifier = sql.Identifier(name)
     with psycopg.connect(
         database_url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SEC

@@ -21,15 +21,16 @@ from underhook.database import Base, create_database_engine
 from underhook.media.storage import MediaStorage
 from underhook.settings import Settings
 
+TEST_DATABASE_URL = get_database_url("_test")
+
 
 @pytest.fixture(scope="session")
 def migrated_database_url():
-    database_url = get_database_url("_test")
     try:
-        prepare_database(database_url, recreate=True)
+        prepare_database(TEST_DATABASE_URL, recreate=True)
     except DatabaseSetupError as error:
         pytest.exit(str(error), returncode=1)
-    return database_url
+    return TEST_DATABASE_URL
 
 
 @pytest.fixture(scope="session")

@@ -6,7 +6,14 @@ import pytest
 from pydantic import ValidationError
 
 from dev.database import BACKEND_DIRECTORY
-from underhook.settings import Settings, SmtpSettings
+from underhook.database import build_connect_arguments
+from underhook.settings import (
+    DatabaseSettings,
+    ProductionSettings,
+    Settings,
+    SmtpSettings,
+    load_settings_or_exit,
+)
 
 SERVER_VALUES = {"database_url": "postgresql://localhost/underhook", "media_directory": "media"}
 SMTP_VALUES = {"smtp_host": "mail.example.org", "mail_from": "codes@example.org"}
@@ -21,7 +28,7 @@ def test_jwt_secret_has_no_default(monkeypatch):
 
 @pytest.mark.parametrize("secret", ["0123456789abcdef0123456789abcde", "changeme" * 8])
 def test_weak_jwt_secret_is_refused_without_being_printed(secret):
-    with pytest.raises(ValidationError, match="JWT_SECRET must be") as error_info:
+    with pytest.raises(ValidationError, match="at least 32 random characters") as error_info:
         Settings(**SERVER_VALUES, jwt_secret=secret)
 
     assert secret not in str(error_info.value)
@@ -41,6 +48,44 @@ def test_smtp_password_must_be_ascii():
         SmtpSettings(**SMTP_VALUES, smtp_username="mailer", smtp_password="contraseña")
 
 
+def test_every_missing_variable_is_named(monkeypatch, capsys):
+    names = ["DATABASE_URL", "JWT_SECRET", "MAIL_FROM", "MEDIA_DIRECTORY", "SMTP_HOST"]
+    for name in names:
+        monkeypatch.delenv(name, raising=False)
+
+    with pytest.raises(SystemExit):
+        load_settings_or_exit(ProductionSettings)
+
+    lines = sorted(capsys.readouterr().err.splitlines())
+    assert lines == [f"Invalid {name}: Field required" for name in names]
+
+
+@pytest.mark.parametrize(
+    "url",
+    ["postgresql+psycopg://ana:hunter2@localhost/db", "postgresql://ana:hunter2%@localhost/db"],
+)
+def test_invalid_database_url_is_refused_without_being_printed(url):
+    with pytest.raises(ValidationError) as error_info:
+        DatabaseSettings(database_url=url)
+
+    assert "hunter2" not in str(error_info.value)
+
+
+@pytest.mark.parametrize(
+    ("url", "expected_host"),
+    [
+        ("postgresql:///db", None),
+        ("postgresql://ana@/db?host=/run/postgresql", "/run/postgresql"),
+        ("postgresql://%2Frun%2Fpostgresql/db", "/run/postgresql"),
+        ("postgres://primary:5432,standby:5433/db", "primary,standby"),
+    ],
+)
+def test_database_url_can_name_a_socket_or_several_hosts(url, expected_host):
+    settings = DatabaseSettings(database_url=url)
+
+    assert build_connect_arguments(settings.database_url).get("host") == expected_host
+
+
 def test_server_with_several_workers_exits_without_a_strong_secret():
     command = [sys.executable, "-m", "uvicorn", "underhook.main:app", "--port=0", "--workers=2"]
     environment = {**os.environ, "JWT_SECRET": "weak"}
@@ -49,4 +94,4 @@ def test_server_with_several_workers_exits_without_a_strong_secret():
         command, cwd=BACKEND_DIRECTORY, env=environment, capture_output=True, timeout=60
     )
 
-    assert b"JWT_SECRET must be" in result.stderr
+    assert b"Invalid JWT_SECRET" in result.stderr

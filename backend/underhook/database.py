@@ -6,12 +6,14 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from psycopg.conninfo import conninfo_to_dict
 from pydantic_core import from_json
-from sqlalchemy import URL, DateTime, MetaData, Text, make_url
-from sqlalchemy.exc import OperationalError
+from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
+DRIVER_URL = "postgresql+psycopg://"
 CONNECT_TIMEOUT_SEC = 5
 POOL_SIZE = 8
 # Timestamps load as UTC. Each execution is planned for its own values, because the best index
@@ -34,20 +36,24 @@ class Base(DeclarativeBase):
     )
 
 
-def build_driver_url(database_url: str) -> URL:
-    """Return `database_url`, a standard postgresql:// URL, with the psycopg driver selected."""
-    return make_url(database_url).set(drivername="postgresql+psycopg")
+def build_connect_arguments(database_url: str) -> dict[str, object]:
+    """Parse `database_url` with libpq, so that it means the same as it does to psql and pg_dump."""
+    arguments = conninfo_to_dict(database_url)
+    options = f"{arguments.get('options', '')} {SESSION_OPTIONS}"
+    return {"connect_timeout": CONNECT_TIMEOUT_SEC, **arguments, "options": options}
 
 
 def create_database_engine(database_url: str, *, autocommit: bool = False) -> AsyncEngine:
     return create_async_engine(
-        build_driver_url(database_url),
+        DRIVER_URL,
         isolation_level="AUTOCOMMIT" if autocommit else "READ COMMITTED",
         skip_autocommit_rollback=True,
         # An overflow connection is closed when released, so overflow reconnects under load.
         pool_size=POOL_SIZE,
         max_overflow=0,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SEC, "options": SESSION_OPTIONS},
+        # Detects a closed connection, but would double the round trips of a single read.
+        pool_pre_ping=not autocommit,
+        connect_args=build_connect_arguments(database_url),
         json_deserializer=from_json,
         # Statement parameters contain user data, which must not reach a log.
         hide_parameters=True,
@@ -56,10 +62,10 @@ def create_database_engine(database_url: str, *, autocommit: bool = False) -> As
 
 @contextmanager
 def exit_on_database_error() -> Iterator[None]:
-    """End a command with a message instead of a traceback if PostgreSQL is unavailable."""
+    """End a command with a message instead of a traceback if PostgreSQL fails or refuses."""
     try:
         yield
-    except OperationalError as error:
+    except DBAPIError as error:
         sys.exit(f"Cannot use PostgreSQL. Check DATABASE_URL: {error.orig}")
 
 

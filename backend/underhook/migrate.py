@@ -2,7 +2,7 @@ from alembic import command
 from alembic.config import Config
 
 from underhook.database import exit_on_database_error
-from underhook.settings import DatabaseSettings
+from underhook.settings import DatabaseSettings, load_settings_or_exit
 
 
 def upgrade_database(database_url: str, script_location: str) -> None:
@@ -14,5 +14,6 @@ def upgrade_database(database_url: str, script_location: str) -> None:
 
 def main() -> None:
     """Run `underhook-migrate`, which applies the migrations packaged in the wheel."""
+    settings = load_settings_or_exit(DatabaseSettings)
     with exit_on_database_error():
-        upgrade_database(str(DatabaseSettings().database_url), "underhook:migrations")
+        upgrade_database(settings.database_url, "underhook:migrations")

@@ -1,13 +1,42 @@
+import sys
 from pathlib import Path
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal, Self, TypeVar
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import Field, PostgresDsn, SecretStr, field_validator, model_validator
+from psycopg import ProgrammingError
+from psycopg.conninfo import conninfo_to_dict
+from pydantic import (
+    AfterValidator,
+    Field,
+    SecretStr,
+    ValidationError,
+    field_validator,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTER_COUNT = 8
+DATABASE_URL_PREFIXES = ("postgresql://", "postgres://")
+# uvicorn keeps restarting a worker that exits with any other status.
+STARTUP_FAILURE_STATUS = 3
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def check_database_url(url: str) -> str:
+    if not url.startswith(DATABASE_URL_PREFIXES):
+        raise ValueError("Expected postgresql://user:password@host:port/database")
+    try:
+        conninfo_to_dict(url)
+    except ProgrammingError:
+        # libpq's message can quote the password.
+        raise ValueError("The URL is malformed or has an unknown parameter") from None
+    return url
+
+
+DatabaseUrl = Annotated[str, AfterValidator(check_database_url)]
 
 
 class EnvironmentSettings(BaseSettings):
@@ -18,7 +47,7 @@ class EnvironmentSettings(BaseSettings):
 class DatabaseSettings(EnvironmentSettings):
     """Settings for commands that need only the database."""
 
-    database_url: PostgresDsn
+    database_url: DatabaseUrl
 
 
 class FeedSettings(DatabaseSettings):
@@ -40,7 +69,7 @@ class Settings(FeedSettings):
         value = secret.get_secret_value()
         if len(value) < MIN_SECRET_LENGTH or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTER_COUNT:
             raise ValueError(
-                f"JWT_SECRET must be at least {MIN_SECRET_LENGTH} random characters."
+                f"Expected at least {MIN_SECRET_LENGTH} random characters."
                 " Generate one with `openssl rand -hex 32`"
             )
         return secret
@@ -65,6 +94,22 @@ class SmtpSettings(EnvironmentSettings):
         if not f"{self.smtp_username}{password}".isascii():
             raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be ASCII")
         return self
+
+
+class ProductionSettings(Settings, SmtpSettings):
+    """Every setting of `underhook.main`."""
+
+
+def load_settings_or_exit(settings_class: type[SettingsT]) -> SettingsT:
+    """Read `settings_class`, or print one line for each invalid variable and end the process."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        for details in error.errors():
+            subject = str(details["loc"][0]).upper() if details["loc"] else "settings"
+            message = details["msg"].removeprefix("Value error, ")
+            print(f"Invalid {subject}: {message}", file=sys.stderr)
+        sys.exit(STARTUP_FAILURE_STATUS)
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

@@ -8,7 +8,7 @@ from underhook.database import create_database_engine, exit_on_database_error
 from underhook.feed.refresh import RefreshInProgressError, RefreshResult, refresh_feed
 from underhook.feed.source import VideoSource
 from underhook.feed.youtube import create_youtube_source
-from underhook.settings import FeedSettings
+from underhook.settings import FeedSettings, load_settings_or_exit
 
 
 async def force_refresh(database_url: str, source: VideoSource) -> RefreshResult:
@@ -33,8 +33,8 @@ def run_command(database_url: str, source: VideoSource) -> None:
 
 def main() -> None:
     logging.basicConfig(format="%(levelname)s: %(message)s")
-    settings = FeedSettings()
-    run_command(str(settings.database_url), create_youtube_source(settings.youtube_api_key))
+    settings = load_settings_or_exit(FeedSettings)
+    run_command(settings.database_url, create_youtube_source(settings.youtube_api_key))
 
 
 if __name__ == "__main__":

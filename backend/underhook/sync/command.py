@@ -11,7 +11,7 @@ from sqlalchemy import update
 
 from underhook.account.models import AccountRow
 from underhook.database import create_database_engine, exit_on_database_error
-from underhook.settings import DatabaseSettings
+from underhook.settings import DatabaseSettings, load_settings_or_exit
 
 
 async def invalidate_cursors(database_url: str) -> int:
@@ -31,6 +31,7 @@ async def invalidate_cursors(database_url: str) -> int:
 
 
 def main() -> None:
+    settings = load_settings_or_exit(DatabaseSettings)
     with exit_on_database_error():
-        account_count = asyncio.run(invalidate_cursors(str(DatabaseSettings().database_url)))
+        account_count = asyncio.run(invalidate_cursors(settings.database_url))
     print(f"Accounts whose devices will upload their data again: {account_count}")
