@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Keyboard } from 'react-native';
 
 import { BUILT_IN_PRESETS } from '@/constants/timer';
@@ -9,13 +9,13 @@ import { useTimerSetup } from '@/hooks/timer/useTimerSetup';
 
 import { MuteWarning } from './MuteWarning';
 import { PresetActions } from './PresetActions';
+import { PresetChips } from './PresetChips';
 import { SettingStepper } from './SettingStepper';
 import { TestBellButton } from './TestBellButton';
 import { TotalCard } from './TotalCard';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ChoiceChips } from '../ui/ChoiceChips';
 import { FormBody } from '../ui/FormBody';
 import { TabScreen } from '../ui/Screen';
 
@@ -26,19 +26,20 @@ function openRunScreen(): void {
 
 export function TimerSetupScreen(): ReactElement {
   const savedPresets = useSavedPresets();
-  const presets = [...(savedPresets.data ?? []), ...BUILT_IN_PRESETS];
+  const presets = useMemo(
+    () => [...(savedPresets.data ?? []), ...BUILT_IN_PRESETS],
+    [savedPresets.data],
+  );
   const setup = useTimerSetup(presets, openRunScreen);
   const { control, settings, selectedPreset } = setup;
   const runStatus = useRunStatus();
 
   return (
     <TabScreen overline="Rounds" title="Timer" actions={<TestBellButton />}>
-      <ChoiceChips
-        label="Presets"
-        layout="scroll"
-        options={presets.map(({ id, name }) => ({ value: id, label: name }))}
-        value={selectedPreset?.id ?? null}
-        onChange={setup.selectPreset}
+      <PresetChips
+        presets={presets}
+        selectedId={selectedPreset?.id ?? null}
+        onSelect={setup.selectPreset}
       />
       <FormBody
         footer={

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 
 import type { TimerPreset, TimerSettings } from '@/constants/timer';
@@ -50,15 +50,20 @@ export function useTimerSetup(presets: TimerPreset[], onStarted: () => void): Ti
     [form],
   );
 
-  return {
-    control: form.control,
-    settings,
-    selectedPreset,
-    selectPreset(nextPresetId) {
+  const selectPreset = useCallback(
+    (nextPresetId: string) => {
       const preset = presets.find(({ id }) => id === nextPresetId);
       useTimerSetupStore.setState({ presetId: nextPresetId });
       if (preset) form.reset(convertSettingsToFormValues(preset), { keepFieldsRef: true });
     },
+    [form, presets],
+  );
+
+  return {
+    control: form.control,
+    settings,
+    selectedPreset,
+    selectPreset,
     startRun: form.handleSubmit((validSettings) => {
       engine.startRun(selectedPreset?.name ?? CUSTOM_RUN_NAME, validSettings);
       onStarted();
