@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from contextlib import ExitStack
 from datetime import UTC, datetime
 
@@ -22,6 +23,11 @@ from underhook.media.storage import MediaStorage
 from underhook.settings import Settings
 
 TEST_DATABASE_URL = get_database_url("_test")
+
+
+def pytest_collection_finish():
+    # Each test builds an app, and the garbage collections that follow would rescan every import.
+    gc.freeze()
 
 
 @pytest.fixture(scope="session")

@@ -1,11 +1,9 @@
-import os
-import subprocess
-import sys
+import runpy
 
 import pytest
 from pydantic import ValidationError
+from uvicorn.config import STARTUP_FAILURE
 
-from dev.database import BACKEND_DIRECTORY
 from underhook.database import build_connect_arguments
 from underhook.settings import (
     DatabaseSettings,
@@ -86,12 +84,13 @@ def test_database_url_can_name_a_socket_or_several_hosts(url, expected_host):
     assert build_connect_arguments(settings.database_url).get("host") == expected_host
 
 
-def test_server_with_several_workers_exits_without_a_strong_secret():
-    command = [sys.executable, "-m", "uvicorn", "underhook.main:app", "--port=0", "--workers=2"]
-    environment = {**os.environ, "JWT_SECRET": "weak"}
+def test_weak_jwt_secret_ends_the_server_with_the_status_that_uvicorn_does_not_retry(
+    monkeypatch, capsys
+):
+    monkeypatch.setenv("JWT_SECRET", "weak")
 
-    result = subprocess.run(
-        command, cwd=BACKEND_DIRECTORY, env=environment, capture_output=True, timeout=60
-    )
+    with pytest.raises(SystemExit) as error_info:
+        runpy.run_module("underhook.main")
 
-    assert b"Invalid JWT_SECRET" in result.stderr
+    assert error_info.value.code == STARTUP_FAILURE
+    assert "Invalid JWT_SECRET" in capsys.readouterr().err
