@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 
 import { FEED_CACHE_STORAGE_KEY } from '@/services/feedCache';
@@ -59,6 +59,28 @@ it('keeps the videos and shows the banner when the server fails', async () => {
 
   expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
   expect(listVideoTitles()).toEqual(ALL_TITLES);
+});
+
+it('keeps the banner during typing while the server fails', async () => {
+  const { feedApi } = await renderFeedApp();
+  feedApi.isReachable = false;
+  await pullToRefresh();
+
+  fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), 'arm');
+  await advanceTimers(100);
+
+  expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
+});
+
+it('removes the banner when Retry reaches the server', async () => {
+  const { feedApi } = await renderFeedApp();
+  feedApi.isReachable = false;
+  await pullToRefresh();
+
+  feedApi.isReachable = true;
+  await pressButton('Retry');
+
+  expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
 });
 
 it('removes the banner when the connection returns', async () => {

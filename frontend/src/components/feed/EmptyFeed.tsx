@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Feed } from '@/hooks/feed/useFeed';
 import type { FeedSelection } from '@/hooks/feed/useFeedSelection';
-import { isUnfiltered } from '@/utils/feed/feedFilter';
+import { isUnfiltered, selectsNoChannel } from '@/utils/feed/feedFilter';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -16,7 +16,7 @@ interface EmptyFeedProps {
 }
 
 function getFollowingDescription({ feed, selection: { filter } }: EmptyFeedProps): string {
-  if (filter.channelIds?.length === 0) return 'Their newest videos will show up here.';
+  if (selectsNoChannel(filter)) return 'Their newest videos will show up here.';
   if (filter.searchQuery) return 'Nothing from your channels matches this search.';
   if (feed.status === 'offline') return 'No videos from your channels are saved on this phone.';
   return 'There are no videos from your channels yet.';
@@ -48,7 +48,7 @@ export function EmptyFeed(props: EmptyFeedProps): ReactElement {
   const { status, refreshFeed } = props.feed;
   const { view, filter, updateSelection } = props.selection;
 
-  if (filter.channelIds?.length === 0) return <EmptyFollowing {...props} />;
+  if (selectsNoChannel(filter)) return <EmptyFollowing {...props} />;
   if (status === 'loading') return <Skeleton rowCount={2} rowHeight={280} />;
   if (status === 'failed') {
     return (

@@ -27,17 +27,17 @@ function useIsOnline(): boolean {
 
 /** Returns the videos for `filter`: from the server, or from the cache until the server answers. */
 export function useFeed(section: Section, filter: FeedFilter): Feed {
-  const { query, isRefreshing, refreshPages } = useFeedPages(section, filter);
+  const { query, hasLastRequestFailed, isRefreshing, refreshPages } = useFeedPages(section, filter);
   const { refetch: refetchChannels } = useChannels(section);
   const pages = query.data?.pages;
   const cachedVideos = useCachedVideos(section, isUnfiltered(filter) ? pages?.[0]?.items : []);
   const isRestored = useIsFeedCacheRestored();
-  const isServerUnreachable = !useIsOnline() || query.isError;
+  const isServerUnreachable = !useIsOnline() || hasLastRequestFailed;
 
   function getStatus(): FeedStatus {
     if (!isServerUnreachable) return pages ? 'online' : 'loading';
     if (pages || cachedVideos) return 'offline';
-    return isRestored ? 'failed' : 'loading';
+    return isRestored && !query.isFetching ? 'failed' : 'loading';
   }
 
   const videos = useMemo(() => {

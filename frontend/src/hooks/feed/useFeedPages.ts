@@ -5,12 +5,13 @@ import {
   useMutation,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { FEED_PAGE_SIZE } from '@/constants/feed';
 import type { FeedRequestOptions } from '@/services/api/feedApi';
 import { useServices } from '@/services/servicesContext';
 import type { FeedPage, Section } from '@/types/api';
-import type { FeedFilter } from '@/utils/feed/feedFilter';
+import { type FeedFilter, selectsNoChannel } from '@/utils/feed/feedFilter';
 
 import { FEED_QUERY_DEFAULTS } from './feedQueryDefaults';
 import { useDebouncedValue } from '../useDebouncedValue';
@@ -21,6 +22,8 @@ const SEARCH_DEBOUNCE_MS = 250;
 
 interface FeedPages {
   query: UseInfiniteQueryResult<InfiniteData<FeedPage>>;
+  /** Keeps its value while a new filter loads, so the offline banner stays during typing. */
+  hasLastRequestFailed: boolean;
   isRefreshing: boolean;
   /** Replaces the loaded pages with a new first page. A failure keeps them. */
   refreshPages(): void;
@@ -32,7 +35,7 @@ export function useFeedPages(section: Section, filter: FeedFilter): FeedPages {
   const queryClient = useQueryClient();
   const { searchQuery, channelIds } = filter;
   const isTyping = useDebouncedValue(searchQuery, SEARCH_DEBOUNCE_MS) !== searchQuery;
-  const hasChannels = channelIds?.length !== 0;
+  const hasChannels = !selectsNoChannel(filter);
 
   function getPage(cursor: string | undefined, options: FeedRequestOptions): Promise<FeedPage> {
     const q = searchQuery || undefined;
@@ -53,6 +56,12 @@ export function useFeedPages(section: Section, filter: FeedFilter): FeedPages {
     enabled: hasChannels && !isTyping,
   });
 
+  const [hasLastRequestFailed, setHasLastRequestFailed] = useState(false);
+  const isAwaitingResponse = hasChannels && query.isPending;
+  if (!isAwaitingResponse && query.isError !== hasLastRequestFailed) {
+    setHasLastRequestFailed(query.isError);
+  }
+
   const refreshMutation = useMutation({
     networkMode: 'always',
     async mutationFn() {
@@ -67,5 +76,10 @@ export function useFeedPages(section: Section, filter: FeedFilter): FeedPages {
     },
   });
 
-  return { query, isRefreshing: refreshMutation.isPending, refreshPages: refreshMutation.mutate };
+  return {
+    query,
+    hasLastRequestFailed,
+    isRefreshing: refreshMutation.isPending,
+    refreshPages: refreshMutation.mutate,
+  };
 }

@@ -20,6 +20,10 @@ export function isUnfiltered({ searchQuery, channelIds }: FeedFilter): boolean {
   return searchQuery === '' && channelIds === null;
 }
 
+export function selectsNoChannel({ channelIds }: FeedFilter): boolean {
+  return channelIds?.length === 0;
+}
+
 /** Applies `filter` on the device, with the same rules as the server. */
 export function filterVideos(videos: Video[], { searchQuery, channelIds }: FeedFilter): Video[] {
   return videos.filter(
