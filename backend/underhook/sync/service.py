@@ -84,8 +84,8 @@ async def exchange_records(
 
     valid_records = [record for record in request.records if isinstance(record, Record)]
     invalid_records = [record for record in request.records if isinstance(record, RejectedRecord)]
-    stored_records = await queries.load_records_by_id(
-        connection, account.id, [record.id for record in valid_records]
+    stored_records = await queries.load_records_by_key(
+        connection, account.id, {(record.entity, record.id) for record in valid_records}
     )
     result = merge_records(account, quota, stored_records, valid_records)
     if result.accepted:
