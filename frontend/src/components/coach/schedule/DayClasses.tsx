@@ -52,7 +52,7 @@ export const DayClasses = memo(function DayClasses({
       <SectionHeader title={formatDay(day, 'weekdayDayMonthLong')} />
       {dayClasses.map((scheduledClass) => (
         <ClassCard
-          key={scheduledClass.id}
+          key={scheduledClass.slotId ?? scheduledClass.id}
           scheduledClass={scheduledClass}
           overlappingClass={findOverlappingClass(scheduledClass.id, upcomingClasses)}
           mainAction={getMainAction(scheduledClass, today, handlers)}

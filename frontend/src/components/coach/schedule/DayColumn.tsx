@@ -59,8 +59,8 @@ export function DayColumn({
         <View key={row.hour} style={{ height: getRowHeight(row), gap: BLOCK_GAP }}>
           {row.blocks
             .filter(({ scheduledClass }) => scheduledClass.date === day)
-            .map((block) => (
-              <ClassBlock key={block.scheduledClass.id} {...block} />
+            .map((block, index) => (
+              <ClassBlock key={index} {...block} />
             ))}
         </View>
       ))}

@@ -43,9 +43,10 @@ export const WeekGrid = memo(function WeekGrid({
           ))}
         </View>
         <View role="radiogroup" aria-label="Day" className="flex-1 flex-row">
-          {listWeekDays(weekStart).map((day) => (
+          {/* Index keys let the next week reuse these views instead of mounting new ones. */}
+          {listWeekDays(weekStart).map((day, index) => (
             <DayColumn
-              key={day}
+              key={index}
               day={day}
               rows={rows}
               summary={summarizeClasses(classes.filter(({ date }) => date === day))}
