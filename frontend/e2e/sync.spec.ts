@@ -10,7 +10,22 @@ import {
   waitForBackup,
 } from './support/account';
 import { expect } from './support/fixtures';
-import { getTextbox, pressButton } from './support/interactions';
+import { getTextbox, pressButton, pressTab } from './support/interactions';
+import openapi from '../../backend/openapi.json';
+
+const ENTITY_NAMES = Object.keys(openapi.components.schemas.SyncRecord.discriminator.mapping);
+
+/** Together these screens show every entity. */
+const DATA_SCREENS = [
+  { url: '/playlists', expectedText: /Half guard/ },
+  { url: '/timer', expectedText: /Shark tank/ },
+  { url: '/challenges', expectedText: /Armbar/ },
+  { url: '/coach', expectedText: /Fund/ },
+  { tabName: 'Lesson Plans', expectedText: /guard/i },
+  { tabName: 'Trainers', expectedText: /Yuki Tanaka/ },
+  { tabName: 'History', expectedText: /Ana Ribeiro/ },
+  { url: '/journal', expectedText: /\d+ sessions? · / },
+];
 
 test.slow();
 
@@ -20,6 +35,50 @@ async function signInAndSync(pages, email) {
     await waitForBackup(page);
   }
 }
+
+/** Collects the records of every sync request and response of `page`. */
+async function recordSyncTraffic(page) {
+  const traffic = { sentRecords: [], receivedRecords: [] };
+  await page.route('**/sync', async (route) => {
+    const response = await route.fetch();
+    traffic.sentRecords.push(...route.request().postDataJSON().records);
+    traffic.receivedRecords.push(...(await response.json()).records);
+    await route.fulfill({ response });
+  });
+  return traffic;
+}
+
+async function openScreen(page, { url, tabName }) {
+  await (url ? page.goto(url) : pressTab(page, tabName));
+  await page.getByRole('main').waitFor();
+  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
+}
+
+test('acceptance 12: device B restores every entity and a photo from device A', async ({
+  page,
+  otherPage,
+}) => {
+  const pages = [page, otherPage];
+  const [{ sentRecords }, { receivedRecords }] = await Promise.all(pages.map(recordSyncTraffic));
+  await page.goto('/settings?sample=20&coachWeeks=2');
+
+  await signInAndSync(pages, generateEmail());
+
+  expect(new Set(sentRecords.map(({ entity }) => entity))).toEqual(new Set(ENTITY_NAMES));
+  expect(receivedRecords).toEqual(sentRecords);
+  await Promise.all(pages.map((device) => device.unrouteAll({ behavior: 'wait' })));
+  for (const screen of DATA_SCREENS) {
+    await Promise.all(pages.map((device) => openScreen(device, screen)));
+    await expect(async () => {
+      const [text, otherText] = await Promise.all(
+        pages.map((device) => device.getByRole('main').innerText()),
+      );
+      expect(otherText).toMatch(screen.expectedText);
+      expect(otherText).toBe(text);
+    }).toPass({ timeout: 15_000 });
+  }
+  await expectDecodedPhoto(otherPage);
+});
 
 test('a session and its photo appear on another open phone', async ({ page, otherPage }) => {
   await page.goto('/settings');

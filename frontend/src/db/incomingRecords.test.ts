@@ -14,7 +14,7 @@ const localEntry = buildEntry({ notes: 'Local' });
 const remoteEntry = { ...localEntry, notes: 'Remote' };
 
 const applyRecords = (database, ...records) =>
-  database.runTransaction((transaction) => applyIncomingRecords(transaction, records));
+  database.runTransaction((transaction) => applyIncomingRecords(transaction, records, []));
 const listDeferredRecords = async (database) =>
   (await database.select().from(deferredRecords)).map(({ record }) => record);
 

@@ -1,3 +1,4 @@
+import { hashKey } from '@tanstack/react-query';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { EntityName, SyncRecord } from '@/types/api';
@@ -68,10 +69,21 @@ async function deleteDeferredVersions(
   await transaction.delete(deferredRecords).where(isAnyOf(deferredRecords.key, keys));
 }
 
+/** Drops the records that return as they were sent. A tie has the same `updatedAt` but other data. */
+function removeEchoes(records: SyncRecord[], sentRecords: SyncRecord[]): SyncRecord[] {
+  const sentRecordByKey = new Map(sentRecords.map((record) => [getRecordKey(record), record]));
+  return records.filter((record) => {
+    const sentRecord = sentRecordByKey.get(getRecordKey(record));
+    // hashKey serialises with sorted keys, and PostgreSQL does not keep their order.
+    return !sentRecord || hashKey([sentRecord]) !== hashKey([record]);
+  });
+}
+
 /** Merges the records of one response, and defers those that this version cannot store. */
 export async function applyIncomingRecords(
   transaction: Transaction,
   records: SyncRecord[],
+  sentRecords: SyncRecord[],
 ): Promise<void> {
   const maxUpdatedAt = records
     .map(({ updatedAt }) => updatedAt)
@@ -80,7 +92,7 @@ export async function applyIncomingRecords(
   if (!maxUpdatedAt) return;
   await advanceSyncClock(transaction, maxUpdatedAt);
 
-  const recordsBySupport = groupBy(records, isSupported);
+  const recordsBySupport = groupBy(removeEchoes(records, sentRecords), isSupported);
   await mergeRecords(transaction, recordsBySupport.get(true) ?? [], { dirty: false });
 
   await deleteDeferredVersions(transaction, records);

@@ -41,6 +41,8 @@ export async function listDirtyRecords(
       .select({ id, updatedAt, deleted, data: getDataColumns(table) })
       .from(table)
       .where(and(eq(table.dirty, true), buildCondition(entity)))
+      // Adjacent rows share pages, so acknowledging a batch rewrites few of them.
+      .orderBy(sql`rowid`)
       .limit(limit - records.length);
     // entities.test.ts checks each table's columns against the OpenAPI schema.
     records.push(

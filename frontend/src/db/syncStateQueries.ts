@@ -39,7 +39,7 @@ export async function applySyncResponse(
   response: SyncResponse,
 ): Promise<void> {
   await acknowledgeRecords(transaction, sentRecords, response.rejectedRecords);
-  await applyIncomingRecords(transaction, response.records);
+  await applyIncomingRecords(transaction, response.records, sentRecords);
   await updateSyncState(transaction, { cursor: response.cursor });
 }
 

@@ -56,6 +56,15 @@ it('removes a deleted row from both devices', async () => {
   expect([await listRows(first.database), await listRows(second.database)]).toEqual([[], []]);
 });
 
+it('does not rewrite the rows that the server returns unchanged', async () => {
+  const device = await createSyncDevice({ entries: [entry] });
+  device.connection.failurePattern = /insert into "journal_entry"/;
+
+  await device.signIn();
+
+  expect(await listRows(device.database)).toMatchObject([{ dirty: false }]);
+});
+
 it('keeps and sends an edit made during a request', async () => {
   const device = await createSyncDevice({ entries: [entry] });
   const releaseResponse = holdNextResponse(device.api.sync, 'exchangeRecords');
