@@ -5,7 +5,7 @@ import socket
 import subprocess
 import sys
 import time
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
@@ -40,13 +40,11 @@ class Server:
 
 
 @contextmanager
-def run_server(
-    app_arguments: Sequence[str], database_url: str, media_directory: Path
-) -> Iterator[Server]:
-    """Serve the app that uvicorn's `app_arguments` name, with one worker on a free port."""
+def run_server(app_path: str, database_url: str, media_directory: Path) -> Iterator[Server]:
+    """Serve the app at `app_path` (module:attribute), with one worker on a free port."""
     with socket.create_server((HOST, 0)) as free_socket:
         port = free_socket.getsockname()[1]
-    command = [sys.executable, "-m", "uvicorn", *app_arguments]
+    command = [sys.executable, "-m", "uvicorn", app_path]
     options = [f"--host={HOST}", f"--port={port}", "--workers=1", "--log-level=warning"]
     environment = {
         **os.environ,

@@ -125,7 +125,7 @@ def start_server(database_url, media_directory):
     with ExitStack() as stack:
 
         def start_server(app_path="underhook.main:app"):
-            server = stack.enter_context(run_server([app_path], database_url, media_directory))
+            server = stack.enter_context(run_server(app_path, database_url, media_directory))
             client = httpx2.Client(base_url=server.url, timeout=TIMEOUT_SEC, trust_env=False)
             return server, stack.enter_context(client)
 

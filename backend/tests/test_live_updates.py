@@ -19,7 +19,7 @@ SILENCE_TIMEOUT_SEC = 0.3
 def websocket_server(migrated_database_url, tmp_path_factory):
     """A server process that holds the WebSockets. HTTP requests go to another server."""
     media_directory = tmp_path_factory.mktemp("media")
-    with run_server(["underhook.main:app"], migrated_database_url, media_directory) as server:
+    with run_server("underhook.main:app", migrated_database_url, media_directory) as server:
         yield server
 
 
