@@ -62,6 +62,14 @@ it('fills in the chosen duration and category', async () => {
   expect(await listEntries(database)).toMatchObject([{ durationMin: 75, category: 'nogi' }]);
 });
 
+it('dates a session like the row above once the user agrees', async () => {
+  await renderPreview('Date,Category,Minutes\n2026-02-03,Gi,60\n,Judo,45');
+
+  await selectOption('Same day');
+
+  expect(screen.getByRole('button', { name: 'Import 2 sessions' })).toBeEnabled();
+});
+
 it('lets the user skip the rows without a duration', async () => {
   await renderPreview(`${LOG_TEXT}\n2026-02-04,Gi,`);
 

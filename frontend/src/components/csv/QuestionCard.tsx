@@ -30,6 +30,15 @@ interface QuestionContent {
 function getQuestionContent(question: CountedQuestion): QuestionContent {
   const rowsHave = formatCount(question.rowCount, 'row has', 'rows have');
   switch (question.option) {
+    case 'missingDate':
+      return {
+        title: 'Same day as the row above?',
+        description: `${rowsHave} a session but no date.`,
+        answers: [
+          { value: 'same_as_above', label: 'Same day' },
+          { value: 'skip', label: 'Leave out' },
+        ],
+      };
     case 'dateOrder': {
       const days = question.readings.map(({ day }) => formatDay(day, 'dayMonthYear'));
       const orders = question.readings.map(({ order }) => order);

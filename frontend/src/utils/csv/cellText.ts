@@ -3,6 +3,11 @@ import { normalizeText } from '../text';
 /** Includes the apostrophe, so that escaping is reversible. */
 export const FORMULA_PATTERN = /^[=+\-@\t\r']/;
 
+// Regular expression alternatives for normalised text.
+export const HOUR_WORDS = 'h|hrs?|hours?|horas?|heures?|std|stunden?';
+export const MINUTE_WORDS = 'm|mn|mins?|minutes?|minutos?|minuten';
+export const SECOND_WORDS = 's|secs?|seconds?';
+
 // Longer than any header, date, time, duration or class title. It bounds the work of each pattern.
 const MAX_MATCHED_LENGTH = 200;
 

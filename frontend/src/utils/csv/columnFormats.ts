@@ -25,6 +25,10 @@ function hasTimeOfDay(dateText: string): boolean {
   return Boolean(splitTimeCell(splitDateCell(dateText)?.remainder ?? '').startMin);
 }
 
+function isDurationRatherThanCount(text: string): boolean {
+  return text.length > 1 && isLikelyDuration(text);
+}
+
 function isTrueOfMostCells(
   table: CsvTable,
   columnIndex: number,
@@ -35,7 +39,7 @@ function isTrueOfMostCells(
 }
 
 /** A column named "Time" may say how long a session was instead of when it started. */
-export function resolveTimeColumn(table: CsvTable): Column[] {
+function resolveTimeColumn(table: CsvTable): Column[] {
   const { columns } = table;
   const hasOtherDuration = columns.some(({ role }) => role === 'duration' || role === 'endTime');
   return columns.map((column, index) => {
@@ -46,6 +50,34 @@ export function resolveTimeColumn(table: CsvTable): Column[] {
     const hasOtherStart = isTrueOfMostCells(table, findColumnIndex(columns, 'date'), hasTimeOfDay);
     return hasOtherStart ? { ...column, role: 'unknown' } : column;
   });
+}
+
+/** Without another duration, columns such as "Gi hours" or a "Gi" with 1.5 in it hold durations. */
+function resolveCategoryColumns(table: CsvTable): Column[] {
+  const { columns } = table;
+  const hasOtherDuration = columns.some(
+    ({ role, header }) => role === 'endTime' || (role === 'duration' && !/^total/i.test(header)),
+  );
+  const hasUnitHeader = columns.some(({ role, unit }) => role === 'checkbox' && unit);
+  const hasDurationCell = columns.some(
+    ({ role }, index) =>
+      role === 'checkbox' && listColumnTexts(table, index).some(isDurationRatherThanCount),
+  );
+  if (hasOtherDuration || !(hasUnitHeader || hasDurationCell)) return columns;
+
+  const holdsDurations = ({ unit }: Column, index: number): boolean =>
+    hasUnitHeader ? unit !== undefined : listColumnTexts(table, index).some(isLikelyDuration);
+  return columns.map((column, index) => {
+    if (column.role === 'checkbox' && holdsDurations(column, index)) {
+      return { ...column, role: 'categoryDuration' };
+    }
+    return column.role === 'duration' ? { ...column, role: 'unknown' } : column;
+  });
+}
+
+/** Corrects the roles that a header alone does not decide. */
+export function resolveColumns(table: CsvTable): Column[] {
+  return resolveCategoryColumns({ ...table, columns: resolveTimeColumn(table) });
 }
 
 /** Infers what no single cell shows. Yields a progress of 0 after every few rows. */
@@ -61,7 +93,9 @@ export function* inferColumnFormats(table: CsvTable): Generator<number, ColumnFo
     hasOnlyMidnightTimes: dateCells.every(isAtMidnight),
     inferredUnit: inferDurationUnit(
       table.columns.flatMap(({ role, unit }, index) =>
-        role === 'duration' && !unit ? listColumnTexts(table, index) : [],
+        (role === 'duration' || role === 'categoryDuration') && !unit
+          ? listColumnTexts(table, index)
+          : [],
       ),
     ),
   };

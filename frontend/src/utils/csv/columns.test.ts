@@ -55,6 +55,23 @@ it('prefers Date to a form’s timestamp and a weekday column', () => {
   expect(listRoles(['Timestamp', 'Day', 'Date'])).toEqual(['unknown', 'unknown', 'date']);
 });
 
+it.each([
+  ['Timestamp', 'When did you train?'],
+  ['Date logged', 'Date trained'],
+])('does not take %s for the date beside %s', (...headers) => {
+  expect(listRoles(headers)).toEqual(['unknown', 'date']);
+});
+
+it.each([
+  ['When was it?', 'Time', 'How long did you train? (minutes)', 'Who did you roll with?', 'Memo'],
+  ['Data', 'Horário', 'Duração', 'Parceiro', 'Observações'],
+  ['Fecha', 'Hora', 'Horas', 'Compañero', 'Notas'],
+  ['Date', 'Heure', 'Durée', 'Partenaire', 'Remarques'],
+  ['Datum', 'Uhrzeit', 'Dauer (Std.)', 'Trainingspartner', 'Notizen'],
+])('reads the headers %s, %s, %s, %s and %s', (...headers) => {
+  expect(listRoles(headers)).toEqual(['date', 'startTime', 'duration', 'partner', 'notes']);
+});
+
 it('does not take a running total for the duration', () => {
   expect(listRoles(['Total hours', 'Minutes'])).toEqual(['unknown', 'duration']);
 });

@@ -1,18 +1,23 @@
-import { normalizeCell } from './cellText';
+import { HOUR_WORDS, MINUTE_WORDS, normalizeCell, SECOND_WORDS } from './cellText';
 import type { DurationUnit } from './csvOptions';
 
 export type ColumnRole =
   | 'date'
   | 'startTime'
+  | 'meridiem'
   | 'endTime'
   | 'utcOffset'
   | 'duration'
   | 'category'
   | 'sessionType'
   | 'title'
+  | 'checkbox'
+  | 'categoryDuration'
   | 'status'
   | 'partner'
   | 'techniques'
+  | 'landed'
+  | 'conceded'
   | 'notes'
   | 'unknown';
 
@@ -36,9 +41,15 @@ interface HeaderRule {
   isRepeatable?: boolean;
 }
 
-const UNIT_WORDS = 'h|hrs?|hours?|m|mins?|minutes?|s|secs?|seconds?';
+const UNIT_WORDS = `${HOUR_WORDS}|${MINUTE_WORDS}|${SECOND_WORDS}`;
+const UNIT_PATTERNS: [DurationUnit, RegExp][] = [
+  ['hours', new RegExp(`\\b(${HOUR_WORDS})\\b`)],
+  ['minutes', new RegExp(`\\b(${MINUTE_WORDS})\\b`)],
+  ['seconds', new RegExp(`\\b(${SECOND_WORDS})\\b`)],
+];
 const UNIT_SUFFIX = `( in)?( (decimal )?(${UNIT_WORDS}|decimal)| h?h mm( ss)?)`;
 const START_PATTERN = /^((start(s|ed)?|begins?|check(ed)? ?in) ?(time|at)?|time in|from)$/;
+const CATEGORY_WORDS = 'gi|no ?gi|wrestling|mma|judo|open ?mat';
 const QUALIFIER_PATTERN = /^(session|training|class|workout|activity|event|lesson) (?=\w\w)/;
 
 // An earlier rule takes precedence, so "Date" is the date even beside "Timestamp" or "Day".
@@ -47,13 +58,18 @@ const HEADER_RULES: HeaderRule[] = [
   {
     role: 'date',
     pattern:
-      /^(?!.*\b(end|birth|creat|updat|modif|book|join|expir|export|promot)).*\bdate(time)?\b/,
+      /^(?!.*\b(end|birth|creat|updat|modif|book|join|expir|export|promot|added|logged|entered|submi)).*\bdate(time)?\b/,
   },
-  { role: 'date', pattern: /^(when|time ?stamp|datum|data|fecha)$/ },
+  { role: 'date', pattern: /^((when|what day)( (did|was) .+)?|datum|data|fecha)$/ },
+  { role: 'date', pattern: /^(time ?stamp|date (added|logged|entered|submitted))$/ },
   { role: 'date', pattern: /^day$/ },
   { role: 'date', pattern: START_PATTERN },
   { role: 'startTime', pattern: START_PATTERN },
-  { role: 'startTime', pattern: /^(time( of day| 24 ?h| h?h mm| local)?|hour|hora|uhrzeit)$/ },
+  {
+    role: 'startTime',
+    pattern: /^(time( of day| 24 ?h| h?h mm| local)?|hour|hora|horario|heure|uhrzeit)$/,
+  },
+  { role: 'meridiem', pattern: /^am (or )?pm$/ },
   {
     role: 'endTime',
     pattern: /^((end(s|ed)?|finish(ed)?|stop|check(ed)? ?out) ?(time|at)?|time out|to|until)$/,
@@ -63,21 +79,27 @@ const HEADER_RULES: HeaderRule[] = [
   {
     role: 'duration',
     pattern: new RegExp(
-      `^((duration|dur|length|how long|dauer|duracao|duracion|(mat|elapsed) time)(${UNIT_SUFFIX})?` +
+      '^((duration|dur|length|how long( did you train( for)?| was (it|(the |your )?(class|session)))?' +
+        `|dauer|duracao|duracion|duree|(mat|elapsed) time)(${UNIT_SUFFIX})?` +
         `|time (spent|trained|on (the )?mats?)(${UNIT_SUFFIX})?|time${UNIT_SUFFIX}` +
-        '|(mat )?(hrs|hours|mins?|minutes|seconds)( trained| on (the )?mats?)?)$',
+        '|(mat )?(hrs|hours|mins?|minutes|seconds|horas|heures|stunden|minut(os|en))( trained| on (the )?mats?)?)$',
     ),
     isRepeatable: true,
   },
   // Beside another duration column, this is a running total.
   { role: 'duration', pattern: /^total (time|duration|hrs|hours|mins?|minutes)\b/ },
-  { role: 'category', pattern: /^(category|categoria|gi (or )?no ?gi)$/ },
+  { role: 'category', pattern: /^(category|[ck]ategori[ae]|modalidade?|gi (or )?no ?gi)$/ },
   { role: 'category', pattern: /^(style|discipline|sport|(martial )?art|uniform|attire)$/ },
-  { role: 'sessionType', pattern: /^(type( of \w+)?|kind|format|tipo)$/ },
+  { role: 'sessionType', pattern: /^((what )?(type|kind)( of \w+)?|format|tipo)$/ },
   {
     role: 'title',
     pattern:
-      /^(class|session|training|workout|activity|event|lesson|program(me)?|course|title|subject|tags?|style|discipline)$/,
+      /^(class|session|training|workout|activity|event|lesson|program(me)?|course|title|subject|tags?|style|discipline|aula|treino|clase|cours|kurs)$/,
+    isRepeatable: true,
+  },
+  {
+    role: 'checkbox',
+    pattern: new RegExp(`^(${CATEGORY_WORDS})( time)?(${UNIT_SUFFIX})?$`),
     isRepeatable: true,
   },
   {
@@ -88,13 +110,21 @@ const HEADER_RULES: HeaderRule[] = [
   },
   {
     role: 'partner',
-    pattern: /^((sparring |rolling )?(partner|opponent)( ?s| names?| \d)?|(\w+ed )?with)$/,
+    pattern:
+      /^((sparring |rolling )?(partner|opponent)( ?s| names?| \d)?|(\w+ed |who did you \w+ )?with|parceiros?|companeros?|partenaires?|trainingspartner)$/,
     isRepeatable: true,
   },
   { role: 'techniques', pattern: /^(technique( ?s)?|moves?)( learned| drilled| covered)?$/ },
+  { role: 'landed', pattern: /^(landed|sub(mission)?s (landed|hit|given|for))$/ },
+  {
+    role: 'conceded',
+    pattern:
+      /^(caught (in|by|with)|(tapped|submitted) (to|by)|sub(mission)?s (conceded|received|against))$/,
+  },
   {
     role: 'notes',
-    pattern: /^(notes?|comments?|description|details|remarks|summary|journal|notas|notizen)$/,
+    pattern:
+      /^(notes?|comments?|description|details|remarks|summary|journal|memo|notas|observac(oes|iones)|remarques|notizen)$/,
     isRepeatable: true,
   },
 ];
@@ -104,14 +134,12 @@ function normalizeHeader(header: string): string {
   return normalizeCell(header.replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/[^a-z\d]+/g, ' ')
     .trim()
-    .replace(/ name$/, '')
+    .replace(/ (name|utc|gmt)$/, '')
     .replace(QUALIFIER_PATTERN, '');
 }
 
 function findHeaderUnit(name: string): DurationUnit | undefined {
-  if (/\b(h|hrs?|hours?)\b/.test(name)) return 'hours';
-  if (/\b(m|mins?|minutes?)\b/.test(name)) return 'minutes';
-  return /\b(s|secs?|seconds?)\b/.test(name) ? 'seconds' : undefined;
+  return UNIT_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0];
 }
 
 export function identifyColumns(headers: string[]): Column[] {

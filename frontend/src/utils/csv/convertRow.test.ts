@@ -17,6 +17,19 @@ it('joins several partner columns', () => {
   expect(parseEntry({ 'Partner 1': 'Ana', 'Partner 2': 'Bo' }).partner).toBe('Ana, Bo');
 });
 
+it.each(['N/A', '-'])('reads %s as no partner', (text) => {
+  expect(parseEntry({ Partner: text }).partner).toBeNull();
+});
+
+it('moves a description that is too long for a technique to the notes', () => {
+  const description = 'a'.repeat(201);
+
+  expect(parseEntry({ Technique: description })).toMatchObject({
+    techniques: [],
+    notes: `Technique: ${description}`,
+  });
+});
+
 it.each(['=1+1', '- frames', "'tis the season"])('keeps the note %s as typed', (notes) => {
   expect(parseEntry({ Notes: notes }).notes).toBe(notes);
 });
@@ -25,6 +38,22 @@ it('splits techniques at commas, semicolons and line breaks', () => {
   const { techniques } = parseEntry({ Techniques: 'Armbar, Knee cut;  Kimura\r\nLasso;' });
 
   expect(techniques.map(({ name }) => name)).toEqual(['Armbar', 'Knee cut', 'Kimura', 'Lasso']);
+});
+
+it('counts the submissions in Landed and Caught in columns', () => {
+  const entry = parseEntry({ 'Subs landed': 'Armbar x2, 3 RNC', 'Caught in': 'armbar' });
+
+  expect(entry.techniques).toEqual([
+    buildTechnique('Armbar', { landedCount: 2, concededCount: 1 }),
+    buildTechnique('RNC', { landedCount: 3 }),
+  ]);
+});
+
+it.each(['Mike', '3'])('notes %s under Tapped by, because it names no technique', (text) => {
+  expect(parseEntry({ 'Tapped by': text })).toMatchObject({
+    techniques: [],
+    notes: `Tapped by: ${text}`,
+  });
 });
 
 it('reads a dash as no technique', () => {
@@ -53,14 +82,44 @@ it.each([
   expect(parseRecord(record)).toMatchObject({ entries: [], skippedRows: [{ reason }] });
 });
 
-it.each(['1,5,Frames', '1,5,', '1,Frames, hips'])(
-  'skips the cells %s, which a comma has moved',
-  (cells) => {
-    const { skippedRows } = parseJournalCsv(`Date,Hours,Notes\n2025-09-23,${cells}`);
+it('keeps unquoted commas in notes that are the last column', () => {
+  const { entries } = parseJournalCsv('Date,Hours,Notes\n2025-09-23,1,Frames, hips, grips');
 
-    expect(skippedRows[0].reason).toBe('It has more cells than there are column names');
-  },
-);
+  expect(entries[0].notes).toBe('Frames, hips, grips');
+});
+
+it.each([
+  ['1,5,Frames', 'Hours,Notes'],
+  ['1,5,', 'Hours,Notes'],
+  ['1,5 h,Frames', 'Duration,Notes'],
+  ['1,Ana, Bo,Frames', 'Hours,Partner,Notes'],
+])('skips the cells %s, which a comma has moved', (cells, headers) => {
+  const { skippedRows } = parseJournalCsv(`Date,${headers}\n2025-09-23,${cells}`);
+
+  expect(skippedRows[0].reason).toBe('It has more cells than there are column names');
+});
+
+describe('a row without a date', () => {
+  const parseLastRow = (row, options?) =>
+    parseJournalCsv(`Date,Class,Minutes\n2025-09-23,Gi,60\n${row}`, options);
+
+  it('is skipped until the user answers', () => {
+    expect(parseLastRow(',Judo,45')).toMatchObject({
+      skippedRows: [{ reason: 'The date is missing' }],
+      questions: [{ option: 'missingDate', rowCount: 1 }],
+    });
+  });
+
+  it('takes the date above if the user says so', () => {
+    const { entries } = parseLastRow(',Judo,45', { missingDate: 'same_as_above' });
+
+    expect(entries[1].startedAt).toMatch(/^2025-09-23/);
+  });
+
+  it.each([',,60', ',Total,60', '\n,Judo,45'])('raises no question as %j', (row) => {
+    expect(parseLastRow(row).questions).toEqual([]);
+  });
+});
 
 it('reports a session above the header', () => {
   const { skippedRows } = parseJournalCsv('2025-09-22,60\nDate,Minutes\n2025-09-23,60');

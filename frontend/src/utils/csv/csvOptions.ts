@@ -9,6 +9,8 @@ export type DurationUnit = 'hours' | 'minutes' | 'seconds';
 
 /** The user's answers. Each applies only where the file itself leaves the value open. */
 export interface CsvOptions {
+  /** What to do with a session that has no date. It is skipped, unless given. */
+  missingDate?: 'same_as_above' | 'skip';
   dateOrder?: DateOrder;
   durationUnit?: DurationUnit;
   /** Null skips the rows that have no duration. */
@@ -24,6 +26,7 @@ export interface DateReading {
 
 /** Something that the file leaves open, named after the option that answers it. */
 export type CsvQuestion =
+  | { option: 'missingDate' }
   | { option: 'dateOrder'; cellText: string; readings: DateReading[] }
   | { option: 'durationUnit'; cellText: string }
   | { option: 'defaultDurationMin' }

@@ -20,10 +20,13 @@ export interface CsvRow {
   /** As a spreadsheet numbers it: from 1, counting title and empty rows. */
   rowNumber: number;
   cellTexts: string[];
+  /** The nearest filled date cell above. Empty if an empty row lies in between. */
+  dateTextAbove: string;
 }
 
 export interface CsvTable {
   columns: Column[];
+  delimiter: string;
   headerRowNumber: number;
   /** Every row except the header, titles and empty rows. */
   rows: CsvRow[];
@@ -101,7 +104,9 @@ export function readCsvTable(text: string): CsvTable {
 
   const { delimiter, newline, columns, rowNumber: headerRowNumber } = findHeader(text);
   const rows: CsvRow[] = [];
+  const dateIndex = findColumnIndex(columns, 'date');
   let rowNumber = 0;
+  let dateTextAbove = '';
 
   Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
     ...PARSER_CONFIG,
@@ -117,7 +122,9 @@ export function readCsvTable(text: string): CsvTable {
       }
       const cellTexts = data.map(cleanCell);
       const isTitleOrHeader = rowNumber <= headerRowNumber && !hasDate(cellTexts, columns);
-      if (cellTexts.some(Boolean) && !isTitleOrHeader) rows.push({ rowNumber, cellTexts });
+      const isEmpty = !cellTexts.some(Boolean);
+      if (!isEmpty && !isTitleOrHeader) rows.push({ rowNumber, cellTexts, dateTextAbove });
+      dateTextAbove = isEmpty ? '' : cellTexts[dateIndex] || dateTextAbove;
       if (rows.length > MAX_ROW_COUNT || rowNumber > MAX_ROW_NUMBER) {
         throw new CsvFileError(
           `This file has more than ${formatNumber(MAX_ROW_COUNT)} rows. Split it and import each part.`,
@@ -127,5 +134,5 @@ export function readCsvTable(text: string): CsvTable {
   });
 
   if (rows.length === 0) throw new CsvFileError('This file has column names but no sessions.');
-  return { columns, headerRowNumber, rows };
+  return { columns, delimiter, headerRowNumber, rows };
 }

@@ -27,9 +27,24 @@ it.each([
   'Tuesday, September 23, 2025',
   'Tue 23/09/2025',
   '2025-09-23 (Tue)',
+  '2025年9月23日',
+  'terça-feira, 23 de setembro de 2025',
+  'Di., 23.09.2025',
+  'mar. 23/09/2025',
+  'mar 23 sept. 2025',
   '２０２５－０９－２３',
 ])('reads %s', (date) => {
   expect(listDays([date])).toEqual(['2025-09-23']);
+});
+
+it.each([
+  ['Mar 4, 2025', '2025-03-04'],
+  ['4. März 2025', '2025-03-04'],
+  ['12 févr. 2025', '2025-02-12'],
+  ['15-ene-25', '2025-01-15'],
+  ['2/out/2025', '2025-10-02'],
+])('reads the month name in %s', (date, expectedDay) => {
+  expect(listDays([date])).toEqual([expectedDay]);
 });
 
 it('reads a two-digit year of the last century', () => {
@@ -93,8 +108,8 @@ it('offers year first when the first of three two-digit parts barely changes', (
 it.each([
   ['', 'The date is missing'],
   ['2025-02-29', 'isn’t a date in the calendar'],
-  ['3 Marathon 2025', 'isn’t a date in the calendar'],
-  ['23-Sep', 'isn’t a date with a day, month and year'],
+  ['3 Marathon 2025', 'isn’t a date with a day, month and year'],
+  ['23-Sep', 'has no year'],
   ['Sep 23, 18:30', 'isn’t a date with a day, month and year'],
   ['Sep 23 10 AM', 'isn’t a date with a day, month and year'],
   ['23/09/202', 'isn’t a date with a day, month and year'],

@@ -1,10 +1,10 @@
 import { isExists } from 'date-fns/isExists';
-import { parse } from 'date-fns/parse';
 
 import { EARLIEST_DAY } from '@/constants/limits';
 
 import { removeDuplicates } from '../arrays';
 import { type Day, getLocalDay } from '../dates';
+import { MONTH_INDEX_BY_NAME, WEEKDAY_NAMES } from './calendarNames';
 import { normalizeCell } from './cellText';
 import { CsvRowError, quoteCell } from './csvErrors';
 import type { DateOrder, DateReading, RowContext } from './csvOptions';
@@ -19,13 +19,17 @@ export interface DateCell {
   remainder: string;
 }
 
-const WEEKDAY_PATTERN =
+const ENGLISH_WEEKDAY_PATTERN =
   /\(?\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b[.,)]* ?/;
-const MONTH_NAME = '((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*)';
+// "Mar" is Tuesday in French and Spanish, so it is a weekday only before a day and a month.
+const LEADING_WEEKDAY_PATTERN = new RegExp(
+  `^(?:${WEEKDAY_NAMES.join('|')})[.,]* (?=\\d+[-/.]\\d+[-/.]|\\d+[-/. ]+(?:de )?[a-z]{3})`,
+);
+const MONTH_NAME = `(${[...MONTH_INDEX_BY_NAME.keys()].join('|')})`;
 const NUMBER = '(\\d{1,2})(?:st|nd|rd|th)?';
 // The lookahead keeps the hour in "Mar 2, 18:30" or "Mar 2, 10 am" from becoming the year.
 const YEAR = "(\\d{4}(?!\\d)|'?\\d{2}(?![:.]?\\d| ?[aphm]))";
-const SEPARATOR = '(?: ?[-/.,] ?| of | )';
+const SEPARATOR = '(?: ?[-/.,] ?| of | de | )';
 
 function buildDatePattern(...parts: string[]): RegExp {
   return new RegExp(`^${parts.join(SEPARATOR)}`);
@@ -37,6 +41,7 @@ const DATE_FORMATS: { order: DateOrder | null; pattern: RegExp }[] = [
   { order: 'month_first', pattern: buildDatePattern(MONTH_NAME, NUMBER, YEAR) },
   { order: 'day_first', pattern: buildDatePattern(NUMBER, MONTH_NAME, YEAR) },
   { order: 'year_first', pattern: buildDatePattern('(\\d{4})', MONTH_NAME, `${NUMBER}(?![\\d:])`) },
+  { order: 'year_first', pattern: /^(\d{4})年(\d\d?)月(\d\d?)日/ },
   { order: 'year_first', pattern: /^((?:19|20)\d\d)(\d\d)(\d\d)(?!\d)/ },
 ];
 
@@ -47,7 +52,9 @@ const PART_INDEXES = {
 } as const;
 
 export function splitDateCell(cellText: string): DateCell | null {
-  const text = normalizeCell(cellText).replace(WEEKDAY_PATTERN, '');
+  const text = normalizeCell(cellText)
+    .replace(ENGLISH_WEEKDAY_PATTERN, '')
+    .replace(LEADING_WEEKDAY_PATTERN, '');
   for (const { order, pattern } of DATE_FORMATS) {
     const [dateText, first = '', second = '', third = ''] = pattern.exec(text) ?? [];
     if (dateText === undefined) continue;
@@ -64,8 +71,7 @@ function parseYear(text: string): number {
 }
 
 function parseMonthIndex(text: string): number {
-  if (/^\d/.test(text)) return Number(text) - 1;
-  return parse(text === 'sept' ? 'sep' : text, 'MMMM', 0).getMonth();
+  return MONTH_INDEX_BY_NAME.get(text) ?? Number(text) - 1;
 }
 
 function buildDay({ parts }: DateCell, order: DateOrder): Day | null {
@@ -97,11 +103,18 @@ export function inferDateOrders(dateCells: DateCell[]): DateOrder[] {
   return fittingOrders.length > 0 ? fittingOrders : orders;
 }
 
-export function createDateError(cellText: string): CsvRowError {
-  const advice = /^\d{5}([.,]\d+)?$/.test(cellText)
-    ? 'is a number. Format the column as dates in your spreadsheet'
+function describeInvalidDate(cellText: string): string {
+  if (/^\d{5}([.,]\d+)?$/.test(cellText)) {
+    return 'is a number. Format the column as dates in your spreadsheet';
+  }
+  const lacksOnlyYear = splitDateCell(`${cellText} 2000`) !== null;
+  return lacksOnlyYear
+    ? 'has no year. Choose a date format with the year in your spreadsheet'
     : 'isn’t a date with a day, month and year';
-  return new CsvRowError(`${quoteCell(cellText)} ${advice}`);
+}
+
+export function createDateError(cellText: string): CsvRowError {
+  return new CsvRowError(`${quoteCell(cellText)} ${describeInvalidDate(cellText)}`);
 }
 
 /** Returns the day of `dateCell`, or throws a `CsvRowError` that quotes `cellText`. */

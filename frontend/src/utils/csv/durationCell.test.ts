@@ -29,6 +29,11 @@ it.each([
   '90:00',
   '1:29:45',
   'PT1H30M',
+  '~90',
+  '1½',
+  '1 1/2 hours',
+  '90 minutos',
+  '1,5 Std.',
 ])('reads %s as 90 minutes', (text) => {
   expect(listDurations(parseColumn('Duration', [text]))).toEqual([90]);
 });
@@ -38,6 +43,7 @@ it.each([
   ['Minutes', ['2', '62.5'], [2, 63]],
   ['Duration (s)', ['300'], [5]],
   ['Duration', ['1', '1.5', '2'], [60, 90, 120]],
+  ['Duration', ['1:30:00 AM', '12:45:00 AM'], [90, 45]],
   ['Elapsed Time', ['3600', '5400', '600'], [60, 90, 10]],
   ['Time', ['1:30', '0:45', '2h', '60'], [90, 45, 120, 60]],
 ])('reads the column %s with %j', (header, texts, expectedDurations) => {
@@ -95,7 +101,6 @@ it.each([
   [{ Duration: '0.0625' }, 'could be hours or days'],
   [{ Duration: '60-90' }, 'isn’t a duration'],
   [{ Duration: '-60' }, 'isn’t a duration'],
-  [{ Duration: '1½' }, 'isn’t a duration'],
   [{ Duration: '#VALUE!' }, 'isn’t a duration'],
 ])('skips %j with a reason', (record, expectedReason) => {
   expect(parseRecords([record]).skippedRows[0].reason).toContain(expectedReason);

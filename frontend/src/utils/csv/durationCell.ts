@@ -2,7 +2,7 @@ import { minutesInHour, secondsInMinute } from 'date-fns/constants';
 
 import { MAX_DURATION_MIN } from '@/constants/limits';
 
-import { normalizeCell } from './cellText';
+import { HOUR_WORDS, MINUTE_WORDS, normalizeCell, SECOND_WORDS } from './cellText';
 import type { Cell } from './columns';
 import { CsvRowError, quoteCell } from './csvErrors';
 import type { DurationUnit, RowContext } from './csvOptions';
@@ -23,9 +23,17 @@ const DECIMAL = '(\\d+(?:[.,]\\d+)?|[.,]\\d+)';
 const NUMBER_PATTERN = new RegExp(`^\\+?${DECIMAL}$`);
 const COLON_PATTERN = /^(\d+):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)? ?(h|hrs?|hours?)?$/;
 const WITH_UNITS_PATTERN = new RegExp(
-  `^(?:pt)?(?=[\\d.,])(?:${DECIMAL} ?(?:h|hrs?|hours?)[.,]? ?(?:and )?(?:([0-5]\\d)$)?)?` +
-    `(?:${DECIMAL} ?(?:m|mins?|minutes?|')[.,]? ?)?(?:${DECIMAL} ?(?:s|secs?|seconds?))?$`,
+  `^(?:pt)?(?=[\\d.,])(?:${DECIMAL} ?(?:${HOUR_WORDS})[.,]? ?(?:and )?(?:([0-5]\\d)$)?)?` +
+    `(?:${DECIMAL} ?(?:${MINUTE_WORDS}|')[.,]? ?)?(?:${DECIMAL} ?(?:${SECOND_WORDS}))?$`,
 );
+
+/** Rewrites "~60" as "60", "1½" as "1.5", and a spreadsheet's "12:45:00 AM" as "0:45:00". */
+function normalizeDuration(cellText: string): string {
+  return normalizeCell(cellText.replace(/ ?½| 1\/2\b/, '.5'))
+    .replace(/^(?:~|about|approx\.?) ?/, '')
+    .replace(/^12(:\d\d:\d\d) am$/, '0$1')
+    .replace(/^([1-4]:\d\d:\d\d) am$/, '$1');
+}
 
 function parseDecimal(text = '0'): number {
   return Number(text.replace(',', '.'));
@@ -93,7 +101,7 @@ function convertNumber(text: string, unit: DurationUnit): number {
 
 /** Returns the unrounded minutes of "90", "1.5", "1:30" or "1h 30m". */
 function parseDuration({ column, text: cellText }: Cell, context: RowContext): number {
-  const text = normalizeCell(cellText);
+  const text = normalizeDuration(cellText);
   if (NUMBER_PATTERN.test(text)) {
     return convertNumber(text, column.unit ?? inferNumberUnit(text, context));
   }

@@ -22,7 +22,7 @@ it('reads a tidy log into journal entries', () => {
   expect(result).toMatchObject({ skippedRows: [], questions: [], fileError: null });
   expect(result.entries).toEqual([
     {
-      id: 'row-2',
+      id: expect.any(String),
       startedAt: '2025-11-10T19:15:00-03:00',
       sessionType: 'open_mat',
       category: 'nogi',

@@ -1,5 +1,5 @@
 import { groupBy, splitIntoChunks } from '../arrays';
-import { inferColumnFormats, resolveTimeColumn, ROWS_PER_STEP } from './columnFormats';
+import { inferColumnFormats, resolveColumns, ROWS_PER_STEP } from './columnFormats';
 import type { Column } from './columns';
 import { convertRow } from './convertRow';
 import { CsvFileError, CsvRowError } from './csvErrors';
@@ -10,6 +10,7 @@ import type { JournalEntry } from '../journal/journalEntry';
 const MAX_EXCERPT_LENGTH = 120;
 // The order in which a row raises them, so that an answer adds questions only below itself.
 const QUESTION_ORDER = [
+  'missingDate',
   'dateOrder',
   'durationUnit',
   'defaultDurationMin',
@@ -58,7 +59,7 @@ function rejectSecondTable({ rowNumber, cellTexts }: CsvRow, columns: Column[]):
 
 function* convertText(text: string, options: CsvOptions): Generator<number, ParsedJournalCsv> {
   const table = readCsvTable(text);
-  table.columns = resolveTimeColumn(table);
+  table.columns = resolveColumns(table);
   yield 0;
 
   const entries: JournalEntry[] = [];
@@ -70,10 +71,11 @@ function* convertText(text: string, options: CsvOptions): Generator<number, Pars
     onQuestion: (question) => rowQuestions.push(question),
   };
 
+  let convertedRowCount = 0;
   for (const rows of splitIntoChunks(table.rows, ROWS_PER_STEP)) {
     for (const row of rows) {
       try {
-        entries.push(convertRow(row, table, context));
+        entries.push(...convertRow(row, table, context));
       } catch (error) {
         if (!(error instanceof CsvRowError)) throw error;
         rejectSecondTable(row, table.columns);
@@ -81,7 +83,8 @@ function* convertText(text: string, options: CsvOptions): Generator<number, Pars
         skippedRows.push({ rowNumber: row.rowNumber, reason: error.message, excerpt });
       }
     }
-    yield (entries.length + skippedRows.length) / table.rows.length;
+    convertedRowCount += rows.length;
+    yield convertedRowCount / table.rows.length;
   }
 
   const questions = countQuestions(rowQuestions);
@@ -101,7 +104,7 @@ export function* parseJournalCsvInSteps(
   }
 }
 
-/** Reads a training log. Every row below the header becomes an entry or a skipped row. */
+/** Reads a training log. Every row below the header becomes entries or a skipped row. */
 export function parseJournalCsv(text: string, options: CsvOptions = {}): ParsedJournalCsv {
   const steps = parseJournalCsvInSteps(text, options);
   let step = steps.next();

@@ -17,6 +17,8 @@ it.each([
   ['Judô randori', 'judo', 'roll'],
   ['Private wrestling class', 'wrestling', 'private'],
   ['MMA competition class', 'mma', 'class'],
+  ['Gi 1-2-1', 'gi', 'private'],
+  ['Sin gi', 'nogi', 'class'],
   ['Gi seminar', 'gi', 'other'],
 ])('reads the title %s as %s, %s', (title, category, sessionType) => {
   expect(parseEntry({ Class: title })).toMatchObject({ category, sessionType });
@@ -51,8 +53,8 @@ it('adds no note for cells that the fields hold completely', () => {
   expect(parseEntry({ Class: 'no-gi open mat', Status: 'Checked in' }).notes).toBe('');
 });
 
-it('notes an unknown status', () => {
-  expect(parseEntry({ Status: 'Tired' }).notes).toBe('Status: Tired');
+it.each(['Tired', 'No injuries'])('notes the unknown status %s', (status) => {
+  expect(parseEntry({ Status: status }).notes).toBe(`Status: ${status}`);
 });
 
 it.each([

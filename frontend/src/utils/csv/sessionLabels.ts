@@ -34,18 +34,18 @@ const CATEGORY_PATTERNS: [Category, RegExp][] = [
 // The first match counts: a "private class" is private, and a "competition class" is a class.
 const SESSION_TYPE_PATTERNS: [SessionType, RegExp][] = [
   ['open_mat', /\bopen ?mats?\b/],
-  ['private', /\b(privates?|(1|one) (on|to) (1|one))\b/],
+  ['private', /\b(privates?|(1|one) (on|to|2) (1|one))\b/],
   ['class', /\b(class|lesson)\b/],
   ['roll', /\b(rolls?|rolling|spar|sparring|randori)\b/],
   ['other', /\b(seminar|competition|tournament|camp)\b/],
 ];
 
 const NO_GI_PATTERN =
-  /\b(no|non|not|without|sem) ?(gi|kimono)\b|\bsubmission (grappling|wrestling)\b/g;
+  /\b(no|non|not|without|sem|sin|sans|ohne) ?(gi|kimono)\b|\bsubmission (grappling|wrestling)\b/g;
 const ATTENDED_PATTERN =
   /^(attend(ed|ance)|present|(check|sign)(ed)? ?in|completed?|done|y|yes|true|x|1)$/;
 const NOT_ATTENDED_PATTERN =
-  /^(n|0|false)$|\b(no|not|didn t|noshow|absent|missed|skipped|cancel(l?ed)?|wait ?list(ed)?|booked|reserved|registered|planned|promot(ed|ion)|payment)\b/;
+  /^(n|0|false)$|\b(no(?! injur| issue| pain)|not|didn t|noshow|absent|missed|skipped|cancel(l?ed)?|wait ?list(ed)?|booked|reserved|registered|planned|promot(ed|ion)|payment)\b/;
 const NOT_A_SESSION_PATTERN =
   /^(rest( day)?|(day )?off|sick|injured|missed|skipped|no (class|training)|promotion)$|\bcancell?ed\b/;
 

@@ -19,6 +19,8 @@ it.each([
   ['18h30', '18:30'],
   ['6:30\u202fPM', '18:30'],
   ['6:30:00 p.m.', '18:30'],
+  ['18:30 Uhr', '18:30'],
+  ['18:30 PM', '18:30'],
   ['6pm', '18:00'],
   ['12:15 AM', '00:15'],
   ['12:15 PM', '12:15'],
@@ -48,6 +50,12 @@ it('moves a time in UTC to the device’s time zone', () => {
   expect(startedAt).toBe('2025-09-23T18:30:00-07:00');
 });
 
+it.each(['Date (UTC)', 'date_utc'])('reads a time under the header %s as UTC', (header) => {
+  const { entries } = parseJournalCsv(buildCsv({ [header]: '2025-09-24 01:30', Minutes: 60 }));
+
+  expect(entries[0].startedAt).toBe('2025-09-23T18:30:00-07:00');
+});
+
 it.each(['9/23/2025 0:00', '2025-09-23T00:00:00Z'])(
   'reads a column of %s as dates only',
   (date) => {
@@ -59,6 +67,10 @@ it.each([
   [{ Start: '18:30', End: '20:00' }, '18:30', 90],
   [{ Start: '11:40 PM', End: '12:25 AM' }, '23:40', 45],
   [{ Start: '23:00', End: '24:00' }, '23:00', 60],
+  [{ Start: '11:30', End: '1:00' }, '11:30', 90],
+  [{ Start: '23:30', End: '1:00' }, '23:30', 90],
+  [{ Time: '6:30pm-8:00' }, '18:30', 90],
+  [{ Start: '6:30', End: '8:00', 'AM/PM': 'PM' }, '18:30', 90],
   [{ Time: '09:00-10:15' }, '09:00', 75],
   [{ Time: '6:30 – 8pm' }, '18:30', 90],
   [{ Time: '6-7:30pm' }, '18:00', 90],
@@ -86,6 +98,14 @@ it('does not take the Time of a sports watch for the start', () => {
   });
 
   expect(entry).toMatchObject({ startedAt: '2025-09-23T18:30:00-07:00', durationMin: 80 });
+});
+
+it('notes a start whose day differs from the date', () => {
+  expect(parseEntry({ Start: '2025-09-22 18:30' }).notes).toBe('Start: 2025-09-22 18:30');
+});
+
+it('notes AM or PM without a time', () => {
+  expect(parseEntry({ 'AM/PM': 'PM' }).notes).toBe('AM/PM: PM');
 });
 
 it('notes a time in words', () => {

@@ -1,6 +1,8 @@
 import { minutesInDay } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 
+import { EARLIEST_DAY } from '@/constants/limits';
+
 import { type ClockTime, countDays, type Day, getLocalDay, getLocalTime } from '../dates';
 import { isPlaceholder, normalizeCell } from './cellText';
 import { type Cell, filterCells, findCell } from './columns';
@@ -49,16 +51,37 @@ function readDateTimeCell(cell: Cell, context: RowContext): DateTimeCell {
   return { ...timeCell, cell, day: dateCell && resolveDay(dateCell, cell.text, context) };
 }
 
-function readUtcOffset(cell: Cell): string {
+/** Reads the offset from the start itself, from a header such as "Start (UTC)" or from `cell`. */
+function readUtcOffset(start: DateTimeCell, cell: Cell | undefined): string | null {
+  if (start.utcOffset) return start.utcOffset;
+  if (start.startMin !== null && /(utc|gmt)\)?$/i.test(start.cell.column.header)) return 'Z';
+  if (!cell) return null;
   const utcOffset = parseUtcOffset(normalizeCell(cell.text));
   if (!utcOffset) throw new CsvRowError(`${quoteCell(cell.text)} isn’t an offset like UTC+01:00`);
   return utcOffset;
 }
 
+/** An end of "1:00" is in the afternoon if only that follows the start, as in "11:30-1:00". */
+function getEndMin(start: TimeCell, end: TimeCell | null): number | null {
+  const endMin = end?.startMin ?? start.endMin;
+  const isAmbiguous = end?.isStartAmbiguous ?? start.isEndAmbiguous;
+  if (start.startMin === null || endMin === null || !isAmbiguous) return endMin;
+  return endMin < start.startMin && start.startMin < endMin + NOON_MIN ? endMin + NOON_MIN : endMin;
+}
+
+/** Moves the start to the afternoon if a separate AM/PM column says "PM". */
+function applyMeridiem(start: DateTimeCell, meridiemCell: Cell | undefined): DateTimeCell {
+  if (start.startMin === null || !/^p/i.test(meridiemCell?.text ?? '')) return start;
+  return { ...start, startMin: (start.startMin % NOON_MIN) + NOON_MIN, isStartAmbiguous: false };
+}
+
 /** A start of "6:30" is in the evening if the end is, as in "6:30-8:00 PM". */
-function getStartMin({ startMin, mayBeAfternoon }: TimeCell, endMin: number | null): number | null {
+function getStartMin(
+  { startMin, isStartAmbiguous }: TimeCell,
+  endMin: number | null,
+): number | null {
   if (startMin === null || endMin === null) return startMin;
-  return mayBeAfternoon && startMin + NOON_MIN < endMin ? startMin + NOON_MIN : startMin;
+  return isStartAmbiguous && startMin + NOON_MIN < endMin ? startMin + NOON_MIN : startMin;
 }
 
 /** Without both days, an end before the start is on the next day. */
@@ -89,9 +112,11 @@ export function readSessionTiming(rowCells: Cell[], context: RowContext): Sessio
     return null;
   }
 
-  const start = readTimeColumn('startTime') ?? date;
+  const meridiemCell = findCell(cells, 'meridiem');
+  const writtenStart = readTimeColumn('startTime') ?? date;
+  const start = applyMeridiem(writtenStart, meridiemCell);
   const end = readTimeColumn('endTime');
-  const endMin = end?.startMin ?? start.endMin;
+  const endMin = getEndMin(start, end);
   const startMin = getStartMin(start, endMin);
   const elapsedMin =
     startMin === null || endMin === null
@@ -106,10 +131,15 @@ export function readSessionTiming(rowCells: Cell[], context: RowContext): Sessio
   const hasEnd = endMin !== null || (end !== null && end.day !== date.day);
   const isEndUsed = elapsedMin !== null && elapsedMin === durationMin;
   if (hasEnd && !isEndUsed) unusedCells.push((end ?? start).cell);
-  if (date.startMin !== null && date.startMin !== start.startMin) unusedCells.push(date.cell);
+  if (date.startMin !== null && date.startMin !== writtenStart.startMin)
+    unusedCells.push(date.cell);
+  // A spreadsheet writes a time without a day as a time in 1899.
+  if (start.day && start.day >= EARLIEST_DAY && start.day !== date.day)
+    unusedCells.push(start.cell);
+  const isMeridiemUsed = startMin !== null && /^[ap][.m]*$/i.test(meridiemCell?.text ?? '');
+  if (meridiemCell && !isMeridiemUsed) unusedCells.push(meridiemCell);
 
-  const offsetCell = findCell(cells, 'utcOffset');
-  const utcOffset = start.utcOffset ?? (offsetCell ? readUtcOffset(offsetCell) : null);
+  const utcOffset = readUtcOffset(start, findCell(cells, 'utcOffset'));
   return {
     ...buildSessionStart(date.day, formatMinuteOfDay(startMin ?? NOON_MIN), utcOffset),
     hasTime: startMin !== null,

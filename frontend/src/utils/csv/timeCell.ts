@@ -6,12 +6,19 @@ import type { ClockTime } from '../dates';
 export interface TimeCell {
   startMin: number | null;
   /** The start has no AM, PM or leading zero, so "6:30" may mean the evening. */
-  mayBeAfternoon: boolean;
+  isStartAmbiguous: boolean;
   /** The end of a range such as "6:30-8pm". */
   endMin: number | null;
+  isEndAmbiguous: boolean;
   /** `±HH:mm`, or `Z` for a time in UTC, which says nothing about the local time. */
   utcOffset: string | null;
   /** The text after the times, such as a duration. */
+  remainder: string;
+}
+
+interface ClockTimeMatch {
+  minuteOfDay: number;
+  isAmbiguous: boolean;
   remainder: string;
 }
 
@@ -20,6 +27,7 @@ export const NOON_MIN = 12 * minutesInHour;
 const TWELVE_HOUR_PATTERN =
   /^(1[0-2]|0?[1-9])(?:[:.]?([0-5]\d)(?::\d\d)?)? ?([ap])(?:\.? ?m)?\b\.?/;
 const TWENTY_FOUR_HOUR_PATTERNS = [
+  /^(2[0-3]|1[3-9]):([0-5]\d) ?pm\b/,
   /^(2[0-3]|[01]?\d|24(?=:00))[:.]([0-5]\d)(?:[:.]\d\d(?:[.,]\d+)?)?(?!\d)/,
   /^(2[0-3]|[01]\d)([0-5]\d)(?!\d)/,
   // "18h30" is a time of day, but "1h30" is a duration.
@@ -29,7 +37,7 @@ const TWENTY_FOUR_HOUR_PATTERNS = [
 ];
 const RANGE_SEPARATOR_PATTERN = /^(?:-|to|until|→) ?/;
 
-function splitClockTime(text: string): { minuteOfDay: number; remainder: string } | null {
+function splitClockTime(text: string): ClockTimeMatch | null {
   for (const pattern of [TWELVE_HOUR_PATTERN, ...TWENTY_FOUR_HOUR_PATTERNS]) {
     const [timeText, hourText, minuteText = '0', meridiem] = pattern.exec(text) ?? [];
     if (timeText === undefined) continue;
@@ -38,6 +46,7 @@ function splitClockTime(text: string): { minuteOfDay: number; remainder: string 
       minuteOfDay: meridiem
         ? (writtenMin % NOON_MIN) + (meridiem === 'p' ? NOON_MIN : 0)
         : writtenMin,
+      isAmbiguous: !meridiem && /^(?:[1-9]|1[01])\b/.test(timeText),
       remainder: text.slice(timeText.length).trim(),
     };
   }
@@ -76,8 +85,9 @@ export function splitTimeCell(text: string): TimeCell {
   if (!start) {
     return {
       startMin: null,
-      mayBeAfternoon: false,
+      isStartAmbiguous: false,
       endMin: null,
+      isEndAmbiguous: false,
       utcOffset: null,
       remainder: text,
     };
@@ -88,10 +98,11 @@ export function splitTimeCell(text: string): TimeCell {
     : null;
   return {
     startMin: start.minuteOfDay,
-    mayBeAfternoon: /^(?:[1-9]|1[01])\b(?![:.\d]* ?[ap])/.test(localText),
+    isStartAmbiguous: start.isAmbiguous,
     endMin: end?.minuteOfDay ?? null,
+    isEndAmbiguous: end?.isAmbiguous ?? false,
     utcOffset,
-    remainder: (end ?? start).remainder.replace(/^[ ,(/-]+|\)$|^(?:h|hrs)$/g, ''),
+    remainder: (end ?? start).remainder.replace(/^[ ,(/-]+|\)$|^(?:h|hrs|uhr)$/g, ''),
   };
 }
 

@@ -1,0 +1,71 @@
+import { parseJournalCsv } from './parseJournalCsv';
+
+const parseRows = (headers, ...rows) =>
+  parseJournalCsv([`Date,${headers}`, ...rows.map((row) => `2025-09-23,${row}`)].join('\n'));
+
+it.each([
+  ['x,,', 'gi', 'class'],
+  ['FALSE,TRUE,FALSE', 'nogi', 'class'],
+  ['0,1,1', 'nogi', 'open_mat'],
+])('reads the check marks %s as %s, %s', (marks, category, sessionType) => {
+  const { entries } = parseRows('Minutes,Gi,No-Gi,Open mat', `60,${marks}`);
+
+  expect(entries).toMatchObject([{ category, sessionType, notes: '' }]);
+});
+
+it('reads No under a lone Gi column as No-Gi', () => {
+  const { entries } = parseRows('Minutes,Gi?', '60,Yes', '60,No');
+
+  expect(entries).toMatchObject([{ category: 'gi' }, { category: 'nogi' }]);
+});
+
+it('does not take the text No-Gi under Gi for a check mark', () => {
+  expect(parseRows('Minutes,Gi', '60,No-Gi').entries).toMatchObject([{ category: 'nogi' }]);
+});
+
+it('keeps a checkbox beside the hours of a category', () => {
+  expect(parseRows('Gi hours,Open mat', '2,1').entries).toMatchObject([
+    { category: 'gi', sessionType: 'open_mat', durationMin: 120 },
+  ]);
+});
+
+it('asks for the category when two are checked', () => {
+  const { questions } = parseRows('Minutes,Gi,No-Gi', '60,x,x');
+
+  expect(questions).toMatchObject([{ option: 'defaultCategory' }]);
+});
+
+it('notes a cell that says more than a check mark', () => {
+  const { entries } = parseRows('Minutes,Gi,No-Gi', '60,2,');
+
+  expect(entries).toMatchObject([{ category: 'gi', notes: 'Gi: 2' }]);
+});
+
+it('does not take a count of classes for a duration', () => {
+  expect(parseRows('Gi,No-Gi', '2,').questions).toMatchObject([{ option: 'defaultDurationMin' }]);
+});
+
+it.each([
+  ['Gi hours,No-Gi (min)', '1,90'],
+  ['Gi,No-Gi', '1,1.5'],
+])('reads one session from each of the columns %s', (headers, durations) => {
+  expect(parseRows(headers, durations).entries).toMatchObject([
+    { category: 'gi', durationMin: 60, notes: '' },
+    { category: 'nogi', durationMin: 90, notes: '' },
+  ]);
+});
+
+it('prefers the hours of a category to a total', () => {
+  const { entries } = parseRows('Gi hours,No-Gi hours,Total hours', '1,0,7');
+
+  expect(entries).toMatchObject([{ durationMin: 60 }]);
+});
+
+it.each([
+  ['Gi hours,No-Gi hours', '0,0'],
+  ['Gi,No-Gi', 'FALSE,FALSE'],
+])('skips a day with nothing under %s', (headers, cells) => {
+  expect(parseRows(headers, cells).skippedRows).toMatchObject([
+    { reason: 'It has a date but no session' },
+  ]);
+});
