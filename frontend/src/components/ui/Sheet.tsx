@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +19,7 @@ export interface SheetVisibilityProps {
 
 interface SheetProps extends SheetVisibilityProps {
   title: string;
-  /** Called after the closing animation. Navigate or open another sheet only from here. */
+  /** Called once the sheet has closed. Navigate or open another sheet only from here. */
   onHidden?(): void;
   /** Fixed above the scrolling content. */
   header?: ReactNode;
@@ -42,12 +42,15 @@ export function Sheet(props: SheetProps): ReactElement {
       isVisible={isVisible}
       aria-label={title}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      // On iOS, onModalHide precedes the native dismissal, during which nothing can be presented.
+      {...(Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden })}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
       useNativeDriver
+      // With the native driver, the content otherwise flashes after the closing animation.
+      hideModalContentWhileAnimating
       statusBarTranslucent
       // On Android the window height can exclude the system bars, which the backdrop must cover.
       deviceHeight={frame.height}
