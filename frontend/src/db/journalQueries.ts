@@ -6,6 +6,7 @@ import type { Category } from '@/constants/journal';
 import { type Day, type DayRange, shiftDay } from '@/utils/dates';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
 import { getMonthSpan, type JournalPage, type MonthTotal } from '@/utils/journal/journalList';
+import { applyChanges } from '@/utils/objects';
 import { listSpellingKeys } from '@/utils/techniques';
 import { normalizeText } from '@/utils/text';
 
@@ -148,6 +149,15 @@ export async function listEntryImageKeys(reader: Reader): Promise<string[]> {
 
 export function saveEntries(transaction: Transaction, entries: JournalEntry[]): Promise<void> {
   return saveRecords(transaction, ENTITIES.journal_entry, entries);
+}
+
+/** Writes only the fields that differ, so that it keeps what sync has changed since `before`. */
+export async function saveEntryChanges(
+  transaction: Transaction,
+  { before, after }: { before: JournalEntry; after: JournalEntry },
+): Promise<void> {
+  const currentEntry = (await findEntry(transaction, before.id)) ?? before;
+  await saveEntries(transaction, [applyChanges(currentEntry, { before, after })]);
 }
 
 export function deleteEntry(transaction: Transaction, id: string): Promise<void> {

@@ -6,6 +6,8 @@ export interface EntryDraft {
   entryId: string;
   /** The entry has never been saved. */
   isNew: boolean;
+  /** What the form held before it was edited. */
+  initialValues: EntryFormValues;
   values: EntryFormValues;
 }
 
@@ -16,6 +18,10 @@ export const useEntryDraftStore = createPersistedStore<{ drafts: EntryDraft[] }>
 
 export function listEntryDrafts(): EntryDraft[] {
   return useEntryDraftStore.getState().drafts;
+}
+
+export function findEntryDraft(entryId: string): EntryDraft | undefined {
+  return listEntryDrafts().find((draft) => draft.entryId === entryId);
 }
 
 function listOtherDrafts(entryId: string): EntryDraft[] {

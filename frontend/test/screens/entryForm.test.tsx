@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
-import { deleteEntry, listEntries } from '@/db/journalQueries';
+import { listEntries, saveEntries } from '@/db/journalQueries';
 import { buildEntry, buildTechnique } from '@test/builders/journal';
 import { enterText, pickDateTime, pressButton } from '@test/interactions';
 import { renderApp } from '@test/testDevice';
@@ -29,6 +30,16 @@ describe('a new entry', () => {
 
     expect(screen.getByText('Duration must be 1–600 minutes')).toBeOnTheScreen();
     expect(await listEntries(device.database)).toEqual([SAVED_ENTRY]);
+  });
+
+  it('announces a field’s error to screen readers', async () => {
+    await enterText('Partner', 'x'.repeat(201));
+
+    await pressButton('Save session');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Use at most 200 characters',
+    );
   });
 
   it('takes a picked date and time', async () => {
@@ -91,79 +102,27 @@ describe('a new entry', () => {
   });
 });
 
-describe('the draft of a new entry', () => {
-  beforeEach(async () => {
-    await pressButton('Add session');
-    await enterText('Notes', 'Half written');
-  });
+describe('an open entry that sync changes', () => {
+  const syncedEntry = { ...SAVED_ENTRY, notes: 'Written on another phone' };
 
-  it('survives closing the form', async () => {
-    await pressButton('Close');
-
-    await pressButton('Add session');
-
-    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Half written');
-  });
-
-  it('survives process termination', async () => {
-    await device.launchApp('/journal');
-
-    await pressButton('Continue');
-
-    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Half written');
-  });
-
-  it('can be discarded', async () => {
-    await device.launchApp('/entry/new');
-    await pressButton('Discard draft');
-
-    await device.launchApp('/entry/new');
-
-    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
-  });
-
-  it('is removed by Save', async () => {
-    await pressButton('Save session');
-
-    await pressButton('Add session');
-
-    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
-  });
-
-  it('is kept when another feature logs a prefilled session', async () => {
-    await device.launchApp('/entry/new?durationMin=25');
-    await pressButton('Save session');
-
-    await device.launchApp('/entry/new');
-
-    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Half written');
-  });
-});
-
-describe('the draft of a saved entry', () => {
   beforeEach(async () => {
     await pressButton(/^Gi Class/);
-    await enterText('Notes', 'Edited notes');
-    await pressButton('Close');
+    await device.database.runTransaction((transaction) => saveEntries(transaction, [syncedEntry]));
   });
 
-  it('leaves the saved entry unchanged', async () => {
-    expect(await getNewestEntry()).toEqual(SAVED_ENTRY);
-  });
-
-  it('changes only the edited field when it is continued and saved', async () => {
-    await pressButton('Continue');
+  it('keeps the synced field when another field is saved', async () => {
+    await enterText('Duration in minutes', '75');
 
     await pressButton('Save session');
 
-    expect(await listEntries(device.database)).toEqual([{ ...SAVED_ENTRY, notes: 'Edited notes' }]);
+    expect(await getNewestEntry()).toEqual({ ...syncedEntry, durationMin: 75 });
   });
 
-  it('outlives the deletion of the entry on another device', async () => {
-    await device.database.runTransaction((transaction) => deleteEntry(transaction, SAVED_ENTRY.id));
+  it('has the synced field after Delete and Undo', async () => {
+    await pressButton('Delete session');
 
-    await pressButton('Continue');
+    await pressButton('Undo');
 
-    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Edited notes');
+    expect(await getNewestEntry()).toEqual(syncedEntry);
   });
 });

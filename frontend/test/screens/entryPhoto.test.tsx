@@ -66,6 +66,23 @@ it('recovers a photo taken while Android had destroyed the app', async () => {
   expect(screen.getByRole('button', { name: 'View photo' })).toBeOnTheScreen();
 });
 
+it('blocks Save until the photo is stored', async () => {
+  imageStore.pickImage.mockReturnValue(new Promise(() => {}));
+
+  await takePhoto();
+
+  expect(screen.getByRole('button', { name: 'Adding photo' })).toBeDisabled();
+});
+
+it('leaves no draft after the picker is cancelled on an unchanged form', async () => {
+  imageStore.pickImage.mockResolvedValue({ status: 'cancelled' });
+  await takePhoto();
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('You have an unsaved session')).not.toBeOnTheScreen();
+});
+
 it('shows a tip when the camera is denied', async () => {
   imageStore.pickImage.mockResolvedValue({ status: 'permission_denied' });
 

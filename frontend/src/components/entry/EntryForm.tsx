@@ -8,6 +8,8 @@ import {
 } from '@/constants/journal';
 import { useEntryForm } from '@/hooks/journal/useEntryForm';
 import type { EntryFormSource } from '@/hooks/journal/useEntryFormSource';
+import { useToday } from '@/hooks/useToday';
+import { formatShortDay } from '@/utils/dateFormat';
 import { buildOptions } from '@/utils/options';
 
 import { NotesField } from './NotesField';
@@ -31,15 +33,17 @@ interface EntryFormProps {
 
 export function EntryForm({ source, onSaved }: EntryFormProps): ReactElement {
   const entryForm = useEntryForm(source, onSaved);
-  const { control } = entryForm.form;
+  const { control, imagePicker } = entryForm;
+  const today = useToday();
+  const draftDay = source.draftValues?.day ?? today;
 
   return (
     <FormBody
       footer={
         <SubmitButton
           control={control}
-          label="Save session"
-          isSaving={entryForm.isSaving}
+          label={imagePicker.isPending ? 'Adding photo' : 'Save session'}
+          isSaving={entryForm.isSaving || imagePicker.isPending}
           hasSaveFailed={entryForm.hasSaveFailed}
           onPress={entryForm.submitEntry}
         />
@@ -49,7 +53,11 @@ export function EntryForm({ source, onSaved }: EntryFormProps): ReactElement {
         <Banner
           icon="create-outline"
           color="highlight"
-          message="Draft restored"
+          message={
+            draftDay === today
+              ? 'Draft restored'
+              : `Draft for ${formatShortDay(draftDay, today)} restored`
+          }
           action={{ label: 'Discard draft', onPress: entryForm.discardDraft }}
         />
       )}
@@ -69,9 +77,10 @@ export function EntryForm({ source, onSaved }: EntryFormProps): ReactElement {
       />
       <DurationField control={control} name="durationMin" />
       <PartnerField control={control} />
-      <NotesField control={control} />
+      {/* The key ends a running dictation, which would write the discarded notes back. */}
+      <NotesField key={String(entryForm.isDraftRestored)} control={control} />
       <TechniquesField control={control} />
-      <PhotoField control={control} onBeforePick={entryForm.saveDraft} />
+      <PhotoField control={control} imagePicker={imagePicker} />
     </FormBody>
   );
 }

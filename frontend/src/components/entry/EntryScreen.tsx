@@ -26,7 +26,7 @@ export function EntryScreen({ target }: { target: EntryFormTarget }): ReactEleme
             icon="trash-outline"
             color="destructive"
             label="Delete session"
-            onPress={() => deleteEntry(savedEntry)}
+            onPress={() => deleteEntry(savedEntry.id)}
           />
         )
       }

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import type { EntryFormControl } from '@/hooks/journal/useEntryForm';
 import { removeDuplicates } from '@/utils/arrays';
@@ -17,6 +18,11 @@ export function TechniquesField({ control }: { control: EntryFormControl }): Rea
     fieldState: { error },
   } = useController({ control, name: 'techniques' });
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerVisible(true);
+  }
 
   function addTechnique(name: string): void {
     const addedTechnique = { name, landedCount: 0, concededCount: 0 };
@@ -39,12 +45,7 @@ export function TechniquesField({ control }: { control: EntryFormControl }): Rea
           onRemove={() => onChange(techniques.filter((item) => item !== technique))}
         />
       ))}
-      <Chip
-        icon="add"
-        label="Add technique"
-        className="self-start"
-        onPress={() => setIsPickerVisible(true)}
-      />
+      <Chip icon="add" label="Add technique" className="self-start" onPress={openPicker} />
       <TechniquePickerSheet
         isVisible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}

@@ -18,11 +18,12 @@ interface BannerProps {
 export function Banner({ icon, message, color = 'warning', action }: BannerProps): ReactElement {
   return (
     <View
+      aria-live="polite"
       className="min-h-11 flex-row items-center gap-2.5 rounded-control pl-3.5 pr-2"
       style={{ backgroundColor: getTint(color) }}
     >
       <Icon name={icon} size={18} color={color} />
-      <Text role="alert" aria-live="polite" variant="caption" className="flex-1 py-2.5">
+      <Text role="alert" variant="caption" className="flex-1 py-2.5">
         {message}
       </Text>
       {action && <TextButton {...action} color={color} />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 
@@ -17,18 +17,22 @@ interface CounterProps {
 
 /** Minus and plus buttons around an integer from 0 to `max`. */
 export function Counter({ label, value, max, onChange, color }: CounterProps): ReactElement {
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <View className="flex-row items-center justify-between">
       <IconButton
         icon="remove"
         label={`Decrease ${label}`}
         disabled={value <= 0}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
       <Text
         role="status"
         aria-label={`${label}: ${value}`}
-        aria-live="polite"
         variant="numberMedium"
         color={value === 0 ? 'secondary' : color}
         className="min-w-8 text-center"
@@ -39,7 +43,7 @@ export function Counter({ label, value, max, onChange, color }: CounterProps): R
         icon="add"
         label={`Increase ${label}`}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

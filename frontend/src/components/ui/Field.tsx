@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from './Text';
 
@@ -10,9 +10,14 @@ interface FieldProps {
 }
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+  // Neither VoiceOver nor TalkBack announces an element because of its `alert` role.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="caption" color="destructive">
+    <Text role="alert" variant="caption" color="destructive">
       {message}
     </Text>
   );

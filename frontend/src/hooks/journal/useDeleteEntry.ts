@@ -1,32 +1,48 @@
-import { deleteEntry, saveEntries } from '@/db/journalQueries';
-import { discardEntryDraft } from '@/store/entryDraftStore';
+import { deleteEntry, findEntry, saveEntries } from '@/db/journalQueries';
+import {
+  discardEntryDraft,
+  type EntryDraft,
+  findEntryDraft,
+  saveEntryDraft,
+} from '@/store/entryDraftStore';
 import { showErrorToast, showToast } from '@/store/toastStore';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
 
 import { useDatabase, useDatabaseMutation } from '../useDatabase';
 
-/** Returns a function that deletes an entry and offers Undo. */
-export function useDeleteEntry(onDeleted: () => void): (entry: JournalEntry) => void {
+/** Returns a function that deletes an entry with its draft, and offers Undo. */
+export function useDeleteEntry(onDeleted: () => void): (entryId: string) => void {
   const database = useDatabase();
 
   // Writes the held copy back, because sync may already have removed the deleted row.
-  function restoreEntry(entry: JournalEntry): void {
-    database
-      .runTransaction((transaction) => saveEntries(transaction, [entry]))
-      .catch(() =>
-        showErrorToast('Couldn’t restore the session', {
-          label: 'Retry',
-          onPress: () => restoreEntry(entry),
-        }),
-      );
+  async function restoreEntry(entry: JournalEntry, draft: EntryDraft | undefined): Promise<void> {
+    try {
+      await database.runTransaction((transaction) => saveEntries(transaction, [entry]));
+      if (draft) saveEntryDraft(draft);
+    } catch {
+      showErrorToast('Couldn’t restore the session', {
+        label: 'Retry',
+        onPress: () => restoreEntry(entry, draft),
+      });
+    }
   }
 
   return useDatabaseMutation(
-    (transaction, entry: JournalEntry) => deleteEntry(transaction, entry.id),
+    async (transaction, entryId: string) => {
+      const entry = await findEntry(transaction, entryId);
+      await deleteEntry(transaction, entryId);
+      return entry;
+    },
     {
-      onSuccess(_result, entry) {
-        discardEntryDraft(entry.id);
-        showToast('Session deleted', { label: 'Undo', onPress: () => restoreEntry(entry) });
+      onSuccess(deletedEntry, entryId) {
+        const draft = findEntryDraft(entryId);
+        discardEntryDraft(entryId);
+        if (deletedEntry) {
+          showToast('Session deleted', {
+            label: 'Undo',
+            onPress: () => restoreEntry(deletedEntry, draft),
+          });
+        }
         onDeleted();
       },
     },

@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { type Control, useForm, type UseFormReturn } from 'react-hook-form';
+import { type Control, useForm } from 'react-hook-form';
 
-import { saveEntries } from '@/db/journalQueries';
+import { saveEntries, saveEntryChanges } from '@/db/journalQueries';
 import { playHaptic } from '@/services/haptics';
-import { discardEntryDraft, saveEntryDraft } from '@/store/entryDraftStore';
+import { discardEntryDraft } from '@/store/entryDraftStore';
 import { showToast } from '@/store/toastStore';
 import {
   convertFormValuesToEntry,
@@ -13,34 +12,37 @@ import {
   type ValidEntryFormValues,
 } from '@/utils/journal/entryForm';
 
+import { useEntryDraft } from './useEntryDraft';
 import type { EntryFormSource } from './useEntryFormSource';
+import { type ImagePicker, useImagePicker } from './useImagePicker';
 import { useDatabaseMutation } from '../useDatabase';
 
 export type EntryFormControl = Control<EntryFormValues, unknown, ValidEntryFormValues>;
 
 interface EntryForm {
-  form: UseFormReturn<EntryFormValues, unknown, ValidEntryFormValues>;
+  control: EntryFormControl;
+  imagePicker: ImagePicker;
   isDraftRestored: boolean;
   isSaving: boolean;
   hasSaveFailed: boolean;
-  /** Saves the draft even if nothing has changed. */
-  saveDraft(): void;
   discardDraft(): void;
   submitEntry(): void;
 }
 
-/** Holds the entry form and keeps every change in a draft until the entry is saved. */
 export function useEntryForm(source: EntryFormSource, onSaved: () => void): EntryForm {
-  const { entryId, savedEntry, initialValues, draft } = source;
-  const [isDraftRestored, setIsDraftRestored] = useState(draft !== undefined);
+  const { entryId, savedEntry, initialValues, draftValues } = source;
   const form = useForm<EntryFormValues, unknown, ValidEntryFormValues>({
     resolver: zodResolver(entryFormSchema),
-    defaultValues: draft?.values ?? initialValues,
+    defaultValues: draftValues ?? initialValues,
   });
 
   const saveMutation = useDatabaseMutation(
-    (transaction, values: ValidEntryFormValues) =>
-      saveEntries(transaction, [convertFormValuesToEntry(entryId, values, savedEntry?.startedAt)]),
+    (transaction, values: ValidEntryFormValues) => {
+      const entry = convertFormValuesToEntry(entryId, values, savedEntry?.startedAt);
+      return savedEntry
+        ? saveEntryChanges(transaction, { before: savedEntry, after: entry })
+        : saveEntries(transaction, [entry]);
+    },
     {
       onSuccess() {
         discardEntryDraft(entryId);
@@ -50,33 +52,21 @@ export function useEntryForm(source: EntryFormSource, onSaved: () => void): Entr
       },
     },
   );
-
-  function saveDraft(): void {
-    saveEntryDraft({ entryId, isNew: savedEntry === null, values: form.getValues() });
-  }
-
-  const updateDraft = useEffectEvent(() => {
-    const isUnchanged = JSON.stringify(form.getValues()) === JSON.stringify(initialValues);
-    if (isUnchanged || saveMutation.isSuccess) discardEntryDraft(entryId);
-    else saveDraft();
+  const draft = useEntryDraft(form, source, saveMutation.isSuccess);
+  const imagePicker = useImagePicker({
+    // Android can end the process while the picker is open. Startup adds the photo to this draft.
+    onOpen: draft.saveDraft,
+    onPicked: (imageKey) => form.setValue('imageKey', imageKey),
+    onClose: draft.updateDraft,
   });
 
-  useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: () => updateDraft() }),
-    [form],
-  );
-
   return {
-    form,
-    isDraftRestored,
+    control: form.control,
+    imagePicker,
+    isDraftRestored: draft.isDraftRestored,
     isSaving: saveMutation.isPending,
     hasSaveFailed: saveMutation.isError,
-    saveDraft,
-    discardDraft() {
-      form.reset(initialValues);
-      discardEntryDraft(entryId);
-      setIsDraftRestored(false);
-    },
+    discardDraft: draft.discardDraft,
     submitEntry: form.handleSubmit((values) => saveMutation.mutate(values)),
   };
 }

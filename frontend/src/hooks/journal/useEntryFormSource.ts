@@ -4,11 +4,12 @@ import { useId } from 'react';
 
 import type { Reader } from '@/db/database';
 import { findEntry, findTemplateEntry } from '@/db/journalQueries';
-import { type EntryDraft, listEntryDrafts } from '@/store/entryDraftStore';
+import { type EntryDraft, findEntryDraft, listEntryDrafts } from '@/store/entryDraftStore';
 import { getLocalDay } from '@/utils/dates';
 import { buildNewEntryValues, type EntryPrefill } from '@/utils/journal/entryDefaults';
 import { convertEntryToFormValues, type EntryFormValues } from '@/utils/journal/entryForm';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
+import { applyChanges } from '@/utils/objects';
 
 import { useDatabaseQuery } from '../useDatabase';
 
@@ -17,16 +18,15 @@ export interface EntryFormSource {
   entryId: string;
   savedEntry: JournalEntry | null;
   initialValues: EntryFormValues;
-  draft: EntryDraft | undefined;
+  draftValues: EntryFormValues | undefined;
 }
 
 export type EntryFormTarget = { entryId: string } | { prefill: EntryPrefill };
 
-function findDraft(target: EntryFormTarget): EntryDraft | undefined {
-  const drafts = listEntryDrafts();
-  if ('entryId' in target) return drafts.find(({ entryId }) => entryId === target.entryId);
+function findNewEntryDraft(prefill: EntryPrefill): EntryDraft | undefined {
   // A prefilled entry is another session, so it leaves an unfinished draft for later.
-  return Object.keys(target.prefill).length > 0 ? undefined : drafts.find(({ isNew }) => isNew);
+  if (Object.keys(prefill).length > 0) return undefined;
+  return listEntryDrafts().find(({ isNew }) => isNew);
 }
 
 async function loadNewEntrySource(
@@ -40,19 +40,24 @@ async function loadNewEntrySource(
     entryId: draft?.entryId ?? randomUUID(),
     savedEntry: null,
     initialValues: { ...buildNewEntryValues(template, now), ...prefill },
-    draft,
+    draftValues: draft?.values,
   };
 }
 
 async function loadSavedEntrySource(
   reader: Reader,
   entryId: string,
-  draft: EntryDraft | undefined,
 ): Promise<EntryFormSource | null> {
+  const draft = findEntryDraft(entryId);
   const savedEntry = await findEntry(reader, entryId);
   // A draft outlives an entry that another device has deleted.
   if (!savedEntry) return draft ? loadNewEntrySource(reader, {}, draft) : null;
-  return { entryId, savedEntry, initialValues: convertEntryToFormValues(savedEntry), draft };
+
+  const initialValues = convertEntryToFormValues(savedEntry);
+  // Sync may have changed the entry since the draft was written.
+  const draftValues =
+    draft && applyChanges(initialValues, { before: draft.initialValues, after: draft.values });
+  return { entryId, savedEntry, initialValues, draftValues };
 }
 
 /** Loads once per mount, so that no later write resets the form. Null means no such entry. */
@@ -64,7 +69,7 @@ export function useEntryFormSource(
     tables: [],
     queryFn: (reader) =>
       'entryId' in target
-        ? loadSavedEntrySource(reader, target.entryId, findDraft(target))
-        : loadNewEntrySource(reader, target.prefill, findDraft(target)),
+        ? loadSavedEntrySource(reader, target.entryId)
+        : loadNewEntrySource(reader, target.prefill, findNewEntryDraft(target.prefill)),
   });
 }
