@@ -24,6 +24,12 @@ it('acceptance 1: a new entry replaces the empty state', async () => {
   expect(listEntryLabels()).toEqual([expect.stringMatching(/^No-Gi Class, 60 minutes.*Sam$/)]);
 });
 
+it('hides the week card and the filters of an empty journal', async () => {
+  await renderJournal([]);
+
+  expect(screen.queryByText(/^(This week|Wrestling)$/)).not.toBeOnTheScreen();
+});
+
 it('logs a regular class in two taps', async () => {
   await renderJournal([
     buildEntryOnDay('2027-01-01', { category: 'wrestling', durationMin: 75 }),
@@ -124,6 +130,16 @@ it('deletes an entry', async () => {
   await pressButton('Delete session');
 
   expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
+});
+
+it('keeps a press on Undo when the toast’s swipe gesture asks for the touch', async () => {
+  await renderJournal([buildEntry()]);
+  await pressButton(/^Gi Class/);
+  await pressButton('Delete session');
+
+  const undoButton = screen.getByRole('button', { name: 'Undo' });
+
+  expect(undoButton.props.onResponderTerminationRequest()).toBe(false);
 });
 
 it('undoes a deletion even after sync has removed the row', async () => {

@@ -43,6 +43,12 @@ it('compares with the previous range', async () => {
   expect(screen.getByLabelText('Sessions: 2, +1 vs previous')).toBeOnTheScreen();
 });
 
+it('shows whole hours from 1,000 on', async () => {
+  await renderStats(Array.from({ length: 101 }, () => buildEntry({ durationMin: 595 })));
+
+  expect(screen.getByLabelText('Total time: 1,001 h')).toBeOnTheScreen();
+});
+
 it('draws a bar for an empty week', async () => {
   await renderStats([buildEntry()]);
 

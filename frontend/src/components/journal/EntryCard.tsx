@@ -49,12 +49,12 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: JournalEntr
           <Text variant="numberMedium">{day.slice(-2)}</Text>
         </View>
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text variant="heading">{typeLabel}</Text>
-            <Badge label={categoryLabel} color={CATEGORY_COLORS[entry.category]} />
-            <Text variant="number" className="ml-auto">
-              {entry.durationMin}m
-            </Text>
+          <View className="flex-row gap-2">
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+              <Text variant="heading">{typeLabel}</Text>
+              <Badge label={categoryLabel} color={CATEGORY_COLORS[entry.category]} />
+            </View>
+            <Text variant="number">{entry.durationMin}m</Text>
           </View>
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {entry.partner ? `${timeText} · ${entry.partner}` : timeText}

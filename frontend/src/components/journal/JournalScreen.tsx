@@ -3,6 +3,7 @@ import { type ReactElement, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { CATEGORIES, type Category, CATEGORY_LABELS } from '@/constants/journal';
+import { useIsJournalEmpty } from '@/hooks/journal/useIsJournalEmpty';
 import { useToday } from '@/hooks/useToday';
 import { formatDay } from '@/utils/dateFormat';
 import { buildOptions, prependAllOption } from '@/utils/options';
@@ -26,6 +27,7 @@ export function JournalScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<Category | null>(null);
   const searchQuery = useDeferredValue(searchText.trim());
+  const isJournalEmpty = useIsJournalEmpty();
 
   function toggleSearch(): void {
     setIsSearchOpen(!isSearchOpen);
@@ -65,14 +67,16 @@ export function JournalScreen(): ReactElement {
         header={
           <View className="gap-2.5 pb-2.5">
             <DraftBanner />
-            {!isSearchOpen && <WeekCard />}
-            <ChoiceChips
-              label="Filter by category"
-              layout="scroll"
-              options={CATEGORY_OPTIONS}
-              value={category}
-              onChange={setCategory}
-            />
+            {!isJournalEmpty && !isSearchOpen && <WeekCard />}
+            {!isJournalEmpty && (
+              <ChoiceChips
+                label="Filter by category"
+                layout="scroll"
+                options={CATEGORY_OPTIONS}
+                value={category}
+                onChange={setCategory}
+              />
+            )}
           </View>
         }
         emptyState={

@@ -19,6 +19,11 @@ const TILES = [
 // Longer values do not fit a tile at the large size on a 320 px screen.
 const MAX_LARGE_VALUE_LENGTH = 6;
 
+/** Drops the decimal of a four-digit value, which would not fit a tile at any size. */
+function formatTileValue(value: number): string {
+  return formatNumber(value < 1000 ? value : Math.floor(value));
+}
+
 export function MetricTiles({ stats }: { stats: RangeStats }): ReactElement {
   const dayCount = countDays(stats.range);
   const metrics = calculateSessionMetrics(stats.total, dayCount);
@@ -28,7 +33,7 @@ export function MetricTiles({ stats }: { stats: RangeStats }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2.5">
       {TILES.map(({ metric, label, unitSuffix, color }) => {
-        const valueText = formatNumber(metrics[metric]) + unitSuffix;
+        const valueText = formatTileValue(metrics[metric]) + unitSuffix;
         // A range without sessions has no average to compare with.
         const isComparable =
           previousMetrics && (metric !== 'averageMin' || previousMetrics.sessionCount > 0);

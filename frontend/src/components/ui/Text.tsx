@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, COLORS } from '@/constants/theme';
@@ -46,10 +46,12 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  // On a phone, NativeWind renders an element twice whenever its `style` changes identity.
+  const textStyle = useMemo(() => [{ color: COLORS[color] }, style], [color, style]);
   return (
     <NativeText
       className={`${VARIANTS[variant].className} ${className}`}
-      style={[{ color: COLORS[color] }, style]}
+      style={textStyle}
       maxFontSizeMultiplier={VARIANTS[variant].maxScale}
       {...props}
     />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 
@@ -10,14 +10,20 @@ export interface Action {
   onPress(): void;
 }
 
-interface TextButtonProps extends Action {
+interface TextButtonProps extends Action, Pick<PressableProps, 'cancelable'> {
   color?: ColorName;
 }
 
-export function TextButton({ label, onPress, color = 'brand' }: TextButtonProps): ReactElement {
+export function TextButton({
+  label,
+  onPress,
+  color = 'brand',
+  cancelable,
+}: TextButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
+      cancelable={cancelable}
       onPress={() => onPress()}
       className="min-h-11 min-w-11 items-center justify-center px-2 active:opacity-50"
     >

@@ -30,6 +30,8 @@ function renderToast({ isVisible, props }: ToastConfigParams<ToastContent>): Rea
       {action && (
         <TextButton
           label={action.label}
+          // The toast's pan responder would cancel a press that moves by more than 2 px.
+          cancelable={false}
           onPress={() => {
             Toast.hide();
             action.onPress();
@@ -62,7 +64,7 @@ export function ToastPresenter(): null {
   useEffect(() => {
     if (!toast) return;
     const visibilityTime = toast.isError || toast.action ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS;
-    Toast.show({ props: toast, visibilityTime });
+    Toast.show({ props: toast, visibilityTime, swipeable: !toast.action });
     AccessibilityInfo.announceForAccessibility(toast.message);
     useToastStore.setState({ pendingToast: null });
   }, [toast]);
