@@ -27,6 +27,7 @@ export class FakeAudioPlayer {
 
   replace(source) {
     this.source = source;
+    this.currentTime = 0;
     this.phone.scheduleTask(LOAD_DELAY_MS, () => {
       this.isLoaded = true;
       this.updatePlayback();

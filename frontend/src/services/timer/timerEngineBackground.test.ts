@@ -51,6 +51,16 @@ describe.each(['android', 'ios'])('a locked %s phone', (platform) => {
     expect(Math.max(...delaysMs)).toBeLessThanOrEqual(250);
   });
 
+  it('rings a bell again after its player failed', async () => {
+    const phone = await startLockedRun(platform);
+    await phone.advanceTime(1);
+
+    phone.players.find(({ source }) => source === 'start').failPlayback();
+    await phone.advanceTime(30);
+
+    expect(listRungBells(phone)).toEqual(ALL_BELLS);
+  });
+
   it('keeps the music playing', async () => {
     const phone = await startLockedRun(platform);
 

@@ -1,8 +1,9 @@
-import { type AudioMode, type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { type AudioMode, type AudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import { BELL_SOUNDS } from '@/constants/bellSounds';
 import type { BellType } from '@/constants/timer';
 
+import { type BellPlayer, createBellPlayer } from './bellPlayer';
 import { createLockScreenControls } from './lockScreenControls';
 import { createMuteMonitor } from './muteMonitor';
 import { createLoopPlayer, createSilentLoop } from './silentLoop';
@@ -15,15 +16,13 @@ const AUDIO_MODE: Partial<AudioMode> = {
   interruptionMode: 'mixWithOthers',
 };
 
-type Players = Record<BellType | 'loop', AudioPlayer>;
+type Players = Record<BellType, BellPlayer> & { loop: AudioPlayer };
 
 function createPlayers(): Players {
-  const createBellPlayer = (bellType: BellType): AudioPlayer =>
-    createAudioPlayer(BELL_SOUNDS[bellType], { keepAudioSessionActive: true });
   return {
-    start: createBellPlayer('start'),
-    warning: createBellPlayer('warning'),
-    end: createBellPlayer('end'),
+    start: createBellPlayer(BELL_SOUNDS.start),
+    warning: createBellPlayer(BELL_SOUNDS.warning),
+    end: createBellPlayer(BELL_SOUNDS.end),
     loop: createLoopPlayer(),
   };
 }
@@ -67,11 +66,8 @@ export function createTimerAudio(): TimerAudio {
     },
 
     async playBell(bellType) {
-      const player = getPlayers()[bellType];
       await applyAudioModeOnce();
-      // A player stays at the end of its sound. Without zero tolerances, iOS may seek anywhere.
-      if (player.currentTime > 0) await player.seekTo(0, 0, 0);
-      player.play();
+      await getPlayers()[bellType].playFromStart();
     },
 
     subscribeToMuteState: createMuteMonitor(),
