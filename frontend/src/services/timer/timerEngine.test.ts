@@ -130,6 +130,19 @@ describe('after process termination', () => {
     expect(getTimerState()).toMatchObject({ status: 'paused', round: 1, periodRemainingSec: 9 });
   });
 
+  it('rings the bell of a skip during a pause on Resume', async () => {
+    const terminatedEngine = await runForOneSecond();
+    terminatedEngine.pauseRun();
+    terminatedEngine.skipPeriod();
+    const { phone, engine } = await launchTimerPhone('android', 600);
+    engine.restoreRun();
+
+    engine.resumeRun();
+    await phone.advanceTime(1);
+
+    expect(listRungBells(phone)).toEqual(['600 end']);
+  });
+
   it('finishes a run that ended meanwhile without creating a player', async () => {
     await runForOneSecond();
 

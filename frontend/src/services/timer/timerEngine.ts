@@ -140,7 +140,8 @@ export function createTimerEngine(audio: TimerAudio): TimerEngine {
     },
     restoreRun() {
       const run = getRun();
-      if (run && !session) bellCursorMs = getRunOffsetMs(run, Date.now());
+      // The bell at exactly this offset is still due: a skip during a pause has not rung it yet.
+      if (run && !session) bellCursorMs = getRunOffsetMs(run, Date.now()) - 1;
       advanceTimer();
     },
     pauseRun,

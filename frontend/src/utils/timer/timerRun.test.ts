@@ -11,7 +11,7 @@ import {
 
 const run = createRun('Sparring', buildTimerSettings(), 0);
 
-it('stands still during a pause', () => {
+it('keeps its offset during a pause', () => {
   expect(getRunOffsetMs(applyPause(run, 4200), 60_000)).toBe(4200);
 });
 
