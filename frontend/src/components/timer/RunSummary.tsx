@@ -4,8 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 import { formatSeconds } from '@/utils/numberFormat';
-import { summarizeRun } from '@/utils/timer/runSummary';
-import { formatSettings } from '@/utils/timer/timerFormat';
+import { formatFinishedRun, summarizeRun } from '@/utils/timer/runSummary';
 import type { TimerRun } from '@/utils/timer/timerRun';
 
 import { Button } from '../ui/Button';
@@ -55,7 +54,7 @@ export function RunSummary({ run, onLogSession, onClose }: RunSummaryProps): Rea
             Time!
           </Text>
           <Text color="secondary" className="text-center">
-            {formatSettings(run.settings)}
+            {formatFinishedRun(run)}
           </Text>
         </View>
         <View className="flex-row gap-2.5">

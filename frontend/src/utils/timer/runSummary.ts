@@ -7,9 +7,11 @@ import { calculateTotalSec } from './timerPosition';
 import type { TimerRun } from './timerRun';
 import { getLocalDay, getLocalTime } from '../dates';
 import type { EntryPrefill } from '../journal/entryDefaults';
+import { formatSeconds } from '../numberFormat';
 
 interface RunSummary {
   workSec: number;
+  skippedWorkSec: number;
   totalSec: number;
 }
 
@@ -19,8 +21,17 @@ export function summarizeRun({ settings, skippedWorkMs, skippedRestMs }: TimerRu
   const skippedRestSec = Math.round(skippedRestMs / millisecondsInSecond);
   return {
     workSec: settings.rounds * settings.workSec - skippedWorkSec,
+    skippedWorkSec,
     totalSec: calculateTotalSec(settings) - skippedWorkSec - skippedRestSec,
   };
+}
+
+/** "5 rounds of 5:00, 1:00 rest", followed by "(10:00 of work skipped)" if that applies. */
+export function formatFinishedRun(run: TimerRun): string {
+  const { skippedWorkSec } = summarizeRun(run);
+  const settingsText = formatSettings(run.settings);
+  if (skippedWorkSec === 0) return settingsText;
+  return `${settingsText} (${formatSeconds(skippedWorkSec)} of work skipped)`;
 }
 
 /** Returns the journal entry for a finished run, with a duration that the journal accepts. */
@@ -32,6 +43,6 @@ export function buildRunEntryPrefill(run: TimerRun): EntryPrefill {
     time: getLocalTime(startedAt),
     sessionType: 'roll',
     durationMin: String(Math.min(Math.max(durationMin, MIN_DURATION_MIN), MAX_DURATION_MIN)),
-    notes: `${run.name}: ${formatSettings(run.settings)}.`,
+    notes: `${run.name}: ${formatFinishedRun(run)}.`,
   };
 }
