@@ -133,7 +133,7 @@ test.describe('at 320 × 568', () => {
     await pressButton(page, 'Minimise timer');
     await expectAccessibleScreen(page);
 
-    await pressButton(page, 'Back to the rounds');
+    await pressButton(page, /^Open timer/);
     await page.clock.fastForward('29:00');
     await page.getByRole('heading', { name: 'Time!' }).waitFor();
     await expectAccessibleScreen(page);

@@ -112,6 +112,26 @@ it('leads to the setup when no timer is running', async () => {
   expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });
 
+describe('on the setup screen', () => {
+  it('offers no second Start', async () => {
+    await startDefaultRun();
+
+    await pressButton('Minimise timer');
+
+    expect(screen.getByText(/Changes apply to the next one/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
+  });
+
+  it('keeps the settings of the run when a setting changes', async () => {
+    await startDefaultRun();
+    await pressButton('Minimise timer');
+
+    await pressButton('Increase rounds');
+
+    expect(screen.getByText('Round 1/5')).toBeOnTheScreen();
+  });
+});
+
 describe('on another tab', () => {
   async function openJournalDuringRun() {
     await startDefaultRun();

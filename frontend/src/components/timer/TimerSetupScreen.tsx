@@ -18,6 +18,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FormBody } from '../ui/FormBody';
 import { TabScreen } from '../ui/Screen';
+import { Text } from '../ui/Text';
 
 function openRunScreen(): void {
   Keyboard.dismiss();
@@ -44,7 +45,9 @@ export function TimerSetupScreen(): ReactElement {
       <FormBody
         footer={
           runStatus === 'running' || runStatus === 'paused' ? (
-            <Button label="Back to the rounds" icon="stopwatch" onPress={openRunScreen} />
+            <Text variant="caption" color="secondary" className="text-center">
+              A timer is on. Changes apply to the next one.
+            </Text>
           ) : (
             <Button label="Start" icon="play" onPress={setup.startRun} />
           )
