@@ -55,6 +55,12 @@ it.each([
   ]);
 });
 
+it('does not take the total below check marks for a duration', () => {
+  const { questions } = parseJournalCsv('Date,Gi,No-Gi\n2025-09-23,x,\nTotal,45,30');
+
+  expect(questions).toMatchObject([{ option: 'defaultDurationMin' }]);
+});
+
 it('prefers the hours of a category to a total', () => {
   const { entries } = parseRows('Gi hours,No-Gi hours,Total hours', '1,0,7');
 

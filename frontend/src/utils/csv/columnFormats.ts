@@ -1,7 +1,7 @@
 import { splitIntoChunks } from '../arrays';
 import { type Column, findColumnIndex } from './columns';
 import type { RowContext } from './csvOptions';
-import type { CsvTable } from './csvTable';
+import { type CsvTable, hasDate } from './csvTable';
 import { type DateCell, inferDateOrders, splitDateCell } from './dateCell';
 import { inferDurationUnit, isLikelyDuration } from './durationCell';
 import { splitTimeCell } from './timeCell';
@@ -58,15 +58,20 @@ function resolveCategoryColumns(table: CsvTable): Column[] {
   const hasOtherDuration = columns.some(
     ({ role, header }) => role === 'endTime' || (role === 'duration' && !/^total/i.test(header)),
   );
+  if (hasOtherDuration || findColumnIndex(columns, 'checkbox') === -1) return columns;
+
+  // The total below a column of check marks is a number, but no duration.
+  const datedRows = table.rows.filter(({ cellTexts }) => hasDate(cellTexts, columns));
+  const listTexts = (index: number): string[] =>
+    listColumnTexts({ ...table, rows: datedRows }, index);
   const hasUnitHeader = columns.some(({ role, unit }) => role === 'checkbox' && unit);
   const hasDurationCell = columns.some(
-    ({ role }, index) =>
-      role === 'checkbox' && listColumnTexts(table, index).some(isDurationRatherThanCount),
+    ({ role }, index) => role === 'checkbox' && listTexts(index).some(isDurationRatherThanCount),
   );
-  if (hasOtherDuration || !(hasUnitHeader || hasDurationCell)) return columns;
+  if (!hasUnitHeader && !hasDurationCell) return columns;
 
   const holdsDurations = ({ unit }: Column, index: number): boolean =>
-    hasUnitHeader ? unit !== undefined : listColumnTexts(table, index).some(isLikelyDuration);
+    hasUnitHeader ? unit !== undefined : listTexts(index).some(isLikelyDuration);
   return columns.map((column, index) => {
     if (column.role === 'checkbox' && holdsDurations(column, index)) {
       return { ...column, role: 'categoryDuration' };

@@ -48,7 +48,7 @@ function cleanCell(rawText: string): string {
   return rawText === ' ""' ? '' : unescapeFormula(rawText.trim());
 }
 
-function hasDate(cellTexts: string[], columns: Column[]): boolean {
+export function hasDate(cellTexts: string[], columns: Column[]): boolean {
   return splitDateCell(cellTexts[findColumnIndex(columns, 'date')] ?? '') !== null;
 }
 
