@@ -104,11 +104,21 @@ test('a swipe closes the row that was open before', async ({ page }) => {
   await expect(getButton(page, 'Unpin')).toBeHidden();
 });
 
+test('a menu closes the row that was open before', async ({ page }) => {
+  await page.goto('/playlists?sample');
+  await swipeRow(page, 'Half guard');
+  await expect(page.getByText('Unpin')).toBeVisible();
+
+  await getMenuButton(page, 'Armbars').click();
+
+  await expect(page.getByText('Unpin')).toBeHidden();
+});
+
 test('a tap on a drag handle leaves the list usable', async ({ page }) => {
   await page.goto('/playlists?sample');
 
   await page.getByTestId('drag-handle').first().click();
-  await getButton(page, 'Armbars, Submission').click();
+  await getButton(page, 'Armbars, 3 videos').click();
 
   await expect(page.getByRole('heading', { name: 'Armbars' })).toBeVisible();
 });

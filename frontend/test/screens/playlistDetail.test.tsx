@@ -73,6 +73,18 @@ it('saves a note from the video screen', async () => {
   expect(screen.getByText('Head low')).toBeOnTheScreen();
 });
 
+it('keeps an unsaved note when its sheet is closed and opened again', async () => {
+  await renderPlaylist();
+  await pressButton(/^Watch Knee cut basics/);
+  await pressButton(/^Note and start time/);
+  await enterText('Note', 'Head low');
+
+  await pressButton('Close');
+  await pressButton(/^Note and start time/);
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Head low');
+});
+
 it('continues with the next video at its start time', async () => {
   await renderPlaylist();
   await pressButton(/^Watch Knee cut basics/);

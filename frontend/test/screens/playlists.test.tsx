@@ -10,7 +10,7 @@ const renderPlaylists = (playlist, url = '/playlists') =>
   renderFeedApp(url, { records: { playlist } });
 const listRowLabels = () =>
   screen
-    .queryAllByRole('button', { name: /\d+ videos?$/ })
+    .queryAllByRole('button', { name: /, \d+ videos?/ })
     .map(({ props }) => props.accessibilityLabel);
 
 async function selectMenuAction(playlistName, actionLabel) {
@@ -78,7 +78,7 @@ it('changes the name and the category', async () => {
   fireEvent.press(screen.getAllByRole('radio', { name: 'Position' }).at(-1));
   await pressButton('Save playlist');
 
-  expect(listRowLabels()).toEqual(['Half guard, Position · 0 videos']);
+  expect(listRowLabels()).toEqual(['Half guard, 0 videos · Position']);
 });
 
 it('keeps a playlist whose deletion is cancelled', async () => {
@@ -98,7 +98,7 @@ it('filters by gameplan category', async () => {
 
   await selectOption('Position');
 
-  expect(listRowLabels()).toEqual(['Guard, Position · 0 videos']);
+  expect(listRowLabels()).toEqual(['Guard, 0 videos · Position']);
 });
 
 it('keeps a dropped order after a restart', async () => {
@@ -149,6 +149,20 @@ describe('the bookmark on a feed card', () => {
     await toggleCheckbox('Guard');
 
     expect(screen.getByRole('checkbox', { name: 'Guard' })).toHaveTextContent(/0 videos/);
+  });
+
+  it('keeps the note and start time when a playlist is unchecked and checked again', async () => {
+    const item = buildPlaylistItem({ note: 'Head low', startSec: 150 });
+    const { launchApp } = await renderFeedApp('/', {
+      records: { playlist: [buildPlaylist()], playlist_item: [item] },
+    });
+    await pressButton('Change playlists: Knee cut basics');
+
+    await toggleCheckbox('Guard');
+    await toggleCheckbox('Guard');
+
+    await launchApp('/playlists/guard');
+    expect(screen.getByRole('button', { name: /From 2:30, Head low$/ })).toBeOnTheScreen();
   });
 
   it('finds a playlist in a long list by name', async () => {

@@ -50,6 +50,13 @@ function ItemNoteForm({
         />
       }
     >
+      <TextField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="The detail you want to remember"
+        multiline
+      />
       <View className="flex-row gap-2.5">
         {TIME_FIELDS.map((field) => (
           <View key={field.name} className="flex-1">
@@ -64,13 +71,6 @@ function ItemNoteForm({
           </View>
         ))}
       </View>
-      <TextField
-        control={control}
-        name="note"
-        label="Note"
-        placeholder="The detail you want to remember"
-        multiline
-      />
     </Sheet>
   );
 }
@@ -83,6 +83,7 @@ export function ItemNoteSheet({
   if (!sheet.target) return null;
   return (
     <ItemNoteForm
+      // Resets the form for another or a changed target. The same one keeps its unsaved text.
       key={JSON.stringify(sheet.target)}
       item={sheet.target}
       isVisible={sheet.isVisible}

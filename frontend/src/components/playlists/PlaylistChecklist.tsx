@@ -1,15 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { addVideoToPlaylist } from '@/db/playlistItemQueries';
-import { usePlaylistIdsWithVideo, usePlaylistSummaries } from '@/hooks/playlists/usePlaylists';
-import { useRemovePlaylistItem } from '@/hooks/playlists/useRemovePlaylistItem';
-import { useDatabaseMutation } from '@/hooks/useDatabase';
+import { usePlaylistMembership } from '@/hooks/playlists/usePlaylistMembership';
+import { usePlaylistSummaries } from '@/hooks/playlists/usePlaylists';
 import { playHaptic } from '@/services/haptics';
-import {
-  buildPlaylistItemId,
-  type PlaylistSummary,
-  type VideoSnapshot,
-} from '@/utils/playlists/playlist';
+import type { PlaylistSummary, VideoSnapshot } from '@/utils/playlists/playlist';
 import { formatPlaylistSubtitle } from '@/utils/playlists/playlistFormat';
 import { matchesSearch } from '@/utils/text';
 
@@ -27,14 +21,12 @@ const ROWS_PER_BATCH = 15;
 /** A checkbox for each playlist. A change is saved at once. */
 export function PlaylistChecklist({ video }: { video: VideoSnapshot }): ReactElement {
   const query = usePlaylistSummaries();
-  const checkedIds = usePlaylistIdsWithVideo(video.id).data ?? [];
-  const addVideo = useDatabaseMutation(addVideoToPlaylist).mutate;
-  const removeItem = useRemovePlaylistItem();
+  const { playlistIds, togglePlaylist } = usePlaylistMembership(video);
   const [searchText, setSearchText] = useState('');
   const [rowLimit, setRowLimit] = useState(ROWS_PER_BATCH);
 
   function renderRow(playlist: PlaylistSummary): ReactElement {
-    const isChecked = checkedIds.includes(playlist.id);
+    const isChecked = playlistIds.includes(playlist.id);
     return (
       <ListRow
         key={playlist.id}
@@ -53,8 +45,7 @@ export function PlaylistChecklist({ video }: { video: VideoSnapshot }): ReactEle
         }
         onPress={() => {
           playHaptic('press');
-          if (isChecked) removeItem(buildPlaylistItemId(playlist.id, video.id));
-          else addVideo({ playlistId: playlist.id, video });
+          togglePlaylist(playlist.id);
         }}
       />
     );

@@ -104,6 +104,7 @@ export function PlaylistFormSheet({ sheet, video }: PlaylistFormSheetProps): Rea
   if (!sheet.target) return null;
   return (
     <PlaylistForm
+      // Resets the form for another or a changed target. The same one keeps its unsaved text.
       key={JSON.stringify(sheet.target)}
       draft={sheet.target}
       video={video}

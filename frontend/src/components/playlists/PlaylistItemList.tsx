@@ -23,7 +23,7 @@ export function PlaylistItemList({ playlist, items }: PlaylistDetail): ReactElem
   const openNoteSheet = noteSheet.openSheet;
 
   const listActions = useCallback(
-    (item: PlaylistItem, noteLabel: string): RowAction[] => [
+    (item: PlaylistItem, noteLabel = 'Note'): RowAction[] => [
       { label: noteLabel, icon: 'pencil', onPress: () => openNoteSheet(item) },
       {
         label: 'Remove',
@@ -40,9 +40,9 @@ export function PlaylistItemList({ playlist, items }: PlaylistDetail): ReactElem
     (item: PlaylistItem, controls: RowControls) => (
       <PlaylistItemRow
         {...controls}
-        item={item}
-        swipeActions={listActions(item, 'Note')}
-        onOpenMenu={() => openMenu(item)}
+        row={item}
+        listSwipeActions={listActions}
+        onOpenMenu={openMenu}
       />
     ),
     [listActions, openMenu],

@@ -1,26 +1,22 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useIsVideoUnavailable } from '@/store/unavailableVideoStore';
 import { formatSeconds } from '@/utils/numberFormat';
 import type { PlaylistItem } from '@/utils/playlists/playlist';
 
-import type { RowControls } from './ReorderableList';
 import { ReorderableRow } from './ReorderableRow';
-import type { RowAction } from './SwipeActions';
+import { areRowPropsEqual, type RowProps } from './rowProps';
 import { VideoThumbnail } from '../feed/VideoThumbnail';
 import { VideoByline } from '../feed/YouTubeAttribution';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 
-interface PlaylistItemRowProps extends RowControls {
-  item: PlaylistItem;
-  swipeActions: RowAction[];
-  onOpenMenu(): void;
-}
-
-export function PlaylistItemRow({ item, ...props }: PlaylistItemRowProps): ReactElement {
+export const PlaylistItemRow = memo(function PlaylistItemRow(
+  props: RowProps<PlaylistItem>,
+): ReactElement {
+  const item = props.row;
   const { playlistId, videoId, title, channelName, note } = item;
   const isUnavailable = useIsVideoUnavailable(videoId);
   const durationText = item.durationSec ? formatSeconds(item.durationSec) : undefined;
@@ -68,4 +64,4 @@ export function PlaylistItemRow({ item, ...props }: PlaylistItemRowProps): React
       )}
     </ReorderableRow>
   );
-}
+}, areRowPropsEqual);

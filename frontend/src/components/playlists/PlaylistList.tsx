@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +5,6 @@ import { movePlaylist } from '@/db/playlistQueries';
 import { useDatabaseMutation } from '@/hooks/useDatabase';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import type { Playlist, PlaylistSummary } from '@/utils/playlists/playlist';
-import { formatPlaylistSubtitle } from '@/utils/playlists/playlistFormat';
 import {
   buildPlaylistRows,
   isPlaylistRow,
@@ -14,53 +12,16 @@ import {
   resolvePlaylistDrop,
 } from '@/utils/playlists/playlistRows';
 
+import { PlaylistRow } from './PlaylistRow';
 import { ReorderableList, type RowControls } from './ReorderableList';
-import { ReorderableRow } from './ReorderableRow';
 import type { RowAction } from './SwipeActions';
 import { listMoveActions } from './moveActions';
-import { VideoThumbnail } from '../feed/VideoThumbnail';
 import { ActionSheet } from '../ui/ActionSheet';
-import { Icon } from '../ui/Icon';
 import { SectionHeader } from '../ui/SectionHeader';
-import { Text } from '../ui/Text';
-
-interface PlaylistRowProps extends RowControls {
-  playlist: PlaylistSummary;
-  swipeActions: RowAction[];
-  onOpenMenu(): void;
-}
 
 interface PlaylistListProps {
   playlists: PlaylistSummary[];
   listActions(playlist: Playlist): RowAction[];
-}
-
-function PlaylistRow({ playlist, ...props }: PlaylistRowProps): ReactElement {
-  const { id, name, pinned } = playlist;
-  const subtitle = formatPlaylistSubtitle(playlist.gameplanCategory, playlist.videoCount);
-  return (
-    <ReorderableRow
-      {...props}
-      name={name}
-      accessibleLabel={`${name}, ${pinned ? 'pinned, ' : ''}${subtitle}`}
-      onPress={() => router.navigate({ pathname: '/playlists/[id]', params: { id } })}
-    >
-      <View className="flex-row items-center gap-3">
-        <VideoThumbnail url={playlist.coverUrl} className="w-[36%] rounded-[10px]" />
-        <View className="flex-1">
-          <View className="flex-row items-center gap-1">
-            <Text variant="bodyBold" numberOfLines={2} className="shrink">
-              {name}
-            </Text>
-            {pinned && <Icon name="pin" size={15} color="brand" />}
-          </View>
-          <Text variant="caption" color="secondary">
-            {subtitle}
-          </Text>
-        </View>
-      </View>
-    </ReorderableRow>
-  );
 }
 
 export function PlaylistList({ playlists, listActions }: PlaylistListProps): ReactElement {
@@ -71,12 +32,7 @@ export function PlaylistList({ playlists, listActions }: PlaylistListProps): Rea
   const renderRow = useCallback(
     (row: PlaylistListRow, controls: RowControls) =>
       isPlaylistRow(row) ? (
-        <PlaylistRow
-          {...controls}
-          playlist={row}
-          swipeActions={listActions(row)}
-          onOpenMenu={() => openMenu(row)}
-        />
+        <PlaylistRow {...controls} row={row} listSwipeActions={listActions} onOpenMenu={openMenu} />
       ) : (
         <View className="px-4 pb-2.5">
           <SectionHeader title="Gameplan" />

@@ -13,7 +13,7 @@ import { buildMove, type Move } from '@/utils/playlists/sortOrder';
 // The list's pan gesture covers only the drag handles, which leaves the rest to scrolls and swipes.
 const DRAG_HANDLE_AREA = { right: -SCREEN_GUTTER, width: 48 };
 const CONTAINER_STYLE = { flex: 1, marginHorizontal: -SCREEN_GUTTER };
-// In screen heights. Every mounted row renders again when a drag starts or ends.
+// In screen heights. The list renders every mounted cell again when a drag starts or ends.
 const RENDER_WINDOW_SIZE = 5;
 
 type SwipeableRef = RefObject<SwipeableMethods | null>;
@@ -44,18 +44,16 @@ export function ReorderableList<Row extends { id: string }>({
   // Keeps a dropped row in position until the saved order arrives in `rows`.
   const [drop, setDrop] = useState<{ sourceRows: Row[]; droppedRows: Row[] } | null>(null);
 
+  const setActiveSwipeable = useCallback((swipeable: SwipeableRef) => {
+    const previousSwipeable = activeSwipeableRef.current;
+    if (previousSwipeable !== swipeable) previousSwipeable?.current?.close();
+    activeSwipeableRef.current = swipeable;
+  }, []);
+
   const renderItem = useCallback(
     ({ item, isActive, drag }: RenderItemParams<Row>) =>
-      renderRow(item, {
-        isDragging: isActive,
-        startDrag: drag,
-        setActiveSwipeable(swipeable) {
-          const previousSwipeable = activeSwipeableRef.current;
-          if (previousSwipeable !== swipeable) previousSwipeable?.current?.close();
-          activeSwipeableRef.current = swipeable;
-        },
-      }),
-    [renderRow],
+      renderRow(item, { isDragging: isActive, startDrag: drag, setActiveSwipeable }),
+    [renderRow, setActiveSwipeable],
   );
 
   const displayedRows = drop?.sourceRows === rows ? drop.droppedRows : rows;

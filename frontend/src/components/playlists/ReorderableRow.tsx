@@ -4,26 +4,26 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import { COLORS } from '@/constants/theme';
 
-import type { RowControls } from './ReorderableList';
-import { type RowAction, SwipeActions } from './SwipeActions';
+import { SwipeActions } from './SwipeActions';
+import type { RowProps } from './rowProps';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 
-interface ReorderableRowProps extends RowControls {
+// Leaves the left edge of the screen to the back gesture of iOS.
+const SWIPE_AREA = { left: -32 };
+
+interface ReorderableRowProps<Row> extends RowProps<Row> {
   /** Names the row's menu button for screen readers. */
   name: string;
   accessibleLabel: string;
-  swipeActions: RowAction[];
   onPress(): void;
-  /** Opens the menu that offers the swipe actions and reordering without a gesture. */
-  onOpenMenu(): void;
   children: ReactNode;
 }
 
 /** A card of a `ReorderableList`, with swipe actions, a menu button and a drag handle. */
-export function ReorderableRow(props: ReorderableRowProps): ReactElement {
-  const { name, accessibleLabel, swipeActions, isDragging, children } = props;
+export function ReorderableRow<Row>(props: ReorderableRowProps<Row>): ReactElement {
+  const { row, name, accessibleLabel, isDragging, children } = props;
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
 
@@ -36,15 +36,26 @@ export function ReorderableRow(props: ReorderableRowProps): ReactElement {
     closeOtherRows();
   }
 
+  function handleMenuPress(): void {
+    closeOtherRows();
+    props.onOpenMenu(row);
+  }
+
+  function handleDragStart(): void {
+    closeOtherRows();
+    props.startDrag();
+  }
+
   return (
     <Swipeable
       ref={swipeableRef}
       enabled={!isDragging}
+      hitSlop={SWIPE_AREA}
       overshootRight={false}
       onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={(_progress, _translation, { close }) => (
-        <SwipeActions actions={swipeActions} isVisible={isSwiped} onClose={close} />
+        <SwipeActions actions={props.listSwipeActions(row)} isVisible={isSwiped} onClose={close} />
       )}
     >
       <Card
@@ -65,14 +76,14 @@ export function ReorderableRow(props: ReorderableRowProps): ReactElement {
           variant="flat"
           icon="ellipsis-horizontal"
           label={`Options for ${name}`}
-          onPress={props.onOpenMenu}
+          onPress={handleMenuPress}
         />
         <Pressable
           aria-hidden
           tabIndex={-1}
           testID="drag-handle"
           disabled={isSwiped}
-          onPressIn={props.startDrag}
+          onPressIn={handleDragStart}
           className="w-11 items-center justify-center self-stretch"
         >
           <Icon name="reorder-three" size={24} color={isDragging ? 'brand' : 'secondary'} />

@@ -1,15 +1,19 @@
 import { removePlaylistItem, savePlaylistItem } from '@/db/playlistItemQueries';
 import { showToast } from '@/store/toastStore';
+import type { PlaylistItem } from '@/utils/playlists/playlist';
 
 import { useDatabaseMutation } from '../useDatabase';
 
 /** Returns a function that removes an item and offers Undo, which also restores its note. */
-export function useRemovePlaylistItem(): (itemId: string) => void {
+export function useRemovePlaylistItem(
+  onRemoved?: (item: PlaylistItem) => void,
+): (itemId: string) => void {
   const restoreItem = useDatabaseMutation(savePlaylistItem).mutate;
   return useDatabaseMutation(removePlaylistItem, {
     onSuccess(item) {
       if (!item) return;
       showToast('Removed from playlist', { label: 'Undo', onPress: () => restoreItem(item) });
+      onRemoved?.(item);
     },
   }).mutate;
 }

@@ -4,13 +4,13 @@ import type { PlaylistDetail } from './playlist';
 import { buildVideoUrl } from '../feed/videoUrl';
 import { formatCount } from '../numberFormat';
 
-/** "Position · 14 videos". */
+/** "14 videos · Position". */
 export function formatPlaylistSubtitle(
   category: GameplanCategory | null,
   videoCount: number,
 ): string {
   const countText = formatCount(videoCount, 'video');
-  return category ? `${GAMEPLAN_CATEGORY_LABELS[category]} · ${countText}` : countText;
+  return category ? `${countText} · ${GAMEPLAN_CATEGORY_LABELS[category]}` : countText;
 }
 
 /** Lists each video with its note and a link that opens at its start time. */
