@@ -93,17 +93,22 @@ export async function findChallengeProgress(
   return progress ?? null;
 }
 
+/** Returns the challenges that `isChallengeOpen` accepts on `day`, the nearest last day first. */
+export async function listOpenChallenges(reader: Reader, day: Day): Promise<ChallengeProgress[]> {
+  const rows = await reader
+    .select(challengeColumns)
+    .from(challenges)
+    .where(and(isLive(challenges), isOpenOn(day)))
+    .orderBy(lastDay, challenges.id);
+  return listProgress(reader, rows);
+}
+
 export async function getChallengeOverview(reader: Reader, today: Day): Promise<ChallengeOverview> {
   const [total] = await reader
     .select({ count: count() })
     .from(challenges)
     .where(isLive(challenges));
-  const rows = await reader
-    .select(challengeColumns)
-    .from(challenges)
-    .where(and(isLive(challenges), isOpenOn(today)))
-    .orderBy(lastDay, challenges.id);
-  const openChallenges = await listProgress(reader, rows);
+  const openChallenges = await listOpenChallenges(reader, today);
   return { openChallenges, totalCount: total?.count ?? 0 };
 }
 

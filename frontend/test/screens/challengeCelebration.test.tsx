@@ -73,6 +73,15 @@ it('does not play on a later visit', async () => {
   expect(queryCelebration()).toBeNull();
 });
 
+it('does not play for a challenge that ended over a week ago', async () => {
+  const records = buildChallengeRecords({ deltas: [1, 1, 1] });
+
+  await renderApp(CHALLENGE_URL, { records, now: new Date(2027, 0, 19) });
+
+  expect(screen.getByText('Completed')).toBeOnTheScreen();
+  expect(queryCelebration()).toBeNull();
+});
+
 it('plays again when a completion is undone and repeated', async () => {
   await completeWithButton();
   await pressButton('−1');

@@ -3,11 +3,14 @@ import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
 
+import { CELEBRATION_WINDOW_DAYS } from '@/constants/challenges';
 import { useCelebration } from '@/hooks/challenges/useCelebration';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { unmarkCelebrated } from '@/store/celebrationStore';
+import { getLastDay } from '@/utils/challenges/challenge';
 import { formatPace } from '@/utils/challenges/challengeText';
 import { getChallengeStatus } from '@/utils/challenges/progress';
+import { shiftDay } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
 
 import { Confetti } from './Confetti';
@@ -48,12 +51,14 @@ export function Celebration({ progress, today }: ProgressProps): ReactElement | 
   const { id } = progress.challenge;
   const status = getChallengeStatus(progress, today);
   const isFocused = useIsFocused();
+  // A restored history has no celebration marks on this device.
+  const isRecent = today <= shiftDay(getLastDay(progress.challenge), CELEBRATION_WINDOW_DAYS);
 
   useEffect(() => {
     // After a mistaken completion is undone, the real one gets its own celebration.
     if (status !== 'completed') unmarkCelebrated(id);
   }, [id, status]);
 
-  if (status !== 'completed' || !isFocused) return null;
+  if (status !== 'completed' || !isRecent || !isFocused) return null;
   return <CelebrationOverlay progress={progress} today={today} />;
 }

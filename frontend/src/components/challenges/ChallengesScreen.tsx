@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useChallengeList } from '@/hooks/challenges/useChallenges';
 import type { ChallengeListItem } from '@/utils/challenges/challengeList';
@@ -8,7 +7,7 @@ import { formatCount } from '@/utils/numberFormat';
 
 import { ActiveChallengeCard, FinishedChallengeCard } from './ChallengeCards';
 import { EmptyState } from '../ui/EmptyState';
-import { FloatingAddButton } from '../ui/FloatingAddButton';
+import { IconButton } from '../ui/IconButton';
 import { List } from '../ui/List';
 import { QueryView } from '../ui/QueryView';
 import { StackScreen } from '../ui/Screen';
@@ -39,7 +38,10 @@ function renderItem({ item }: { item: ChallengeListItem }): ReactElement {
 export function ChallengesScreen(): ReactElement {
   const query = useChallengeList();
   return (
-    <StackScreen title="Challenges">
+    <StackScreen
+      title="Challenges"
+      actions={<IconButton icon="add" label="New challenge" onPress={openNewChallenge} />}
+    >
       <List
         data={query.data}
         renderItem={renderItem}
@@ -47,25 +49,21 @@ export function ChallengesScreen(): ReactElement {
         getItemType={({ type }) => type}
         onEndReached={query.fetchNextPage}
         ListFooterComponent={
-          // The padding lets the last row scroll clear of the add button.
-          <View className="pb-16">
-            <QueryView query={query} errorTitle="Couldn’t load your challenges">
-              {(items) =>
-                items.length === 0 && (
-                  <EmptyState
-                    icon="trophy"
-                    color="orange"
-                    title="No challenges yet"
-                    description="Pick a submission, set a number and a deadline, and go hunting."
-                    action={{ label: 'Choose a challenge', onPress: openNewChallenge }}
-                  />
-                )
-              }
-            </QueryView>
-          </View>
+          <QueryView query={query} errorTitle="Couldn’t load your challenges">
+            {(items) =>
+              items.length === 0 && (
+                <EmptyState
+                  icon="trophy"
+                  color="orange"
+                  title="No challenges yet"
+                  description="Pick a submission, set a number and a deadline, and go hunting."
+                  action={{ label: 'Choose a challenge', onPress: openNewChallenge }}
+                />
+              )
+            }
+          </QueryView>
         }
       />
-      <FloatingAddButton label="New challenge" onPress={openNewChallenge} />
     </StackScreen>
   );
 }

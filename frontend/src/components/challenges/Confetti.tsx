@@ -23,7 +23,7 @@ interface Particle {
   rotationDeg: number;
 }
 
-function drawNumber(min: number, max: number): number {
+function getRandomNumber(min: number, max: number): number {
   return min + Math.random() * (max - min);
 }
 
@@ -31,9 +31,9 @@ function createParticles(): Particle[] {
   return PARTICLE_COLORS.flatMap((color) =>
     Array.from({ length: PARTICLES_PER_COLOR }, () => ({
       color,
-      velocityX: drawNumber(-0.9, 0.9),
-      velocityY: drawNumber(-1.5, -0.4),
-      rotationDeg: drawNumber(-900, 900),
+      velocityX: getRandomNumber(-0.9, 0.9),
+      velocityY: getRandomNumber(-1.5, -0.4),
+      rotationDeg: getRandomNumber(-900, 900),
     })),
   );
 }

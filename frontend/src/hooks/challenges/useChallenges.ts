@@ -2,11 +2,13 @@ import { keepPreviousData, useInfiniteQuery, type UseQueryResult } from '@tansta
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
+import { CELEBRATION_WINDOW_DAYS } from '@/constants/challenges';
 import {
   CHALLENGE_PAGE_SIZE,
   findChallengeProgress,
   getChallengeOverview,
   listClosedChallenges,
+  listOpenChallenges,
 } from '@/db/challengeQueries';
 import { challengeLogs, challenges } from '@/db/schema/challenges';
 import { journalEntries } from '@/db/schema/journal';
@@ -16,6 +18,7 @@ import {
   type ChallengeOverview,
 } from '@/utils/challenges/challengeList';
 import type { ChallengeProgress } from '@/utils/challenges/progress';
+import { type Day, shiftDay } from '@/utils/dates';
 
 import { getDatabaseQueryDefaults, useDatabase, useDatabaseQuery } from '../useDatabase';
 import { useToday } from '../useToday';
@@ -47,6 +50,15 @@ export function useChallengeOverview(): UseQueryResult<ChallengeOverview> {
     keepsPreviousData: true,
     // A covered screen refetches when it regains focus, not after every +1 or saved session.
     enabled: useIsFocused(),
+  });
+}
+
+/** The open challenges and those that ended within `CELEBRATION_WINDOW_DAYS` of `today`. */
+export function useRecentChallenges(today: Day): UseQueryResult<ChallengeProgress[]> {
+  return useDatabaseQuery({
+    queryKey: ['recentChallenges', today],
+    tables: PROGRESS_TABLES,
+    queryFn: (reader) => listOpenChallenges(reader, shiftDay(today, -CELEBRATION_WINDOW_DAYS)),
   });
 }
 

@@ -1,6 +1,10 @@
 import { buildProgress } from '@test/builders/challenges';
 
-import { buildChallengeListItems, findFeaturedChallenge } from './challengeList';
+import {
+  buildChallengeListItems,
+  findFeaturedChallenge,
+  listNewCompletions,
+} from './challengeList';
 
 const TODAY = '2027-01-08';
 const active = buildProgress({ id: 'active-id' });
@@ -43,5 +47,23 @@ describe('findFeaturedChallenge', () => {
 
   it('skips a celebrated completion', () => {
     expect(findFeaturedChallenge([completed, active], ['completed-id'], TODAY)).toBe(active);
+  });
+});
+
+describe('listNewCompletions', () => {
+  it('lists a challenge that has reached its target', () => {
+    const incomplete = buildProgress({ id: 'completed-id', deltas: [1, 1] });
+
+    expect(listNewCompletions([active, incomplete], [active, completed], TODAY)).toEqual([
+      completed.challenge,
+    ]);
+  });
+
+  it('omits a challenge that was already completed', () => {
+    expect(listNewCompletions([completed], [completed], TODAY)).toEqual([]);
+  });
+
+  it('omits a challenge that is completed when it is first loaded', () => {
+    expect(listNewCompletions([], [completed], TODAY)).toEqual([]);
   });
 });

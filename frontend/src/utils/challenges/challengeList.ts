@@ -1,3 +1,4 @@
+import type { Challenge } from './challenge';
 import { type ChallengeProgress, getChallengeStatus } from './progress';
 import { removeDuplicates } from '../arrays';
 import type { Day } from '../dates';
@@ -27,10 +28,7 @@ function buildSection(
   ];
 }
 
-export function filterActiveChallenges(
-  challenges: ChallengeProgress[],
-  today: Day,
-): ChallengeProgress[] {
+function filterActiveChallenges(challenges: ChallengeProgress[], today: Day): ChallengeProgress[] {
   return challenges.filter((progress) => getChallengeStatus(progress, today) === 'active');
 }
 
@@ -64,4 +62,19 @@ export function findFeaturedChallenge(
       !celebratedIds.includes(progress.challenge.id),
   );
   return unseenCompletion ?? filterActiveChallenges(openChallenges, today)[0];
+}
+
+/** Returns the challenges that are incomplete in `previousList` and completed in `currentList`. */
+export function listNewCompletions(
+  previousList: ChallengeProgress[],
+  currentList: ChallengeProgress[],
+  today: Day,
+): Challenge[] {
+  const incompleteIds = previousList
+    .filter((progress) => getChallengeStatus(progress, today) !== 'completed')
+    .map(({ challenge }) => challenge.id);
+  return currentList
+    .filter((progress) => getChallengeStatus(progress, today) === 'completed')
+    .map(({ challenge }) => challenge)
+    .filter(({ id }) => incompleteIds.includes(id));
 }

@@ -21,7 +21,7 @@ export function formatGoal({ targetCount, days }: ChallengeGoal): string {
 /** Describes the dates of a challenge of `days` that starts `today`. */
 export function formatStartNotice(days: number, today: Day): string {
   const lastDayText = formatShortDay(getLastDay({ startDate: today, days }), today);
-  return `Starts today. The last day is ${lastDayText}.`;
+  return `Starts today, and today’s sessions count. The last day is ${lastDayText}.`;
 }
 
 /** "12 days left" or "Last day" while active, otherwise the dates: "1 Dec – 31 Dec". */
