@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -31,7 +32,8 @@ export function PlayerFrame({ videoId, thumbnailUrl, startSec }: PlayerFrameProp
   const { width } = useSafeAreaFrame();
   const height = width / ASPECT_RATIO;
   const isFocused = useIsFocused();
-  const [errorReason, setErrorReason] = useState<PlaybackErrorReason | null>(null);
+  // Offline, the player would report the failure only after its timeout.
+  const [errorReason, setErrorReason] = useState<PlaybackErrorReason | null>(onlineManager.isOnline() ? null : 'load_failed');
 
   function handleError(reason: PlaybackErrorReason): void {
     setErrorReason(reason);

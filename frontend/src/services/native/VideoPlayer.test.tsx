@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { runInNewContext } from 'node:vm';
 
 import { VideoPlayer } from './VideoPlayer';
 
@@ -28,6 +29,32 @@ const getWebViewProps = () => screen.getByTestId('web-view').props;
 function postPageMessage(eventType, data?) {
   const nativeEvent = { data: JSON.stringify({ eventType, data }) };
   act(() => getWebViewProps().onMessage({ nativeEvent }));
+}
+
+/** Runs the library's page script and the injected script against stubs of the DOM and YouTube. */
+function runPageScripts() {
+  const { source, injectedJavaScript } = getWebViewProps();
+  const [, pageScript] = /<script>(.*)<\/script>/s.exec(source.html);
+  const pauseVideo = jest.fn();
+  const listeners = {};
+  const document = {
+    hidden: false,
+    createElement: () => ({}),
+    getElementsByTagName: () => [{ parentNode: { insertBefore() {} } }],
+    addEventListener: (eventName, listener) => (listeners[eventName] = listener),
+  };
+  runInNewContext(`${pageScript}; ${injectedJavaScript}; onYouTubeIframeAPIReady();`, {
+    document,
+    window: { addEventListener() {} },
+    YT: { Player: jest.fn(() => ({ pauseVideo })) },
+  });
+  return {
+    pauseVideo,
+    setPageHidden(isHidden) {
+      document.hidden = isHidden;
+      listeners.visibilitychange();
+    },
+  };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -88,6 +115,38 @@ it('cancels the timeout once the player is ready', () => {
 
   expect(onError).not.toHaveBeenCalled();
 });
+
+it('shows a spinner until the player is ready', () => {
+  renderPlayer();
+  expect(screen.getByLabelText('Loading video')).toBeOnTheScreen();
+
+  postPageMessage('playerReady');
+
+  expect(screen.queryByLabelText('Loading video')).toBeNull();
+});
+
+it.each([
+  [true, 1],
+  [false, 0],
+])('when document.hidden becomes %s pauses %d times', (isHidden, expectedCount) => {
+  renderPlayer();
+  const { pauseVideo, setPageHidden } = runPageScripts();
+
+  setPageHidden(isHidden);
+
+  expect(pauseVideo).toHaveBeenCalledTimes(expectedCount);
+});
+
+it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  'reports load_failed on %s',
+  (callbackName) => {
+    const { onError } = renderPlayer();
+
+    getWebViewProps()[callbackName]();
+
+    expect(onError).toHaveBeenCalledWith('load_failed');
+  },
+);
 
 it('loads no page for a videoId with a quotation mark', () => {
   const { onError } = renderPlayer({ videoId: "knee'cut" });
