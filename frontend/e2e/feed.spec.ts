@@ -16,18 +16,22 @@ async function openCachedFeed(page) {
   await page.waitForFunction((title) => localStorage.feedCache?.includes(title), OLDEST_TITLE);
 }
 
+async function scrollToOldestVideo(page) {
+  await getCard(page, NEWEST_TITLE).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(getCard(page, OLDEST_TITLE)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
 test('Discover pages through the server, 20 videos at a time', async ({ page }) => {
   const pageSizes = [];
   page.on('response', async (response) => {
     if (response.url().includes('limit=20')) pageSizes.push((await response.json()).items.length);
   });
   await page.goto('/');
-  await getCard(page, NEWEST_TITLE).hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(getCard(page, OLDEST_TITLE)).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  await scrollToOldestVideo(page);
 
   expect(pageSizes).toEqual([20, 20, 20, 5]);
 });
@@ -90,6 +94,17 @@ test('the banner follows the connection', async ({ page, context }) => {
 
   await context.setOffline(false);
   await expect(page.getByText(OFFLINE_BANNER)).toBeHidden();
+});
+
+test('reconnecting keeps the scroll offset and resumes paging', async ({ page, context }) => {
+  await openCachedFeed(page);
+  await context.setOffline(true);
+  await scrollToOldestVideo(page);
+
+  await context.setOffline(false);
+
+  await expect(page.getByText('That’s every video')).toBeVisible();
+  await expect(getCard(page, OLDEST_TITLE)).toBeInViewport();
 });
 
 test('a web page in place of the feed counts as offline', async ({ page }) => {

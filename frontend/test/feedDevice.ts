@@ -1,6 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+
+import { List } from '@/components/ui/List';
 
 import { buildChannel, buildVideo } from './builders/feed';
 import { flushAsyncWork, pressButton, pressElement } from './interactions';
@@ -70,6 +72,16 @@ export function listVideoTitles() {
   return screen
     .queryAllByRole('button', { name: /^Watch / })
     .map(({ props }) => /^Watch (.*?),/.exec(props.accessibilityLabel)[1]);
+}
+
+/** Includes the videos that the virtualised list has not rendered. */
+export function countListedVideos() {
+  return screen.UNSAFE_getByType(List).props.data.length;
+}
+
+export async function scrollToEnd() {
+  fireEvent(screen.getByTestId('feed-list'), 'endReached');
+  await flushAsyncWork();
 }
 
 export function toggleCheckbox(name) {

@@ -6,10 +6,12 @@ import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { FEED_CACHE_STORAGE_KEY } from '@/services/feedCache';
 import { buildVideos } from '@test/builders/feed';
 import {
+  countListedVideos,
   createFeedDevice,
   listVideoTitles,
   pullToRefresh,
   renderFeedApp,
+  scrollToEnd,
   SEARCH_LABEL,
   toggleFollow,
 } from '@test/feedDevice';
@@ -90,6 +92,38 @@ it('removes the banner when the connection returns', async () => {
   await device.setAirplaneMode(false);
 
   expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
+});
+
+it('keeps the cached videos listed when the connection returns', async () => {
+  const device = await renderFeedApp('/', { videos: buildVideos(90) });
+  await restartOffline(device);
+
+  await device.setAirplaneMode(false);
+
+  expect(countListedVideos()).toBe(90);
+});
+
+it('requests the page that failed on Retry', async () => {
+  const { feedApi } = await renderFeedApp('/', { videos: buildVideos(90) });
+  feedApi.isReachable = false;
+  await scrollToEnd();
+  const [failedQuery] = feedApi.getFeedPage.mock.lastCall;
+  feedApi.getFeedPage.mockClear();
+
+  await pressButton('Retry');
+
+  expect(feedApi.getFeedPage.mock.calls.map(([query]) => query)).toEqual([failedQuery]);
+});
+
+it('hides the cached videos of a channel that has become inactive', async () => {
+  const device = await renderFeedApp();
+  device.feedApi.channels = device.feedApi.channels.filter(({ id }) => id !== 'mat-notes');
+  device.feedApi.videos = device.feedApi.videos.filter(({ id }) => id !== 'armbar');
+  await pullToRefresh();
+
+  await restartOffline(device);
+
+  expect(listVideoTitles()).toEqual(['Knee cut basics']);
 });
 
 it('searches the newest 200 videos, whether or not they were scrolled to', async () => {

@@ -98,6 +98,15 @@ it('shows the details of a cached video while offline', async () => {
   expect(screen.getByText('Three details that stop the underhook.')).toBeOnTheScreen();
 });
 
+it('shows "unavailable" at once while offline', async () => {
+  const device = await renderFeedApp();
+  await device.setAirplaneMode(true);
+
+  await pressButton(/^Watch Knee cut basics/);
+
+  expect(screen.getByText('Video unavailable')).toBeOnTheScreen();
+});
+
 it('shows an error for an unknown video', async () => {
   await renderFeedApp('/video/unknown');
 

@@ -8,6 +8,7 @@ import { useChannels } from '@/hooks/feed/useFeedCache';
 import { useFeedSelection } from '@/hooks/feed/useFeedSelection';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import type { Section, Video } from '@/types/api';
+import { getFilterKey } from '@/utils/feed/feedFilter';
 import type { VideoSnapshot } from '@/utils/playlists/playlist';
 
 import { EmptyFeed } from './EmptyFeed';
@@ -56,7 +57,7 @@ export function FeedScreen({ section }: { section: Section }): ReactElement {
         <Banner
           icon="cloud-offline"
           message="Offline – showing saved feed"
-          action={{ label: 'Retry', onPress: feed.refreshFeed }}
+          action={{ label: 'Retry', onPress: feed.retryRequest }}
         />
       )}
       <List
@@ -64,7 +65,7 @@ export function FeedScreen({ section }: { section: Section }): ReactElement {
         data={feed.videos}
         keyExtractor={({ id }) => id}
         renderItem={renderItem}
-        scrollResetKey={JSON.stringify(selection.filter)}
+        scrollResetKey={getFilterKey(selection.filter)}
         onEndReached={feed.loadNextPage}
         onEndReachedThreshold={2}
         refreshControl={

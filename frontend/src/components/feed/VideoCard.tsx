@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAgeText } from '@/hooks/feed/useAgeText';
 import { usePlaylistIdsWithVideo } from '@/hooks/playlists/usePlaylists';
 import type { Video } from '@/types/api';
-import { formatAge } from '@/utils/dateFormat';
 import { formatSeconds } from '@/utils/numberFormat';
 
 import { VideoThumbnail } from './VideoThumbnail';
@@ -36,7 +36,7 @@ function BookmarkButton({ video, onAddToPlaylist }: VideoCardProps): ReactElemen
 export const VideoCard = memo(function VideoCard(props: VideoCardProps): ReactElement {
   const { video, avatarUrl } = props;
   const { id, title, channelName, durationSec } = video;
-  const ageText = formatAge(video.publishedAt, new Date());
+  const ageText = useAgeText(video.publishedAt);
   const durationText = durationSec ? `, ${formatSeconds(durationSec)}` : '';
 
   return (

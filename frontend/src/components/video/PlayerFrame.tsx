@@ -33,7 +33,9 @@ export function PlayerFrame({ videoId, thumbnailUrl, startSec }: PlayerFrameProp
   const height = width / ASPECT_RATIO;
   const isFocused = useIsFocused();
   // Offline, the player would report the failure only after its timeout.
-  const [errorReason, setErrorReason] = useState<PlaybackErrorReason | null>(onlineManager.isOnline() ? null : 'load_failed');
+  const [errorReason, setErrorReason] = useState<PlaybackErrorReason | null>(
+    onlineManager.isOnline() ? null : 'load_failed',
+  );
 
   function handleError(reason: PlaybackErrorReason): void {
     setErrorReason(reason);

@@ -1,11 +1,10 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 
-import { FEED_PAGE_SIZE } from '@/constants/feed';
 import type { Section, Video } from '@/types/api';
-import { appendCachedVideos } from '@/utils/feed/cachedVideos';
 import { type FeedFilter, filterVideos, isUnfiltered } from '@/utils/feed/feedFilter';
+import { mergeFeedVideos } from '@/utils/feed/feedVideos';
 
+import { useConnectionState } from './useConnectionState';
 import { useCachedVideos, useChannels, useIsFeedCacheRestored } from './useFeedCache';
 import { useFeedPages } from './useFeedPages';
 
@@ -19,37 +18,37 @@ export interface Feed {
   isRefreshing: boolean;
   loadNextPage(): void;
   refreshFeed(): void;
-}
-
-function useIsOnline(): boolean {
-  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  retryRequest(): void;
 }
 
 /** Returns the videos for `filter`: from the server, or from the cache until the server answers. */
 export function useFeed(section: Section, filter: FeedFilter): Feed {
   const { query, hasLastRequestFailed, isRefreshing, refreshPages } = useFeedPages(section, filter);
-  const { refetch: refetchChannels } = useChannels(section);
+  const { data: channels, refetch: refetchChannels } = useChannels(section);
   const pages = query.data?.pages;
   const cachedVideos = useCachedVideos(section, isUnfiltered(filter) ? pages?.[0]?.items : []);
   const isRestored = useIsFeedCacheRestored();
-  const isServerUnreachable = !useIsOnline() || hasLastRequestFailed;
+  const connectionState = useConnectionState(filter, hasLastRequestFailed);
 
   function getStatus(): FeedStatus {
-    if (!isServerUnreachable) return pages ? 'online' : 'loading';
+    if (connectionState !== 'offline') return pages ? 'online' : 'loading';
     if (pages || cachedVideos) return 'offline';
     return isRestored && !query.isFetching ? 'failed' : 'loading';
   }
 
   const videos = useMemo(() => {
-    const loadedVideos = pages?.flatMap(({ items }) => items);
-    if (loadedVideos && !isServerUnreachable) return loadedVideos;
-    const cachedMatches = filterVideos(cachedVideos ?? [], filter);
-    return isServerUnreachable
-      ? appendCachedVideos(loadedVideos ?? [], cachedMatches)
-      : cachedMatches.slice(0, FEED_PAGE_SIZE);
-  }, [pages, cachedVideos, filter, isServerUnreachable]);
+    // The cache can hold videos of a channel that has become inactive since the download.
+    const channelIds = filter.channelIds ?? channels?.map(({ id }) => id) ?? null;
+    const cachedMatches = filterVideos(cachedVideos ?? [], { ...filter, channelIds });
+    return mergeFeedVideos(pages, cachedMatches, connectionState);
+  }, [pages, cachedVideos, channels, filter, connectionState]);
 
-  const hasNextPage = query.hasNextPage && !isServerUnreachable;
+  const hasNextPage = query.hasNextPage && connectionState !== 'offline';
+
+  function refreshFeed(): void {
+    refreshPages();
+    void refetchChannels();
+  }
 
   return {
     status: getStatus(),
@@ -59,9 +58,11 @@ export function useFeed(section: Section, filter: FeedFilter): Feed {
     loadNextPage() {
       if (hasNextPage && !isRefreshing && !query.isFetchingNextPage) void query.fetchNextPage();
     },
-    refreshFeed() {
-      refreshPages();
-      void refetchChannels();
+    refreshFeed,
+    retryRequest() {
+      // A refresh would discard the pages that the user has scrolled through.
+      if (query.isFetchNextPageError) void query.fetchNextPage();
+      else refreshFeed();
     },
   };
 }

@@ -43,28 +43,36 @@ export function VideoPlayer(props: VideoPlayerProps): ReactElement | null {
   if (!isValidId) return null;
 
   return (
-    <View><YoutubePlayer
-      videoId={videoId}
-      width={width}
-      height={height}
-      useLocalHTML
-      baseUrlOverride={PLAYER_BASE_URL}
-      initialPlayerParams={{ start: startSec }}
-      webViewProps={{
-        injectedJavaScript: PAUSE_IN_BACKGROUND_SCRIPT,
-        // The system can terminate the web view's process, which leaves the view blank.
-        onContentProcessDidTerminate: () => onError('load_failed'),
-        onRenderProcessGone: () => onError('load_failed'),
-      }}
-      onReady={() => setIsReady(true)}
-      onChangeState={(state: PLAYER_STATES) => {
-        if (state === PLAYER_STATES.PLAYING) onPlay();
-      }}
-      onError={(error: string) =>
-        onError(UNAVAILABLE_ERRORS.includes(error) ? 'unavailable' : 'load_failed')
-      }
-    />
-    {!isReady && <ActivityIndicator aria-label="Loading video" size="large" color={COLORS.brand} style={StyleSheet.absoluteFill} />}
+    <View>
+      <YoutubePlayer
+        videoId={videoId}
+        width={width}
+        height={height}
+        useLocalHTML
+        baseUrlOverride={PLAYER_BASE_URL}
+        initialPlayerParams={{ start: startSec }}
+        webViewProps={{
+          injectedJavaScript: PAUSE_IN_BACKGROUND_SCRIPT,
+          // The system can terminate the web view's process, which leaves the view blank.
+          onContentProcessDidTerminate: () => onError('load_failed'),
+          onRenderProcessGone: () => onError('load_failed'),
+        }}
+        onReady={() => setIsReady(true)}
+        onChangeState={(state: PLAYER_STATES) => {
+          if (state === PLAYER_STATES.PLAYING) onPlay();
+        }}
+        onError={(error: string) =>
+          onError(UNAVAILABLE_ERRORS.includes(error) ? 'unavailable' : 'load_failed')
+        }
+      />
+      {!isReady && (
+        <ActivityIndicator
+          aria-label="Loading video"
+          size="large"
+          color={COLORS.brand}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

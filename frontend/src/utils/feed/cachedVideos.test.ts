@@ -1,6 +1,6 @@
 import { buildVideo, buildVideos } from '@test/builders/feed';
 
-import { appendCachedVideos, isCacheOutdated, truncateDescription } from './cachedVideos';
+import { isCacheOutdated, truncateDescription } from './cachedVideos';
 
 const [first, second, third] = buildVideos(3);
 
@@ -25,15 +25,5 @@ describe('isCacheOutdated', () => {
 
   it('detects a video that arrived below the newest one', () => {
     expect(isCacheOutdated([first, third], [first, second])).toBe(true);
-  });
-});
-
-describe('appendCachedVideos', () => {
-  it('continues after the last loaded video', () => {
-    expect(appendCachedVideos([first, second], [second, third])).toEqual([first, second, third]);
-  });
-
-  it('omits a cached video that the loaded pages no longer list', () => {
-    expect(appendCachedVideos([second], [first, second])).toEqual([second]);
   });
 });

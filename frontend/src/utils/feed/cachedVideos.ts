@@ -1,7 +1,5 @@
 import type { Video } from '@/types/api';
 
-import { removeDuplicates } from '../arrays';
-
 // Full descriptions would exceed Android's limit of 2 MB for one AsyncStorage value.
 const MAX_CACHED_DESCRIPTION_LENGTH = 300;
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
@@ -15,14 +13,4 @@ export function truncateDescription(video: Video): Video {
 /** Returns whether the feed has changed since `cachedVideos` was downloaded. */
 export function isCacheOutdated(cachedVideos: Video[], firstPageVideos: Video[]): boolean {
   return firstPageVideos.some(({ id }, index) => id !== cachedVideos[index]?.id);
-}
-
-/** Continues `loadedVideos` with the cached videos that follow them. Both are newest first. */
-export function appendCachedVideos(loadedVideos: Video[], cachedVideos: Video[]): Video[] {
-  const lastVideo = loadedVideos.at(-1);
-  if (!lastVideo) return cachedVideos;
-  const olderVideos = cachedVideos.filter(
-    ({ publishedAt }) => Date.parse(publishedAt) <= Date.parse(lastVideo.publishedAt),
-  );
-  return removeDuplicates([...loadedVideos, ...olderVideos], ({ id }) => id);
 }

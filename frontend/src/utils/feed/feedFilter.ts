@@ -16,6 +16,10 @@ export function buildSearchQuery(searchText: string): string {
   return sanitizeText(searchText.slice(0, MAX_QUERY_LENGTH)).trim();
 }
 
+export function getFilterKey({ searchQuery, channelIds }: FeedFilter): string {
+  return JSON.stringify([searchQuery, channelIds]);
+}
+
 export function isUnfiltered({ searchQuery, channelIds }: FeedFilter): boolean {
   return searchQuery === '' && channelIds === null;
 }
