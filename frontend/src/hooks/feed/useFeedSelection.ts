@@ -1,5 +1,5 @@
 import { useRoute } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { FeedView } from '@/constants/feed';
 import { useFollows } from '@/store/followStore';
@@ -46,7 +46,9 @@ export function useFeedSelection(section: Section): FeedSelection {
     return resolveChannelSelection(sectionChannels, followedIds, values.channelId);
   }, [sectionChannels, follows, values.view, values.channelId]);
 
-  const searchQuery = useDeferredValue(buildSearchQuery(values.searchText));
+  // `useDeferredValue` is unsafe here: FlashList drops layouts while it renders a shorter list, and
+  // throws if a row reports its size before that render commits.
+  const searchQuery = buildSearchQuery(values.searchText);
   const filter = useMemo(() => ({ searchQuery, channelIds }), [searchQuery, channelIds]);
 
   const updateSelection = useCallback(
