@@ -142,6 +142,16 @@ it('keeps a press on Undo when the toast’s swipe gesture asks for the touch', 
   expect(undoButton.props.onResponderTerminationRequest()).toBe(false);
 });
 
+it('hides the Undo toast on request', async () => {
+  await renderJournal([buildEntry()]);
+  await pressButton(/^Gi Class/);
+  await pressButton('Delete session');
+
+  await pressButton('Hide message');
+
+  expect(screen.queryByText('Session deleted')).not.toBeOnTheScreen();
+});
+
 it('undoes a deletion even after sync has removed the row', async () => {
   const entry = buildEntry({ notes: 'Hip bump sweep' });
   const { connection, database } = await renderJournal([entry]);

@@ -29,7 +29,7 @@ export function TechniqueCard({ technique, onChange, onRemove }: TechniqueCardPr
   return (
     <Card className="">
       <View className="flex-row items-center gap-2 pl-3.5">
-        <Text variant="bodyBold" numberOfLines={2} className="flex-1 py-2.5">
+        <Text variant="bodyBold" numberOfLines={2} className="my-2.5 flex-1">
           {name}
         </Text>
         {isDrilled && <Badge label="Drilled" color="gray" />}

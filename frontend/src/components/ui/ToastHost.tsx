@@ -7,6 +7,7 @@ import { useAnimationDuration } from '@/hooks/useAnimationDuration';
 import { type ToastContent, useToastStore } from '@/store/toastStore';
 
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
@@ -18,12 +19,23 @@ const HEADER_HEIGHT = 72;
 function renderToast({ isVisible, props }: ToastConfigParams<ToastContent>): ReactElement | null {
   if (!isVisible) return null;
   const { message, isError, action } = props;
+  const color = isError ? 'destructive' : 'brand';
   return (
     <View className="mx-4 min-h-12 flex-row items-center gap-2.5 self-stretch rounded-control border-2 border-b-4 border-placeholder bg-control pl-3.5 pr-2">
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        color={isError ? 'destructive' : 'brand'}
-      />
+      {action ? (
+        // At the far end from the action, so that a missed tap on Undo does not dismiss it.
+        <View className="-mx-3">
+          <IconButton
+            variant="flat"
+            icon="close"
+            color={color}
+            label="Hide message"
+            onPress={() => Toast.hide()}
+          />
+        </View>
+      ) : (
+        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={color} />
+      )}
       <Text role="alert" className="flex-1 py-2.5">
         {message}
       </Text>
@@ -64,6 +76,7 @@ export function ToastPresenter(): null {
   useEffect(() => {
     if (!toast) return;
     const visibilityTime = toast.isError || toast.action ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS;
+    // A swipe that the action's button refuses would block the library's auto-hide.
     Toast.show({ props: toast, visibilityTime, swipeable: !toast.action });
     AccessibilityInfo.announceForAccessibility(toast.message);
     useToastStore.setState({ pendingToast: null });
