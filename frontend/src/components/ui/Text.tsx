@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, COLORS } from '@/constants/theme';
 
@@ -47,7 +47,11 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   // On a phone, NativeWind renders an element twice whenever its `style` changes identity.
-  const textStyle = useMemo(() => [{ color: COLORS[color] }, style], [color, style]);
+  // It also appends to a style array in place, so the memoised style must be an object.
+  const textStyle = useMemo(
+    () => StyleSheet.flatten([{ color: COLORS[color] }, style]),
+    [color, style],
+  );
   return (
     <NativeText
       className={`${VARIANTS[variant].className} ${className}`}
