@@ -10,9 +10,11 @@ import { Text } from '../../ui/Text';
 
 export const DAY_HEADER_HEIGHT = 44;
 const BLOCK_GAP = 2;
+/** The 1 px top border of a row, and 3 px above and below its blocks. */
+const ROW_SPACING = 7;
 
 export function getRowHeight({ maxBlockCount }: GridRow): number {
-  return maxBlockCount * (BLOCK_HEIGHT + BLOCK_GAP) - BLOCK_GAP;
+  return maxBlockCount * (BLOCK_HEIGHT + BLOCK_GAP) - BLOCK_GAP + ROW_SPACING;
 }
 
 interface DayColumnProps {
@@ -42,10 +44,10 @@ export function DayColumn({
       aria-checked={isSelected}
       aria-label={`${formatDay(day, 'weekdayDayMonthLong')}${isToday ? ', today' : ''}: ${summary}`}
       onPress={onPress}
-      className="flex-1 gap-1 px-px active:opacity-70"
+      className="flex-1 active:opacity-70"
     >
       <View
-        className={`items-center justify-center rounded-[10px] border-2 ${isSelected ? 'bg-brand' : 'bg-transparent'} ${isToday || isSelected ? 'border-brand' : 'border-transparent'}`}
+        className={`mx-px mb-1 items-center justify-center rounded-[10px] border-2 ${isSelected ? 'bg-brand' : 'bg-transparent'} ${isToday || isSelected ? 'border-brand' : 'border-transparent'}`}
         style={{ height: DAY_HEADER_HEIGHT }}
       >
         <Text variant="small" color={color} maxFontSizeMultiplier={1.15}>
@@ -56,7 +58,11 @@ export function DayColumn({
         </Text>
       </View>
       {rows.map((row) => (
-        <View key={row.hour} style={{ height: getRowHeight(row), gap: BLOCK_GAP }}>
+        <View
+          key={row.hour}
+          className="border-t border-border px-px pt-[3px]"
+          style={{ height: getRowHeight(row), gap: BLOCK_GAP }}
+        >
           {row.blocks
             .filter(({ scheduledClass }) => scheduledClass.date === day)
             .map((block, index) => (

@@ -32,10 +32,14 @@ export const WeekGrid = memo(function WeekGrid({
       className="gap-1.5 px-1 py-2"
     >
       <View className="flex-row">
-        <View aria-hidden className="gap-1 pr-0.5">
-          <View style={{ height: DAY_HEADER_HEIGHT }} />
+        <View aria-hidden>
+          <View className="mb-1" style={{ height: DAY_HEADER_HEIGHT }} />
           {rows.map((row) => (
-            <View key={row.hour} className="items-end" style={{ height: getRowHeight(row) }}>
+            <View
+              key={row.hour}
+              className="items-end border-t border-border pr-0.5 pt-0.5"
+              style={{ height: getRowHeight(row) }}
+            >
               <Text variant="small" color="secondary" maxFontSizeMultiplier={1}>
                 {formatHour(row.hour)}
               </Text>
