@@ -116,7 +116,7 @@ describe('a record whose trainer, plan and slot were edited', () => {
     expect(await listTaughtClasses(database)).toMatchObject([buildTaughtClass(TODAY)]);
   });
 
-  it('gives way to the current slot when it is deleted', async () => {
+  it('is replaced by the current slot when it is deleted', async () => {
     await openRecord();
 
     await pressButton('Delete record');
@@ -134,6 +134,7 @@ describe('History', () => {
       taught_class: [
         buildTaughtClass(TODAY, { lessonFocus: 'Mount' }),
         buildTaughtClass('2027-01-01', { trainerId: MARCUS.id, trainerName: 'Marcus' }),
+        buildTaughtClass('2026-12-25', { trainerId: null, trainerName: 'Yuki', lessonFocus: '' }),
       ],
     });
     await pressTab('History');
@@ -151,6 +152,12 @@ describe('History', () => {
     await selectOption('Marcus');
 
     expect(getRecordCard()).toHaveAccessibleName(/January 1,/);
+  });
+
+  it('filters by a deleted trainer', async () => {
+    await selectOption('Yuki (former)');
+
+    expect(getRecordCard()).toHaveAccessibleName(/December 25,/);
   });
 
   it('filters by a focus of the coverage summary', async () => {

@@ -1,9 +1,14 @@
 import { COACH_PAGE_SIZE } from '@/constants/coach';
 import { shiftDay } from '@/utils/dates';
-import { buildOverride, buildSlot, buildTaughtClass, MARCUS } from '@test/builders/coach';
+import { ANA, buildOverride, buildSlot, buildTaughtClass, MARCUS } from '@test/builders/coach';
 import { createTestDatabase } from '@test/testDatabase';
 
-import { findRecordableClass, getHistoryPage, listFocusCoverage } from './historyQueries';
+import {
+  findRecordableClass,
+  getHistoryPage,
+  listFocusCoverage,
+  listHistoryTrainers,
+} from './historyQueries';
 
 const BY_MARCUS = { trainerId: MARCUS.id, trainerName: MARCUS.name };
 
@@ -22,7 +27,7 @@ describe('getHistoryPage', () => {
   });
 
   it.each([
-    ['trainer', { trainerId: MARCUS.id }],
+    ['trainer', { trainer: MARCUS }],
     ['the trainer’s name', { searchQuery: 'marcus' }],
     ['notes without their accents', { searchQuery: 'joao' }],
     ['an alias of the focus', { searchQuery: 'RNC' }],
@@ -36,6 +41,30 @@ describe('getHistoryPage', () => {
     const database = await createHistory(buildTaughtClass('2027-01-04'), expectedRecord);
 
     expect(await getHistoryPage(database, filter)).toMatchObject([expectedRecord]);
+  });
+});
+
+describe('a deleted trainer with the name of a current one', () => {
+  const deletedAna = { id: null, name: ANA.name };
+  const createDatabase = () =>
+    createTestDatabase({
+      trainer: [ANA],
+      taught_class: [
+        buildTaughtClass('2027-01-04'),
+        buildTaughtClass('2026-12-28', { trainerId: 'missing' }),
+        buildTaughtClass('2026-12-21', { trainerId: null }),
+        buildTaughtClass('2026-12-14', { trainerId: null, trainerName: null }),
+      ],
+    });
+
+  it('is listed after the current trainers', async () => {
+    expect(await listHistoryTrainers(await createDatabase())).toMatchObject([ANA, deletedAna]);
+  });
+
+  it('matches the classes with a cleared or dangling link', async () => {
+    const page = await getHistoryPage(await createDatabase(), { trainer: deletedAna });
+
+    expect(page.map(({ date }) => date)).toEqual(['2026-12-28', '2026-12-21']);
   });
 });
 
@@ -65,6 +94,34 @@ describe('listFocusCoverage', () => {
 
     expect(await listFocusCoverage(database, {})).toMatchObject([
       { focus: 'Armbar', taughtCount: 2, lastTaughtDate: '2027-01-04' },
+    ]);
+  });
+
+  it('counts every spelling and alias of the searched technique', async () => {
+    const database = await createHistory(
+      buildTaughtClass('2026-12-21', { lessonFocus: 'Armbar' }),
+      buildTaughtClass('2026-12-28', { lessonFocus: 'arm bar' }),
+      buildTaughtClass('2027-01-04', { lessonFocus: 'Juji gatame' }),
+    );
+
+    expect(await listFocusCoverage(database, { searchQuery: 'armbar' })).toMatchObject([
+      { taughtCount: 3, lastTaughtDate: '2027-01-04' },
+    ]);
+  });
+
+  it('lists the searched focus before more recent lessons that mention it', async () => {
+    const database = await createHistory(
+      buildTaughtClass('2026-12-21'),
+      buildTaughtClass('2026-12-28', { lessonFocus: 'Half guard retention' }),
+      buildTaughtClass('2027-01-04', { lessonFocus: 'Knee cut', lessonBody: 'From half guard' }),
+    );
+
+    const rows = await listFocusCoverage(database, { searchQuery: 'half guard' });
+
+    expect(rows.map(({ focus }) => focus)).toEqual([
+      'Half guard',
+      'Half guard retention',
+      'Knee cut',
     ]);
   });
 

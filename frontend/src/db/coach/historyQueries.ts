@@ -1,39 +1,83 @@
-import { and, count, desc, eq, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  ne,
+  notInArray,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { COACH_PAGE_SIZE } from '@/constants/coach';
-import { type FocusCoverage, mergeFocusTotals } from '@/utils/coach/coverage';
+import { type FocusCoverage, mergeFocusTotals, sortByRelevance } from '@/utils/coach/coverage';
 import { daySchema } from '@/utils/coach/formSchemas';
 import { parseClassId, type TaughtClass } from '@/utils/coach/records';
 import { canMarkTaught, type ScheduledClass } from '@/utils/coach/schedule';
 import type { Day } from '@/utils/dates';
-import { findCatalogueTechnique } from '@/utils/techniques';
 
-import { containsEveryWord, isLive } from '../conditions';
+import { isLive } from '../conditions';
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
-import { taughtClasses } from '../schema/coach';
+import { taughtClasses, trainers } from '../schema/coach';
 import { deleteRecords, saveRecords } from '../syncedRecords';
+import { listTrainers } from './liveRecords';
 import { listScheduledClasses } from './scheduleQueries';
+import { buildSearchCondition } from './searchCondition';
+
+export interface HistoryTrainer {
+  /** Null for a deleted trainer, whom taught classes keep only by name. */
+  id: string | null;
+  name: string;
+}
 
 export interface HistoryFilter {
   searchQuery?: string;
-  trainerId?: string | null;
+  trainer?: HistoryTrainer;
   focusSpellings?: string[];
 }
 
-function matchesFilter(filter: HistoryFilter): SQL | undefined {
-  const { searchQuery = '', trainerId, focusSpellings } = filter;
-  // A search for an alias, such as "RNC", also finds the technique's name.
-  const technique = findCatalogueTechnique(searchQuery);
+function matchesTrainer(reader: Reader, { id, name }: HistoryTrainer): SQL | undefined {
+  if (id !== null) return eq(taughtClasses.trainerId, id);
+  const liveIds = reader.select({ id: trainers.id }).from(trainers).where(isLive(trainers));
+  return and(
+    eq(taughtClasses.trainerName, name),
+    // A class that another device recorded before it received the deletion keeps its link.
+    or(isNull(taughtClasses.trainerId), notInArray(taughtClasses.trainerId, liveIds)),
+  );
+}
+
+async function buildFilterCondition(
+  reader: Reader,
+  { searchQuery = '', trainer, focusSpellings }: HistoryFilter,
+): Promise<SQL | undefined> {
   return and(
     isLive(taughtClasses),
-    trainerId ? eq(taughtClasses.trainerId, trainerId) : undefined,
+    trainer && matchesTrainer(reader, trainer),
     focusSpellings && inArray(taughtClasses.lessonFocus, focusSpellings),
-    or(
-      containsEveryWord(taughtClasses.searchText, searchQuery),
-      technique && containsEveryWord(taughtClasses.searchText, technique.name),
-    ),
+    await buildSearchCondition(reader, taughtClasses, taughtClasses.lessonFocus, searchQuery),
   );
+}
+
+/** Returns the current trainers, then the deleted trainers that taught classes still name. */
+export async function listHistoryTrainers(reader: Reader): Promise<HistoryTrainer[]> {
+  const deletedTrainers = await reader
+    .select({ id: sql<null>`null`, name: sql<string>`${taughtClasses.trainerName}` })
+    .from(taughtClasses)
+    .where(
+      and(
+        isLive(taughtClasses),
+        isNull(taughtClasses.trainerId),
+        isNotNull(taughtClasses.trainerName),
+      ),
+    )
+    .groupBy(taughtClasses.trainerName)
+    .orderBy(taughtClasses.trainerName);
+  return [...(await listTrainers(reader)), ...deletedTrainers];
 }
 
 /** Returns taught classes, newest first. */
@@ -45,13 +89,13 @@ export async function getHistoryPage(
   return reader
     .select()
     .from(taughtClasses)
-    .where(matchesFilter(filter))
+    .where(await buildFilterCondition(reader, filter))
     .orderBy(desc(taughtClasses.date), desc(taughtClasses.startTime), desc(taughtClasses.id))
     .limit(COACH_PAGE_SIZE)
     .offset(offset);
 }
 
-/** Returns each focus of the classes that match `filter`, the most recently taught first. */
+/** Returns each focus of the classes that match `filter`: the searched one, then the most recent. */
 export async function listFocusCoverage(
   reader: Reader,
   filter: HistoryFilter,
@@ -64,11 +108,11 @@ export async function listFocusCoverage(
       lastTrainerName: taughtClasses.trainerName,
     })
     .from(taughtClasses)
-    .where(and(matchesFilter(filter), ne(taughtClasses.lessonFocus, '')))
+    .where(and(await buildFilterCondition(reader, filter), ne(taughtClasses.lessonFocus, '')))
     .groupBy(taughtClasses.lessonFocus)
     // With one max() in a query, SQLite reads the ungrouped columns from the row that has it.
     .orderBy(sql`max(${taughtClasses.date} || ${taughtClasses.startTime}) desc`);
-  return mergeFocusTotals(totals);
+  return sortByRelevance(mergeFocusTotals(totals), filter.searchQuery ?? '');
 }
 
 /** Returns the class if it has been taught or can be marked taught. `classId` may be malformed. */

@@ -1,7 +1,13 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
-import { getHistoryPage, type HistoryFilter, listFocusCoverage } from '@/db/coach/historyQueries';
-import { taughtClasses } from '@/db/schema/coach';
+import {
+  getHistoryPage,
+  type HistoryFilter,
+  type HistoryTrainer,
+  listFocusCoverage,
+  listHistoryTrainers,
+} from '@/db/coach/historyQueries';
+import { taughtClasses, trainers } from '@/db/schema/coach';
 import type { FocusCoverage } from '@/utils/coach/coverage';
 import type { TaughtClass } from '@/utils/coach/records';
 
@@ -22,5 +28,13 @@ export function useFocusCoverage(filter: HistoryFilter): UseQueryResult<FocusCov
     tables: [taughtClasses],
     queryFn: (reader) => listFocusCoverage(reader, filter),
     keepsPreviousData: true,
+  });
+}
+
+export function useHistoryTrainers(): UseQueryResult<HistoryTrainer[]> {
+  return useDatabaseQuery({
+    queryKey: ['historyTrainers'],
+    tables: [trainers, taughtClasses],
+    queryFn: listHistoryTrainers,
   });
 }

@@ -24,3 +24,14 @@ export function mergeFocusTotals(totals: FocusTotal[]): FocusCoverage[] {
     spellings: group.map(({ focus }) => focus),
   }));
 }
+
+/** Puts the focus that `searchQuery` names first, then those that contain it. The sort is stable. */
+export function sortByRelevance(rows: FocusCoverage[], searchQuery: string): FocusCoverage[] {
+  const queryKey = getTechniqueKey(searchQuery);
+  function getRank({ focus }: FocusCoverage): number {
+    const focusKey = getTechniqueKey(focus);
+    if (focusKey === queryKey) return 0;
+    return focusKey.includes(queryKey) ? 1 : 2;
+  }
+  return [...rows].sort((first, second) => getRank(first) - getRank(second));
+}

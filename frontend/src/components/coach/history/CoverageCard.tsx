@@ -5,6 +5,7 @@ import { useFocusCoverage } from '@/hooks/coach/useHistory';
 import { useToday } from '@/hooks/useToday';
 import type { FocusCoverage } from '@/utils/coach/coverage';
 import { formatShortDay } from '@/utils/dateFormat';
+import type { Day } from '@/utils/dates';
 import { formatCount, formatNumber } from '@/utils/numberFormat';
 
 import { Banner } from '../../ui/Banner';
@@ -16,6 +17,31 @@ import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 
 const PREVIEW_ROW_COUNT = 3;
+
+interface CoverageRowProps {
+  coverage: FocusCoverage;
+  today: Day;
+  onSelect(coverage: FocusCoverage): void;
+}
+
+function CoverageRow({ coverage, today, onSelect }: CoverageRowProps): ReactElement {
+  const { focus, taughtCount, lastTaughtDate, lastTrainerName } = coverage;
+  const dateText = `Last taught ${formatShortDay(lastTaughtDate, today)}`;
+  const subtitle = lastTrainerName ? `${dateText} by ${lastTrainerName}` : dateText;
+  return (
+    <ListRow
+      aria-label={`${focus}, taught ${formatCount(taughtCount, 'time')}. ${subtitle}`}
+      title={focus}
+      subtitle={subtitle}
+      trailing={
+        <Text variant="number" color="brand">
+          {formatNumber(taughtCount)}×
+        </Text>
+      }
+      onPress={() => onSelect(coverage)}
+    />
+  );
+}
 
 interface CoverageCardProps {
   filter: HistoryFilter;
@@ -29,25 +55,18 @@ export function CoverageCard({ filter, onSelect }: CoverageCardProps): ReactElem
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const hasMoreRows = rows.length > PREVIEW_ROW_COUNT;
 
+  function selectCoverage(coverage: FocusCoverage): void {
+    setIsSheetVisible(false);
+    onSelect(coverage);
+  }
+
   function renderRow(coverage: FocusCoverage): ReactElement {
-    const { focus, taughtCount, lastTaughtDate, lastTrainerName } = coverage;
-    const dateText = `Last taught ${formatShortDay(lastTaughtDate, today)}`;
-    const subtitle = lastTrainerName ? `${dateText} by ${lastTrainerName}` : dateText;
     return (
-      <ListRow
-        key={focus}
-        aria-label={`${focus}, taught ${formatCount(taughtCount, 'time')}. ${subtitle}`}
-        title={focus}
-        subtitle={subtitle}
-        trailing={
-          <Text variant="number" color="brand">
-            {formatNumber(taughtCount)}×
-          </Text>
-        }
-        onPress={() => {
-          setIsSheetVisible(false);
-          onSelect(coverage);
-        }}
+      <CoverageRow
+        key={coverage.focus}
+        coverage={coverage}
+        today={today}
+        onSelect={selectCoverage}
       />
     );
   }

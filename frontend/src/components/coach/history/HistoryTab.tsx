@@ -1,12 +1,12 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
-import { useHistoryPages } from '@/hooks/coach/useHistory';
-import { useTrainerOptions } from '@/hooks/coach/useTrainers';
+import type { HistoryTrainer } from '@/db/coach/historyQueries';
+import { useHistoryPages, useHistoryTrainers } from '@/hooks/coach/useHistory';
 import type { FocusCoverage } from '@/utils/coach/coverage';
 import type { TaughtClass } from '@/utils/coach/records';
 import { formatDay } from '@/utils/dateFormat';
-import { prependAllOption } from '@/utils/options';
+import { type Option, prependAllOption } from '@/utils/options';
 
 import { CoverageCard } from './CoverageCard';
 import { TaughtClassCard } from './TaughtClassCard';
@@ -20,30 +20,40 @@ function getMonthTitle({ date }: TaughtClass): string {
   return formatDay(date, 'monthYear');
 }
 
+function getTrainerKey({ id, name }: HistoryTrainer): string {
+  return id ?? name;
+}
+
+function buildTrainerOption(trainer: HistoryTrainer): Option<string> {
+  const label = trainer.id === null ? `${trainer.name} (former)` : trainer.name;
+  return { value: getTrainerKey(trainer), label };
+}
+
 export function HistoryTab({ onOpenSchedule }: { onOpenSchedule(): void }): ReactElement {
-  const trainerOptions = useTrainerOptions();
+  const { data: trainers = [] } = useHistoryTrainers();
   const [searchText, setSearchText] = useState('');
-  const [trainerId, setTrainerId] = useState<string | null>(null);
+  const [trainerKey, setTrainerKey] = useState<string | null>(null);
   const [selectedCoverage, setSelectedCoverage] = useState<FocusCoverage | null>(null);
   const searchQuery = useDeferredValue(searchText.trim());
-  const filter = { searchQuery, trainerId, focusSpellings: selectedCoverage?.spellings };
+  const trainer = trainers.find((candidate) => getTrainerKey(candidate) === trainerKey);
+  const filter = { searchQuery, trainer, focusSpellings: selectedCoverage?.spellings };
   const query = useHistoryPages(filter);
 
   function clearFilters(): void {
     setSearchText('');
-    setTrainerId(null);
+    setTrainerKey(null);
     setSelectedCoverage(null);
   }
 
   const header = (
     <View className="gap-2.5 pb-2.5">
-      {trainerOptions.length > 0 && (
+      {trainers.length > 0 && (
         <ChoiceChips
           label="Filter by trainer"
           layout="scroll"
-          options={prependAllOption(trainerOptions)}
-          value={trainerId}
-          onChange={setTrainerId}
+          options={prependAllOption(trainers.map(buildTrainerOption))}
+          value={trainer ? trainerKey : null}
+          onChange={setTrainerKey}
         />
       )}
       {selectedCoverage && (
@@ -69,7 +79,7 @@ export function HistoryTab({ onOpenSchedule }: { onOpenSchedule(): void }): Reac
         header={header}
         errorTitle="Couldn’t load your history"
         emptyState={
-          searchQuery || trainerId || selectedCoverage ? (
+          searchQuery || trainer || selectedCoverage ? (
             <EmptyState
               icon="search"
               title="No classes match"
