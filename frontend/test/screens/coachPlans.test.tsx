@@ -56,6 +56,12 @@ it('shows when a plan was last taught', async () => {
   expect(screen.getByText('Last taught Dec 28, 2026')).toBeOnTheScreen();
 });
 
+it('shows the date of a past plan that was not taught', async () => {
+  await renderPlans({ lesson_plan: [buildLessonPlan({ plannedFor: '2027-01-04' })] });
+
+  expect(screen.getByText('Planned for Jan 4 · Not taught yet')).toBeOnTheScreen();
+});
+
 it('says when a search matches no plan', async () => {
   await renderPlans();
 

@@ -99,6 +99,13 @@ it('searches the title, focus and body', async () => {
   ]);
 });
 
+it('finds a plan by an alias of its focus', async () => {
+  const expectedPlan = buildLessonPlan({ id: 'choke', focus: 'Rear naked choke' });
+  const records = { lesson_plan: [buildLessonPlan(), expectedPlan] };
+
+  expect(await listPlans(records, { searchQuery: 'RNC' })).toMatchObject([expectedPlan]);
+});
+
 it('moves a plan from its previous classes to the chosen ones', async () => {
   const previousOverride = buildLessonOverride('fundamentals', MONDAY);
   const expectedOverride = buildLessonOverride('wrestling', MONDAY);

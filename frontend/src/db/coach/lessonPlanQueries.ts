@@ -17,7 +17,7 @@ import type { LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
 import type { LessonPlan } from '@/utils/coach/records';
 import type { Day, DayRange } from '@/utils/dates';
 
-import { containsEveryWord, isLive } from '../conditions';
+import { isLive } from '../conditions';
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
 import { classOverrides, classSlots, lessonPlans, taughtClasses } from '../schema/coach';
@@ -25,6 +25,7 @@ import { deleteRecords, saveRecords } from '../syncedRecords';
 import { clearLinks } from './clearLinks';
 import { listLessonPlans, listOverrides } from './liveRecords';
 import { assignLessonPlan } from './scheduleQueries';
+import { buildSearchCondition } from './searchCondition';
 
 export interface LessonPlanFilter {
   searchQuery: string;
@@ -41,12 +42,12 @@ export async function findLessonPlan(reader: Reader, id: string): Promise<Lesson
   return plan ?? null;
 }
 
-/** Returns upcoming plans by date, then unscheduled plans by title, then past plans. */
-export async function getLessonPlanPage(
+/** This sort visits every plan, so it selects no text and runs no subquery per row. */
+async function listPageKeys(
   reader: Reader,
   { searchQuery, today, preferredWeek }: LessonPlanFilter,
-  offset = 0,
-): Promise<LessonPlanSummary[]> {
+  offset: number,
+): Promise<Pick<LessonPlanSummary, 'id' | 'nextDate'>[]> {
   const nextClasses = reader
     .select({
       lessonPlanId: classOverrides.lessonPlanId,
@@ -64,15 +65,7 @@ export async function getLessonPlanPage(
     )
     .groupBy(classOverrides.lessonPlanId)
     .as('next_class');
-  const lastTaughtDate = reader
-    .select({ date: max(taughtClasses.date) })
-    .from(taughtClasses)
-    .where(and(eq(taughtClasses.lessonPlanId, lessonPlans.id), isLive(taughtClasses)));
-  const linkedSlots = reader
-    .select({ id: classSlots.id })
-    .from(classSlots)
-    .where(and(eq(classSlots.lessonPlanId, lessonPlans.id), isLive(classSlots)));
-  const { id, title, focus, body, plannedFor } = lessonPlans;
+  const { id, title, focus, plannedFor, searchText } = lessonPlans;
   const nextDate = sql<Day | null>`case
     when ${plannedFor} between ${today} and coalesce(${nextClasses.date}, ${plannedFor})
     then ${plannedFor} else ${nextClasses.date} end`;
@@ -84,32 +77,60 @@ export async function getLessonPlanPage(
     when coalesce(${plannedFor}, ${nextDate}) is null then 1 else 2 end`,
       ]
     : [];
+  const matchesSearch = await buildSearchCondition(reader, lessonPlans, focus, searchQuery);
 
   return reader
-    .select({
-      id,
-      title,
-      focus,
-      body,
-      plannedFor,
-      nextDate,
-      lastTaughtDate: sql<Day | null>`${lastTaughtDate}`,
-      isWeekly: exists(linkedSlots).mapWith(Boolean),
-    })
+    .select({ id, nextDate })
     .from(lessonPlans)
     .leftJoin(nextClasses, eq(nextClasses.lessonPlanId, id))
-    .where(and(isLive(lessonPlans), containsEveryWord(lessonPlans.searchText, searchQuery)))
+    .where(and(isLive(lessonPlans), matchesSearch))
     .orderBy(
       ...preferredOrder,
       sql`${nextDate} nulls last`,
       isNotNull(plannedFor),
       desc(plannedFor),
       // The search text starts with the normalised title.
-      lessonPlans.searchText,
+      sql`substr(${searchText}, 1, length(${title}))`,
       id,
     )
     .limit(COACH_PAGE_SIZE)
     .offset(offset);
+}
+
+/** Returns upcoming plans by date, then unscheduled plans by title, then past plans. */
+export async function getLessonPlanPage(
+  reader: Reader,
+  filter: LessonPlanFilter,
+  offset = 0,
+): Promise<LessonPlanSummary[]> {
+  const pageKeys = await listPageKeys(reader, filter, offset);
+  const planIds = pageKeys.map((key) => key.id);
+  const { id, title, focus, body, plannedFor } = lessonPlans;
+  const lastTaughtDate = reader
+    .select({ date: max(taughtClasses.date) })
+    .from(taughtClasses)
+    .where(and(eq(taughtClasses.lessonPlanId, id), isLive(taughtClasses)));
+  const linkedSlots = reader
+    .select({ id: classSlots.id })
+    .from(classSlots)
+    .where(and(eq(classSlots.lessonPlanId, id), isLive(classSlots)));
+  const plans = await reader
+    .select({
+      id,
+      title,
+      focus,
+      body,
+      plannedFor,
+      lastTaughtDate: sql<Day | null>`${lastTaughtDate}`,
+      isWeekly: exists(linkedSlots).mapWith(Boolean),
+    })
+    .from(lessonPlans)
+    .where(inArray(id, planIds));
+
+  return pageKeys.flatMap((key) => {
+    const plan = plans.find((candidate) => candidate.id === key.id);
+    return plan ? { ...plan, nextDate: key.nextDate } : [];
+  });
 }
 
 /** Saves `plan`, attaches it to `classIds` and detaches it from the rest of `previousClassIds`. */

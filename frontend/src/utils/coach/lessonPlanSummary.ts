@@ -29,13 +29,15 @@ export function getPlanSectionTitle(
   return formatDayRange(getWeekRange(weekStart), today);
 }
 
-/** "Mon, Jan 11 · Last taught Jan 4". */
+/** "Mon, Jan 11 · Last taught Jan 4", or "Planned for Jan 4 · Not taught yet" for a past plan. */
 export function formatPlanDates(
-  { nextDate, lastTaughtDate }: LessonPlanSummary,
+  { nextDate, plannedFor, lastTaughtDate }: LessonPlanSummary,
   today: Day,
 ): string {
   const taughtText = lastTaughtDate
     ? `Last taught ${formatShortDay(lastTaughtDate, today)}`
     : 'Not taught yet';
-  return nextDate ? `${formatDay(nextDate, 'weekdayDayMonth')} · ${taughtText}` : taughtText;
+  if (nextDate) return `${formatDay(nextDate, 'weekdayDayMonth')} · ${taughtText}`;
+  if (plannedFor === null || lastTaughtDate) return taughtText;
+  return `Planned for ${formatShortDay(plannedFor, today)} · ${taughtText}`;
 }
