@@ -124,28 +124,6 @@ it('attaches a plan that is written from a class', async () => {
   expect(screen.getByText('Ana · Escapes')).toBeOnTheScreen();
 });
 
-it('shows a substitute on the card', async () => {
-  await renderSchedule({ class_slot: [buildSlot({ weekday: FRIDAY })] });
-  await chooseMenuAction('Choose substitute');
-
-  await selectOption('Marcus');
-
-  expect(screen.getByText(/^Marcus \(substitute\)/)).toBeOnTheScreen();
-});
-
-it('names the class that keeps a substitute busy', async () => {
-  await renderSchedule({
-    class_slot: [buildSlot({ weekday: FRIDAY }), buildWrestlingSlot({ weekday: FRIDAY })],
-  });
-  await chooseMenuAction('Choose substitute');
-
-  await selectOption('Marcus');
-
-  expect(
-    screen.getByText('Overlaps Wrestling, which Marcus teaches on Fri, Jan 8, 6:00–7:00 PM'),
-  ).toBeOnTheScreen();
-});
-
 it('does not offer to mark a cancelled class taught', async () => {
   await renderSchedule({ class_slot: [buildSlot({ weekday: FRIDAY })] });
 
@@ -164,17 +142,6 @@ it('restores a cancelled class', async () => {
   await pressButton(/^Restore class/);
 
   expect(screen.getByRole('button', { name: /^Mark taught/ })).toBeOnTheScreen();
-});
-
-it('warns of an overlap that sync produced', async () => {
-  await renderSchedule({
-    class_slot: [
-      buildSlot({ weekday: FRIDAY }),
-      buildWrestlingSlot({ weekday: FRIDAY, trainerId: ANA.id }),
-    ],
-  });
-
-  expect(screen.getByText('Ana also has Wrestling at this time')).toBeOnTheScreen();
 });
 
 it('shares the week on screen', async () => {

@@ -9,7 +9,7 @@ import {
 import { createTestDatabase } from '@test/testDatabase';
 
 import { listOverrides } from './liveRecords';
-import { changeClass, listScheduledClasses } from './scheduleQueries';
+import { changeClass, listScheduledClasses, swapTrainers } from './scheduleQueries';
 
 const SUNDAY = '2027-01-10';
 const MONDAY = '2027-01-11';
@@ -121,6 +121,41 @@ describe('a substitute', () => {
     await expect(substituteMarcus(database)).rejects.toMatchObject({
       otherClass: { date: SUNDAY },
     });
+  });
+});
+
+describe('swapTrainers', () => {
+  async function swapMondayTrainers(database) {
+    const [first, second] = await listScheduledClasses(database, [MONDAY]);
+    await database.runTransaction((transaction) => swapTrainers(transaction, [first, second]));
+  }
+
+  it('deletes both overrides when a swap is reversed', async () => {
+    const database = await createDatabase({
+      class_override: [
+        buildOverride('fundamentals', MONDAY, { trainerId: MARCUS.id }),
+        buildOverride('wrestling', MONDAY, { trainerId: ANA.id }),
+      ],
+    });
+
+    await swapMondayTrainers(database);
+
+    expect(await listOverrides(database)).toEqual([]);
+  });
+
+  it('is rejected and rolled back when a trainer would overlap a third class', async () => {
+    const database = await createDatabase({
+      class_slot: [
+        buildSlot(),
+        buildWrestlingSlot({ durationMin: 90 }),
+        buildSlot({ id: 'advanced', title: 'Advanced', startTime: '19:00' }),
+      ],
+    });
+
+    await expect(swapMondayTrainers(database)).rejects.toMatchObject({
+      otherClass: { classTitle: 'Advanced' },
+    });
+    expect(await listOverrides(database)).toEqual([]);
   });
 });
 

@@ -7,8 +7,9 @@ import {
   listAdjacentDates,
   listClassesOnDate,
   type ScheduledClass,
+  type WeekSchedule,
 } from '@/utils/coach/schedule';
-import type { Day } from '@/utils/dates';
+import { type Day, DAYS_PER_WEEK, listWeekDays, shiftDay } from '@/utils/dates';
 
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
@@ -23,6 +24,8 @@ import {
 } from './liveRecords';
 
 export type ClassChanges = Partial<Pick<ClassOverride, 'trainerId' | 'lessonPlanId' | 'cancelled'>>;
+
+type ClassTrainer = Pick<ScheduledClass, 'id' | 'trainerId'>;
 
 /** Returns the classes of each of `dates`, by start time within a date. */
 export async function listScheduledClasses(
@@ -42,8 +45,18 @@ export async function listScheduledClasses(
   return dates.flatMap((date) => listClassesOnDate(records, date));
 }
 
-/** Changes one date of a slot. Throws `OverlapError` if its trainer would have two classes. */
-export async function changeClass(
+export async function getWeekSchedule(reader: Reader, weekStart: Day): Promise<WeekSchedule> {
+  const weekDates = listWeekDays(weekStart);
+  const adjacentDates = [shiftDay(weekStart, -1), shiftDay(weekStart, DAYS_PER_WEEK)];
+  const classes = await listScheduledClasses(reader, [...weekDates, ...adjacentDates]);
+  return {
+    weekStart,
+    classes: classes.filter(({ date }) => weekDates.includes(date)),
+    adjacentClasses: classes.filter(({ date }) => adjacentDates.includes(date)),
+  };
+}
+
+async function updateOverride(
   transaction: Transaction,
   classId: string,
   changes: ClassChanges,
@@ -72,12 +85,33 @@ export async function changeClass(
   } else {
     await deleteRecords(transaction, ENTITIES.class_override, hasClassId);
   }
+}
 
-  if ('trainerId' in changes || 'cancelled' in changes) {
-    const classes = await listScheduledClasses(transaction, listAdjacentDates(date));
-    const otherClass = findOverlappingClass(classId, classes);
-    if (otherClass) throw new OverlapError(otherClass);
-  }
+async function assertNoOverlap(reader: Reader, classId: string): Promise<void> {
+  const dates = listAdjacentDates(parseClassId(classId).date);
+  const otherClass = findOverlappingClass(classId, await listScheduledClasses(reader, dates));
+  if (otherClass) throw new OverlapError(otherClass);
+}
+
+/** Changes one date of a slot. Throws `OverlapError` if its trainer would have two classes. */
+export async function changeClass(
+  transaction: Transaction,
+  classId: string,
+  changes: ClassChanges,
+): Promise<void> {
+  await updateOverride(transaction, classId, changes);
+  if ('trainerId' in changes || 'cancelled' in changes) await assertNoOverlap(transaction, classId);
+}
+
+/** Gives each class the other's trainer. Throws `OverlapError` if either has a third class then. */
+export async function swapTrainers(
+  transaction: Transaction,
+  [first, second]: [ClassTrainer, ClassTrainer],
+): Promise<void> {
+  await updateOverride(transaction, first.id, { trainerId: second.trainerId });
+  await updateOverride(transaction, second.id, { trainerId: first.trainerId });
+  await assertNoOverlap(transaction, first.id);
+  await assertNoOverlap(transaction, second.id);
 }
 
 /** Gives each class `lessonPlanId`. Null returns a class to its slot's default. */

@@ -4,8 +4,9 @@ import { useSyncExternalStore } from 'react';
 import {
   assignLessonPlan,
   changeClass,
-  type ClassChanges,
+  getWeekSchedule,
   listScheduledClasses,
+  swapTrainers,
 } from '@/db/coach/scheduleQueries';
 import {
   classOverrides,
@@ -15,8 +16,8 @@ import {
   trainers,
 } from '@/db/schema/coach';
 import { useWeekStartsOn } from '@/store/preferencesStore';
-import { showErrorToast } from '@/store/toastStore';
-import { formatOverlapError, OverlapError } from '@/utils/coach/overlapError';
+import { showErrorToast, type ToastAction } from '@/store/toastStore';
+import { canSwapTrainers, formatOverlapError, OverlapError } from '@/utils/coach/overlapError';
 import { findNextClass, type ScheduledClass, type WeekSchedule } from '@/utils/coach/schedule';
 import {
   type Day,
@@ -32,8 +33,15 @@ import { subscribeToClock } from '../useToday';
 
 const SCHEDULE_TABLES = [classSlots, classOverrides, taughtClasses, trainers, lessonPlans];
 
-interface ClassUpdate extends ClassChanges {
+interface Cancellation {
   classId: string;
+  cancelled: boolean;
+}
+
+interface Substitution {
+  scheduledClass: ScheduledClass;
+  /** Null returns the class to its slot's trainer. */
+  trainerId: string | null;
 }
 
 interface LessonAssignment {
@@ -47,10 +55,7 @@ export function useWeekSchedule(day: Day): UseQueryResult<WeekSchedule> {
   return useDatabaseQuery({
     queryKey: ['weekSchedule', weekStart],
     tables: SCHEDULE_TABLES,
-    queryFn: async (reader) => ({
-      weekStart,
-      classes: await listScheduledClasses(reader, listWeekDays(weekStart)),
-    }),
+    queryFn: (reader) => getWeekSchedule(reader, weekStart),
     keepsPreviousData: true,
   });
 }
@@ -67,18 +72,44 @@ export function useNextClass(today: Day): ScheduledClass | undefined {
   return findNextClass(classes, today, currentTime);
 }
 
-/** Returns a function that changes one date of a slot. A toast names an overlapping class. */
-export function useChangeClass(): (update: ClassUpdate) => void {
+function showChangeError(error: Error, action?: ToastAction): void {
+  const message =
+    error instanceof OverlapError
+      ? formatOverlapError(error)
+      : 'Couldn’t change the class. Try again.';
+  showErrorToast(message, action);
+}
+
+export function useSetCancelled(): (cancellation: Cancellation) => void {
   return useDatabaseMutation(
-    (transaction, { classId, ...changes }: ClassUpdate) =>
-      changeClass(transaction, classId, changes),
+    (transaction, { classId, cancelled }: Cancellation) =>
+      changeClass(transaction, classId, { cancelled }),
+    { onError: (error) => showChangeError(error) },
+  ).mutate;
+}
+
+/** If the substitute has another class then, a toast names it and offers to swap the trainers. */
+export function useSetSubstitute(): (substitution: Substitution) => void {
+  const swapMutation = useDatabaseMutation(swapTrainers, {
+    onError: (error) => showChangeError(error),
+  });
+
+  function buildSwapAction(error: Error, scheduledClass: ScheduledClass): ToastAction | undefined {
+    if (!(error instanceof OverlapError)) return undefined;
+    const { otherClass } = error;
+    if (!canSwapTrainers(scheduledClass, otherClass)) return undefined;
+    return {
+      label: 'Swap',
+      onPress: () => swapMutation.mutate([scheduledClass, otherClass]),
+    };
+  }
+
+  return useDatabaseMutation(
+    (transaction, { scheduledClass, trainerId }: Substitution) =>
+      changeClass(transaction, scheduledClass.id, { trainerId }),
     {
-      onError: (error) =>
-        showErrorToast(
-          error instanceof OverlapError
-            ? formatOverlapError(error)
-            : 'Couldn’t change the class. Try again.',
-        ),
+      onError: (error, { scheduledClass }) =>
+        showChangeError(error, buildSwapAction(error, scheduledClass)),
     },
   ).mutate;
 }

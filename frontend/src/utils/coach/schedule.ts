@@ -38,6 +38,8 @@ export interface WeekSchedule {
   weekStart: Day;
   /** In chronological order. */
   classes: ScheduledClass[];
+  /** The classes of the days before and after the week, which can overlap across midnight. */
+  adjacentClasses: ScheduledClass[];
 }
 
 function findById<Item extends { id: string }>(

@@ -1,8 +1,12 @@
 import { memo, type ReactElement } from 'react';
 
-import { useChangeClass } from '@/hooks/coach/useSchedule';
+import { useSetCancelled, useSetSubstitute } from '@/hooks/coach/useSchedule';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
-import { findOverlappingClass, type ScheduledClass } from '@/utils/coach/schedule';
+import {
+  findOverlappingClass,
+  type ScheduledClass,
+  type WeekSchedule,
+} from '@/utils/coach/schedule';
 import { formatDay } from '@/utils/dateFormat';
 import type { Day } from '@/utils/dates';
 
@@ -18,7 +22,7 @@ import { openNewSlot } from '../shared/navigation';
 import { TrainerPickerSheet } from '../trainers/TrainerPickerSheet';
 
 interface DayClassesProps {
-  weekClasses: ScheduledClass[];
+  week: WeekSchedule;
   day: Day;
   today: Day;
 }
@@ -29,22 +33,23 @@ function formatSheetTitle({ classTitle, date }: ScheduledClass): string {
 
 /** The cards of one day's classes, and the sheets that their actions open. */
 export const DayClasses = memo(function DayClasses({
-  weekClasses,
+  week,
   day,
   today,
 }: DayClassesProps): ReactElement {
   const menu = useSheetTarget<ScheduledClass>();
   const lessonSheet = useSheetTarget<ScheduledClass>();
   const { target: substitutedClass, ...substituteSheet } = useSheetTarget<ScheduledClass>();
-  const changeClass = useChangeClass();
-  const dayClasses = weekClasses.filter(({ date }) => date === day);
-  const upcomingClasses = weekClasses.filter(
+  const setCancelled = useSetCancelled();
+  const setSubstitute = useSetSubstitute();
+  const dayClasses = week.classes.filter(({ date }) => date === day);
+  const upcomingClasses = [...week.classes, ...week.adjacentClasses].filter(
     ({ status, date }) => status === 'scheduled' && date >= today,
   );
   const handlers: ClassHandlers = {
     chooseLesson: lessonSheet.openSheet,
     chooseSubstitute: substituteSheet.openSheet,
-    setCancelled: (classId, cancelled) => changeClass({ classId, cancelled }),
+    setCancelled: (classId, cancelled) => setCancelled({ classId, cancelled }),
   };
 
   return (
@@ -83,7 +88,7 @@ export const DayClasses = memo(function DayClasses({
         <ClassLessonSheet
           title={formatSheetTitle(lessonSheet.target)}
           scheduledClass={lessonSheet.target}
-          weekClasses={weekClasses}
+          weekClasses={week.classes}
           isVisible={lessonSheet.isVisible}
           onClose={lessonSheet.closeSheet}
         />
@@ -94,7 +99,7 @@ export const DayClasses = memo(function DayClasses({
           emptyLabel="No substitute"
           selectedId={substitutedClass.hasSubstitute ? substitutedClass.trainerId : null}
           onSelect={(trainer) =>
-            changeClass({ classId: substitutedClass.id, trainerId: trainer?.id ?? null })
+            setSubstitute({ scheduledClass: substitutedClass, trainerId: trainer?.id ?? null })
           }
           isVisible={substituteSheet.isVisible}
           onClose={substituteSheet.closeSheet}

@@ -41,7 +41,7 @@ export function ScheduleTab({ selectedDay, onSelectDay }: ScheduleTabProps): Rea
     return (
       <>
         <WeekGrid week={week} today={today} selectedDay={shownDay} onSelectDay={onSelectDay} />
-        <DayClasses weekClasses={week.classes} day={shownDay} today={today} />
+        <DayClasses week={week} day={shownDay} today={today} />
       </>
     );
   }
