@@ -171,6 +171,15 @@ describe('unsaved text', () => {
     expect(screen.getByLabelText('Plan')).toHaveDisplayValue('Frame, then swim.');
   });
 
+  it('is restored when discarding the draft is undone', async () => {
+    await editAndReopenPlan();
+    await pressButton('Discard draft');
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Plan')).toHaveDisplayValue('Knee shield first.');
+  });
+
   it('of a new plan survives a restart', async () => {
     const device = await renderApp('/coach/plan/new?classIds=fundamentals:2027-01-11');
     await enterText('Plan', 'Knee shield first.');

@@ -79,6 +79,16 @@ it('keeps the form when the write fails', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Fundamentals');
 });
 
+it('moves a weekly class to another weekday', async () => {
+  const { database } = await renderSchedule({ class_slot: [buildSlot({ weekday: FRIDAY })] });
+  await chooseMenuAction('Edit weekly class');
+
+  await selectOption('Saturday');
+  await pressButton('Save class');
+
+  expect(await listSlots(database)).toMatchObject([buildSlot({ weekday: 6 })]);
+});
+
 it('starts the grid on the preferred first day of the week', async () => {
   await renderSchedule({ class_slot: [buildSlot()] });
 

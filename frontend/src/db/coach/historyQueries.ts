@@ -25,7 +25,7 @@ import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
 import { taughtClasses, trainers } from '../schema/coach';
 import { deleteRecords, saveRecords } from '../syncedRecords';
-import { listTrainers } from './liveRecords';
+import { listTaughtClasses, listTrainers } from './liveRecords';
 import { listScheduledClasses } from './scheduleQueries';
 import { buildSearchCondition } from './searchCondition';
 
@@ -113,6 +113,11 @@ export async function listFocusCoverage(
     // With one max() in a query, SQLite reads the ungrouped columns from the row that has it.
     .orderBy(sql`max(${taughtClasses.date} || ${taughtClasses.startTime}) desc`);
   return sortByRelevance(mergeFocusTotals(totals), filter.searchQuery ?? '');
+}
+
+export async function findTaughtClass(reader: Reader, id: string): Promise<TaughtClass | null> {
+  const [record] = await listTaughtClasses(reader, eq(taughtClasses.id, id));
+  return record ?? null;
 }
 
 /** Returns the class if it has been taught or can be marked taught. `classId` may be malformed. */

@@ -9,7 +9,14 @@ import {
 
 import type { Transaction } from '@/db/database';
 import { playHaptic } from '@/services/haptics';
-import { discardCoachDraft, findCoachDraft, saveCoachDraft } from '@/store/coachDraftStore';
+import {
+  discardCoachDraft,
+  type DraftChanges,
+  findCoachDraft,
+  saveCoachDraft,
+} from '@/store/coachDraftStore';
+import { showToast } from '@/store/toastStore';
+import { isJsonEqual } from '@/utils/objects';
 
 import { useCloseScreen } from '../useCloseScreen';
 import { useDatabaseMutation } from '../useDatabase';
@@ -18,6 +25,7 @@ import type { FormSource } from './useFormSource';
 interface DraftFormOptions<Values extends FieldValues, Output> {
   source: FormSource<NoInfer<Values & DefaultValues<Values>>>;
   resolver: Resolver<Values, unknown, Output>;
+  /** Sync can change the record while the form is open, so write only the edited fields. */
   saveValues(transaction: Transaction, values: Output): Promise<void>;
   onSaved?(values: Output): void;
 }
@@ -60,7 +68,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
   const updateDraft = useEffectEvent(() => {
     if (saveMutation.isError) saveMutation.reset();
     const changedEntries = Object.entries(form.getValues()).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name]),
+      ([name, value]) => !isJsonEqual(value, initialValues[name]),
     );
     if (changedEntries.length === 0 || saveMutation.isSuccess) discardCoachDraft(draftKey);
     else saveCoachDraft(draftKey, Object.fromEntries(changedEntries));
@@ -71,16 +79,29 @@ export function useDraftForm<Values extends FieldValues, Output>({
     [form],
   );
 
+  function restoreDraft(changes: DraftChanges): void {
+    // The form may have closed since, and then no longer reports changes.
+    saveCoachDraft(draftKey, changes);
+    form.reset({ ...initialValues, ...changes });
+    setRestoredChanges(changes);
+  }
+
+  function discardDraft(): void {
+    const changes = findCoachDraft(draftKey);
+    form.reset(initialValues);
+    discardCoachDraft(draftKey);
+    setRestoredChanges(undefined);
+    if (changes) {
+      showToast('Draft discarded', { label: 'Undo', onPress: () => restoreDraft(changes) });
+    }
+  }
+
   return {
     form,
     isDraftRestored: restoredChanges !== undefined,
     isSaving: saveMutation.isPending,
     saveError: saveMutation.error,
-    discardDraft() {
-      form.reset(initialValues);
-      discardCoachDraft(draftKey);
-      setRestoredChanges(undefined);
-    },
+    discardDraft,
     submitForm: form.handleSubmit((values) => saveMutation.mutate(values)),
   };
 }

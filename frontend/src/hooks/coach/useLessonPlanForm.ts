@@ -13,8 +13,9 @@ import {
   lessonPlanFormSchema,
   type LessonPlanFormValues,
 } from '@/utils/coach/formSchemas';
-import { parseClassId } from '@/utils/coach/records';
+import { type LessonPlan, parseClassId } from '@/utils/coach/records';
 import { getWeekStart, listWeekDays, type WeekdayIndex } from '@/utils/dates';
+import { applyChanges } from '@/utils/objects';
 
 import { type DraftForm, useDraftForm } from './useDraftForm';
 import { type FormSource, useFormSource } from './useFormSource';
@@ -68,7 +69,12 @@ export function useLessonPlanForm(source: LessonPlanFormSource): DraftForm<Lesso
   return useDraftForm({
     source,
     resolver: zodResolver(lessonPlanFormSchema),
-    saveValues: (transaction, { classIds, ...fields }) =>
-      saveLessonPlan(transaction, { ...fields, id: source.id }, classIds, previousClassIds),
+    async saveValues(transaction, { classIds, ...fields }) {
+      const before: LessonPlan = { ...source.initialValues, id: source.id };
+      const after = { ...fields, id: source.id };
+      const currentPlan = (await findLessonPlan(transaction, source.id)) ?? before;
+      const plan = applyChanges(currentPlan, { before, after });
+      await saveLessonPlan(transaction, plan, classIds, previousClassIds);
+    },
   });
 }

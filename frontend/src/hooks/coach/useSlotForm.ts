@@ -12,12 +12,17 @@ import {
   type SlotFormValues,
   type ValidSlotFormValues,
 } from '@/utils/coach/formSchemas';
+import type { ClassSlot } from '@/utils/coach/records';
+import { applyChanges } from '@/utils/objects';
 
 import { useToday } from '../useToday';
 import { type DraftForm, useDraftForm } from './useDraftForm';
 import { type FormSource, useFormSource } from './useFormSource';
 
-export type SlotFormSource = FormSource<SlotFormValues>;
+export interface SlotFormSource extends FormSource<SlotFormValues> {
+  savedSlot?: ClassSlot;
+}
+
 export type SlotFormControl = Control<SlotFormValues, unknown, ValidSlotFormValues>;
 
 /** A saved slot, or a new one with `weekday` selected. */
@@ -47,7 +52,7 @@ export function useSlotFormSource(target: SlotFormTarget): UseQueryResult<SlotFo
       weekdays: [slot.weekday],
       durationMin: String(slot.durationMin),
     };
-    return { id: slot.id, isNew: false, draftKey: slot.id, initialValues };
+    return { id: slot.id, isNew: false, draftKey: slot.id, initialValues, savedSlot: slot };
   });
 }
 
@@ -61,12 +66,17 @@ export function useSlotForm(
   return useDraftForm({
     source,
     resolver: zodResolver(slotFormSchema),
-    saveValues(transaction, { weekdays, ...fields }) {
-      const slotKeys = source.isNew
-        ? newSlotKeys.filter(({ weekday }) => weekdays.includes(weekday))
-        : weekdays.map((weekday) => ({ id: source.id, weekday }));
-      const slots = slotKeys.map((slotKey) => ({ ...fields, ...slotKey }));
-      return saveSlots(transaction, slots, calendar);
+    async saveValues(transaction, { weekdays, ...fields }) {
+      const before = source.savedSlot;
+      if (!before) {
+        const newSlots = newSlotKeys
+          .filter(({ weekday }) => weekdays.includes(weekday))
+          .map((slotKey) => ({ ...fields, ...slotKey }));
+        return saveSlots(transaction, newSlots, calendar);
+      }
+      const after = { ...before, ...fields, weekday: weekdays[0] ?? before.weekday };
+      const currentSlot = (await findSlot(transaction, before.id)) ?? before;
+      return saveSlots(transaction, [applyChanges(currentSlot, { before, after })], calendar);
     },
   });
 }

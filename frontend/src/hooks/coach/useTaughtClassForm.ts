@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { findRecordableClass, saveTaughtClass } from '@/db/coach/historyQueries';
+import { findRecordableClass, findTaughtClass, saveTaughtClass } from '@/db/coach/historyQueries';
 import { taughtClassFormSchema, type TaughtClassFormValues } from '@/utils/coach/formSchemas';
 import type { TaughtClass } from '@/utils/coach/records';
+import { applyChanges } from '@/utils/objects';
 
 import { useToday } from '../useToday';
 import { type DraftForm, useDraftForm } from './useDraftForm';
@@ -44,7 +45,12 @@ export function useTaughtClassForm(
   return useDraftForm({
     source,
     resolver: zodResolver(taughtClassFormSchema),
-    saveValues: (transaction, values) => saveTaughtClass(transaction, buildRecord(values)),
+    async saveValues(transaction, values) {
+      const before = source.record;
+      const after = buildRecord(values);
+      const currentRecord = (await findTaughtClass(transaction, source.id)) ?? before;
+      await saveTaughtClass(transaction, applyChanges(currentRecord, { before, after }));
+    },
     onSaved: (values) => onSaved(buildRecord(values)),
   });
 }

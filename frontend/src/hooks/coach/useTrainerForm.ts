@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { findTrainer, saveTrainer } from '@/db/coach/trainerQueries';
 import { trainerFormSchema, type TrainerFormValues } from '@/utils/coach/formSchemas';
+import { applyChanges } from '@/utils/objects';
 
 import { type DraftForm, useDraftForm } from './useDraftForm';
 import { type FormSource, useFormSource } from './useFormSource';
@@ -31,6 +32,11 @@ export function useTrainerForm(source: TrainerFormSource): DraftForm<TrainerForm
   return useDraftForm({
     source,
     resolver: zodResolver(trainerFormSchema),
-    saveValues: (transaction, values) => saveTrainer(transaction, { ...values, id: source.id }),
+    async saveValues(transaction, values) {
+      const before = { ...source.initialValues, id: source.id };
+      const after = { ...values, id: source.id };
+      const currentTrainer = (await findTrainer(transaction, source.id)) ?? before;
+      await saveTrainer(transaction, applyChanges(currentTrainer, { before, after }));
+    },
   });
 }

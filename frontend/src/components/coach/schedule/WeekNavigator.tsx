@@ -30,8 +30,8 @@ export function WeekNavigator({
         label="Previous week"
         onPress={() => onSelectDay(shiftDay(selectedDay, -DAYS_PER_WEEK))}
       />
-      <View className="flex-1 flex-row items-center justify-center">
-        <Text aria-live="polite" variant="bodyBold" className="shrink text-center">
+      <View aria-live="polite" className="flex-1 flex-row items-center justify-center">
+        <Text variant="bodyBold" className="shrink text-center">
           {formatDayRange(range, today)}
         </Text>
         {!isCurrentWeek && <TextButton label="Today" onPress={() => onSelectDay(today)} />}
