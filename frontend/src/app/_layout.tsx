@@ -1,6 +1,7 @@
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ChallengeCompletionNotifier } from '@/components/challenges/ChallengeCompletionNotifier';
 import { AppProviders } from '@/components/providers/AppProviders';
 import { FatalErrorScreen } from '@/components/providers/FatalErrorScreen';
 import { TimerLifecycle } from '@/components/timer/TimerLifecycle';
@@ -20,6 +21,7 @@ export default function RootLayout(): ReactElement {
         <Stack.Screen name="timer-run" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <TimerLifecycle />
+      <ChallengeCompletionNotifier />
     </AppProviders>
   );
 }
