@@ -45,10 +45,12 @@ export async function upsertRows<EntityRecord extends { id: string }>(
 
   // One JSON parameter binds much faster than one parameter per value.
   const json = JSON.stringify(rows.map((row) => ({ ...row, ...entity.deriveColumns?.(row) })));
+  // Without "materialized", SQLite serialises each element again for every column.
   // Without "where true", SQLite parses "on conflict" as a join constraint.
   await transaction.run(sql`
     insert into ${entity.table} (${sql.raw(names.join())})
-    select ${sql.raw(values.join())} from json_each(${json}) where true
+    with record as materialized (select value from json_each(${json}))
+    select ${sql.raw(values.join())} from record where true
     on conflict (id) do update set ${sql.raw(assignments.join())}`);
 }
 

@@ -80,6 +80,7 @@ CREATE TABLE `taught_class` (
 );
 --> statement-breakpoint
 CREATE INDEX `taught_class_timeline` ON `taught_class` (`deleted`,`date`,`start_time`,`id`);--> statement-breakpoint
+CREATE INDEX `taught_class_coverage` ON `taught_class` (`deleted`,`lesson_focus`,`date`,`start_time`,`trainer_name`);--> statement-breakpoint
 CREATE INDEX `taught_class_lesson_plan_id` ON `taught_class` (`lesson_plan_id`,`deleted`,`date`);--> statement-breakpoint
 CREATE INDEX `taught_class_trainer_id` ON `taught_class` (`trainer_id`,`deleted`);--> statement-breakpoint
 CREATE INDEX `taught_class_dirty` ON `taught_class` (`dirty`,`id`);--> statement-breakpoint

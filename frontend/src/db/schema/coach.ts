@@ -69,6 +69,14 @@ export const taughtClasses = sqliteTable(
   },
   (table) => [
     index('taught_class_timeline').on(table.deleted, table.date, table.startTime, table.id),
+    // Covers the summary by focus, so that it never reads lesson text.
+    index('taught_class_coverage').on(
+      table.deleted,
+      table.lessonFocus,
+      table.date,
+      table.startTime,
+      table.trainerName,
+    ),
     index('taught_class_lesson_plan_id').on(table.lessonPlanId, table.deleted, table.date),
     index('taught_class_trainer_id').on(table.trainerId, table.deleted),
     index('taught_class_dirty').on(table.dirty, table.id),
