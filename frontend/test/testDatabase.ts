@@ -4,10 +4,10 @@ import { openDatabase } from '@/db/database';
 import { ENTITIES } from '@/db/entities';
 import { saveRecords } from '@/db/syncedRecords';
 
-/** A connection to a real in-memory SQLite, optionally opened from the bytes of a database file. */
-export async function createTestConnection(fileBytes?) {
+/** A connection to a real in-memory SQLite. */
+export async function createTestConnection() {
   const { Database } = await initSqlJs();
-  const sqlite = new Database(fileBytes);
+  const sqlite = new Database();
   return {
     /** Statements that match this pattern fail, as they would on a full disk. */
     failurePattern: null,

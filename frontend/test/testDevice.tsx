@@ -9,14 +9,15 @@ import { flushAsyncWork } from './interactions';
 import { createTestConnection, saveTestRecords } from './testDatabase';
 import { createTestServices } from './testServices';
 
-const APP_DIRECTORY = path.join(__dirname, '../src/app');
+export const APP_DIRECTORY = path.join(__dirname, '../src/app');
 
 /** Friday 8 January 2027, 21:00 local time. */
 export const TEST_NOW = new Date(2027, 0, 8, 21, 0);
 
-/** A fresh install with fake timers set to `now`, whose database holds `records`. */
-export async function createTestDevice({ records = {}, now = TEST_NOW } = {}) {
+/** An install with fake timers set to `now`, whose database holds `databaseDump` and `records`. */
+export async function createTestDevice({ records = {}, now = TEST_NOW, databaseDump = '' } = {}) {
   const connection = await createTestConnection();
+  await connection.executeStatement(databaseDump);
   jest.useFakeTimers({ now });
   await AsyncStorage.clear();
   const database = await openDatabase(connection);

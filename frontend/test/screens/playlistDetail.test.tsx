@@ -3,7 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPlaylist, buildPlaylistItem } from '@test/builders/playlists';
 import { listVideoTitles, renderFeedApp } from '@test/feedDevice';
 import { enterText, pressButton } from '@test/interactions';
-import '@test/setup/swipeableMock';
 
 const PLAYLIST_URL = '/playlists/guard';
 const RECORDS = {

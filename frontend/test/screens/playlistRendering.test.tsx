@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
-import '@test/setup/swipeableMock';
 import * as rowModule from '@/components/playlists/ReorderableRow';
 import { SORT_INDEX_GAP } from '@/utils/playlists/sortOrder';
 import { buildPlaylist, buildPlaylistItem } from '@test/builders/playlists';

@@ -4,7 +4,6 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 import { buildPlaylist, buildPlaylistItem, buildPlaylists } from '@test/builders/playlists';
 import { renderFeedApp, toggleCheckbox } from '@test/feedDevice';
 import { enterText, flushAsyncWork, pressButton, selectOption } from '@test/interactions';
-import '@test/setup/swipeableMock';
 
 const renderPlaylists = (playlist, url = '/playlists') =>
   renderFeedApp(url, { records: { playlist } });

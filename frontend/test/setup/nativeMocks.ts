@@ -11,6 +11,14 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
+// Loads the source, as Metro does. The worklets plugin misses callbacks in the CommonJS build.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
+// Silences the deprecation warning for react-native-modal's use of InteractionManager.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
 // expo-router's testing library installs this mock, which lacks useReducedMotion.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
