@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { CATEGORIES, type Category, CATEGORY_LABELS } from '@/constants/journal';
@@ -26,7 +26,7 @@ export function JournalScreen(): ReactElement {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<Category | null>(null);
-  const searchQuery = useDeferredValue(searchText.trim());
+  const searchQuery = searchText.trim();
   const isJournalEmpty = useIsJournalEmpty();
 
   function toggleSearch(): void {

@@ -85,7 +85,6 @@ export function CountdownDial({ run }: { run: TimerRun }): ReactElement {
     >
       <Ring run={run} phase={phase} diameter={diameter} />
       <Text
-        aria-live="polite"
         variant="button"
         color={phase}
         maxFontSizeMultiplier={1}

@@ -15,7 +15,10 @@ function ItemSeparator(): ReactElement {
   return <View className="h-2.5" />;
 }
 
-/** A virtualised list that fills the rest of a screen. Rows are recycled, so keep no state in them. */
+/**
+ * A virtualised list that fills the rest of a screen. Rows are recycled, so keep no state in them.
+ * Do not derive `data` from a deferred value: FlashList throws if a concurrent render shortens it.
+ */
 export function List<Item>({ scrollResetKey, ...props }: ListProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<Item>>(null);
