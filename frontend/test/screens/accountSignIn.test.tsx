@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { listEntries } from '@/db/journalQueries';
 import { ApiError } from '@/services/api/apiError';
@@ -70,6 +71,18 @@ it('explains a refused code and clears it', async () => {
 
   expect(screen.getByText(/^That code is wrong or has expired/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
+});
+
+it('announces a refused code to screen readers', async () => {
+  await renderSettings();
+  await requestCode();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await enterText('Six-digit code', '999999');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/^That code is wrong/),
+  );
 });
 
 it('keeps the code for a retry when the server is unreachable', async () => {

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { type AccountSwitch, useSignIn } from '@/hooks/account/useSignIn';
 import { formatCount } from '@/utils/numberFormat';
 
-import { AccountErrorBanner } from './AccountErrorBanner';
+import { AccountErrorMessage } from './AccountErrorMessage';
 import { IconHeading } from './IconHeading';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -25,7 +25,7 @@ export function AccountSwitchStep({ credentials, previousAccount }: AccountSwitc
       <Text color="secondary">
         The training on this phone belongs to {previousAccount.email}. What should happen to it?
       </Text>
-      <AccountErrorBanner error={signIn.error} />
+      <AccountErrorMessage error={signIn.error} />
       <Card>
         <IconHeading
           icon="git-merge"

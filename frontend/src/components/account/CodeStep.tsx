@@ -8,7 +8,7 @@ import { showToast } from '@/store/toastStore';
 import { CODE_LENGTH, extractCodeDigits } from '@/utils/account/signInForm';
 import { formatSeconds } from '@/utils/numberFormat';
 
-import { AccountErrorBanner } from './AccountErrorBanner';
+import { AccountErrorMessage } from './AccountErrorMessage';
 import { IconHeading } from './IconHeading';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -93,8 +93,8 @@ export function CodeStep({ email, onChangeEmail, onAccountSwitch }: CodeStepProp
           isInvalid={hasErrorCode(verification.error, 'invalid_code')}
           style={CODE_TEXT_STYLE}
         />
+        <AccountErrorMessage error={verification.error ?? request.error} />
       </Field>
-      <AccountErrorBanner error={verification.error ?? request.error} />
       <View className="flex-row flex-wrap items-center justify-between">
         {remainingSec > 0 ? (
           <Text variant="caption" color="secondary" className="px-2">

@@ -6,7 +6,7 @@ import { useRequestCode } from '@/hooks/account/useSignIn';
 import { hasErrorCode } from '@/services/api/apiError';
 import { emailFormSchema } from '@/utils/account/signInForm';
 
-import { AccountErrorBanner } from './AccountErrorBanner';
+import { AccountErrorMessage } from './AccountErrorMessage';
 import { IconHeading } from './IconHeading';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -55,7 +55,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         enterKeyHint="send"
         onSubmitEditing={() => submitEmail()}
       />
-      <AccountErrorBanner error={request.error} />
+      <AccountErrorMessage error={request.error} />
       {request.isError && hasErrorCode(request.error, 'rate_limited') && (
         <TextButton label="I already have a code" onPress={() => onCodeSent(request.variables)} />
       )}
