@@ -42,6 +42,8 @@ export function createMediaApi(http: AxiosInstance, baseUrl: string): MediaApi {
         })
         .catch(throwApiError);
       if (headers['content-type'] !== 'image/jpeg') throw new ApiError('unexpected_response');
+      // On Android, a read error without a message arrives as a success with an empty body.
+      if (data.byteLength === 0) throw new ApiError('unreachable');
       return data;
     },
   };
