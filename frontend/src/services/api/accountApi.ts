@@ -5,6 +5,9 @@ import type { VerifyResponse } from '@/types/api';
 import { throwApiError } from './apiError';
 import { buildAuthorizationHeader } from './authorization';
 
+// The server answers only after its SMTP exchange, or after it has deleted every photo.
+const SLOW_REQUEST_TIMEOUT_MS = 30_000;
+
 /** Every method rejects with an `ApiError`. */
 export interface AccountApi {
   requestCode(email: string): Promise<void>;
@@ -16,7 +19,9 @@ export interface AccountApi {
 export function createAccountApi(http: AxiosInstance): AccountApi {
   return {
     async requestCode(email) {
-      await http.post('/auth/request', { email }).catch(throwApiError);
+      await http
+        .post('/auth/request', { email }, { timeout: SLOW_REQUEST_TIMEOUT_MS })
+        .catch(throwApiError);
     },
     async verifyCode(email, code) {
       const request = http.post<VerifyResponse>('/auth/verify', { email, code });
@@ -28,7 +33,9 @@ export function createAccountApi(http: AxiosInstance): AccountApi {
     },
     async deleteAccount(token) {
       const headers = buildAuthorizationHeader(token);
-      await http.delete('/account', { headers }).catch(throwApiError);
+      await http
+        .delete('/account', { headers, timeout: SLOW_REQUEST_TIMEOUT_MS })
+        .catch(throwApiError);
     },
   };
 }
