@@ -1,7 +1,13 @@
 import { useCoachDraftStore } from '@/store/coachDraftStore';
 import { listEntryDrafts, saveEntryDraft, useEntryDraftStore } from '@/store/entryDraftStore';
 import { buildEntry } from '@test/builders/journal';
-import { createSignedInDevice, createSyncDevice, EMAIL, OTHER_EMAIL } from '@test/syncDevice';
+import {
+  createSignedInDevice,
+  createSyncDevice,
+  EMAIL,
+  getServerAccount,
+  OTHER_EMAIL,
+} from '@test/syncDevice';
 
 import { findPreviousAccount } from './localData';
 
@@ -15,8 +21,20 @@ it('finds no previous account before the first sign-in', async () => {
   expect(await findPreviousAccount(device, { email: EMAIL })).toBeNull();
 });
 
-it('finds no previous account for the same address', async () => {
-  expect(await findPreviousAccount(await createSignedInDevice(), { email: EMAIL })).toBeNull();
+it('finds no previous account for a new account with the same address', async () => {
+  const device = await createSignedInDevice();
+
+  expect(await findPreviousAccount(device, { userId: 'new', email: EMAIL })).toBeNull();
+});
+
+it('finds no previous account for another spelling of the account’s address', async () => {
+  const device = await createSyncDevice();
+  await device.signIn('ana@bücher.example');
+  const { userId } = getServerAccount(device.api, 'ana@bücher.example');
+
+  const nextAccount = { userId, email: 'ana@xn--bcher-kva.example' };
+
+  expect(await findPreviousAccount(device, nextAccount)).toBeNull();
 });
 
 it('counts the records, photos and drafts that were never backed up', async () => {

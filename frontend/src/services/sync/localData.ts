@@ -20,11 +20,12 @@ export interface PreviousAccount {
 /** Returns the account that this device's data belongs to, unless it is `nextAccount`. */
 export async function findPreviousAccount(
   { database, imageStore }: SyncDependencies,
-  nextAccount: Pick<SyncState, 'email'>,
+  nextAccount: Pick<SyncState, 'userId' | 'email'>,
 ): Promise<PreviousAccount | null> {
   const state = await findSyncState(database);
+  if (!state || state.userId === nextAccount.userId) return null;
   // The same address with another userId means a deleted account, so no other copy is left.
-  if (!state || state.email === nextAccount.email) return null;
+  if (state.email === nextAccount.email) return null;
 
   const recordCount = (await findBackupSummary(database))?.dirtyRecordCount ?? 0;
   const storedKeys = new Set(await imageStore.listImageKeys());
