@@ -58,7 +58,7 @@ export async function resetImageTransfers(
     transaction
       .select({ id: journalEntries.id })
       .from(journalEntries)
-      .where(eq(journalEntries.imageKey, imageTransfers.imageKey)),
+      .where(and(eq(journalEntries.imageKey, imageTransfers.imageKey), isLiveEntryWithImage)),
   );
   await transaction.delete(imageTransfers).where(or(isUnused, and(isComplete, isFileMissing)));
   await transaction.update(imageTransfers).set({ retryAtMs: 0 }).where(not(isComplete));

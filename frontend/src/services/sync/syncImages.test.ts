@@ -9,6 +9,7 @@ import {
 } from '@test/syncDevice';
 
 import { ApiError } from '../api/apiError';
+import { deleteUnreferencedImages } from '../reconcileImages';
 
 const entry = buildEntry({ imageKey: 'photo' });
 const olderEntry = buildEntry({ imageKey: 'older', startedAt: '2026-01-01T10:00:00+00:00' });
@@ -117,6 +118,22 @@ it('downloads a photo whose local file is gone', async () => {
 
   await device.imageStore.deleteImage('photo');
   await device.launchService();
+
+  expect(await device.imageStore.listImageKeys()).toEqual(['photo']);
+});
+
+it('downloads the photo of a deleted entry that another device’s edit restores', async () => {
+  const device = await createSignedInDevice({ entries: [entry] });
+  const otherDevice = await createSignedInDevice({ api: device.api });
+  device.api.server.isReachable = false;
+  await device.deleteEntry(entry);
+  await device.launchService();
+  await deleteUnreferencedImages(device.database, device.imageStore);
+  await jest.advanceTimersByTimeAsync(100);
+
+  device.api.server.isReachable = true;
+  await otherDevice.saveEntry(entry);
+  await waitForChangeSync();
 
   expect(await device.imageStore.listImageKeys()).toEqual(['photo']);
 });
