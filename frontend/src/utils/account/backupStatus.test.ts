@@ -22,6 +22,7 @@ it.each([
   [{ dirtyRecordCount: 2, imageCounts: { queued: 1 } }, null, '3 changes waiting'],
   [{ imageCounts: { rejected: 1 } }, null, '1 change not synced'],
   [{ dirtyRecordCount: 2 }, 'unreachable', '2 changes not synced'],
+  [{}, 'unreachable', 'Backup is offline'],
   [{ deferredRecordCount: 1 }, null, 'Backup needs attention'],
 ])('titles %j with failure %s as "%s"', (overrides, failure, expectedTitle) => {
   const status = describeBackupStatus(

@@ -1,4 +1,4 @@
-import type { BackupSummary, SyncActivity, SyncProgress } from '@/types/sync';
+import type { BackupSummary, SyncActivity, SyncFailure, SyncProgress } from '@/types/sync';
 
 import { listBackupProblems } from './backupProblems';
 import { sumBy } from '../arrays';
@@ -35,6 +35,11 @@ function describeProgress(
   return { title: 'Checking your backup…', detail: 'Looking for changes' };
 }
 
+function getProblemTitle(pendingCount: number, failure: SyncFailure | null): string {
+  if (pendingCount > 0) return `${formatCount(pendingCount, 'change')} not synced`;
+  return failure === 'unreachable' ? 'Backup is offline' : 'Backup needs attention';
+}
+
 /** `lastSyncAge` is the formatted age of `summary.lastSyncAt`. */
 export function describeBackupStatus(
   summary: BackupSummary,
@@ -47,8 +52,7 @@ export function describeBackupStatus(
   const pendingChanges = formatCount(pendingCount, 'change');
   const detail = lastSyncAge ? `Last backup ${lastSyncAge}` : 'No backup yet';
   if (listBackupProblems(summary, failure).length > 0) {
-    const title = pendingCount > 0 ? `${pendingChanges} not synced` : 'Backup needs attention';
-    return { kind: 'incomplete', title, detail };
+    return { kind: 'incomplete', title: getProblemTitle(pendingCount, failure), detail };
   }
   if (pendingCount > 0) return { kind: 'waiting', title: `${pendingChanges} waiting`, detail };
   if (!lastSyncAge) return { kind: 'waiting', title: 'Backup is on', detail };
