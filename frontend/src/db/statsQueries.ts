@@ -1,6 +1,7 @@
 import { and, asc, count, desc, isNotNull, max, type SQL, sql } from 'drizzle-orm';
 
-import { type Day, type DayRange, type WeekdayIndex } from '@/utils/dates';
+import { sumBy } from '@/utils/arrays';
+import type { Day, DayRange, WeekdayIndex } from '@/utils/dates';
 import { getPreviousRange, resolveStatsRange, type StatsPeriod } from '@/utils/stats/ranges';
 import {
   mergePartnerTotals,
@@ -24,21 +25,21 @@ export interface RangeStats {
   categoryTotals: CategoryTotal[];
 }
 
-async function findFirstDay(reader: Reader, order: SQL): Promise<Day | undefined> {
-  const [row] = await reader
+/** Returns the days of the first and last entries, or null for an empty journal. */
+async function findJournalSpan(reader: Reader): Promise<DayRange | null> {
+  const lastDayQuery = reader
     .select({ day: entryDay })
     .from(journalEntries)
     .where(isLive(journalEntries))
-    .orderBy(order)
+    .orderBy(desc(journalEntries.startedAt))
     .limit(1);
-  return row?.day;
-}
-
-/** Returns the days of the first and last entries, or null for an empty journal. */
-async function findJournalSpan(reader: Reader): Promise<DayRange | null> {
-  const startDay = await findFirstDay(reader, asc(journalEntries.startedAt));
-  const endDay = await findFirstDay(reader, desc(journalEntries.startedAt));
-  return startDay && endDay ? { startDay, endDay } : null;
+  const [span] = await reader
+    .select({ startDay: entryDay, endDay: sql<Day>`${lastDayQuery}` })
+    .from(journalEntries)
+    .where(isLive(journalEntries))
+    .orderBy(asc(journalEntries.startedAt))
+    .limit(1);
+  return span ?? null;
 }
 
 async function getSessionTotal(reader: Reader, range: DayRange): Promise<SessionTotal> {
@@ -127,13 +128,17 @@ export async function getRangeStats(
 
   const range = resolveStatsRange(period, today, journalSpan);
   const hasEarlierEntries = journalSpan.startDay < range.startDay;
+  const weekTotals = await listWeekTotals(reader, weekStartsOn, range);
   return {
     range,
-    total: await getSessionTotal(reader, range),
+    total: {
+      sessionCount: sumBy(weekTotals, ({ sessionCount }) => sessionCount),
+      totalMin: sumBy(weekTotals, ({ totalMin }) => totalMin),
+    },
     previousTotal: hasEarlierEntries
       ? await getSessionTotal(reader, getPreviousRange(range))
       : null,
-    weekTotals: await listWeekTotals(reader, weekStartsOn, range),
+    weekTotals,
     categoryTotals: await listCategoryTotals(reader, range),
   };
 }

@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { findSyncState } from '@/db/syncStateQueries';
 import { buildChannel } from '@test/builders/feed';
 import { listRowsOfEveryEntity } from '@test/storedRecords';
 import { createTestDevice } from '@test/testDevice';
@@ -35,9 +36,10 @@ describe.each(readdirSync(DUMPS_DIRECTORY))('the data of release %s', (release) 
   });
 
   it('keeps the account', async () => {
-    await device.launchApp('/settings');
-
-    expect(screen.getByText(/sam@example.com/)).toBeOnTheScreen();
+    expect(await findSyncState(device.database)).toMatchObject({
+      email: 'sam@example.com',
+      cursor: 12,
+    });
   });
 
   it('keeps the preferences', async () => {

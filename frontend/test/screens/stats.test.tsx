@@ -1,17 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildEntry, buildEntryOnDay, buildTechnique } from '@test/builders/journal';
-import { flushAsyncWork, pressButton, selectOption } from '@test/interactions';
+import { pressButton, selectOption } from '@test/interactions';
 import { renderApp } from '@test/testDevice';
 
 const renderStats = (entries) => renderApp('/stats', { records: { journal_entry: entries } });
-
-async function layOutChart() {
-  fireEvent(screen.getByLabelText('Sessions per week'), 'layout', {
-    nativeEvent: { layout: { width: 320 } },
-  });
-  await flushAsyncWork();
-}
 
 it('acceptance 5: All time totals three sessions', async () => {
   await renderStats([
@@ -52,14 +45,11 @@ it('shows whole hours from 1,000 on', async () => {
 it('draws a bar for an empty week', async () => {
   await renderStats([buildEntry()]);
 
-  await layOutChart();
-
   expect(screen.getByLabelText('Week of Dec 28, 2026: 0 sessions')).toBeOnTheScreen();
 });
 
 it('shows the value of a tapped bar', async () => {
   await renderStats([buildEntryOnDay('2026-12-15'), buildEntryOnDay('2026-12-17')]);
-  await layOutChart();
 
   await pressButton(/^Week of Dec 14/);
 

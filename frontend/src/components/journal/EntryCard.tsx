@@ -15,12 +15,21 @@ import { Text } from '../ui/Text';
 
 const MAX_EXCERPT_LENGTH = 120;
 
+interface EntryCardProps {
+  entry: JournalEntry;
+}
+
 function getExcerpt({ notes, techniques }: JournalEntry): string {
   const text = notes || techniques.map(({ name }) => name).join(', ');
   return text.slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
 }
 
-export const EntryCard = memo(function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
+// A refetch creates new objects for every entry whose index changed, such as after a new session.
+function arePropsEqual(previousProps: EntryCardProps, nextProps: EntryCardProps): boolean {
+  return JSON.stringify(previousProps) === JSON.stringify(nextProps);
+}
+
+export const EntryCard = memo(function EntryCard({ entry }: EntryCardProps): ReactElement {
   const day = getTimestampDay(entry.startedAt);
   const timeText = formatClockTime(getTimestampTime(entry.startedAt));
   const typeLabel = SESSION_TYPE_LABELS[entry.sessionType];
@@ -67,4 +76,4 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: JournalEntr
       )}
     </View>
   );
-});
+}, arePropsEqual);

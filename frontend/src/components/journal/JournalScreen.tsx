@@ -12,6 +12,7 @@ import { DraftBanner } from './DraftBanner';
 import { EmptyJournal } from './EmptyJournal';
 import { JournalList } from './JournalList';
 import { WeekCard } from './WeekCard';
+import { StatsButton } from '../stats/StatsButton';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { EmptyState } from '../ui/EmptyState';
 import { FloatingAddButton } from '../ui/FloatingAddButton';
@@ -50,7 +51,7 @@ export function JournalScreen(): ReactElement {
             label={isSearchOpen ? 'Close search' : 'Search journal'}
             onPress={toggleSearch}
           />
-          <IconButton icon="stats-chart" label="Stats" onPress={() => router.navigate('/stats')} />
+          <StatsButton />
         </>
       }
     >

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { type ReactElement, use } from 'react';
+import { type ReactElement, use, useEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
@@ -11,6 +11,8 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 const MIN_BOTTOM_MARGIN = 12;
+// Lets the first screen finish loading.
+const JOURNAL_PRELOAD_DELAY_MS = 1000;
 const FADE_COLORS = [`${COLORS.background}00`, COLORS.background, COLORS.background] as const;
 
 const TABS: { routeName: string; label: string; icon: IconName }[] = [
@@ -25,6 +27,12 @@ const TABS: { routeName: string; label: string; icon: IconName }[] = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const activeRouteName = state.routes[state.index]?.name;
+
+  // The journal is the most used tab, so it renders in the background before its first tap.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => navigation.preload('journal'), JOURNAL_PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [navigation]);
 
   function selectTab(routeName: string): void {
     playHaptic('press');

@@ -1,6 +1,8 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { SCREEN_GUTTER } from '@/constants/theme';
 import { useToday } from '@/hooks/useToday';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import { splitIntoChunks } from '@/utils/arrays';
@@ -18,6 +20,7 @@ import { Text } from '../ui/Text';
 // Three months overlap at most 14 weeks, so that range fits without scrolling.
 const MAX_WEEKS_PER_PAGE = 14;
 const MIN_WEEKS_PER_PAGE = 4;
+const CARD_BORDER_AND_PADDING = 18;
 
 interface WeeklyChartCardProps {
   range: DayRange;
@@ -28,7 +31,9 @@ interface WeeklyChartCardProps {
 export function WeeklyChartCard({ range, weekTotals }: WeeklyChartCardProps): ReactElement {
   const today = useToday();
   const weekStartsOn = useWeekStartsOn();
-  const [chartWidth, setChartWidth] = useState(0);
+  // Measuring the card instead would draw the bars one render late.
+  const chartWidth = useSafeAreaFrame().width - 2 * (SCREEN_GUTTER + CARD_BORDER_AND_PADDING);
+  const listRef = useRef<FlatList>(null);
   const [selectedWeekStart, setSelectedWeekStart] = useState<Day | null>(null);
 
   const weeks = useMemo(
@@ -43,6 +48,10 @@ export function WeeklyChartCard({ range, weekTotals }: WeeklyChartCardProps): Re
     weeks.find(({ weekStart }) => weekStart === selectedWeekStart) ?? weeks.at(-1);
   const maxSessionCount = Math.max(...weekTotals.map(({ sessionCount }) => sessionCount));
 
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [range.startDay]);
+
   return (
     <Card className="gap-1 p-4">
       <SectionHeader title="Sessions per week">
@@ -55,33 +64,26 @@ export function WeeklyChartCard({ range, weekTotals }: WeeklyChartCardProps): Re
           </Text>
         )}
       </SectionHeader>
-      <View
-        role="figure"
-        aria-label="Sessions per week"
-        style={{ height: CHART_PAGE_HEIGHT }}
-        onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
-      >
-        {chartWidth > 0 && (
-          <FlatList
-            key={range.startDay}
-            horizontal
-            inverted
-            data={pagesNewestFirst}
-            initialNumToRender={1}
-            windowSize={2}
-            showsHorizontalScrollIndicator={false}
-            renderItem={({ item }) => (
-              <WeeklyChartPage
-                weeks={item}
-                columnWidth={chartWidth / weeksPerPage}
-                maxSessionCount={maxSessionCount}
-                selectedWeek={selectedWeek}
-                today={today}
-                onSelect={setSelectedWeekStart}
-              />
-            )}
-          />
-        )}
+      <View role="figure" aria-label="Sessions per week" style={{ height: CHART_PAGE_HEIGHT }}>
+        <FlatList
+          ref={listRef}
+          horizontal
+          inverted
+          data={pagesNewestFirst}
+          initialNumToRender={1}
+          windowSize={2}
+          showsHorizontalScrollIndicator={false}
+          renderItem={({ item }) => (
+            <WeeklyChartPage
+              weeks={item}
+              columnWidth={chartWidth / weeksPerPage}
+              maxSessionCount={maxSessionCount}
+              selectedWeek={selectedWeek}
+              today={today}
+              onSelect={setSelectedWeekStart}
+            />
+          )}
+        />
       </View>
       <Text variant="caption" color="secondary">
         Best week: {formatCount(maxSessionCount, 'session')}

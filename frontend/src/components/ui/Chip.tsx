@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { getSurfaceTextColor, RaisedPressable } from './RaisedPressable';
@@ -14,6 +15,7 @@ interface ChipProps {
   /** Reduces the padding, for chips that grow to share a row. */
   isDense?: boolean;
   className?: string;
+  onLayout?(event: LayoutChangeEvent): void;
 }
 
 export function Chip({
@@ -25,6 +27,7 @@ export function Chip({
   accessibleLabel = label,
   isDense = false,
   className = '',
+  onLayout,
 }: ChipProps): ReactElement {
   const variant = isSelected ? 'primary' : 'secondary';
   const color = getSurfaceTextColor(variant);
@@ -35,6 +38,7 @@ export function Chip({
       aria-label={accessibleLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       className={`min-h-11 min-w-11 max-w-72 ${className}`}
       contentClassName={`flex-row items-center justify-center gap-1.5 ${getPaddingClassName(isDense, isSelected)}`}
     >

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { Dimensions, type LayoutRectangle, type ScrollView, View } from 'react-native';
 
+import { SCREEN_GUTTER } from '@/constants/theme';
 import type { Option } from '@/utils/options';
 
 import { Chip } from './Chip';
@@ -26,6 +27,13 @@ export function ChoiceChips<Value>({
   layout = 'fill',
 }: ChoiceChipsProps<Value>): ReactElement {
   const chipClassName = CHIP_CLASS_NAMES[layout];
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollIntoView({ x, width }: LayoutRectangle): void {
+    const overflowWidth = x + width + 2 * SCREEN_GUTTER - Dimensions.get('window').width;
+    if (overflowWidth > 0) scrollRef.current?.scrollTo({ x: overflowWidth, animated: false });
+  }
+
   const group = (
     <View
       role="radiogroup"
@@ -42,6 +50,9 @@ export function ChoiceChips<Value>({
           isDense={chipClassName !== ''}
           className={chipClassName}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent }) =>
+            option.value === value && scrollIntoView(nativeEvent.layout)
+          }
         />
       ))}
     </View>

@@ -1,10 +1,14 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
 /** A row that scrolls through the screen gutter to the edges of the screen. */
-export function HorizontalScroll({ children }: PropsWithChildren): ReactElement {
+export function HorizontalScroll({
+  ref,
+  children,
+}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

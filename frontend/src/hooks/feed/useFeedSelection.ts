@@ -46,8 +46,6 @@ export function useFeedSelection(section: Section): FeedSelection {
     return resolveChannelSelection(sectionChannels, followedIds, values.channelId);
   }, [sectionChannels, follows, values.view, values.channelId]);
 
-  // `useDeferredValue` is unsafe here: FlashList drops layouts while it renders a shorter list, and
-  // throws if a row reports its size before that render commits.
   const searchQuery = buildSearchQuery(values.searchText);
   const filter = useMemo(() => ({ searchQuery, channelIds }), [searchQuery, channelIds]);
 

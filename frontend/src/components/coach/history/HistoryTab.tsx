@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { HistoryTrainer } from '@/db/coach/historyQueries';
@@ -34,7 +34,7 @@ export function HistoryTab({ onOpenSchedule }: { onOpenSchedule(): void }): Reac
   const [searchText, setSearchText] = useState('');
   const [trainerKey, setTrainerKey] = useState<string | null>(null);
   const [selectedCoverage, setSelectedCoverage] = useState<FocusCoverage | null>(null);
-  const searchQuery = useDeferredValue(searchText.trim());
+  const searchQuery = searchText.trim();
   const trainer = trainers.find((candidate) => getTrainerKey(candidate) === trainerKey);
   const filter = { searchQuery, trainer, focusSpellings: selectedCoverage?.spellings };
   const query = useHistoryPages(filter);

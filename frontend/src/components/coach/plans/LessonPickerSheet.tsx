@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useLessonPlanPages } from '@/hooks/coach/useLessonPlans';
@@ -78,7 +78,7 @@ export function LessonPickerSheet(props: LessonPickerSheetProps): ReactElement {
     ...sheetProps
   } = props;
   const [searchText, setSearchText] = useState('');
-  const searchQuery = useDeferredValue(searchText.trim());
+  const searchQuery = searchText.trim();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
   function selectPlan(plan: LessonPlan | null): void {

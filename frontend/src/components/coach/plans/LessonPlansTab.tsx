@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { useLessonPlanPages } from '@/hooks/coach/useLessonPlans';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
@@ -18,7 +18,7 @@ export function LessonPlansTab(): ReactElement {
   const today = useToday();
   const weekStartsOn = useWeekStartsOn();
   const [searchText, setSearchText] = useState('');
-  const searchQuery = useDeferredValue(searchText.trim());
+  const searchQuery = searchText.trim();
   const query = useLessonPlanPages({ searchQuery, today });
   const menu = useSheetTarget<LessonPlanSummary>();
   const getSectionTitle = useCallback(
