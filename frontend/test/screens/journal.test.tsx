@@ -1,6 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listEntries } from '@/db/journalQueries';
+import { JOURNAL_PAGE_SIZE, listEntries } from '@/db/journalQueries';
 import { buildEntry, buildEntryOnDay } from '@test/builders/journal';
 import { enterText, flushAsyncWork, pressButton, selectOption } from '@test/interactions';
 import { renderApp } from '@test/testDevice';
@@ -162,4 +163,16 @@ it('undoes a deletion even after sync has removed the row', async () => {
   await pressButton('Undo');
 
   expect(await listEntries(database)).toEqual([entry]);
+});
+
+it('loads no further page while another screen covers the list', async () => {
+  await renderJournal(Array.from({ length: 3 * JOURNAL_PAGE_SIZE }, () => buildEntry()));
+  const list = screen.UNSAFE_getByType(FlashList.type);
+  const itemCount = list.props.data.length;
+  await pressButton('Stats');
+
+  list.props.onEndReached();
+  await flushAsyncWork();
+
+  expect(list.props.data).toHaveLength(itemCount);
 });

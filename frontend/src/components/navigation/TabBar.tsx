@@ -30,7 +30,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   // The journal is the most used tab, so it renders in the background before its first tap.
   useEffect(() => {
-    const timeoutId = setTimeout(() => navigation.preload('journal'), JOURNAL_PRELOAD_DELAY_MS);
+    const timeoutId = setTimeout(() => {
+      if (navigation.isFocused()) navigation.preload('journal');
+    }, JOURNAL_PRELOAD_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [navigation]);
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
+import { useNavigation, useScrollToTop } from 'expo-router';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
@@ -19,8 +19,13 @@ function ItemSeparator(): ReactElement {
  * A virtualised list that fills the rest of a screen. Rows are recycled, so keep no state in them.
  * Do not derive `data` from a deferred value: FlashList throws if a concurrent render shortens it.
  */
-export function List<Item>({ scrollResetKey, ...props }: ListProps<Item>): ReactElement {
+export function List<Item>({
+  scrollResetKey,
+  onEndReached,
+  ...props
+}: ListProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
+  const navigation = useNavigation();
   const listRef = useRef<FlashListRef<Item>>(null);
 
   useScrollToTop(listRef);
@@ -37,6 +42,8 @@ export function List<Item>({ scrollResetKey, ...props }: ListProps<Item>): React
         keyboardDismissMode="on-drag"
         // The default would hide a row that is added at the top.
         maintainVisibleContentPosition={{ disabled: true }}
+        // A covered screen can measure its rows as 0, and would then load every page.
+        onEndReached={() => navigation.isFocused() && onEndReached?.()}
         onEndReachedThreshold={1}
         contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: bottomInset }}
         {...props}
