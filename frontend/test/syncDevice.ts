@@ -1,6 +1,6 @@
-import { findBackupSummary } from '@/db/backupSummaryQueries';
 import { openDatabase } from '@/db/database';
 import { deleteEntry, listEntries } from '@/db/journalQueries';
+import { findBackupSummary } from '@/db/sync/backupSummaryQueries';
 import { createAccountService } from '@/services/sync/accountService';
 import { CHANGE_DELAY_MS } from '@/services/sync/syncTriggers';
 import { createFakeApiClient } from '@dev/fakeApi/fakeApiClient';
@@ -24,7 +24,7 @@ export function waitForChangeSync() {
   return jest.advanceTimersByTimeAsync(CHANGE_DELAY_MS);
 }
 
-export async function obtainCredentials(api, email = EMAIL) {
+async function obtainCredentials(api, email = EMAIL) {
   await api.account.requestCode(email);
   return { ...(await api.account.verifyCode(email, api.server.codesByEmail.get(email))), email };
 }

@@ -12,7 +12,7 @@ import { createTestServices } from './testServices';
 export const APP_DIRECTORY = path.join(__dirname, '../src/app');
 
 /** Friday 8 January 2027, 21:00 local time. */
-export const TEST_NOW = new Date(2027, 0, 8, 21, 0);
+const TEST_NOW = new Date(2027, 0, 8, 21, 0);
 
 /** An install with fake timers set to `now`, whose database holds `databaseDump` and `records`. */
 export async function createTestDevice({ records = {}, now = TEST_NOW, databaseDump = '' } = {}) {

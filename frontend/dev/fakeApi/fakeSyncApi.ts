@@ -1,4 +1,4 @@
-import { MAX_BATCH_RECORD_COUNT } from '@/db/outgoingRecords';
+import { MAX_BATCH_RECORD_COUNT } from '@/db/sync/outgoingRecords';
 import { ApiError } from '@/services/api/apiError';
 import type { SyncApi } from '@/services/api/syncApi';
 import type { RejectedRecord, SyncRecord } from '@/types/api';

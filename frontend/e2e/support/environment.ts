@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.join(__dirname, '../../..');
+const ROOT_DIRECTORY = path.join(__dirname, '../../..');
 export const BACKEND_DIRECTORY = path.join(ROOT_DIRECTORY, 'backend');
 
 const ENV_FILE = path.join(ROOT_DIRECTORY, '.env');

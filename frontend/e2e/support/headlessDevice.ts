@@ -1,6 +1,6 @@
 import './registerSqlLoader';
 
-import { linkAccount } from '@/db/syncStateQueries';
+import { linkAccount } from '@/db/sync/syncStateQueries';
 import { createApiClient } from '@/services/api/apiClient';
 import { createTestDatabase } from '@test/testDatabase';
 

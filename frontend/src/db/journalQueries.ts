@@ -61,7 +61,7 @@ function containsAnyKey(jsonArrayColumn: SQLiteColumn, keys: string[]): SQL {
 }
 
 /** Matches the entries that list `techniqueName` under any spelling or alias. */
-export function hasTechnique(techniqueName: string): SQL {
+function hasTechnique(techniqueName: string): SQL {
   return containsAnyKey(journalEntries.techniqueKeys, listSpellingKeys(techniqueName));
 }
 

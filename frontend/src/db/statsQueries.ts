@@ -1,4 +1,4 @@
-import { and, asc, count, desc, isNotNull, max, type SQL, sql } from 'drizzle-orm';
+import { and, asc, count, desc, isNotNull, max, sql } from 'drizzle-orm';
 
 import { sumBy } from '@/utils/arrays';
 import type { Day, DayRange, WeekdayIndex } from '@/utils/dates';

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { findSyncState } from '@/db/syncStateQueries';
+import { findSyncState } from '@/db/sync/syncStateQueries';
 import { buildChannel } from '@test/builders/feed';
 import { listRowsOfEveryEntity } from '@test/storedRecords';
 import { createTestDevice } from '@test/testDevice';

@@ -4,11 +4,11 @@ import { useToday } from '@/hooks/useToday';
 import type { Day } from '@/utils/dates';
 import { buildOptions } from '@/utils/options';
 
+import { openNewLessonPlan, openNewTrainer } from './common/navigation';
 import { HistoryTab } from './history/HistoryTab';
 import { LessonPlansTab } from './plans/LessonPlansTab';
 import { ScheduleActions } from './schedule/ScheduleActions';
 import { ScheduleTab } from './schedule/ScheduleTab';
-import { openNewLessonPlan, openNewTrainer } from './shared/navigation';
 import { TrainersTab } from './trainers/TrainersTab';
 import { IconButton } from '../ui/IconButton';
 import { StackScreen } from '../ui/Screen';

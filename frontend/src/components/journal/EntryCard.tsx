@@ -11,6 +11,7 @@ import { formatCount } from '@/utils/numberFormat';
 import { EntryPhoto } from './EntryPhoto';
 import { Badge } from '../ui/Badge';
 import { PressableCard } from '../ui/Card';
+import { DayLabel } from '../ui/DayLabel';
 import { Text } from '../ui/Text';
 
 const MAX_EXCERPT_LENGTH = 120;
@@ -51,12 +52,7 @@ export const EntryCard = memo(function EntryCard({ entry }: EntryCardProps): Rea
         className="min-h-[88px]"
         contentClassName={`flex-row items-center gap-3 py-2.5 pl-3 ${entry.imageKey ? 'pr-20' : 'pr-3'}`}
       >
-        <View className="min-w-9 items-center">
-          <Text variant="label" color="secondary">
-            {formatDay(day, 'weekdayShort')}
-          </Text>
-          <Text variant="numberMedium">{day.slice(-2)}</Text>
-        </View>
+        <DayLabel day={day} />
         <View className="flex-1">
           <View className="flex-row gap-2">
             <View className="flex-1 flex-row flex-wrap items-center gap-x-2">

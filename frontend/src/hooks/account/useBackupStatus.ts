@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { BACKUP_SUMMARY_TABLES, findBackupSummary } from '@/db/backupSummaryQueries';
+import { BACKUP_SUMMARY_TABLES, findBackupSummary } from '@/db/sync/backupSummaryQueries';
 import type { BackupSummary, SyncActivity } from '@/types/sync';
 import { type BackupStatus, describeBackupStatus } from '@/utils/account/backupStatus';
 import { formatAge } from '@/utils/dateFormat';

@@ -6,7 +6,7 @@ import {
   purgeAllRecords,
   unlinkAccount,
   updateSyncState,
-} from '@/db/syncStateQueries';
+} from '@/db/sync/syncStateQueries';
 import type { VerifyResponse } from '@/types/api';
 import type { SyncActivity } from '@/types/sync';
 import { createMutex } from '@/utils/mutex';

@@ -1,6 +1,6 @@
-import { findBackupSummary } from '@/db/backupSummaryQueries';
-import { listPendingImages } from '@/db/imageTransferQueries';
-import { findSyncState, type SyncState } from '@/db/syncStateQueries';
+import { findBackupSummary } from '@/db/sync/backupSummaryQueries';
+import { listPendingImages } from '@/db/sync/imageTransferQueries';
+import { findSyncState, type SyncState } from '@/db/sync/syncStateQueries';
 import { useCoachDraftStore } from '@/store/coachDraftStore';
 import { listEntryDrafts, useEntryDraftStore } from '@/store/entryDraftStore';
 import { useLastImportStore } from '@/store/lastImportStore';

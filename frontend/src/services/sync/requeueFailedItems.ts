@@ -1,6 +1,6 @@
-import { resetImageTransfers } from '@/db/imageTransferQueries';
-import { applyDeferredRecords } from '@/db/incomingRecords';
-import { clearRejections } from '@/db/outgoingRecords';
+import { resetImageTransfers } from '@/db/sync/imageTransferQueries';
+import { applyDeferredRecords } from '@/db/sync/incomingRecords';
+import { clearRejections } from '@/db/sync/outgoingRecords';
 
 import { runSessionTransaction, type SyncContext } from './syncContext';
 

@@ -1,4 +1,8 @@
-import { listPendingImages, type PendingImage, saveImageTransfer } from '@/db/imageTransferQueries';
+import {
+  listPendingImages,
+  type PendingImage,
+  saveImageTransfer,
+} from '@/db/sync/imageTransferQueries';
 import type { TransferStatus } from '@/types/sync';
 import { calculateBackoffMs } from '@/utils/account/backoff';
 

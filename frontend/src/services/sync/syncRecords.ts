@@ -1,11 +1,11 @@
-import { getOutgoingBatch } from '@/db/outgoingRecords';
+import { getOutgoingBatch } from '@/db/sync/outgoingRecords';
 import {
   applySyncResponse,
   findSyncState,
   INITIAL_CURSOR,
   resetSyncHistory,
   updateSyncState,
-} from '@/db/syncStateQueries';
+} from '@/db/sync/syncStateQueries';
 import type { SyncRecord, SyncResponse } from '@/types/api';
 import { getRecordKey } from '@/utils/account/recordKey';
 

@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { isLocalChange } from '@/db/syncStateQueries';
+import { isLocalChange } from '@/db/sync/syncStateQueries';
 
 import { subscribeToLiveUpdates } from './liveUpdates';
 import type { SyncContext } from './syncContext';

@@ -28,7 +28,7 @@ export function formatSetting(name: SettingName, value: number): string {
 }
 
 /** Parses digits for `rounds` and "m:ss" for the others. Returns NaN for any other text. */
-export function parseSetting(name: SettingName, text: string): number {
+function parseSetting(name: SettingName, text: string): number {
   if (name === 'rounds') return /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
   const [, minutes, seconds] = /^\s*(\d+):(\d\d)\s*$/.exec(text) ?? [];
   return Number(minutes) * secondsInMinute + Number(seconds);

@@ -14,7 +14,7 @@ import { Banner } from '../../ui/Banner';
 import { ChoiceChips } from '../../ui/ChoiceChips';
 import { EmptyState } from '../../ui/EmptyState';
 import { SearchField } from '../../ui/SearchField';
-import { PagedSectionList } from '../shared/PagedSectionList';
+import { PagedSectionList } from '../common/PagedSectionList';
 
 function getMonthTitle({ date }: TaughtClass): string {
   return formatDay(date, 'monthYear');

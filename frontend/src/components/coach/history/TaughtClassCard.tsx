@@ -5,8 +5,9 @@ import type { TaughtClass } from '@/utils/coach/records';
 import { formatClockTime, formatDay } from '@/utils/dateFormat';
 
 import { PressableCard } from '../../ui/Card';
+import { DayLabel } from '../../ui/DayLabel';
 import { Text } from '../../ui/Text';
-import { openTaughtClass } from '../shared/navigation';
+import { openTaughtClass } from '../common/navigation';
 
 const MAX_EXCERPT_LENGTH = 160;
 
@@ -32,12 +33,7 @@ export const TaughtClassCard = memo(function TaughtClassCard({
       onPress={() => openTaughtClass(id)}
       contentClassName="flex-row items-center gap-3 p-3"
     >
-      <View className="min-w-9 items-center">
-        <Text variant="label" color="secondary">
-          {formatDay(date, 'weekdayShort')}
-        </Text>
-        <Text variant="numberMedium">{date.slice(-2)}</Text>
-      </View>
+      <DayLabel day={date} />
       <View className="flex-1 gap-0.5">
         <Text variant="heading" numberOfLines={2}>
           {classTitle}

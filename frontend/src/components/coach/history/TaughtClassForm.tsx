@@ -16,10 +16,10 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { DraftFormBody } from '../common/DraftFormBody';
+import { SheetField } from '../common/SheetField';
+import { openJournalEntry } from '../common/navigation';
 import { LessonPickerSheet } from '../plans/LessonPickerSheet';
-import { DraftFormBody } from '../shared/DraftFormBody';
-import { SheetField } from '../shared/SheetField';
-import { openJournalEntry } from '../shared/navigation';
 import { TrainerPickerSheet } from '../trainers/TrainerPickerSheet';
 
 const JOURNAL_LABEL = 'Log in my journal';

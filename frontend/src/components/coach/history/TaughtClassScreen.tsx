@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTaughtClassFormSource } from '@/hooks/coach/useTaughtClassForm';
 
 import { TaughtClassForm } from './TaughtClassForm';
-import { RecordScreen } from '../shared/RecordScreen';
+import { RecordScreen } from '../common/RecordScreen';
 
 /** Marks the class `id` taught, or edits its record if it has one. */
 export function TaughtClassScreen({ id }: { id: string }): ReactElement {

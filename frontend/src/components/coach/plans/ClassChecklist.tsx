@@ -11,7 +11,7 @@ import { Card } from '../../ui/Card';
 import { QueryView } from '../../ui/QueryView';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
-import { CheckRow } from '../shared/CheckRow';
+import { CheckRow } from '../common/CheckRow';
 
 interface ClassChecklistProps {
   planId: string;

@@ -13,7 +13,7 @@ import { SearchField } from '../../ui/SearchField';
 import { Sheet, type SheetVisibilityProps } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
-import { CheckRow } from '../shared/CheckRow';
+import { CheckRow } from '../common/CheckRow';
 
 interface LessonChoiceProps {
   /** The plans for the week of this day come first. The default is today. */

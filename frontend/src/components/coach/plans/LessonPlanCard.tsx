@@ -9,7 +9,7 @@ import { Badge } from '../../ui/Badge';
 import { PressableCard } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { openLessonPlan } from '../shared/navigation';
+import { openLessonPlan } from '../common/navigation';
 
 interface LessonPlanCardProps {
   plan: LessonPlanSummary;

@@ -7,8 +7,8 @@ import { formatLessonPlanText } from '@/utils/coach/shareText';
 
 import { ActionSheet } from '../../ui/ActionSheet';
 import type { SheetVisibilityProps } from '../../ui/Sheet';
-import { DeleteSheet } from '../shared/DeleteSheet';
-import { openLessonPlan } from '../shared/navigation';
+import { DeleteSheet } from '../common/DeleteSheet';
+import { openLessonPlan } from '../common/navigation';
 
 export function LessonPlanMenu({
   plan,

@@ -13,8 +13,8 @@ import { FocusField } from './FocusField';
 import { PlannedDateField } from './PlannedDateField';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
-import { DraftFormBody } from '../shared/DraftFormBody';
-import { RecordScreen } from '../shared/RecordScreen';
+import { DraftFormBody } from '../common/DraftFormBody';
+import { RecordScreen } from '../common/RecordScreen';
 
 const MIN_BODY_HEIGHT = 184;
 

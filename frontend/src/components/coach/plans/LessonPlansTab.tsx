@@ -11,8 +11,8 @@ import { LessonPlanMenu } from './LessonPlanMenu';
 import { NewPlanDrafts } from './NewPlanDrafts';
 import { EmptyState } from '../../ui/EmptyState';
 import { SearchField } from '../../ui/SearchField';
-import { PagedSectionList } from '../shared/PagedSectionList';
-import { openNewLessonPlan } from '../shared/navigation';
+import { PagedSectionList } from '../common/PagedSectionList';
+import { openNewLessonPlan } from '../common/navigation';
 
 export function LessonPlansTab(): ReactElement {
   const today = useToday();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { NEW_PLAN_DRAFT_PREFIX, useCoachDraftStore } from '@/store/coachDraftStore';
 
 import { Banner } from '../../ui/Banner';
-import { openNewLessonPlan } from '../shared/navigation';
+import { openNewLessonPlan } from '../common/navigation';
 
 /** A banner for each lesson plan that was started and never saved. */
 export function NewPlanDrafts(): ReactElement[] {

@@ -12,7 +12,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { BeltIcon } from '../shared/BeltIcon';
+import { BeltIcon } from '../common/BeltIcon';
 
 interface ClassCardProps {
   scheduledClass: ScheduledClass;

@@ -9,9 +9,9 @@ import { formatCount } from '@/utils/numberFormat';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import type { SheetVisibilityProps } from '../../ui/Sheet';
+import { CheckRow } from '../common/CheckRow';
+import { openNewLessonPlan } from '../common/navigation';
 import { LessonPickerSheet } from '../plans/LessonPickerSheet';
-import { CheckRow } from '../shared/CheckRow';
-import { openNewLessonPlan } from '../shared/navigation';
 
 interface ClassLessonSheetProps extends SheetVisibilityProps {
   title: string;

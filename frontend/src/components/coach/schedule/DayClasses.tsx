@@ -18,7 +18,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
-import { openNewSlot } from '../shared/navigation';
+import { openNewSlot } from '../common/navigation';
 import { TrainerPickerSheet } from '../trainers/TrainerPickerSheet';
 
 interface DayClassesProps {

@@ -7,7 +7,7 @@ import { formatWeekText } from '@/utils/coach/shareText';
 import type { Day } from '@/utils/dates';
 
 import { IconButton } from '../../ui/IconButton';
-import { openNewSlot } from '../shared/navigation';
+import { openNewSlot } from '../common/navigation';
 
 /** The header buttons of the Schedule tab. */
 export function ScheduleActions({ selectedDay }: { selectedDay: Day }): ReactElement {

@@ -13,7 +13,7 @@ import { WeekNavigator } from './WeekNavigator';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
 import { ScrollBody } from '../../ui/ScrollBody';
-import { openNewSlot } from '../shared/navigation';
+import { openNewSlot } from '../common/navigation';
 
 interface ScheduleTabProps {
   selectedDay: Day;

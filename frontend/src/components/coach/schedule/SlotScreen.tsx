@@ -17,11 +17,11 @@ import { DateTimeField } from '../../ui/DateTimeField';
 import { DurationField } from '../../ui/DurationField';
 import { TextButton } from '../../ui/TextButton';
 import { TextField } from '../../ui/TextField';
+import { DraftFormBody } from '../common/DraftFormBody';
+import { RecordScreen } from '../common/RecordScreen';
+import { SheetField } from '../common/SheetField';
+import { openNewTrainer } from '../common/navigation';
 import { LessonPickerSheet } from '../plans/LessonPickerSheet';
-import { DraftFormBody } from '../shared/DraftFormBody';
-import { RecordScreen } from '../shared/RecordScreen';
-import { SheetField } from '../shared/SheetField';
-import { openNewTrainer } from '../shared/navigation';
 
 const NO_DEFAULT_LESSON_LABEL = 'None, it changes each week';
 

@@ -3,7 +3,7 @@ import type { Day } from '@/utils/dates';
 
 import type { SheetAction } from '../../ui/ActionSheet';
 import type { SurfaceVariant } from '../../ui/RaisedPressable';
-import { openJournalEntry, openLessonPlan, openSlot, openTaughtClass } from '../shared/navigation';
+import { openJournalEntry, openLessonPlan, openSlot, openTaughtClass } from '../common/navigation';
 
 export interface MainAction extends SheetAction {
   variant: SurfaceVariant;

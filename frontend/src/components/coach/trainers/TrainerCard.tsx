@@ -8,8 +8,8 @@ import { formatNumber, pluralizeNoun } from '@/utils/numberFormat';
 
 import { PressableCard } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { BeltIcon } from '../shared/BeltIcon';
-import { openTrainer } from '../shared/navigation';
+import { BeltIcon } from '../common/BeltIcon';
+import { openTrainer } from '../common/navigation';
 
 export function TrainerCard({ trainer }: { trainer: TrainerSummary }): ReactElement {
   const { id, name, belt, notes, slots, taughtCount } = trainer;

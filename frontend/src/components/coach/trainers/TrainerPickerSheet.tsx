@@ -6,8 +6,8 @@ import type { Trainer } from '@/utils/coach/records';
 import { QueryView } from '../../ui/QueryView';
 import { Sheet, type SheetVisibilityProps } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { BeltIcon } from '../shared/BeltIcon';
-import { CheckRow } from '../shared/CheckRow';
+import { BeltIcon } from '../common/BeltIcon';
+import { CheckRow } from '../common/CheckRow';
 
 interface TrainerPickerSheetProps extends SheetVisibilityProps {
   title: string;

@@ -12,9 +12,9 @@ import { buildOptions } from '@/utils/options';
 
 import { ChoiceField } from '../../ui/ChoiceField';
 import { TextField } from '../../ui/TextField';
-import { BeltIcon } from '../shared/BeltIcon';
-import { DraftFormBody } from '../shared/DraftFormBody';
-import { RecordScreen } from '../shared/RecordScreen';
+import { BeltIcon } from '../common/BeltIcon';
+import { DraftFormBody } from '../common/DraftFormBody';
+import { RecordScreen } from '../common/RecordScreen';
 
 const BELT_OPTIONS = buildOptions(BELTS, BELT_LABELS);
 

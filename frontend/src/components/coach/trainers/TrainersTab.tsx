@@ -6,7 +6,7 @@ import { TrainerCard } from './TrainerCard';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
 import { ScrollBody } from '../../ui/ScrollBody';
-import { openNewTrainer } from '../shared/navigation';
+import { openNewTrainer } from '../common/navigation';
 
 export function TrainersTab(): ReactElement {
   const query = useTrainerSummaries();

@@ -2,11 +2,11 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { BackupSummary } from '@/types/sync';
 
-import type { Reader } from './database';
-import { ENTITIES, ENTITY_NAMES, SYNCED_TABLES } from './entities';
+import type { Reader } from '../database';
+import { ENTITIES, ENTITY_NAMES, SYNCED_TABLES } from '../entities';
 import { listPendingImages } from './imageTransferQueries';
 import { type EntityCondition, isRejected, listDirtyRecords } from './outgoingRecords';
-import { deferredRecords, imageTransfers, syncRejections, syncState } from './schema/sync';
+import { deferredRecords, imageTransfers, syncRejections, syncState } from '../schema/sync';
 
 const INVALID_SAMPLE_COUNT = 3;
 

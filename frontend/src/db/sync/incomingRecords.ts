@@ -5,12 +5,12 @@ import type { EntityName, SyncRecord } from '@/types/api';
 import { getRecordKey } from '@/utils/account/recordKey';
 import { groupBy } from '@/utils/arrays';
 
-import type { Transaction } from './database';
-import { ENTITIES, ENTITY_NAMES, getDataColumns } from './entities';
+import type { Transaction } from '../database';
+import { ENTITIES, ENTITY_NAMES, getDataColumns } from '../entities';
 import { getRowVersions, isAnyOf, purgeRows, setDirtyFlag } from './rowVersions';
-import { deferredRecords } from './schema/sync';
-import { advanceSyncClock } from './syncClock';
-import { type SyncedEntity, upsertRows } from './syncedRecords';
+import { deferredRecords } from '../schema/sync';
+import { advanceSyncClock } from '../syncClock';
+import { type SyncedEntity, upsertRows } from '../syncedRecords';
 
 const DATA_COLUMNS_BY_ENTITY = new Map<EntityName, [string, SQLiteColumn][]>(
   ENTITY_NAMES.map((name) => [name, Object.entries(getDataColumns(ENTITIES[name].table))]),

@@ -2,12 +2,12 @@ import { eq, getTableName } from 'drizzle-orm';
 
 import type { SyncRecord, SyncResponse } from '@/types/api';
 
-import type { Reader, Transaction } from './database';
-import { SYNCED_TABLES } from './entities';
+import type { Reader, Transaction } from '../database';
+import { SYNCED_TABLES } from '../entities';
 import { applyIncomingRecords } from './incomingRecords';
 import { acknowledgeRecords, clearRejections } from './outgoingRecords';
-import { deferredRecords, imageTransfers, syncState } from './schema/sync';
-import { syncClock } from './schema/syncClock';
+import { deferredRecords, imageTransfers, syncState } from '../schema/sync';
+import { syncClock } from '../schema/syncClock';
 
 export const INITIAL_CURSOR = 0;
 

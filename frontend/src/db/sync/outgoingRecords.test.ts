@@ -2,7 +2,7 @@ import { buildEntry } from '@test/builders/journal';
 import { buildSyncRecord } from '@test/builders/sync';
 import { createTestDatabase } from '@test/testDatabase';
 
-import { deleteEntry } from './journalQueries';
+import { deleteEntry } from '../journalQueries';
 import { getOutgoingBatch } from './outgoingRecords';
 
 const createJournal = (length, overrides?) =>

@@ -4,11 +4,11 @@ import type { EntityName, RejectedRecord, SyncRecord } from '@/types/api';
 import { getRecordKey } from '@/utils/account/recordKey';
 import { groupBy } from '@/utils/arrays';
 
-import type { Reader, Transaction } from './database';
-import { ENTITIES, ENTITY_NAMES, getDataColumns } from './entities';
+import type { Reader, Transaction } from '../database';
+import { ENTITIES, ENTITY_NAMES, getDataColumns } from '../entities';
 import { requeueImages } from './imageTransferQueries';
 import { getRowVersions, purgeRows, setDirtyFlag } from './rowVersions';
-import { syncRejections } from './schema/sync';
+import { syncRejections } from '../schema/sync';
 
 export const MAX_BATCH_RECORD_COUNT = 500;
 const MAX_BATCH_BYTES = 1_000_000;

@@ -1,8 +1,8 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import type { Reader, Transaction } from './database';
-import type { SyncedTable } from './schema/syncColumns';
+import type { Reader, Transaction } from '../database';
+import type { SyncedTable } from '../schema/syncColumns';
 
 type RowIds = { id: string }[];
 

@@ -3,10 +3,10 @@ import { buildSyncRecord } from '@test/builders/sync';
 import { listRows } from '@test/storedRecords';
 import { createTestDatabase, saveTestRecords } from '@test/testDatabase';
 
-import { ENTITIES } from './entities';
+import { ENTITIES } from '../entities';
 import { applyDeferredRecords, applyIncomingRecords } from './incomingRecords';
-import { getJournalPage } from './journalQueries';
-import { deferredRecords } from './schema/sync';
+import { getJournalPage } from '../journalQueries';
+import { deferredRecords } from '../schema/sync';
 
 const PAST = '2000-01-01T00:00:00.000Z';
 const FUTURE = '2999-01-01T00:00:00.000Z';

@@ -2,10 +2,10 @@ import { and, eq, isNull, ne, not, notExists, or, sql } from 'drizzle-orm';
 
 import type { TransferStatus } from '@/types/sync';
 
-import type { Reader, Transaction } from './database';
+import type { Reader, Transaction } from '../database';
 import { isAnyOf } from './rowVersions';
-import { journalEntries } from './schema/journal';
-import { imageTransfers } from './schema/sync';
+import { journalEntries } from '../schema/journal';
+import { imageTransfers } from '../schema/sync';
 
 type ImageTransfer = typeof imageTransfers.$inferSelect;
 
