@@ -34,6 +34,7 @@ export function WeeklyChartCard({ range, weekTotals }: WeeklyChartCardProps): Re
   // Measuring the card instead would draw the bars one render late.
   const chartWidth = useSafeAreaFrame().width - 2 * (SCREEN_GUTTER + CARD_BORDER_AND_PADDING);
   const listRef = useRef<FlatList>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const [selectedWeekStart, setSelectedWeekStart] = useState<Day | null>(null);
 
   const weeks = useMemo(
@@ -71,7 +72,14 @@ export function WeeklyChartCard({ range, weekTotals }: WeeklyChartCardProps): Re
           inverted
           data={pagesNewestFirst}
           initialNumToRender={1}
-          windowSize={2}
+          // Earlier pages are drawn once the user scrolls, not on every range change.
+          windowSize={isScrolled ? 3 : 1}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.x > 0)}
+          getItemLayout={(_pages, index) => ({
+            index,
+            length: chartWidth,
+            offset: index * chartWidth,
+          })}
           showsHorizontalScrollIndicator={false}
           renderItem={({ item }) => (
             <WeeklyChartPage
