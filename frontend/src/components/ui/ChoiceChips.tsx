@@ -57,5 +57,5 @@ export function ChoiceChips<Value>({
       ))}
     </View>
   );
-  return layout === 'scroll' ? <HorizontalScroll>{group}</HorizontalScroll> : group;
+  return layout === 'scroll' ? <HorizontalScroll ref={scrollRef}>{group}</HorizontalScroll> : group;
 }
