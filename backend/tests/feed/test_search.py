@@ -12,6 +12,7 @@ from tests.feed.requests import fetch_all_videos, fetch_video_ids
         ("Mata leao", "leão"),
         ("Mata leão", "lea\u0303o"),
         ("Søren's sweep", "soren\u2019s"),
+        ("Træning", "traening"),
         ("УДУШЕНИЕ", "удушение"),
         ("三角絞め", "三角"),
         ("100% finish", "%"),

@@ -4,7 +4,19 @@ import re
 import unicodedata
 
 # Letters and quotation marks that Unicode does not decompose. Phone keyboards type curly quotes.
-ASCII_EQUIVALENTS = str.maketrans("øłđ\u0131\u2018\u2019\u201c\u201d", "oldi''\"\"")
+ASCII_EQUIVALENTS = str.maketrans(
+    {
+        "ø": "o",
+        "ł": "l",
+        "đ": "d",
+        "\u0131": "i",
+        "æ": "ae",
+        "\u2018": "'",
+        "\u2019": "'",
+        "\u201c": '"',
+        "\u201d": '"',
+    }
+)
 LIKE_METACHARACTER = re.compile(r"[\\%_]")
 
 

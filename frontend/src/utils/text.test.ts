@@ -13,6 +13,7 @@ it.each([
   ['Joa\u0303o', 'joao'],
   ['Michał Søren', 'michal soren'],
   ['D’Arce', "d'arce"],
+  ['“Old” ‘school’', `"old" 'school'`],
   ['ИВАН', 'иван'],
 ])('normalizes "%s" to "%s"', (text, expectedText) => {
   expect(normalizeText(text)).toBe(expectedText);

@@ -1,7 +1,8 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const SURROGATE_PAIR_OR_LONE_SURROGATE = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
-// Unicode decomposition leaves these unchanged. iOS keyboards type the curly apostrophe.
+// Unicode decomposition leaves these unchanged. iOS keyboards type curly quotes.
+// The server's feed search has the same table, so that online and offline results agree.
 const ASCII_EQUIVALENTS: Record<string, string> = {
   ø: 'o',
   ł: 'l',
@@ -9,7 +10,10 @@ const ASCII_EQUIVALENTS: Record<string, string> = {
   ı: 'i',
   ß: 'ss',
   æ: 'ae',
+  '‘': "'",
   '’': "'",
+  '“': '"',
+  '”': '"',
 };
 
 /** Removes U+0000 and replaces lone surrogates, neither of which PostgreSQL can store. */
