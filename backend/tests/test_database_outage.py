@@ -1,12 +1,22 @@
+from concurrent.futures import ThreadPoolExecutor
+
+import psycopg
 import pytest
+
+from tests.builders import build_records
+from tests.device import get_error
+from tests.waiting import wait_for_blocked_queries, wait_until
+from underhook.database import POOL_SIZE
 
 READ_PATHS = ["/feed?section=bjj", "/channels"]
 
 
-def terminate_connections(database):
+def terminate_connections(database, excluded_pid=0):
     database.execute(
         "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
-        " WHERE datname = current_database() AND usename = user AND pid <> pg_backend_pid()"
+        " WHERE datname = current_database() AND usename = user"
+        " AND pid NOT IN (pg_backend_pid(), %s)",
+        [excluded_pid],
     )
 
 
@@ -33,3 +43,30 @@ def test_health_does_not_report_a_closed_connection_as_an_outage(client, databas
     terminate_connections(database)
 
     assert client.get("/health").status_code == 200
+
+
+class TestConnectionsClosedUnderLoad:
+    ACKNOWLEDGED_RECORDS = build_records(3, "acknowledged")
+    INTERRUPTED_RECORDS = build_records(POOL_SIZE, "interrupted")
+
+    @pytest.fixture(autouse=True)
+    def responses(self, device, database, database_url):
+        """The responses to the syncs that occupied the whole pool when its connections closed."""
+        device.sync_records(*self.ACKNOWLEDGED_RECORDS)
+        with (
+            ThreadPoolExecutor(POOL_SIZE) as executor,
+            psycopg.connect(database_url) as transaction,
+        ):
+            transaction.execute("LOCK TABLE account IN SHARE MODE")
+            responses = executor.map(device.request_sync, self.INTERRUPTED_RECORDS)
+            wait_for_blocked_queries(database, POOL_SIZE)
+            terminate_connections(database, excluded_pid=transaction.info.backend_pid)
+            return list(responses)
+
+    def test_every_interrupted_sync_returns_503(self, responses):
+        assert set(map(get_error, responses)) == {(503, "database_unavailable")}
+
+    def test_no_record_is_lost_after_a_retry(self, device):
+        wait_until(lambda: device.request_sync(*self.INTERRUPTED_RECORDS).is_success)
+
+        assert device.restore_records() == self.ACKNOWLEDGED_RECORDS + self.INTERRUPTED_RECORDS
