@@ -1,16 +1,13 @@
-import path from 'node:path';
-
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import {
+  addPhoto,
   getTextbox,
   logSession,
   pressButton,
   pressTab,
   selectOption,
 } from './support/interactions';
-
-const PHOTO_PATH = path.join(__dirname, '../assets/images/icon.png');
 
 const getEntryCards = (page) => page.getByRole('button', { name: /\d+ minutes/ });
 
@@ -72,11 +69,7 @@ test('an entry survives a restart', async ({ page }) => {
 
 test('a draft with a photo survives a restart', async ({ page }) => {
   await page.goto('/entry/new');
-  await pressButton(page, 'Add photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
-  await (await fileChooser).setFiles(PHOTO_PATH);
-  await page.getByRole('button', { name: 'View photo' }).waitFor();
+  await addPhoto(page);
 
   await page.reload();
   await pressButton(page, 'View photo');
@@ -108,6 +101,11 @@ test('the journal screens are accessible on a small phone', async ({ page }) => 
   await pressButton(page, 'Back');
   await expectAccessibleScreen(page);
 
+  await pressButton(page, 'Replace photo');
+  await page.getByRole('button', { name: 'Take a photo' }).hover();
+  await expectAccessibleScreen(page);
+
+  await pressButton(page.getByRole('dialog'), 'Close');
   await pressButton(page, 'Add technique');
   await page.getByRole('button', { name: 'Armbar', exact: true }).hover();
   await expectAccessibleScreen(page);

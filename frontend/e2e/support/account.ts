@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
 
 import { API_URL } from './environment';
 import { test as baseTest, expect } from './fixtures';
-import { getTextbox, pressButton, selectOption } from './interactions';
+import { addPhoto, getTextbox, pressButton, selectOption } from './interactions';
 
-const PHOTO_PATH = path.join(__dirname, '../../assets/images/icon.png');
 const SYNC_TIMEOUT_MS = 60_000;
 
 export const test = baseTest.extend({
@@ -55,11 +53,7 @@ export async function deleteAccount(page) {
 export async function logSessionWithPhoto(page) {
   await pressButton(page, 'Add session');
   await selectOption(page, 'Gi');
-  await pressButton(page, 'Add photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
-  await (await fileChooser).setFiles(PHOTO_PATH);
-  await page.getByRole('button', { name: 'View photo' }).waitFor();
+  await addPhoto(page);
   await pressButton(page, 'Save session');
   await page.getByRole('heading', { name: 'Journal' }).waitFor();
 }

@@ -1,3 +1,7 @@
+import path from 'node:path';
+
+const PHOTO_PATH = path.join(__dirname, '../../assets/images/icon.png');
+
 export function pressButton(scope, name) {
   return scope.getByRole('button', { name, exact: true }).click();
 }
@@ -22,4 +26,13 @@ export async function logSession(page, { category, durationMin = 60, partner = '
   await getTextbox(page, 'Partner').fill(partner);
   await pressButton(page, 'Save session');
   await page.getByRole('heading', { name: 'Journal' }).waitFor();
+}
+
+/** Adds a photo to the open entry form and waits for its thumbnail. */
+export async function addPhoto(page) {
+  await pressButton(page, 'Add photo');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose from library');
+  await (await fileChooser).setFiles(PHOTO_PATH);
+  await page.getByRole('button', { name: 'View photo' }).waitFor();
 }
