@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from PIL.ImageDraw import ImageDraw
 
-from dev.thumbnails.palettes import INK
+from dev.thumbnails.palettes import BLACK
 from dev.thumbnails.poses import Arm, Figure, Leg
 
 # Lengths are in the units of poses.json.
@@ -49,7 +49,7 @@ class PoseCanvas:
     origin: complex
     scale: float
 
-    def to_pixels(self, point: complex) -> tuple[float, float]:
+    def convert_to_pixels(self, point: complex) -> tuple[float, float]:
         position = self.origin + point.conjugate() * self.scale
         return position.real, position.imag
 
@@ -62,15 +62,15 @@ class PoseCanvas:
             end - normal * end_radius,
             start - normal * start_radius,
         )
-        self.draw.polygon([self.to_pixels(corner) for corner in corners], fill=color)
-        self.draw.circle(self.to_pixels(start), start_radius * self.scale, fill=color)
-        self.draw.circle(self.to_pixels(end), end_radius * self.scale, fill=color)
+        self.draw.polygon([self.convert_to_pixels(corner) for corner in corners], fill=color)
+        self.draw.circle(self.convert_to_pixels(start), start_radius * self.scale, fill=color)
+        self.draw.circle(self.convert_to_pixels(end), end_radius * self.scale, fill=color)
 
     def draw_shape(self, *capsules: Capsule) -> None:
         """Draw `capsules` in order, with one outline around their union."""
         for start, end, start_radius, end_radius, _ in capsules:
             self.draw_capsule(
-                Capsule(start, end, start_radius + OUTLINE_WIDTH, end_radius + OUTLINE_WIDTH, INK)
+                Capsule(start, end, start_radius + OUTLINE_WIDTH, end_radius + OUTLINE_WIDTH, BLACK)
             )
         for capsule in capsules:
             self.draw_capsule(capsule)
@@ -135,7 +135,10 @@ def draw_pose(
     scale = min(stage.width / (right - left), stage.height / top, MAX_PIXELS_PER_UNIT)
     origin = complex(stage.center_x - (left + right) / 2 * scale, stage.ground_y)
     canvas = PoseCanvas(draw, origin, scale)
-    draw.ellipse([canvas.to_pixels(left + 4j), canvas.to_pixels(right - 4j)], fill="#00000048")
+    draw.ellipse(
+        [canvas.convert_to_pixels(left + 4j), canvas.convert_to_pixels(right - 4j)],
+        fill="#00000048",
+    )
 
     athletes = list(zip(figures, outfits, strict=True))
     for figure, outfit in athletes:

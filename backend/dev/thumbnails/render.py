@@ -12,7 +12,7 @@ from PIL.ImageDraw import ImageDraw
 from dev.thumbnails import backdrops
 from dev.thumbnails.backdrops import HEIGHT, WIDTH
 from dev.thumbnails.figures import Outfit, Stage, draw_pose
-from dev.thumbnails.palettes import INK, PALETTES, WHITE, Palette
+from dev.thumbnails.palettes import BLACK, PALETTES, WHITE, Palette
 from dev.thumbnails.poses import load_poses
 
 FONT_PATH = Path(__file__).parent / "font" / "Roboto-BlackItalic.ttf"
@@ -66,7 +66,7 @@ def draw_channel_label(draw: ImageDraw, name: str, x: float, y: float) -> None:
     font = ImageFont.truetype(FONT_PATH, 44)
     right = x + font.getlength(name.upper()) + 64
     draw.polygon([(x + 14, y), (right, y), (right - 14, y + 68), (x, y + 68)], fill=WHITE)
-    draw.text((x + 30, y + 35), name.upper(), INK, font, anchor="lm")
+    draw.text((x + 30, y + 35), name.upper(), BLACK, font, anchor="lm")
 
 
 def draw_stacked_headline(draw: ImageDraw, spec: ThumbnailSpec, palette: Palette, x: int) -> None:
