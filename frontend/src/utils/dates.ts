@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { minutesInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -28,6 +29,12 @@ export function getLocalDay(date: Date): Day {
 
 export function getLocalTime(date: Date): ClockTime {
   return lightFormat(date, 'HH:mm');
+}
+
+export function formatMinuteOfDay(minuteOfDay: number): ClockTime {
+  return [Math.floor(minuteOfDay / minutesInHour), minuteOfDay % minutesInHour]
+    .map((value) => String(value).padStart(2, '0'))
+    .join(':');
 }
 
 export function shiftDay(day: Day, dayCount: number): Day {

@@ -1,7 +1,13 @@
 import * as z from 'zod/mini';
 
+import { EARLIEST_DAY } from '@/constants/limits';
+
 import { formatNumber } from './numberFormat';
 import { sanitizeText } from './text';
+
+export const daySchema = z.iso
+  .date('Choose a date')
+  .check(z.refine((day) => day >= EARLIEST_DAY, 'Choose a date from 1950 on'));
 
 /** Trimmed text of at most `maxLength` characters, which may be empty. */
 export function createTextSchema(maxLength: number): z.ZodMiniString<string> {

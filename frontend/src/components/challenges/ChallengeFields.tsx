@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -8,8 +8,7 @@ import { challengeFormSchema, type ChallengeFormValues } from '@/utils/challenge
 import { GoalCard } from './GoalCard';
 import { TechniquePickerSheet } from '../techniques/TechniquePickerSheet';
 import { ChoiceChips } from '../ui/ChoiceChips';
-import { Field } from '../ui/Field';
-import { PickerButton } from '../ui/PickerButton';
+import { SheetField } from '../ui/SheetField';
 import { TextField } from '../ui/TextField';
 
 const NUMBER_FIELDS = {
@@ -26,23 +25,18 @@ function TechniqueField({ control }: FieldProps): ReactElement {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'technique' });
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   return (
-    <Field label="Submission" error={error?.message}>
-      <PickerButton
-        label="Submission"
-        icon="search"
-        valueText={value || 'Choose one'}
-        onPress={() => setIsPickerVisible(true)}
-      />
-      <TechniquePickerSheet
-        fixedKind="submission"
-        isVisible={isPickerVisible}
-        onClose={() => setIsPickerVisible(false)}
-        onSelect={onChange}
-      />
-    </Field>
+    <SheetField
+      label="Submission"
+      icon="search"
+      valueText={value || 'Choose one'}
+      error={error?.message}
+    >
+      {(sheetProps) => (
+        <TechniquePickerSheet {...sheetProps} fixedKind="submission" onSelect={onChange} />
+      )}
+    </SheetField>
   );
 }
 

@@ -7,6 +7,7 @@ import { formatClockTime, formatDay } from '@/utils/dateFormat';
 import { getTimestampDay, getTimestampTime } from '@/utils/dates';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
 import { formatCount } from '@/utils/numberFormat';
+import { isJsonEqual } from '@/utils/objects';
 
 import { EntryPhoto } from './EntryPhoto';
 import { Badge } from '../ui/Badge';
@@ -25,11 +26,7 @@ function getExcerpt({ notes, techniques }: JournalEntry): string {
   return text.slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
 }
 
-// A refetch creates new objects for every entry whose index changed, such as after a new session.
-function arePropsEqual(previousProps: EntryCardProps, nextProps: EntryCardProps): boolean {
-  return JSON.stringify(previousProps) === JSON.stringify(nextProps);
-}
-
+// Compares props by value, because a refetch replaces every entry whose index has changed.
 export const EntryCard = memo(function EntryCard({ entry }: EntryCardProps): ReactElement {
   const day = getTimestampDay(entry.startedAt);
   const timeText = formatClockTime(getTimestampTime(entry.startedAt));
@@ -72,4 +69,4 @@ export const EntryCard = memo(function EntryCard({ entry }: EntryCardProps): Rea
       )}
     </View>
   );
-}, arePropsEqual);
+}, isJsonEqual);

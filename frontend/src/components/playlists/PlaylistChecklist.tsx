@@ -8,8 +8,7 @@ import { formatPlaylistSubtitle } from '@/utils/playlists/playlistFormat';
 import { matchesSearch } from '@/utils/text';
 
 import { VideoThumbnail } from '../feed/VideoThumbnail';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { CheckRow } from '../ui/CheckRow';
 import { QueryView } from '../ui/QueryView';
 import { SearchField } from '../ui/SearchField';
 import { Text } from '../ui/Text';
@@ -26,23 +25,15 @@ export function PlaylistChecklist({ video }: { video: VideoSnapshot }): ReactEle
   const [rowLimit, setRowLimit] = useState(ROWS_PER_BATCH);
 
   function renderRow(playlist: PlaylistSummary): ReactElement {
-    const isChecked = playlistIds.includes(playlist.id);
     return (
-      <ListRow
+      <CheckRow
         key={playlist.id}
         role="checkbox"
         aria-label={playlist.name}
-        aria-checked={isChecked}
+        isChecked={playlistIds.includes(playlist.id)}
         title={playlist.name}
         subtitle={formatPlaylistSubtitle(playlist.gameplanCategory, playlist.videoCount)}
         leading={<VideoThumbnail url={playlist.coverUrl} className="w-20 rounded-lg" />}
-        trailing={
-          <Icon
-            name={isChecked ? 'checkbox' : 'square-outline'}
-            size={26}
-            color={isChecked ? 'brand' : 'secondary'}
-          />
-        }
         onPress={() => {
           playHaptic('press');
           togglePlaylist(playlist.id);

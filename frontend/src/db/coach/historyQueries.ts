@@ -15,10 +15,10 @@ import {
 
 import { COACH_PAGE_SIZE } from '@/constants/coach';
 import { type FocusCoverage, mergeFocusTotals, sortByRelevance } from '@/utils/coach/coverage';
-import { daySchema } from '@/utils/coach/formSchemas';
 import { parseClassId, type TaughtClass } from '@/utils/coach/records';
 import { canMarkTaught, type ScheduledClass } from '@/utils/coach/schedule';
 import type { Day } from '@/utils/dates';
+import { daySchema } from '@/utils/fieldSchemas';
 
 import { isLive } from '../conditions';
 import type { Reader, Transaction } from '../database';

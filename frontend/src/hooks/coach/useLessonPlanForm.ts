@@ -8,13 +8,10 @@ import { listScheduledClasses } from '@/db/coach/scheduleQueries';
 import type { Reader } from '@/db/database';
 import { NEW_PLAN_DRAFT_PREFIX } from '@/store/coachDraftStore';
 import { useWeekStartsOn } from '@/store/preferencesStore';
-import {
-  daySchema,
-  lessonPlanFormSchema,
-  type LessonPlanFormValues,
-} from '@/utils/coach/formSchemas';
+import { lessonPlanFormSchema, type LessonPlanFormValues } from '@/utils/coach/formSchemas';
 import { type LessonPlan, parseClassId } from '@/utils/coach/records';
 import { getWeekStart, listWeekDays, type WeekdayIndex } from '@/utils/dates';
+import { daySchema } from '@/utils/fieldSchemas';
 import { applyChanges } from '@/utils/objects';
 
 import { type DraftForm, useDraftForm } from './useDraftForm';

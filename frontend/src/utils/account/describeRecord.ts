@@ -1,9 +1,10 @@
 import type { SyncRecord } from '@/types/api';
 
 import { formatDay } from '../dateFormat';
+import { getTimestampDay } from '../dates';
 
 function describeSession(startedAt: string): string {
-  const day = startedAt.slice(0, 10);
+  const day = getTimestampDay(startedAt);
   // The date can be the reason why the server refused the record.
   if (Number.isNaN(Date.parse(`${day}T00:00:00Z`))) return 'a session';
   return `the session of ${formatDay(day, 'dayMonthYear')}`;

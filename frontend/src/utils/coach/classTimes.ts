@@ -3,7 +3,14 @@ import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 
 import { type DayStyle, formatClockTime, formatDay } from '../dateFormat';
-import { type ClockTime, type Day, DAYS_PER_WEEK, shiftDay, type WeekdayIndex } from '../dates';
+import {
+  type ClockTime,
+  type Day,
+  DAYS_PER_WEEK,
+  formatMinuteOfDay,
+  shiftDay,
+  type WeekdayIndex,
+} from '../dates';
 
 const REFERENCE_MONDAY = '2024-01-01';
 
@@ -33,10 +40,7 @@ export function getMinuteOfDay(time: ClockTime): number {
 }
 
 function getEndTime({ startTime, durationMin }: ClassTime): ClockTime {
-  const endMinute = (getMinuteOfDay(startTime) + durationMin) % minutesInDay;
-  return [Math.floor(endMinute / minutesInHour), endMinute % minutesInHour]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
+  return formatMinuteOfDay((getMinuteOfDay(startTime) + durationMin) % minutesInDay);
 }
 
 export function formatWeekday(weekday: number, style: DayStyle): string {

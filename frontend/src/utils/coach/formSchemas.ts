@@ -1,17 +1,13 @@
 import * as z from 'zod/mini';
 
 import { BELTS } from '@/constants/coach';
-import { EARLIEST_DAY, MAX_MULTILINE_LENGTH, MAX_SINGLE_LINE_LENGTH } from '@/constants/limits';
+import { MAX_MULTILINE_LENGTH, MAX_SINGLE_LINE_LENGTH } from '@/constants/limits';
 
-import { createRequiredTextSchema, createTextSchema } from '../fieldSchemas';
+import { createRequiredTextSchema, createTextSchema, daySchema } from '../fieldSchemas';
 import { entryFormSchema } from '../journal/entryForm';
 
 const nullableStringSchema = z.nullable(z.string());
 const multilineSchema = createTextSchema(MAX_MULTILINE_LENGTH);
-
-export const daySchema = z.iso
-  .date('Choose a date')
-  .check(z.refine((day) => day >= EARLIEST_DAY, 'Choose a date from 1950 on'));
 
 export const trainerFormSchema = z.object({
   name: createRequiredTextSchema(MAX_SINGLE_LINE_LENGTH, 'Enter the trainer’s name'),

@@ -18,6 +18,8 @@ it('builds parameters that the entry form accepts', () => {
 it.each([
   ['Nogi advanced', 'nogi'],
   ['No Gi', 'nogi'],
+  ['No–Gi', 'nogi'],
+  ['Non-gi', 'nogi'],
   ['Gi basics', 'gi'],
   ['Beginners', undefined],
 ])('takes the category from the title %s', (classTitle, expectedCategory) => {

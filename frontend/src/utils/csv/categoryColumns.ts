@@ -1,6 +1,6 @@
 // Some logs have a column per category or type, which holds either check marks or durations.
 import { isPlaceholder } from './cellText';
-import { type Cell, type Column, filterCells } from './columns';
+import { buildTitleCell, type Cell, type Column, filterCells } from './columns';
 
 const CHECK_MARK_PATTERN = /^(?:x|y|yes|true|1|[✓✔✅☑]\ufe0f?)$/i;
 const UNCHECKED_PATTERN = /^(?:n|no|false|0[0.,:]*|[☐❌])$/i;
@@ -13,10 +13,6 @@ function hasValue({ text }: Cell): boolean {
 /** "Gi (hours)" and "Gi?" give "Gi". */
 function getHeaderLabel({ header }: Column): string {
   return header.replace(HEADER_SUFFIX_PATTERN, '');
-}
-
-function buildTitleCell(text: string): Cell {
-  return { column: { header: '', role: 'title' }, text };
 }
 
 function isChecked(cell: Cell): boolean {

@@ -160,6 +160,10 @@ export function findColumnIndex(columns: Column[], role: ColumnRole): number {
   return columns.findIndex((column) => column.role === role);
 }
 
+export function buildTitleCell(text: string): Cell {
+  return { column: { header: '', role: 'title' }, text };
+}
+
 export function findCell(cells: Cell[], role: ColumnRole): Cell | undefined {
   return cells.find(({ column }) => column.role === role);
 }

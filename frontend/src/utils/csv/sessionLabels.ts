@@ -6,7 +6,7 @@ import {
 } from '@/constants/journal';
 
 import { normalizeCell } from './cellText';
-import { type Cell, filterCells } from './columns';
+import { buildTitleCell, type Cell, filterCells } from './columns';
 import { CsvRowError, quoteCell } from './csvErrors';
 
 export interface SessionLabels {
@@ -61,6 +61,11 @@ function findCategory(labels: Label[]): Category | null {
     if (match) return secondMatch ? null : match[0];
   }
   return null;
+}
+
+/** Returns the category that a class title names, or null if it names none or several. */
+export function findTitleCategory(title: string): Category | null {
+  return findCategory([readLabel(buildTitleCell(title))]);
 }
 
 function findSessionType(labels: Label[]): SessionType {

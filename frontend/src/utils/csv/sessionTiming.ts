@@ -3,20 +3,21 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { EARLIEST_DAY } from '@/constants/limits';
 
-import { type ClockTime, countDays, type Day, getLocalDay, getLocalTime } from '../dates';
+import {
+  type ClockTime,
+  countDays,
+  type Day,
+  formatMinuteOfDay,
+  getLocalDay,
+  getLocalTime,
+} from '../dates';
 import { isPlaceholder, normalizeCell } from './cellText';
 import { type Cell, filterCells, findCell } from './columns';
 import { CsvRowError, quoteCell } from './csvErrors';
 import type { RowContext } from './csvOptions';
 import { createDateError, resolveDay, splitDateCell } from './dateCell';
 import { readDurationMin } from './durationCell';
-import {
-  formatMinuteOfDay,
-  NOON_MIN,
-  parseUtcOffset,
-  splitTimeCell,
-  type TimeCell,
-} from './timeCell';
+import { NOON_MIN, parseUtcOffset, splitTimeCell, type TimeCell } from './timeCell';
 
 interface SessionStart {
   day: Day;

@@ -1,7 +1,5 @@
 import { minutesInHour } from 'date-fns/constants';
 
-import type { ClockTime } from '../dates';
-
 /** Times count minutes from midnight. */
 export interface TimeCell {
   startMin: number | null;
@@ -104,10 +102,4 @@ export function splitTimeCell(text: string): TimeCell {
     utcOffset,
     remainder: (end ?? start).remainder.replace(/^[ ,(/-]+|\)$|^(?:h|hrs|uhr)$/g, ''),
   };
-}
-
-export function formatMinuteOfDay(minuteOfDay: number): ClockTime {
-  return [Math.floor(minuteOfDay / minutesInHour), minuteOfDay % minutesInHour]
-    .map((value) => String(value).padStart(2, '0'))
-    .join(':');
 }

@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 
 import { CATEGORIES, SESSION_TYPES } from '@/constants/journal';
 import {
-  EARLIEST_DAY,
   MAX_DURATION_MIN,
   MAX_MULTILINE_LENGTH,
   MAX_SINGLE_LINE_LENGTH,
@@ -23,6 +22,7 @@ import {
   createIntegerTextSchema,
   createRequiredTextSchema,
   createTextSchema,
+  daySchema,
 } from '../fieldSchemas';
 import type { JournalEntry } from './journalEntry';
 
@@ -45,8 +45,7 @@ const techniqueSchema = z.object({
 });
 
 export const entryFormSchema = z.object({
-  day: z.iso.date('Choose a date').check(
-    z.refine((day) => day >= EARLIEST_DAY, 'Choose a date from 1950 on'),
+  day: daySchema.check(
     z.refine(
       (day) => day <= getLatestEntryDay(getLocalDay(new Date())),
       'The date can’t be later than tomorrow',

@@ -14,10 +14,10 @@ import { formatDay } from '@/utils/dateFormat';
 
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { SheetField } from '../../ui/SheetField';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { DraftFormBody } from '../common/DraftFormBody';
-import { SheetField } from '../common/SheetField';
 import { openJournalEntry } from '../common/navigation';
 import { LessonPickerSheet } from '../plans/LessonPickerSheet';
 import { TrainerPickerSheet } from '../trainers/TrainerPickerSheet';

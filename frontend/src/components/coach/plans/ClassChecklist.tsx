@@ -8,10 +8,10 @@ import type { Day } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
 
 import { Card } from '../../ui/Card';
+import { CheckRow } from '../../ui/CheckRow';
 import { QueryView } from '../../ui/QueryView';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
-import { CheckRow } from '../common/CheckRow';
 
 interface ClassChecklistProps {
   planId: string;

@@ -8,12 +8,12 @@ import { formatPlanDates } from '@/utils/coach/lessonPlanSummary';
 import type { LessonPlan } from '@/utils/coach/records';
 import { type Day, getWeekRange, getWeekStart } from '@/utils/dates';
 
+import { CheckRow } from '../../ui/CheckRow';
 import { QueryView } from '../../ui/QueryView';
 import { SearchField } from '../../ui/SearchField';
 import { Sheet, type SheetVisibilityProps } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
-import { CheckRow } from '../common/CheckRow';
 
 interface LessonChoiceProps {
   /** The plans for the week of this day come first. The default is today. */

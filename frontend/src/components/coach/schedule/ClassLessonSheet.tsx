@@ -8,8 +8,8 @@ import { formatCount } from '@/utils/numberFormat';
 
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { CheckRow } from '../../ui/CheckRow';
 import type { SheetVisibilityProps } from '../../ui/Sheet';
-import { CheckRow } from '../common/CheckRow';
 import { openNewLessonPlan } from '../common/navigation';
 import { LessonPickerSheet } from '../plans/LessonPickerSheet';
 

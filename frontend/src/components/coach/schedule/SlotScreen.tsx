@@ -15,11 +15,11 @@ import { WeekdaysField } from './WeekdaysField';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { DateTimeField } from '../../ui/DateTimeField';
 import { DurationField } from '../../ui/DurationField';
+import { SheetField } from '../../ui/SheetField';
 import { TextButton } from '../../ui/TextButton';
 import { TextField } from '../../ui/TextField';
 import { DraftFormBody } from '../common/DraftFormBody';
 import { RecordScreen } from '../common/RecordScreen';
-import { SheetField } from '../common/SheetField';
 import { openNewTrainer } from '../common/navigation';
 import { LessonPickerSheet } from '../plans/LessonPickerSheet';
 

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTrainers } from '@/hooks/coach/useTrainers';
 import type { Trainer } from '@/utils/coach/records';
 
+import { CheckRow } from '../../ui/CheckRow';
 import { QueryView } from '../../ui/QueryView';
 import { Sheet, type SheetVisibilityProps } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { BeltIcon } from '../common/BeltIcon';
-import { CheckRow } from '../common/CheckRow';
 
 interface TrainerPickerSheetProps extends SheetVisibilityProps {
   title: string;

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Icon } from '../../ui/Icon';
-import { ListRow } from '../../ui/ListRow';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
 
 const ICONS = {
   checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
@@ -10,7 +10,7 @@ const ICONS = {
 
 interface CheckRowProps extends Pick<
   ComponentProps<typeof ListRow>,
-  'title' | 'subtitle' | 'leading' | 'onPress'
+  'title' | 'subtitle' | 'leading' | 'onPress' | 'aria-label'
 > {
   role: keyof typeof ICONS;
   isChecked: boolean;
@@ -20,7 +20,6 @@ export function CheckRow({ isChecked, ...props }: CheckRowProps): ReactElement {
   const { checked, unchecked } = ICONS[props.role];
   return (
     <ListRow
-      {...props}
       aria-label={props.subtitle ? `${props.title}, ${props.subtitle}` : props.title}
       aria-checked={isChecked}
       trailing={
@@ -30,6 +29,7 @@ export function CheckRow({ isChecked, ...props }: CheckRowProps): ReactElement {
           color={isChecked ? 'brand' : 'placeholder'}
         />
       }
+      {...props}
     />
   );
 }
