@@ -4,6 +4,7 @@ import {
   canBeSubmission,
   getCanonicalTechniqueName,
   getSpellingKey,
+  getVideoSearchText,
   searchTechniqueNames,
 } from './techniques';
 
@@ -51,4 +52,12 @@ it('lists an exact match before a recent partial match', () => {
 
 it('finds a technique by part of an alias', () => {
   expect(searchTechniqueNames('leão')).toEqual(['Rear naked choke']);
+});
+
+it.each([
+  ['D’Arce choke', 'D’Arce'],
+  ['Rear naked choke', 'Rear naked choke'],
+  ['Ninja choke', 'Ninja choke'],
+])('searches videos of "%s" as "%s"', (name, expectedText) => {
+  expect(getVideoSearchText(name)).toBe(expectedText);
 });

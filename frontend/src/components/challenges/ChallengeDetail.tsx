@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { isChallengeOpen } from '@/utils/challenges/challenge';
 import { getChallengeStatus } from '@/utils/challenges/progress';
+import { getVideoSearchText } from '@/utils/techniques';
 
 import { CountButtons } from './CountButtons';
 import { LogRow } from './LogRow';
@@ -22,7 +23,9 @@ function FindVideosCard({ technique }: { technique: string }): ReactElement {
   return (
     <PressableCard
       aria-label={label}
-      onPress={() => router.dismissTo({ pathname: '/', params: { q: technique } })}
+      onPress={() =>
+        router.dismissTo({ pathname: '/', params: { q: getVideoSearchText(technique) } })
+      }
       contentClassName="flex-row items-center gap-3 p-4"
     >
       <Icon name="play-circle" size={22} color="brand" />

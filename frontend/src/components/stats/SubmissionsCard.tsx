@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { formatCount } from '@/utils/numberFormat';
 import type { SubmissionTotal } from '@/utils/stats/rankings';
+import { getVideoSearchText } from '@/utils/techniques';
 
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -95,7 +96,12 @@ export const SubmissionsCard = memo(function SubmissionsCard({
           </Text>
           <TextButton
             label="Find videos"
-            onPress={() => router.dismissTo({ pathname: '/', params: { q: mostConceded.name } })}
+            onPress={() =>
+              router.dismissTo({
+                pathname: '/',
+                params: { q: getVideoSearchText(mostConceded.name) },
+              })
+            }
           />
         </View>
       )}
