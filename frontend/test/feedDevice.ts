@@ -76,7 +76,8 @@ export function listVideoTitles() {
 
 /** Includes the videos that the virtualised list has not rendered. */
 export function countListedVideos() {
-  return screen.UNSAFE_getByType(List).props.data.length;
+  const lists = screen.UNSAFE_getAllByType(List);
+  return lists.find(({ props }) => props.testID === 'feed-list').props.data.length;
 }
 
 export async function scrollToEnd() {
