@@ -189,3 +189,13 @@ it.each([
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+it('ignores a tap on the previous week’s class while the next week loads', async () => {
+  const { connection } = await renderSchedule({ class_slot: [buildSlot({ weekday: FRIDAY })] });
+  connection.executeStatement = () => new Promise(() => {});
+  await pressButton('Next week');
+
+  await pressButton(/^More for Fundamentals/);
+
+  expect(screen.queryByText('Edit weekly class')).not.toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useWeekSchedule } from '@/hooks/coach/useSchedule';
 import { useToday } from '@/hooks/useToday';
@@ -36,13 +37,16 @@ export function ScheduleTab({ selectedDay, onSelectDay }: ScheduleTabProps): Rea
         />
       );
     }
-    // While another week loads, `week` is still the previous one.
+    // While another week loads, `week` is still the previous one, so it must take no taps.
     const shownDay = moveToWeekday(week.weekStart, getWeekday(selectedDay), weekStartsOn);
     return (
-      <>
+      <View
+        className="gap-2.5"
+        style={{ pointerEvents: query.isPlaceholderData ? 'none' : 'auto' }}
+      >
         <WeekGrid week={week} today={today} selectedDay={shownDay} onSelectDay={onSelectDay} />
         <DayClasses week={week} day={shownDay} today={today} />
-      </>
+      </View>
     );
   }
 
