@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { eq } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import * as fc from 'fast-check';
 
 import { ENTITIES } from '@/db/entities';
@@ -7,7 +8,6 @@ import { deleteRecords, saveRecords } from '@/db/syncedRecords';
 import { ApiError } from '@/services/api/apiError';
 import { syncRecords } from '@/services/sync/syncRecords';
 import { getRecordKey } from '@/utils/account/recordKey';
-import { groupBy } from '@/utils/arrays';
 import { buildRecordsOfEveryEntity } from '@test/builders/sync';
 import { listRows, listRowsOfEveryEntity } from '@test/storedRecords';
 
@@ -133,7 +133,7 @@ async function checkConvergence(history) {
     devices.map(({ database }) => listRowsOfEveryEntity(database)),
   );
   expect(rowsOfOtherDevices).toEqual([rows, rows]);
-  for (const [key, versions] of groupBy(writtenRows, getRecordKey)) {
+  for (const [key, versions] of Object.entries(groupBy(writtenRows, getRecordKey))) {
     expect(listExpectedRows(versions)).toContainEqual(
       rows.find((row) => getRecordKey(row) === key),
     );

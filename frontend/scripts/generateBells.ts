@@ -1,8 +1,7 @@
 // Synthesises the timer's sounds into assets/sounds. Run it with `npm run generate:bells`.
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-
-import { sumBy } from '@/utils/arrays';
 
 interface Overtone {
   /** The frequency as a multiple of the fundamental. */

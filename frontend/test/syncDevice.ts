@@ -1,5 +1,5 @@
 import { openDatabase } from '@/db/database';
-import { deleteEntry, listEntries } from '@/db/journalQueries';
+import { deleteEntry, listEntries } from '@/db/journal/journalQueries';
 import { findBackupSummary } from '@/db/sync/backupSummaryQueries';
 import { createAccountService } from '@/services/sync/accountService';
 import { CHANGE_DELAY_MS } from '@/services/sync/syncTriggers';

@@ -3,7 +3,7 @@ import { ApiError } from '@/services/api/apiError';
 import type { SyncApi } from '@/services/api/syncApi';
 import type { RejectedRecord, SyncRecord } from '@/types/api';
 import { getRecordKey } from '@/utils/account/recordKey';
-import { removeDuplicates } from '@/utils/arrays';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { authenticateRequest, type FakeAccount, type FakeServer } from './fakeServer';
 
@@ -54,7 +54,7 @@ export function createFakeSyncApi(server: FakeServer): FakeSyncApi {
       const nextCursor = page.at(-1)?.revision ?? account.revision;
       return {
         cursor: nextCursor,
-        records: removeDuplicates([...pageRecords, ...retainedRecords], getRecordKey),
+        records: uniqBy([...pageRecords, ...retainedRecords], getRecordKey),
         rejectedRecords,
         hasMore: nextCursor < account.revision,
       };

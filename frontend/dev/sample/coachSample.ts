@@ -14,7 +14,7 @@ import {
   getLocalDay,
   getWeekStart,
   listWeekDays,
-  shiftDay,
+  addDaysToDay,
 } from '@/utils/dates';
 
 import {
@@ -64,7 +64,7 @@ function buildWeek(
   random: SeededRandom,
 ): SampleWeek {
   const today = getLocalDay(new Date());
-  const getDate = ({ weekday }: ClassSlot): Day => shiftDay(monday, weekday - 1);
+  const getDate = ({ weekday }: ClassSlot): Day => addDaysToDay(monday, weekday - 1);
   const lessonPlans: LessonPlan[] = [];
   const overrides: ClassOverride[] = [];
 
@@ -116,7 +116,7 @@ export async function insertCoachSample(
   const random = createSeededRandom(7);
   const currentMonday = getWeekStart(getLocalDay(new Date()), 1);
   const weeks = Array.from({ length: historyWeekCount + PLANNED_WEEK_COUNT }, (_, weekIndex) => {
-    const monday = shiftDay(currentMonday, (weekIndex - historyWeekCount) * DAYS_PER_WEEK);
+    const monday = addDaysToDay(currentMonday, (weekIndex - historyWeekCount) * DAYS_PER_WEEK);
     return buildWeek(slots, monday, weekIndex, random);
   });
   const lessonPlans = [OPEN_MAT_PLAN, ...weeks.flatMap((week) => week.lessonPlans)];

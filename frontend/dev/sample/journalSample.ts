@@ -1,6 +1,6 @@
 import type { Transaction } from '@/db/database';
-import { saveEntries } from '@/db/journalQueries';
-import { buildOffsetTimestamp, type Day, getLocalDay, shiftDay } from '@/utils/dates';
+import { saveEntries } from '@/db/journal/journalQueries';
+import { buildOffsetTimestamp, type Day, getLocalDay, addDaysToDay } from '@/utils/dates';
 import type { EntryTechnique, JournalEntry } from '@/utils/journal/journalEntry';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -138,7 +138,7 @@ function buildSampleEntries(sessionCount: number): JournalEntry[] {
   let day = getLocalDay(new Date());
 
   while (entries.length < sessionCount) {
-    day = shiftDay(day, -1);
+    day = addDaysToDay(day, -1);
     const weekday = parseISO(day).getDay();
     const weeklyClass = WEEKLY_CLASSES.find((candidate) => candidate.weekday === weekday);
     if (!weeklyClass || !random.drawBoolean(weeklyClass.attendance)) continue;

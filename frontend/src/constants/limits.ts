@@ -1,8 +1,8 @@
 export const MAX_NAME_LENGTH = 60;
 export const MAX_SINGLE_LINE_LENGTH = 200;
 export const MAX_MULTILINE_LENGTH = 5000;
-export const MIN_DURATION_MIN = 1;
-export const MAX_DURATION_MIN = 600;
+export const MIN_DURATION_MINUTES = 1;
+export const MAX_DURATION_MINUTES = 600;
 /** Rejects mistyped years, which would stretch "All time" over centuries. */
 export const EARLIEST_DAY = '1950-01-01';
 export const MAX_TECHNIQUES_PER_ENTRY = 50;

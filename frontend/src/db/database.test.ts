@@ -1,7 +1,7 @@
 import { buildEntry } from '@test/builders/journal';
 import { createTestDatabase } from '@test/testDatabase';
 
-import { listEntries, saveEntries } from './journalQueries';
+import { listEntries, saveEntries } from './journal/journalQueries';
 
 async function saveEntryAndFail(transaction) {
   await saveEntries(transaction, [buildEntry()]);

@@ -7,7 +7,7 @@ import { GAMEPLAN_CATEGORIES } from '@/constants/playlists';
 import type { EntityName } from '@/types/api';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
 import { splitPartnerNames } from '@/utils/journal/partners';
-import { getSpellingKey } from '@/utils/techniques';
+import { getSpellingKey } from '@/utils/techniques/names';
 import { normalizeText } from '@/utils/text';
 
 import { challengeLogs, challenges } from './schema/challenges';

@@ -2,7 +2,7 @@ import { buildEntry, buildTechnique } from '@test/builders/journal';
 import { listRows } from '@test/storedRecords';
 import { createTestDatabase, saveTestRecords } from '@test/testDatabase';
 
-import { deleteEntry } from './journalQueries';
+import { deleteEntry } from './journal/journalQueries';
 
 const entry = buildEntry();
 

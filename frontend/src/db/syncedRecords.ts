@@ -1,6 +1,6 @@
 import { and, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array/chunk';
 
-import { splitIntoChunks } from '@/utils/arrays';
 import { sanitizeText } from '@/utils/text';
 
 import { isLive } from './conditions';
@@ -62,8 +62,8 @@ export async function saveRecords<EntityRecord extends { id: string }>(
 ): Promise<void> {
   const updatedAt = await generateUpdatedAt(transaction);
   const metadata = { updatedAt, deleted: false, dirty: true };
-  for (const chunk of splitIntoChunks(records, ROWS_PER_STATEMENT)) {
-    const rows = sanitizeStrings(chunk).map((record) => ({ ...record, ...metadata }));
+  for (const batch of chunk(records, ROWS_PER_STATEMENT)) {
+    const rows = sanitizeStrings(batch).map((record) => ({ ...record, ...metadata }));
     await upsertRows(transaction, entity, rows);
   }
 }

@@ -1,5 +1,5 @@
 import type { Reader } from '@/db/database';
-import { listEntryImageKeys } from '@/db/journalQueries';
+import { listEntryImageKeys } from '@/db/journal/journalQueries';
 import { listEntryDrafts, saveEntryDraft } from '@/store/entryDraftStore';
 
 import type { ImageStore } from './types/imageStore';

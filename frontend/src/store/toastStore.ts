@@ -12,14 +12,14 @@ export interface ToastContent {
 }
 
 /** Holds a toast until `ToastPresenter` has shown it. */
-export const useToastStore = create<{ pendingToast: ToastContent | null }>(() => ({
+export const usePendingToastStore = create<{ pendingToast: ToastContent | null }>(() => ({
   pendingToast: null,
 }));
 
 export function showToast(message: string, action?: ToastAction): void {
-  useToastStore.setState({ pendingToast: { message, isError: false, action } });
+  usePendingToastStore.setState({ pendingToast: { message, isError: false, action } });
 }
 
 export function showErrorToast(message: string, action?: ToastAction): void {
-  useToastStore.setState({ pendingToast: { message, isError: true, action } });
+  usePendingToastStore.setState({ pendingToast: { message, isError: true, action } });
 }

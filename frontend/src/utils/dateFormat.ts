@@ -2,7 +2,7 @@ import { minutesInDay, minutesInHour, minutesInMonth, minutesInYear } from 'date
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { getCalendars } from 'expo-localization';
 
-import { type ClockTime, type Day, type DayRange, DAYS_PER_WEEK, shiftDay } from './dates';
+import { type ClockTime, type Day, type DayRange, DAYS_PER_WEEK, addDaysToDay } from './dates';
 import { formatCount } from './numberFormat';
 
 const DAY_STYLES = {
@@ -60,8 +60,8 @@ export function formatShortDay(day: Day, referenceDay: Day): string {
 /** "Today", "Yesterday", "Tomorrow", otherwise as `formatShortDay`. */
 export function formatRelativeDay(day: Day, today: Day): string {
   if (day === today) return 'Today';
-  if (day === shiftDay(today, -1)) return 'Yesterday';
-  if (day === shiftDay(today, 1)) return 'Tomorrow';
+  if (day === addDaysToDay(today, -1)) return 'Yesterday';
+  if (day === addDaysToDay(today, 1)) return 'Tomorrow';
   return formatShortDay(day, today);
 }
 

@@ -1,6 +1,6 @@
 import { TIME_ZONES } from '@test/timeZones';
 
-import { buildOffsetTimestamp, countDays, getLocalDay, getWeekStart, shiftDay } from './dates';
+import { buildOffsetTimestamp, countDays, getLocalDay, getWeekStart, addDaysToDay } from './dates';
 
 describe.each(TIME_ZONES)('in %s', (timeZone) => {
   beforeEach(() => setTimeZone(timeZone));
@@ -11,7 +11,7 @@ describe.each(TIME_ZONES)('in %s', (timeZone) => {
     ['2026-10-31', '2026-11-02'],
     ['2018-11-03', '2018-11-05'],
   ])('shifts %s by two days across a DST change', (day, expectedDay) => {
-    expect(shiftDay(day, 2)).toBe(expectedDay);
+    expect(addDaysToDay(day, 2)).toBe(expectedDay);
   });
 
   it('counts both ends of a range that contains a DST change', () => {

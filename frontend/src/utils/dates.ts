@@ -37,7 +37,7 @@ export function formatMinuteOfDay(minuteOfDay: number): ClockTime {
     .join(':');
 }
 
-export function shiftDay(day: Day, dayCount: number): Day {
+export function addDaysToDay(day: Day, dayCount: number): Day {
   return getLocalDay(addDays(parseISO(day), dayCount));
 }
 
@@ -50,11 +50,11 @@ export function getWeekStart(day: Day, weekStartsOn: WeekdayIndex): Day {
 }
 
 export function getWeekRange(weekStart: Day): DayRange {
-  return { startDay: weekStart, endDay: shiftDay(weekStart, DAYS_PER_WEEK - 1) };
+  return { startDay: weekStart, endDay: addDaysToDay(weekStart, DAYS_PER_WEEK - 1) };
 }
 
 export function listWeekDays(weekStart: Day): Day[] {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => shiftDay(weekStart, index));
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDaysToDay(weekStart, index));
 }
 
 /** Returns `day` and `time` with the device's UTC offset: `2027-01-04T07:00:00+09:00`. */

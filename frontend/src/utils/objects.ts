@@ -1,6 +1,4 @@
-export function isJsonEqual(left: unknown, right: unknown): boolean {
-  return JSON.stringify(left) === JSON.stringify(right);
-}
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 /** Returns `target` with each property that differs between `before` and `after` taken from `after`. */
 export function applyChanges<Value extends object>(
@@ -9,7 +7,7 @@ export function applyChanges<Value extends object>(
 ): Value {
   const result = { ...target };
   for (const key in after) {
-    if (!isJsonEqual(before[key], after[key])) result[key] = after[key];
+    if (!isEqual(before[key], after[key])) result[key] = after[key];
   }
   return result;
 }

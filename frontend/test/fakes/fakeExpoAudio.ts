@@ -16,7 +16,7 @@ export async function setAudioModeAsync(audioMode) {
 }
 
 /** The system around expo-audio, after AudioModule.kt, AudioControlsService.kt and AudioModule.swift. */
-class FakeAudioPhone {
+class FakeAudioDevice {
   /** Each sound that started from its beginning, as `{source, atMs}`. */
   sounds = [];
   players = [];
@@ -116,6 +116,6 @@ class FakeAudioPhone {
 /** Makes this module behave as expo-audio on a new phone. Requires fake timers. */
 export function createFakeAudioPhone(platform) {
   jest.replaceProperty(Platform, 'OS', platform);
-  currentPhone = new FakeAudioPhone(platform);
+  currentPhone = new FakeAudioDevice(platform);
   return currentPhone;
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { listEntries } from '@/db/journalQueries';
+import { listEntries } from '@/db/journal/journalQueries';
 import { ApiError } from '@/services/api/apiError';
 import { enterLastCode, requestCode, signIn, signOut } from '@test/accountInteractions';
 import { buildEntry } from '@test/builders/journal';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 
-import { deleteChallenge } from '@/db/challengeMutations';
+import { deleteChallenge } from '@/db/challenges/challengeMutations';
 import * as databaseModule from '@/db/database';
 import { buildChallengeRecords, buildLandedEntry, CHALLENGE_ID } from '@test/builders/challenges';
 import { advanceTimers, flushAsyncWork, pressButton, pressElement } from '@test/interactions';

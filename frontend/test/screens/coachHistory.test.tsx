@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listTaughtClasses } from '@/db/coach/liveRecords';
-import { listEntries } from '@/db/journalQueries';
+import { listEntries } from '@/db/journal/journalQueries';
 import { ANA, buildLessonPlan, buildSlot, buildTaughtClass, MARCUS } from '@test/builders/coach';
 import { enterText, pressButton, pressTab, selectOption } from '@test/interactions';
 import { renderApp } from '@test/testDevice';

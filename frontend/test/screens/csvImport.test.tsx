@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listEntries } from '@/db/journalQueries';
+import { listEntries } from '@/db/journal/journalQueries';
 import { buildDocument } from '@test/builders/csv';
 import { buildEntry } from '@test/builders/journal';
 import { flushAsyncWork, pressButton, selectOption } from '@test/interactions';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { deleteEntry, listEntries, saveEntries } from '@/db/journalQueries';
+import { deleteEntry, listEntries, saveEntries } from '@/db/journal/journalQueries';
 import { buildEntry, buildTechnique } from '@test/builders/journal';
 import { enterText, pressButton } from '@test/interactions';
 import { renderApp } from '@test/testDevice';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { listEntries, saveEntries } from '@/db/journalQueries';
+import { listEntries, saveEntries } from '@/db/journal/journalQueries';
 import { buildEntry, buildTechnique } from '@test/builders/journal';
 import { enterText, pickDateTime, pressButton } from '@test/interactions';
 import { renderApp } from '@test/testDevice';

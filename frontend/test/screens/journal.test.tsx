@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { JOURNAL_PAGE_SIZE, listEntries } from '@/db/journalQueries';
+import { JOURNAL_PAGE_SIZE, listEntries } from '@/db/journal/journalQueries';
 import { buildEntry, buildEntryOnDay } from '@test/builders/journal';
 import { enterText, flushAsyncWork, pressButton, selectOption } from '@test/interactions';
 import { renderApp } from '@test/testDevice';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { listPresets } from '@/db/timerQueries';
+import { listPresets } from '@/db/timer/timerQueries';
 import { buildTimerPreset } from '@test/builders/timer';
 import { enterText, pressButton, selectOption } from '@test/interactions';
 import { createTestDevice, renderApp } from '@test/testDevice';

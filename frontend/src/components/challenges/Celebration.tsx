@@ -10,7 +10,7 @@ import { unmarkCelebrated } from '@/store/celebrationStore';
 import { getLastDay } from '@/utils/challenges/challenge';
 import { formatPace } from '@/utils/challenges/challengeText';
 import { getChallengeStatus } from '@/utils/challenges/progress';
-import { shiftDay } from '@/utils/dates';
+import { addDaysToDay } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
 
 import { Confetti } from './Confetti';
@@ -52,7 +52,7 @@ export function Celebration({ progress, today }: ProgressProps): ReactElement | 
   const status = getChallengeStatus(progress, today);
   const isFocused = useIsFocused();
   // A restored history has no celebration marks on this device.
-  const isRecent = today <= shiftDay(getLastDay(progress.challenge), CELEBRATION_WINDOW_DAYS);
+  const isRecent = today <= addDaysToDay(getLastDay(progress.challenge), CELEBRATION_WINDOW_DAYS);
 
   useEffect(() => {
     // After a mistaken completion is undone, the real one gets its own celebration.

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { isChallengeOpen } from '@/utils/challenges/challenge';
 import { getChallengeStatus } from '@/utils/challenges/progress';
-import { getVideoSearchText } from '@/utils/techniques';
+import { getVideoSearchText } from '@/utils/techniques/names';
 
 import { CountButtons } from './CountButtons';
 import { LogRow } from './LogRow';

@@ -5,13 +5,13 @@ import { useNextClass } from '@/hooks/coach/useSchedule';
 import { useToday } from '@/hooks/useToday';
 import type { ScheduledClass } from '@/utils/coach/schedule';
 import { formatClockTime, formatDay } from '@/utils/dateFormat';
-import { type Day, shiftDay } from '@/utils/dates';
+import { type Day, addDaysToDay } from '@/utils/dates';
 
 import { MenuCard } from '../ui/MenuCard';
 
 function formatUpcomingDay(day: Day, today: Day): string {
   if (day === today) return 'today';
-  return day === shiftDay(today, 1) ? 'tomorrow' : formatDay(day, 'weekdayLong');
+  return day === addDaysToDay(today, 1) ? 'tomorrow' : formatDay(day, 'weekdayLong');
 }
 
 function formatSummary({ classTitle, date, startTime }: ScheduledClass, today: Day): string {

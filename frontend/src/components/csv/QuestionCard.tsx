@@ -13,7 +13,7 @@ import { Card } from '../ui/Card';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Text } from '../ui/Text';
 
-const DEFAULT_DURATIONS_MIN = [45, 60, 75, 90, 120];
+const DEFAULT_DURATIONS_MINUTES = [45, 60, 75, 90, 120];
 
 const DATE_ORDER_LABELS: Record<DateOrder, string> = {
   day_first: 'Day first',
@@ -62,7 +62,7 @@ function getQuestionContent(question: CountedQuestion): QuestionContent {
         title: 'How long is a usual session?',
         description: `${rowsHave} no duration.`,
         answers: [
-          ...DEFAULT_DURATIONS_MIN.map((value) => ({ value, label: `${value} min` })),
+          ...DEFAULT_DURATIONS_MINUTES.map((value) => ({ value, label: `${value} min` })),
           { value: null, label: 'Skip rows' },
         ],
       };

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { MAX_SUBMISSION_COUNT } from '@/constants/limits';
 import type { EntryTechnique } from '@/utils/journal/journalEntry';
-import { canBeSubmission } from '@/utils/techniques';
+import { canBeSubmission } from '@/utils/techniques/names';
 
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';

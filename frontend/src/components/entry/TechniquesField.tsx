@@ -1,11 +1,11 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import type { EntryFormControl } from '@/hooks/journal/useEntryForm';
-import { removeDuplicates } from '@/utils/arrays';
 import type { EntryTechnique } from '@/utils/journal/journalEntry';
-import { getTechniqueKey } from '@/utils/techniques';
+import { getTechniqueKey } from '@/utils/techniques/names';
 
 import { TechniqueCard } from './TechniqueCard';
 import { TechniquePickerSheet } from '../techniques/TechniquePickerSheet';
@@ -26,9 +26,7 @@ export function TechniquesField({ control }: { control: EntryFormControl }): Rea
 
   function addTechnique(name: string): void {
     const addedTechnique = { name, landedCount: 0, concededCount: 0 };
-    onChange(
-      removeDuplicates([...techniques, addedTechnique], (item) => getTechniqueKey(item.name)),
-    );
+    onChange(uniqBy([...techniques, addedTechnique], (item) => getTechniqueKey(item.name)));
   }
 
   function replaceTechnique(technique: EntryTechnique): void {

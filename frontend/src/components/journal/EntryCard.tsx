@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import { formatClockTime, formatDay } from '@/utils/dateFormat';
 import { getTimestampDay, getTimestampTime } from '@/utils/dates';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
 import { formatCount } from '@/utils/numberFormat';
-import { isJsonEqual } from '@/utils/objects';
 
 import { EntryPhoto } from './EntryPhoto';
 import { Badge } from '../ui/Badge';
@@ -69,4 +69,4 @@ export const EntryCard = memo(function EntryCard({ entry }: EntryCardProps): Rea
       )}
     </View>
   );
-}, isJsonEqual);
+}, isEqual);

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { JournalFilter } from '@/db/journalQueries';
+import type { JournalFilter } from '@/db/journal/journalQueries';
 import { useJournalPages } from '@/hooks/journal/useJournalPages';
 import { formatDay } from '@/utils/dateFormat';
 import type { JournalListItem, MonthTotal } from '@/utils/journal/journalList';

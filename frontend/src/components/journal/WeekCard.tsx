@@ -1,10 +1,10 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useDayTotals } from '@/hooks/stats/useStats';
 import { useToday } from '@/hooks/useToday';
 import { usePreferencesStore } from '@/store/preferencesStore';
-import { sumBy } from '@/utils/arrays';
 import { formatDay } from '@/utils/dateFormat';
 import { type Day, getWeekRange, getWeekStart, listWeekDays } from '@/utils/dates';
 import { formatMinutes, pluralizeNoun } from '@/utils/numberFormat';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { annotatePlaylistItem } from '@/db/playlistItemQueries';
+import { annotatePlaylistItem } from '@/db/playlists/playlistItemQueries';
 import { useDatabaseMutation } from '@/hooks/useDatabase';
 import type { SheetTarget } from '@/hooks/useSheetTarget';
 import type { PlaylistItem } from '@/utils/playlists/playlist';

@@ -8,8 +8,8 @@ import {
   GAMEPLAN_CATEGORY_LABELS,
   type GameplanCategory,
 } from '@/constants/playlists';
-import { addVideoToPlaylist } from '@/db/playlistItemQueries';
-import { savePlaylist } from '@/db/playlistQueries';
+import { addVideoToPlaylist } from '@/db/playlists/playlistItemQueries';
+import { savePlaylist } from '@/db/playlists/playlistQueries';
 import { useDatabaseMutation } from '@/hooks/useDatabase';
 import type { SheetTarget } from '@/hooks/useSheetTarget';
 import { showToast } from '@/store/toastStore';

@@ -1,6 +1,6 @@
 import { type ReactElement, useCallback } from 'react';
 
-import { movePlaylistItem } from '@/db/playlistItemQueries';
+import { movePlaylistItem } from '@/db/playlists/playlistItemQueries';
 import { useRemovePlaylistItem } from '@/hooks/playlists/useRemovePlaylistItem';
 import { useDatabaseMutation } from '@/hooks/useDatabase';
 import { useSheetTarget } from '@/hooks/useSheetTarget';

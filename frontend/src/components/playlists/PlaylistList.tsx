@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { movePlaylist } from '@/db/playlistQueries';
+import { movePlaylist } from '@/db/playlists/playlistQueries';
 import { useDatabaseMutation } from '@/hooks/useDatabase';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import type { Playlist, PlaylistSummary } from '@/utils/playlists/playlist';

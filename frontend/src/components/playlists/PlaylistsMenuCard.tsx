@@ -1,8 +1,8 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { usePlaylistSummaries } from '@/hooks/playlists/usePlaylists';
-import { sumBy } from '@/utils/arrays';
 import { formatCount } from '@/utils/numberFormat';
 
 import { MenuCard } from '../ui/MenuCard';

@@ -1,6 +1,6 @@
 import { type ReactElement, useCallback } from 'react';
 
-import { deletePlaylist, setPlaylistPinned } from '@/db/playlistQueries';
+import { deletePlaylist, setPlaylistPinned } from '@/db/playlists/playlistQueries';
 import { useDatabaseMutation } from '@/hooks/useDatabase';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import { showToast } from '@/store/toastStore';

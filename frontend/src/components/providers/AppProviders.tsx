@@ -9,7 +9,7 @@ import { COLORS } from '@/constants/theme';
 import { AccountProvider } from './AccountProvider';
 import { QueryProvider } from './QueryProvider';
 import { StartupGate } from './StartupGate';
-import { ToastHost, ToastPresenter } from '../ui/ToastHost';
+import { ToastOverlay, ToastPresenter } from '../ui/ToastOverlay';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -27,7 +27,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
               <AccountProvider>{children}</AccountProvider>
             </StartupGate>
           </QueryProvider>
-          <ToastHost />
+          <ToastOverlay />
           <ToastPresenter />
         </ThemeProvider>
       </KeyboardProvider>

@@ -1,10 +1,10 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 
 import { CATEGORY_COLORS, CATEGORY_LABELS } from '@/constants/journal';
 import { COLORS } from '@/constants/theme';
-import { sumBy } from '@/utils/arrays';
 import { formatNumber, pluralizeNoun } from '@/utils/numberFormat';
 import { calculateCategoryShares, type CategoryTotal } from '@/utils/stats/totals';
 

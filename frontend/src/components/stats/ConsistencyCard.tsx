@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useDayTotals, useLifetimeStats } from '@/hooks/stats/useStats';
 import { useToday } from '@/hooks/useToday';
 import { useWeekStartsOn } from '@/store/preferencesStore';
-import { DAYS_PER_WEEK, getWeekStart, shiftDay } from '@/utils/dates';
+import { DAYS_PER_WEEK, getWeekStart, addDaysToDay } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
 
 import { HeatMap } from './HeatMap';
@@ -19,7 +19,10 @@ const WEEK_COUNT = 18;
 export const ConsistencyCard = memo(function ConsistencyCard(): ReactElement {
   const today = useToday();
   const weekStart = getWeekStart(today, useWeekStartsOn());
-  const range = { startDay: shiftDay(weekStart, (1 - WEEK_COUNT) * DAYS_PER_WEEK), endDay: today };
+  const range = {
+    startDay: addDaysToDay(weekStart, (1 - WEEK_COUNT) * DAYS_PER_WEEK),
+    endDay: today,
+  };
   const { data: dayTotals = [] } = useDayTotals(range);
   const lifetimeQuery = useLifetimeStats();
 

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 
 import { COLORS } from '@/constants/theme';
-import { countDays, type DayRange, DAYS_PER_WEEK, shiftDay } from '@/utils/dates';
+import { countDays, type DayRange, DAYS_PER_WEEK, addDaysToDay } from '@/utils/dates';
 import type { DayTotal } from '@/utils/stats/totals';
 
 const CELL_SIZE = 15;
 const CELL_GAP = 3;
 const CELL_STRIDE = CELL_SIZE + CELL_GAP;
-const LONG_DAY_MIN = 120;
+const LONG_DAY_MINUTES = 120;
 
 interface HeatMapProps {
   /** Starts on the first day of a week. */
@@ -19,7 +19,7 @@ interface HeatMapProps {
 
 function getCellColor(totalMin: number): string {
   if (totalMin === 0) return COLORS.border;
-  return totalMin >= LONG_DAY_MIN ? COLORS.brand : COLORS.brandMuted;
+  return totalMin >= LONG_DAY_MINUTES ? COLORS.brand : COLORS.brandMuted;
 }
 
 /** One column per week and one cell per day, brighter for a long day. */
@@ -40,7 +40,7 @@ export function HeatMap({ range, dayTotals }: HeatMapProps): ReactElement {
             width={CELL_SIZE}
             height={CELL_SIZE}
             rx={4}
-            fill={getCellColor(minutesByDay.get(shiftDay(range.startDay, index)) ?? 0)}
+            fill={getCellColor(minutesByDay.get(addDaysToDay(range.startDay, index)) ?? 0)}
           />
         ))}
       </Svg>

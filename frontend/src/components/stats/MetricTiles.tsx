@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { RangeStats } from '@/db/statsQueries';
+import type { RangeStats } from '@/db/stats/statsQueries';
 import { countDays } from '@/utils/dates';
 import { formatNumber } from '@/utils/numberFormat';
 import { calculateSessionMetrics, formatMetricChange } from '@/utils/stats/totals';

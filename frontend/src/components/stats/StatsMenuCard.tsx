@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { RangeStats } from '@/db/statsQueries';
+import type { RangeStats } from '@/db/stats/statsQueries';
 import { useLifetimeStats, useRangeStats } from '@/hooks/stats/useStats';
 import { countDays } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';

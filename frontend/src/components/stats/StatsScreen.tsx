@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement, useState } from 'react';
 
-import type { RangeStats } from '@/db/statsQueries';
+import type { RangeStats } from '@/db/stats/statsQueries';
 import { useRangeStats } from '@/hooks/stats/useStats';
 import { buildOptions } from '@/utils/options';
 import { DEFAULT_STATS_PERIOD, STATS_PERIOD_LABELS, STATS_PERIODS } from '@/utils/stats/ranges';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { formatCount } from '@/utils/numberFormat';
 import type { SubmissionTotal } from '@/utils/stats/rankings';
-import { getVideoSearchText } from '@/utils/techniques';
+import { getVideoSearchText } from '@/utils/techniques/names';
 
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';

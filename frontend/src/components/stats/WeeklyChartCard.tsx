@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -5,7 +6,6 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { SCREEN_GUTTER } from '@/constants/theme';
 import { useToday } from '@/hooks/useToday';
 import { useWeekStartsOn } from '@/store/preferencesStore';
-import { splitIntoChunks } from '@/utils/arrays';
 import { formatDayRange } from '@/utils/dateFormat';
 import type { Day, DayRange } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
@@ -41,7 +41,7 @@ export function WeeklyChartCard({ range, weekTotals }: WeeklyChartCardProps): Re
     () => fillEmptyWeeks(weekTotals, range, weekStartsOn),
     [weekTotals, range, weekStartsOn],
   );
-  const pagesNewestFirst = splitIntoChunks([...weeks].reverse(), MAX_WEEKS_PER_PAGE).map((page) =>
+  const pagesNewestFirst = chunk([...weeks].reverse(), MAX_WEEKS_PER_PAGE).map((page) =>
     page.reverse(),
   );
   const weeksPerPage = Math.min(MAX_WEEKS_PER_PAGE, Math.max(MIN_WEEKS_PER_PAGE, weeks.length));

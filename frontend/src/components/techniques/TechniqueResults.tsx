@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 
 import { TECHNIQUE_KIND_LABELS, type TechniqueKind } from '@/constants/techniques';
 import { useRecentNames } from '@/hooks/journal/useRecentNames';
-import { findCatalogueTechnique, getTechniqueKey, searchTechniqueNames } from '@/utils/techniques';
+import {
+  findCatalogueTechnique,
+  getTechniqueKey,
+  searchTechniqueNames,
+} from '@/utils/techniques/names';
 
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';

@@ -9,7 +9,7 @@ import { useAnimationDuration } from '@/hooks/useAnimationDuration';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { ToastHost } from './ToastHost';
+import { ToastOverlay } from './ToastOverlay';
 
 export interface SheetVisibilityProps {
   isVisible: boolean;
@@ -95,7 +95,7 @@ export function Sheet(props: SheetProps): ReactElement {
           {footer}
         </View>
       </KeyboardAvoidingView>
-      {isVisible && <ToastHost />}
+      {isVisible && <ToastOverlay />}
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
 import { COACH_PAGE_SIZE } from '@/constants/coach';
-import { shiftDay } from '@/utils/dates';
+import { addDaysToDay } from '@/utils/dates';
 import { ANA, buildOverride, buildSlot, buildTaughtClass, MARCUS } from '@test/builders/coach';
 import { createTestDatabase } from '@test/testDatabase';
 
@@ -17,7 +17,7 @@ const createHistory = (...records) => createTestDatabase({ taught_class: records
 describe('getHistoryPage', () => {
   it('pages newest first', async () => {
     const dates = Array.from({ length: COACH_PAGE_SIZE + 2 }, (_, index) =>
-      shiftDay('2026-11-01', index),
+      addDaysToDay('2026-11-01', index),
     );
     const database = await createHistory(...dates.map((date) => buildTaughtClass(date)));
 

@@ -9,7 +9,7 @@ import {
   type ScheduledClass,
   type WeekSchedule,
 } from '@/utils/coach/schedule';
-import { type Day, DAYS_PER_WEEK, listWeekDays, shiftDay } from '@/utils/dates';
+import { type Day, DAYS_PER_WEEK, listWeekDays, addDaysToDay } from '@/utils/dates';
 
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
@@ -47,7 +47,7 @@ export async function listScheduledClasses(
 
 export async function getWeekSchedule(reader: Reader, weekStart: Day): Promise<WeekSchedule> {
   const weekDates = listWeekDays(weekStart);
-  const adjacentDates = [shiftDay(weekStart, -1), shiftDay(weekStart, DAYS_PER_WEEK)];
+  const adjacentDates = [addDaysToDay(weekStart, -1), addDaysToDay(weekStart, DAYS_PER_WEEK)];
   const classes = await listScheduledClasses(reader, [...weekDates, ...adjacentDates]);
   return {
     weekStart,

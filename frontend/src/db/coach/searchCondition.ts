@@ -1,7 +1,7 @@
 import { inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { findCatalogueTechnique } from '@/utils/techniques';
+import { findCatalogueTechnique } from '@/utils/techniques/names';
 
 import { containsEveryWord, isLive } from '../conditions';
 import type { Reader } from '../database';

@@ -5,7 +5,7 @@ import { OverlapError } from '@/utils/coach/overlapError';
 import { buildClassId, type ClassSlot } from '@/utils/coach/records';
 import { findOverlappingClass, listAdjacentDates } from '@/utils/coach/schedule';
 import { findOverlappingSlot } from '@/utils/coach/slotOverlap';
-import { type Day, shiftDay, type WeekdayIndex } from '@/utils/dates';
+import { type Day, addDaysToDay, type WeekdayIndex } from '@/utils/dates';
 
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
@@ -44,7 +44,7 @@ async function assertNoSubstituteOverlap(
   const substitutions = await listOverrides(
     reader,
     // Yesterday's class can run past midnight.
-    and(gte(classOverrides.date, shiftDay(today, -1)), isNotNull(classOverrides.trainerId)),
+    and(gte(classOverrides.date, addDaysToDay(today, -1)), isNotNull(classOverrides.trainerId)),
   );
   const dates = new Set(substitutions.flatMap(({ date }) => listAdjacentDates(date)));
   const classes = (await listScheduledClasses(reader, [...dates].sort())).filter(

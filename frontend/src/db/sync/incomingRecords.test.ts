@@ -5,7 +5,7 @@ import { createTestDatabase, saveTestRecords } from '@test/testDatabase';
 
 import { ENTITIES } from '../entities';
 import { applyDeferredRecords, applyIncomingRecords } from './incomingRecords';
-import { getJournalPage } from '../journalQueries';
+import { getJournalPage } from '../journal/journalQueries';
 import { deferredRecords } from '../schema/sync';
 
 const PAST = '2000-01-01T00:00:00.000Z';

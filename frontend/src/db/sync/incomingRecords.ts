@@ -1,9 +1,9 @@
 import { hashKey } from '@tanstack/react-query';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { partition } from 'es-toolkit/array/partition';
 
 import type { EntityName, SyncRecord } from '@/types/api';
 import { getRecordKey } from '@/utils/account/recordKey';
-import { groupBy } from '@/utils/arrays';
 
 import type { Transaction } from '../database';
 import { ENTITIES, ENTITY_NAMES, getDataColumns } from '../entities';
@@ -43,7 +43,8 @@ async function mergeRecords(
   incomingRecords: SyncRecord[],
   { dirty }: { dirty: boolean },
 ): Promise<void> {
-  for (const [entityName, records] of groupBy(incomingRecords, ({ entity }) => entity)) {
+  for (const entityName of new Set(incomingRecords.map(({ entity }) => entity))) {
+    const records = incomingRecords.filter((record) => record.entity === entityName);
     const entity: SyncedEntity = ENTITIES[entityName];
     const versions = await getRowVersions(transaction, entity.table, records);
     const isOutdated = ({ id, updatedAt }: SyncRecord): boolean =>
@@ -92,11 +93,14 @@ export async function applyIncomingRecords(
   if (!maxUpdatedAt) return;
   await advanceSyncClock(transaction, maxUpdatedAt);
 
-  const recordsBySupport = groupBy(removeEchoes(records, sentRecords), isSupported);
-  await mergeRecords(transaction, recordsBySupport.get(true) ?? [], { dirty: false });
+  const [supportedRecords, unsupportedRecords] = partition(
+    removeEchoes(records, sentRecords),
+    isSupported,
+  );
+  await mergeRecords(transaction, supportedRecords, { dirty: false });
 
   await deleteDeferredVersions(transaction, records);
-  const deferredRows = (recordsBySupport.get(false) ?? [])
+  const deferredRows = unsupportedRecords
     .filter(({ deleted }) => !deleted)
     .map((record) => ({ key: getRecordKey(record), record }));
   if (deferredRows.length > 0) await transaction.insert(deferredRecords).values(deferredRows);

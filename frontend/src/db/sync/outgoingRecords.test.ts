@@ -2,8 +2,8 @@ import { buildEntry } from '@test/builders/journal';
 import { buildSyncRecord } from '@test/builders/sync';
 import { createTestDatabase } from '@test/testDatabase';
 
-import { deleteEntry } from '../journalQueries';
 import { getOutgoingBatch } from './outgoingRecords';
+import { deleteEntry } from '../journal/journalQueries';
 
 const createJournal = (length, overrides?) =>
   createTestDatabase({ journal_entry: Array.from({ length }, () => buildEntry(overrides)) });

@@ -2,7 +2,6 @@ import { and, eq, exists, not, type SQL, sql } from 'drizzle-orm';
 
 import type { EntityName, RejectedRecord, SyncRecord } from '@/types/api';
 import { getRecordKey } from '@/utils/account/recordKey';
-import { groupBy } from '@/utils/arrays';
 
 import type { Reader, Transaction } from '../database';
 import { ENTITIES, ENTITY_NAMES, getDataColumns } from '../entities';
@@ -106,7 +105,8 @@ export async function acknowledgeRecords(
   await saveRejections(transaction, rejections);
 
   const acceptedRecords = sentRecords.filter((record) => !codeByKey.has(getRecordKey(record)));
-  for (const [entity, records] of groupBy(acceptedRecords, (record) => record.entity)) {
+  for (const entity of new Set(acceptedRecords.map((record) => record.entity))) {
+    const records = acceptedRecords.filter((record) => record.entity === entity);
     const { table } = ENTITIES[entity];
     const versions = await getRowVersions(transaction, table, records);
     const unchangedRecords = records.filter(({ id, updatedAt }) => versions.get(id) === updatedAt);

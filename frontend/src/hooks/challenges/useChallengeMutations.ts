@@ -8,7 +8,7 @@ import {
   addManualLog,
   deleteChallenge,
   startChallenge,
-} from '@/db/challengeMutations';
+} from '@/db/challenges/challengeMutations';
 import { unmarkCelebrated } from '@/store/celebrationStore';
 import { showToast } from '@/store/toastStore';
 import type { ChallengeGoal } from '@/utils/challenges/challenge';

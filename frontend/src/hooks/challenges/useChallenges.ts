@@ -9,7 +9,7 @@ import {
   getChallengeOverview,
   listClosedChallenges,
   listOpenChallenges,
-} from '@/db/challengeQueries';
+} from '@/db/challenges/challengeQueries';
 import { challengeLogs, challenges } from '@/db/schema/challenges';
 import { journalEntries } from '@/db/schema/journal';
 import {
@@ -18,7 +18,7 @@ import {
   type ChallengeOverview,
 } from '@/utils/challenges/challengeList';
 import type { ChallengeProgress } from '@/utils/challenges/progress';
-import { type Day, shiftDay } from '@/utils/dates';
+import { type Day, addDaysToDay } from '@/utils/dates';
 
 import { getDatabaseQueryDefaults, useDatabase, useDatabaseQuery } from '../useDatabase';
 import { useToday } from '../useToday';
@@ -58,7 +58,7 @@ export function useRecentChallenges(today: Day): UseQueryResult<ChallengeProgres
   return useDatabaseQuery({
     queryKey: ['recentChallenges', today],
     tables: PROGRESS_TABLES,
-    queryFn: (reader) => listOpenChallenges(reader, shiftDay(today, -CELEBRATION_WINDOW_DAYS)),
+    queryFn: (reader) => listOpenChallenges(reader, addDaysToDay(today, -CELEBRATION_WINDOW_DAYS)),
   });
 }
 

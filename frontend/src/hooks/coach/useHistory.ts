@@ -12,7 +12,7 @@ import type { FocusCoverage } from '@/utils/coach/coverage';
 import type { TaughtClass } from '@/utils/coach/records';
 
 import { useDatabaseQuery } from '../useDatabase';
-import { usePagedRows } from './usePagedRows';
+import { usePagedRows } from '../usePagedRows';
 
 export function useHistoryPages(filter: HistoryFilter): UseInfiniteQueryResult<TaughtClass[]> {
   return usePagedRows({

@@ -14,7 +14,7 @@ import { getWeekStart, listWeekDays, type WeekdayIndex } from '@/utils/dates';
 import { daySchema } from '@/utils/fieldSchemas';
 import { applyChanges } from '@/utils/objects';
 
-import { type DraftForm, useDraftForm } from './useDraftForm';
+import { type DraftForm, useDraftForm } from '../useDraftForm';
 import { type FormSource, useFormSource } from './useFormSource';
 
 export type LessonPlanFormSource = FormSource<LessonPlanFormValues>;

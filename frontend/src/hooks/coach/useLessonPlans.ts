@@ -13,7 +13,7 @@ import type { LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
 import type { LessonPlan } from '@/utils/coach/records';
 
 import { useDatabaseMutation, useDatabaseQuery } from '../useDatabase';
-import { usePagedRows } from './usePagedRows';
+import { usePagedRows } from '../usePagedRows';
 
 const COPY_SUFFIX = ' (copy)';
 

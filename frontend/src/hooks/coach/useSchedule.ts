@@ -25,7 +25,7 @@ import {
   getLocalTime,
   getWeekStart,
   listWeekDays,
-  shiftDay,
+  addDaysToDay,
 } from '@/utils/dates';
 
 import { useDatabaseMutation, useDatabaseQuery } from '../useDatabase';
@@ -67,7 +67,7 @@ export function useNextClass(today: Day): ScheduledClass | undefined {
     queryKey: ['upcomingClasses', today],
     tables: SCHEDULE_TABLES,
     queryFn: (reader) =>
-      listScheduledClasses(reader, [...listWeekDays(today), shiftDay(today, DAYS_PER_WEEK)]),
+      listScheduledClasses(reader, [...listWeekDays(today), addDaysToDay(today, DAYS_PER_WEEK)]),
   });
   return findNextClass(classes, today, currentTime);
 }

@@ -15,8 +15,8 @@ import {
 import type { ClassSlot } from '@/utils/coach/records';
 import { applyChanges } from '@/utils/objects';
 
+import { type DraftForm, useDraftForm } from '../useDraftForm';
 import { useToday } from '../useToday';
-import { type DraftForm, useDraftForm } from './useDraftForm';
 import { type FormSource, useFormSource } from './useFormSource';
 
 export interface SlotFormSource extends FormSource<SlotFormValues> {

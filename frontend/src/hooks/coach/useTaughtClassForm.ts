@@ -6,8 +6,8 @@ import { taughtClassFormSchema, type TaughtClassFormValues } from '@/utils/coach
 import type { TaughtClass } from '@/utils/coach/records';
 import { applyChanges } from '@/utils/objects';
 
+import { type DraftForm, useDraftForm } from '../useDraftForm';
 import { useToday } from '../useToday';
-import { type DraftForm, useDraftForm } from './useDraftForm';
 import { type FormSource, useFormSource } from './useFormSource';
 
 export interface TaughtClassFormSource extends FormSource<TaughtClassFormValues> {

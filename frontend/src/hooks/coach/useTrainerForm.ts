@@ -6,7 +6,7 @@ import { findTrainer, saveTrainer } from '@/db/coach/trainerQueries';
 import { trainerFormSchema, type TrainerFormValues } from '@/utils/coach/formSchemas';
 import { applyChanges } from '@/utils/objects';
 
-import { type DraftForm, useDraftForm } from './useDraftForm';
+import { type DraftForm, useDraftForm } from '../useDraftForm';
 import { type FormSource, useFormSource } from './useFormSource';
 
 export type TrainerFormSource = FormSource<TrainerFormValues>;

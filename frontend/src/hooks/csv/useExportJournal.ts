@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { listEntries } from '@/db/journalQueries';
+import { listEntries } from '@/db/journal/journalQueries';
 import { useServices } from '@/services/servicesContext';
 import { showErrorToast } from '@/store/toastStore';
 import { formatJournalCsv } from '@/utils/csv/formatJournalCsv';

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { listNewEntries } from '@/db/importQueries';
+import { listNewEntries } from '@/db/csv/importQueries';
 import type { CsvOptions } from '@/utils/csv/csvOptions';
 import { type ImportSummary, summarizeEntries } from '@/utils/csv/importSummary';
 import { type ParsedJournalCsv, parseJournalCsvInSteps } from '@/utils/csv/parseJournalCsv';

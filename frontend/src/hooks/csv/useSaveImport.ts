@@ -1,6 +1,6 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
-import { importEntries, type ImportResult } from '@/db/importQueries';
+import { importEntries, type ImportResult } from '@/db/csv/importQueries';
 import { playHaptic } from '@/services/haptics';
 import { saveLastImport } from '@/store/lastImportStore';
 import type { JournalEntry } from '@/utils/journal/journalEntry';

@@ -1,4 +1,4 @@
-import { countImportedEntries, deleteImportedEntries } from '@/db/importQueries';
+import { countImportedEntries, deleteImportedEntries } from '@/db/csv/importQueries';
 import { journalEntries } from '@/db/schema/journal';
 import { discardEntryDraft, listEntryDrafts } from '@/store/entryDraftStore';
 import { saveLastImport, useLastImportStore } from '@/store/lastImportStore';

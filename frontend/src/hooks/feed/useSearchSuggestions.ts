@@ -1,7 +1,7 @@
 import { journalEntries } from '@/db/schema/journal';
-import { listSubmissionTotals } from '@/db/statsQueries';
+import { listSubmissionTotals } from '@/db/stats/statsQueries';
 import type { Section } from '@/types/api';
-import { shiftDay } from '@/utils/dates';
+import { addDaysToDay } from '@/utils/dates';
 import { listSearchSuggestions, type SearchSuggestion } from '@/utils/feed/searchSuggestions';
 
 import { useDatabaseQuery } from '../useDatabase';
@@ -12,7 +12,10 @@ const RECENT_DAY_COUNT = 30;
 export function useSearchSuggestions(section: Section): SearchSuggestion[] {
   const today = useToday();
   // An entry may be dated tomorrow.
-  const range = { startDay: shiftDay(today, -RECENT_DAY_COUNT), endDay: shiftDay(today, 1) };
+  const range = {
+    startDay: addDaysToDay(today, -RECENT_DAY_COUNT),
+    endDay: addDaysToDay(today, 1),
+  };
   const { data: submissionTotals = [] } = useDatabaseQuery({
     queryKey: ['recentSubmissionTotals', range],
     tables: [journalEntries],

@@ -1,4 +1,4 @@
-import { deleteEntry, findEntry, saveEntries } from '@/db/journalQueries';
+import { deleteEntry, findEntry, saveEntries } from '@/db/journal/journalQueries';
 import {
   discardEntryDraft,
   type EntryDraft,

@@ -1,10 +1,10 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { discardEntryDraft, saveEntryDraft } from '@/store/entryDraftStore';
 import { showToast } from '@/store/toastStore';
 import type { EntryFormValues, ValidEntryFormValues } from '@/utils/journal/entryForm';
-import { isJsonEqual } from '@/utils/objects';
 
 import type { EntryFormSource } from './useEntryFormSource';
 
@@ -31,7 +31,7 @@ export function useEntryDraft(
   }
 
   function updateDraft(): void {
-    if (isEntrySaved || isJsonEqual(form.getValues(), initialValues)) discardEntryDraft(entryId);
+    if (isEntrySaved || isEqual(form.getValues(), initialValues)) discardEntryDraft(entryId);
     else saveDraft();
   }
 

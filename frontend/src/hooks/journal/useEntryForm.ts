@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Control, useForm } from 'react-hook-form';
 
-import { saveEntries, saveEntryChanges } from '@/db/journalQueries';
+import { saveEntries, saveEntryChanges } from '@/db/journal/journalQueries';
 import { playHaptic } from '@/services/haptics';
 import { discardEntryDraft } from '@/store/entryDraftStore';
 import { showToast } from '@/store/toastStore';

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useId } from 'react';
 
 import type { Reader } from '@/db/database';
-import { findEntry, findTemplateEntry } from '@/db/journalQueries';
+import { findEntry, findTemplateEntry } from '@/db/journal/journalQueries';
 import { type EntryDraft, findEntryDraft, listEntryDrafts } from '@/store/entryDraftStore';
 import { getLocalDay } from '@/utils/dates';
 import { buildNewEntryValues, type EntryPrefill } from '@/utils/journal/entryDefaults';

@@ -1,4 +1,4 @@
-import { listEntries } from '@/db/journalQueries';
+import { listEntries } from '@/db/journal/journalQueries';
 import { journalEntries } from '@/db/schema/journal';
 
 import { useDatabaseQuery } from '../useDatabase';

@@ -10,7 +10,7 @@ import {
   JOURNAL_PAGE_SIZE,
   type JournalCursor,
   type JournalFilter,
-} from '@/db/journalQueries';
+} from '@/db/journal/journalQueries';
 import { journalEntries } from '@/db/schema/journal';
 import {
   buildJournalListItems,

@@ -1,8 +1,9 @@
-import { listEntries } from '@/db/journalQueries';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
+import { listEntries } from '@/db/journal/journalQueries';
 import { journalEntries } from '@/db/schema/journal';
-import { removeDuplicates } from '@/utils/arrays';
 import { splitPartnerNames } from '@/utils/journal/partners';
-import { getTechniqueKey } from '@/utils/techniques';
+import { getTechniqueKey } from '@/utils/techniques/names';
 import { normalizeText } from '@/utils/text';
 
 import { useDatabaseQuery } from '../useDatabase';
@@ -26,8 +27,8 @@ export function useRecentNames(): RecentNames {
         techniques.map(({ name }) => name),
       );
       return {
-        partnerNames: removeDuplicates(partnerNames, normalizeText),
-        techniqueNames: removeDuplicates(techniqueNames, getTechniqueKey),
+        partnerNames: uniqBy(partnerNames, normalizeText),
+        techniqueNames: uniqBy(techniqueNames, getTechniqueKey),
       };
     },
   });

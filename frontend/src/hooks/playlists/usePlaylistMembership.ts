@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { addVideoToPlaylist, savePlaylistItem } from '@/db/playlistItemQueries';
+import { addVideoToPlaylist, savePlaylistItem } from '@/db/playlists/playlistItemQueries';
 import {
   buildPlaylistItemId,
   type PlaylistItem,

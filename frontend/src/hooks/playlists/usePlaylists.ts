@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { findPlaylistDetail, listPlaylistIdsWithVideo } from '@/db/playlistItemQueries';
-import { listPlaylistSummaries } from '@/db/playlistQueries';
+import { findPlaylistDetail, listPlaylistIdsWithVideo } from '@/db/playlists/playlistItemQueries';
+import { listPlaylistSummaries } from '@/db/playlists/playlistQueries';
 import { playlistItems, playlists } from '@/db/schema/playlists';
 import type { PlaylistDetail, PlaylistSummary } from '@/utils/playlists/playlist';
 

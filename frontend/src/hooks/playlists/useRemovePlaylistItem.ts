@@ -1,4 +1,4 @@
-import { removePlaylistItem, savePlaylistItem } from '@/db/playlistItemQueries';
+import { removePlaylistItem, savePlaylistItem } from '@/db/playlists/playlistItemQueries';
 import { showToast } from '@/store/toastStore';
 import type { PlaylistItem } from '@/utils/playlists/playlist';
 

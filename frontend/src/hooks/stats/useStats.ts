@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { journalEntries } from '@/db/schema/journal';
 import {
@@ -8,9 +9,8 @@ import {
   listSubmissionTotals,
   listWeekTotals,
   type RangeStats,
-} from '@/db/statsQueries';
+} from '@/db/stats/statsQueries';
 import { useWeekStartsOn } from '@/store/preferencesStore';
-import { sumBy } from '@/utils/arrays';
 import type { DayRange } from '@/utils/dates';
 import type { StatsPeriod } from '@/utils/stats/ranges';
 import type { PartnerTotal, SubmissionTotal } from '@/utils/stats/rankings';

@@ -2,7 +2,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import type { TimerPreset } from '@/constants/timer';
 import { timerPresets } from '@/db/schema/timer';
-import { deletePreset, listPresets, savePreset } from '@/db/timerQueries';
+import { deletePreset, listPresets, savePreset } from '@/db/timer/timerQueries';
 import { useTimerSetupStore } from '@/store/timerSetupStore';
 import { showToast } from '@/store/toastStore';
 

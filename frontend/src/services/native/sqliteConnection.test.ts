@@ -1,5 +1,5 @@
 import { openDatabase } from '@/db/database';
-import { listEntries } from '@/db/journalQueries';
+import { listEntries } from '@/db/journal/journalQueries';
 import { buildEntry, buildTechnique } from '@test/builders/journal';
 import { openStatements } from '@test/fakes/fakeExpoSqlite';
 import { saveTestRecords } from '@test/testDatabase';

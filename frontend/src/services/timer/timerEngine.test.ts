@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { getTimerState, launchTimerPhone, listRungBells, startRunOnPhone } from '@test/timerPhone';
+import { getTimerState, launchTimerPhone, listRungBells, startRunOnPhone } from '@test/timerDevice';
 
 import { playHaptic } from '../haptics';
 

@@ -1,11 +1,11 @@
-import { useToastStore } from '@/store/toastStore';
+import { usePendingToastStore } from '@/store/toastStore';
 import {
   getTimerState,
   launchTimerPhone,
   listBellOffsetsMs,
   listRungBells,
   startRunOnPhone,
-} from '@test/timerPhone';
+} from '@test/timerDevice';
 
 const ALL_BELLS = ['0 start', '7 warning', '10 end', '15 start', '22 warning', '25 end'];
 
@@ -199,6 +199,6 @@ describe('iOS interruptions', () => {
     phone.startCall();
     await phone.advanceTime(5);
 
-    expect(useToastStore.getState().pendingToast.message).toMatch(/^Couldn’t ring the bell/);
+    expect(usePendingToastStore.getState().pendingToast.message).toMatch(/^Couldn’t ring the bell/);
   });
 });

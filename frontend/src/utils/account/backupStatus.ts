@@ -1,7 +1,8 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import type { BackupSummary, SyncActivity, SyncFailure, SyncProgress } from '@/types/sync';
 
 import { listBackupProblems } from './backupProblems';
-import { sumBy } from '../arrays';
 import { formatCount, formatNumber } from '../numberFormat';
 
 export interface BackupStatus {

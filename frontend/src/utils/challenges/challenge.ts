@@ -1,4 +1,4 @@
-import { type Day, type DayRange, getLocalDay, shiftDay } from '../dates';
+import { type Day, type DayRange, getLocalDay, addDaysToDay } from '../dates';
 
 /** What the user chooses when starting a challenge. */
 export interface ChallengeGoal {
@@ -15,7 +15,7 @@ export interface Challenge extends ChallengeGoal {
 }
 
 export function getLastDay({ startDate, days }: Pick<Challenge, 'startDate' | 'days'>): Day {
-  return shiftDay(startDate, days);
+  return addDaysToDay(startDate, days);
 }
 
 /** An open challenge is neither abandoned nor past its last day. It may be completed. */

@@ -1,7 +1,7 @@
 import { CHALLENGE_TEMPLATES } from '@/constants/challengeTemplates';
 
 import { challengeFormSchema, convertGoalToFormValues } from './challengeForm';
-import { findCatalogueTechnique } from '../techniques';
+import { findCatalogueTechnique } from '../techniques/names';
 
 const parseForm = (overrides) =>
   challengeFormSchema.safeParse({ technique: 'Armbar', targetCount: '3', days: '7', ...overrides });

@@ -6,7 +6,7 @@ import { MAX_SINGLE_LINE_LENGTH } from '@/constants/limits';
 import type { ChallengeGoal } from './challenge';
 import { createIntegerTextSchema, createRequiredTextSchema } from '../fieldSchemas';
 import { formatNumber } from '../numberFormat';
-import { canBeSubmission } from '../techniques';
+import { canBeSubmission } from '../techniques/names';
 
 export const challengeFormSchema = z.object({
   technique: createRequiredTextSchema(MAX_SINGLE_LINE_LENGTH, 'Choose a submission').check(

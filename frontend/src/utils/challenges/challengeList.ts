@@ -1,6 +1,7 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
 import type { Challenge } from './challenge';
 import { type ChallengeProgress, getChallengeStatus } from './progress';
-import { removeDuplicates } from '../arrays';
 import type { Day } from '../dates';
 
 export interface ChallengeOverview {
@@ -38,7 +39,7 @@ export function buildChallengeListItems(
   today: Day,
 ): ChallengeListItem[] {
   // A challenge that has just closed is in both arguments until both queries have refetched.
-  const challenges = removeDuplicates(
+  const challenges = uniqBy(
     [...openChallenges, ...closedChallenges],
     ({ challenge }) => challenge.id,
   );

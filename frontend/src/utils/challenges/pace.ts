@@ -1,6 +1,8 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import type { Challenge } from './challenge';
 import type { ChallengeProgress } from './progress';
-import { groupBy, sumBy } from '../arrays';
 import { countDays, type Day } from '../dates';
 
 export interface PacePoint {
@@ -28,7 +30,7 @@ export function calculatePaceDifference(
 export function listPacePoints({ challenge, events }: ChallengeProgress): PacePoint[] {
   const points: PacePoint[] = [];
   let count = 0;
-  for (const [day, dayEvents] of groupBy(events, (event) => event.day)) {
+  for (const [day, dayEvents] of Object.entries(groupBy(events, (event) => event.day))) {
     count += sumBy(dayEvents, ({ delta }) => delta);
     points.push({ dayIndex: getDayIndex(challenge, day), count });
   }

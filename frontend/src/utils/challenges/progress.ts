@@ -1,8 +1,9 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import type { ChallengeStatus } from '@/constants/challenges';
 
 import { type Challenge, isChallengeOpen } from './challenge';
 import { listEffectiveLogs, type LogDelta, type ManualLog } from './manualLogs';
-import { sumBy } from '../arrays';
 import { type Day, getLocalDay, getTimestampDay } from '../dates';
 import type { JournalEntry } from '../journal/journalEntry';
 

@@ -8,7 +8,7 @@ import {
   type Day,
   DAYS_PER_WEEK,
   formatMinuteOfDay,
-  shiftDay,
+  addDaysToDay,
   type WeekdayIndex,
 } from '../dates';
 
@@ -32,7 +32,7 @@ export function getWeekdayOffset(weekday: number, weekStartsOn: WeekdayIndex): n
 /** Returns the day with `weekday` in the week of `day`. */
 export function moveToWeekday(day: Day, weekday: number, weekStartsOn: WeekdayIndex): Day {
   const currentOffset = getWeekdayOffset(getWeekday(day), weekStartsOn);
-  return shiftDay(day, getWeekdayOffset(weekday, weekStartsOn) - currentOffset);
+  return addDaysToDay(day, getWeekdayOffset(weekday, weekStartsOn) - currentOffset);
 }
 
 export function getMinuteOfDay(time: ClockTime): number {
@@ -44,7 +44,7 @@ function getEndTime({ startTime, durationMin }: ClassTime): ClockTime {
 }
 
 export function formatWeekday(weekday: number, style: DayStyle): string {
-  return formatDay(shiftDay(REFERENCE_MONDAY, weekday - 1), style);
+  return formatDay(addDaysToDay(REFERENCE_MONDAY, weekday - 1), style);
 }
 
 /** "18:00–19:00" or "6:00–7:00 PM". A suffix that both times have is written once. */

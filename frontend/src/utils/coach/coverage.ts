@@ -1,6 +1,8 @@
-import { groupBy, sumBy } from '../arrays';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import type { Day } from '../dates';
-import { getCanonicalTechniqueName, getTechniqueKey } from '../techniques';
+import { getCanonicalTechniqueName, getTechniqueKey } from '../techniques/names';
 
 export interface FocusTotal {
   focus: string;
@@ -17,12 +19,14 @@ export interface FocusCoverage extends FocusTotal {
 /** Merges the totals of one technique's spellings. `totals` must be sorted newest first. */
 export function mergeFocusTotals(totals: FocusTotal[]): FocusCoverage[] {
   const groups = groupBy(totals, ({ focus }) => getTechniqueKey(focus));
-  return Array.from(groups.values(), (group) => ({
-    ...group[0],
-    focus: getCanonicalTechniqueName(group[0].focus),
-    taughtCount: sumBy(group, ({ taughtCount }) => taughtCount),
-    spellings: group.map(({ focus }) => focus),
-  }));
+  return Object.values(groups).flatMap((group) =>
+    group.slice(0, 1).map((latest) => ({
+      ...latest,
+      focus: getCanonicalTechniqueName(latest.focus),
+      taughtCount: sumBy(group, ({ taughtCount }) => taughtCount),
+      spellings: group.map(({ focus }) => focus),
+    })),
+  );
 }
 
 /** Puts the focus that `searchQuery` names first, then those that contain it. The sort is stable. */

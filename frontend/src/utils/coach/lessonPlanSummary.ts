@@ -4,7 +4,7 @@ import {
   DAYS_PER_WEEK,
   getWeekRange,
   getWeekStart,
-  shiftDay,
+  addDaysToDay,
   type WeekdayIndex,
 } from '../dates';
 import type { LessonPlan } from './records';
@@ -25,7 +25,7 @@ export function getPlanSectionTitle(
   if (nextDate === null) return plannedFor === null ? 'Unscheduled' : 'Past';
   const weekStart = getWeekStart(nextDate, weekStartsOn);
   if (weekStart <= today) return 'This week';
-  if (weekStart <= shiftDay(today, DAYS_PER_WEEK)) return 'Next week';
+  if (weekStart <= addDaysToDay(today, DAYS_PER_WEEK)) return 'Next week';
   return formatDayRange(getWeekRange(weekStart), today);
 }
 

@@ -1,4 +1,4 @@
-import { groupBy } from '../arrays';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 export type SectionListItem<Row> =
   { type: 'header'; key: string; title: string } | { type: 'row'; key: string; row: Row };
@@ -8,7 +8,7 @@ export function buildSectionListItems<Row extends { id: string }>(
   rows: Row[],
   getSectionTitle: (row: Row) => string,
 ): SectionListItem<Row>[] {
-  return Array.from(groupBy(rows, getSectionTitle)).flatMap(([title, sectionRows]) => [
+  return Object.entries(groupBy(rows, getSectionTitle)).flatMap(([title, sectionRows]) => [
     { type: 'header' as const, key: title, title },
     ...sectionRows.map((row) => ({ type: 'row' as const, key: row.id, row })),
   ]);

@@ -1,6 +1,6 @@
 import type { Belt } from '@/constants/coach';
 
-import { type ClockTime, type Day, shiftDay } from '../dates';
+import { type ClockTime, type Day, addDaysToDay } from '../dates';
 import { normalizeText } from '../text';
 import { getWeekday } from './classTimes';
 import {
@@ -105,7 +105,7 @@ export function listClassesOnDate(records: ScheduleRecords, date: Day): Schedule
 
 /** Returns `date` and its neighbours: the dates on which a class can overlap one on `date`. */
 export function listAdjacentDates(date: Day): Day[] {
-  return [shiftDay(date, -1), date, shiftDay(date, 1)];
+  return [addDaysToDay(date, -1), date, addDaysToDay(date, 1)];
 }
 
 /** Returns the class that the trainer of `classId` teaches at the same time. */

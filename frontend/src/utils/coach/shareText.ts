@@ -1,4 +1,5 @@
-import { groupBy } from '../arrays';
+import { groupBy } from 'es-toolkit/array/groupBy';
+
 import { formatDay, formatDayRange } from '../dateFormat';
 import { type Day, getWeekRange } from '../dates';
 import { formatTimeRange } from './classTimes';
@@ -13,8 +14,7 @@ function formatClassLine(scheduledClass: ScheduledClass): string {
 }
 
 export function formatWeekText({ weekStart, classes }: WeekSchedule, today: Day): string {
-  const paragraphs = Array.from(
-    groupBy(classes, ({ date }) => date),
+  const paragraphs = Object.entries(groupBy(classes, ({ date }) => date)).map(
     ([date, dayClasses]) =>
       [formatDay(date, 'weekdayDayMonthLong'), ...dayClasses.map(formatClassLine)].join('\n'),
   );

@@ -1,4 +1,5 @@
-import { groupBy } from '../arrays';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
 import { formatClockTime } from '../dateFormat';
 import type { WeekdayIndex } from '../dates';
 import { formatWeekday, getWeekdayOffset } from './classTimes';
@@ -16,9 +17,11 @@ export function formatWeeklyClasses(slots: ClassSlot[], weekStartsOn: WeekdayInd
   const sortedSlots = [...slots].sort((first, second) =>
     getSortKey(first).localeCompare(getSortKey(second)),
   );
-  const groups = groupBy(sortedSlots, ({ title, startTime }) => `${startTime} ${title}`);
-  return Array.from(groups.values(), (group) => {
-    const weekdays = group.map(({ weekday }) => formatWeekday(weekday, 'weekdayShort'));
-    return `${group[0].title} · ${weekdays.join(', ')} ${formatClockTime(group[0].startTime)}`;
+  const distinctSlots = uniqBy(sortedSlots, ({ title, startTime }) => `${startTime} ${title}`);
+  return distinctSlots.map(({ title, startTime }) => {
+    const weekdays = sortedSlots
+      .filter((slot) => slot.title === title && slot.startTime === startTime)
+      .map(({ weekday }) => formatWeekday(weekday, 'weekdayShort'));
+    return `${title} · ${weekdays.join(', ')} ${formatClockTime(startTime)}`;
   });
 }

@@ -1,6 +1,7 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+
 import type { ColorName } from '@/constants/theme';
 
-import { groupBy } from '../arrays';
 import { formatCount } from '../numberFormat';
 import { normalizeText } from '../text';
 import { needsLesson, type ScheduledClass } from './schedule';
@@ -34,7 +35,7 @@ export interface GridRow {
 /** Returns a row for each hour in which a class starts. Classes with one title share a colour. */
 export function buildGridRows(classes: ScheduledClass[]): GridRow[] {
   const classesByTitle = groupBy(classes, ({ classTitle }) => normalizeText(classTitle));
-  const titles = Array.from(classesByTitle.keys());
+  const titles = Object.keys(classesByTitle);
   const blocks = classes.map((scheduledClass) => {
     const titleIndex = titles.indexOf(normalizeText(scheduledClass.classTitle));
     return { scheduledClass, color: CLASS_COLORS[titleIndex % CLASS_COLORS.length] ?? 'gray' };
@@ -42,11 +43,13 @@ export function buildGridRows(classes: ScheduledClass[]): GridRow[] {
   const blocksByHour = groupBy(blocks, ({ scheduledClass }) =>
     scheduledClass.startTime.slice(0, 2),
   );
-  return Array.from(blocksByHour, ([hour, hourBlocks]) => {
-    const stacks = groupBy(hourBlocks, ({ scheduledClass }) => scheduledClass.date);
-    const maxBlockCount = Math.max(...Array.from(stacks.values(), (stack) => stack.length));
-    return { hour, maxBlockCount, blocks: hourBlocks };
-  }).sort((first, second) => first.hour.localeCompare(second.hour));
+  return Object.entries(blocksByHour)
+    .map(([hour, hourBlocks]) => {
+      const stacks = groupBy(hourBlocks, ({ scheduledClass }) => scheduledClass.date);
+      const maxBlockCount = Math.max(...Object.values(stacks).map((stack) => stack.length));
+      return { hour, maxBlockCount, blocks: hourBlocks };
+    })
+    .sort((first, second) => first.hour.localeCompare(second.hour));
 }
 
 function abbreviateWord(word: string): string {

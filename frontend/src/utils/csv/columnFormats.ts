@@ -1,4 +1,5 @@
-import { splitIntoChunks } from '../arrays';
+import { chunk } from 'es-toolkit/array/chunk';
+
 import { type Column, findColumnIndex } from './columns';
 import type { RowContext } from './csvOptions';
 import { type CsvTable, hasDate } from './csvTable';
@@ -89,7 +90,7 @@ export function resolveColumns(table: CsvTable): Column[] {
 export function* inferColumnFormats(table: CsvTable): Generator<number, ColumnFormats> {
   const dateTexts = new Set(listColumnTexts(table, findColumnIndex(table.columns, 'date')));
   const dateCells: DateCell[] = [];
-  for (const texts of splitIntoChunks([...dateTexts], ROWS_PER_STEP)) {
+  for (const texts of chunk([...dateTexts], ROWS_PER_STEP)) {
     dateCells.push(...texts.map(splitDateCell).filter((dateCell) => dateCell !== null));
     yield 0;
   }

@@ -1,8 +1,8 @@
 import { isExists } from 'date-fns/isExists';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { EARLIEST_DAY } from '@/constants/limits';
 
-import { removeDuplicates } from '../arrays';
 import { type Day, getLocalDay } from '../dates';
 import { MONTH_INDEX_BY_NAME, WEEKDAY_NAMES } from './calendarNames';
 import { normalizeCell } from './cellText';
@@ -86,7 +86,7 @@ function buildDay({ parts }: DateCell, order: DateOrder): Day | null {
 
 /** Returns the orders that fit every numeric date of a column, or all if the dates disagree. */
 export function inferDateOrders(dateCells: DateCell[]): DateOrder[] {
-  const cells = removeDuplicates(
+  const cells = uniqBy(
     dateCells.filter(({ order }) => order === null),
     ({ parts }) => parts.join(),
   );

@@ -1,6 +1,6 @@
 import { minutesInHour, secondsInMinute } from 'date-fns/constants';
 
-import { MAX_DURATION_MIN } from '@/constants/limits';
+import { MAX_DURATION_MINUTES } from '@/constants/limits';
 
 import { HOUR_WORDS, MINUTE_WORDS, normalizeCell, SECOND_WORDS } from './cellText';
 import type { Cell } from './columns';
@@ -8,7 +8,7 @@ import { CsvRowError, quoteCell } from './csvErrors';
 import type { DurationUnit, RowContext } from './csvOptions';
 
 const MINUTES_PER_UNIT = { hours: minutesInHour, minutes: 1, seconds: 1 / secondsInMinute };
-const MAX_DURATION_HOURS = MAX_DURATION_MIN / minutesInHour;
+const MAX_DURATION_HOURS = MAX_DURATION_MINUTES / minutesInHour;
 /** Below this, "1:30" can only be hours and minutes. "6:00" may also be one six-minute round. */
 const LONG_SESSION_HOURS = 5;
 // Under "Time", 4:30 is more likely an afternoon class than four and a half hours.
@@ -17,7 +17,7 @@ const EARLIEST_CLASS_HOUR = 3;
 const MIN_DECIMAL_HOURS = 0.25;
 const MIN_INFERRED_SECONDS = 20 * secondsInMinute;
 // Hours with one decimal are up to three minutes off.
-const ROUNDING_TOLERANCE_MIN = 3;
+const ROUNDING_TOLERANCE_MINUTES = 3;
 
 const DECIMAL = '(\\d+(?:[.,]\\d+)?|[.,]\\d+)';
 const NUMBER_PATTERN = new RegExp(`^\\+?${DECIMAL}$`);
@@ -132,7 +132,7 @@ export function readDurationMin(cells: Cell[], context: RowContext): number | nu
   const [firstMin, ...otherValuesMin] = [...exactValuesMin, ...hourValuesMin];
 
   if (firstMin === undefined) return null;
-  if (otherValuesMin.every((value) => Math.abs(value - firstMin) <= ROUNDING_TOLERANCE_MIN)) {
+  if (otherValuesMin.every((value) => Math.abs(value - firstMin) <= ROUNDING_TOLERANCE_MINUTES)) {
     return firstMin;
   }
   // Hours 1 and Minutes 30 are two parts of one duration.

@@ -4,10 +4,10 @@ import Papa from 'papaparse';
 import { CATEGORIES, SESSION_TYPES } from '@/constants/journal';
 import { buildEntry, buildTechnique } from '@test/builders/journal';
 
-import { getTechniqueKey } from '../techniques';
 import { formatJournalCsv } from './formatJournalCsv';
 import { parseJournalCsv } from './parseJournalCsv';
 import { convertFormValuesToEntry, entryFormSchema } from '../journal/entryForm';
+import { getTechniqueKey } from '../techniques/names';
 
 const PROPERTY_OPTIONS = { seed: 20_270_108, numRuns: 500 };
 const SPECIAL_TEXTS = [

@@ -1,6 +1,7 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import { CATEGORIES } from '@/constants/journal';
 
-import { sumBy } from '../arrays';
 import { type DayRange, getTimestampDay } from '../dates';
 import type { JournalEntry } from '../journal/journalEntry';
 import type { CategoryTotal, SessionTotal } from '../stats/totals';

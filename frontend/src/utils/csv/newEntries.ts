@@ -1,4 +1,5 @@
-import { groupBy } from '../arrays';
+import { groupBy } from 'es-toolkit/array/groupBy';
+
 import { getTimestampDay, getTimestampTime } from '../dates';
 import type { JournalEntry } from '../journal/journalEntry';
 
@@ -19,7 +20,7 @@ function getTextKey({ partner, notes }: MatchFields): string {
 function listAlreadySaved(entries: JournalEntry[], savedEntries: MatchFields[]): JournalEntry[] {
   if (entries.length <= savedEntries.length) return entries;
   const unpairedByText = groupBy(savedEntries, getTextKey);
-  const sameTextEntries = entries.filter((entry) => unpairedByText.get(getTextKey(entry))?.pop());
+  const sameTextEntries = entries.filter((entry) => unpairedByText[getTextKey(entry)]?.pop());
   return [...new Set([...sameTextEntries, ...entries])].slice(0, savedEntries.length);
 }
 
@@ -34,8 +35,8 @@ export function selectNewEntries(
   if (savedEntries.length === 0) return entries;
   const entriesByKey = groupBy(entries, getMatchKey);
   const alreadySaved = new Set(
-    [...groupBy(savedEntries, getMatchKey)].flatMap(([key, savedMatches]) =>
-      listAlreadySaved(entriesByKey.get(key) ?? [], savedMatches),
+    Object.entries(groupBy(savedEntries, getMatchKey)).flatMap(([key, savedMatches]) =>
+      listAlreadySaved(entriesByKey[key] ?? [], savedMatches),
     ),
   );
   return entries.filter((entry) => !alreadySaved.has(entry));

@@ -1,4 +1,5 @@
-import { groupBy, splitIntoChunks } from '../arrays';
+import { chunk } from 'es-toolkit/array/chunk';
+
 import { inferColumnFormats, resolveColumns, ROWS_PER_STEP } from './columnFormats';
 import type { Column } from './columns';
 import { convertRow } from './convertRow';
@@ -39,10 +40,9 @@ export interface ParsedJournalCsv {
 }
 
 function countQuestions(rowQuestions: CsvQuestion[]): CountedQuestion[] {
-  const questionsByOption = groupBy(rowQuestions, ({ option }) => option);
   return QUESTION_ORDER.flatMap((option) => {
-    const questions = questionsByOption.get(option);
-    return questions ? [{ ...questions[0], rowCount: questions.length }] : [];
+    const questions = rowQuestions.filter((question) => question.option === option);
+    return questions[0] ? [{ ...questions[0], rowCount: questions.length }] : [];
   });
 }
 
@@ -72,7 +72,7 @@ function* convertText(text: string, options: CsvOptions): Generator<number, Pars
   };
 
   let convertedRowCount = 0;
-  for (const rows of splitIntoChunks(table.rows, ROWS_PER_STEP)) {
+  for (const rows of chunk(table.rows, ROWS_PER_STEP)) {
     for (const row of rows) {
       try {
         entries.push(...convertRow(row, table, context));

@@ -17,7 +17,7 @@ import { CsvRowError, quoteCell } from './csvErrors';
 import type { RowContext } from './csvOptions';
 import { createDateError, resolveDay, splitDateCell } from './dateCell';
 import { readDurationMin } from './durationCell';
-import { NOON_MIN, parseUtcOffset, splitTimeCell, type TimeCell } from './timeCell';
+import { NOON_MINUTES, parseUtcOffset, splitTimeCell, type TimeCell } from './timeCell';
 
 interface SessionStart {
   day: Day;
@@ -67,13 +67,19 @@ function getEndMin(start: TimeCell, end: TimeCell | null): number | null {
   const endMin = end?.startMin ?? start.endMin;
   const isAmbiguous = end?.isStartAmbiguous ?? start.isEndAmbiguous;
   if (start.startMin === null || endMin === null || !isAmbiguous) return endMin;
-  return endMin < start.startMin && start.startMin < endMin + NOON_MIN ? endMin + NOON_MIN : endMin;
+  return endMin < start.startMin && start.startMin < endMin + NOON_MINUTES
+    ? endMin + NOON_MINUTES
+    : endMin;
 }
 
 /** Moves the start to the afternoon if a separate AM/PM column says "PM". */
 function applyMeridiem(start: DateTimeCell, meridiemCell: Cell | undefined): DateTimeCell {
   if (start.startMin === null || !/^p/i.test(meridiemCell?.text ?? '')) return start;
-  return { ...start, startMin: (start.startMin % NOON_MIN) + NOON_MIN, isStartAmbiguous: false };
+  return {
+    ...start,
+    startMin: (start.startMin % NOON_MINUTES) + NOON_MINUTES,
+    isStartAmbiguous: false,
+  };
 }
 
 /** A start of "6:30" is in the evening if the end is, as in "6:30-8:00 PM". */
@@ -82,7 +88,7 @@ function getStartMin(
   endMin: number | null,
 ): number | null {
   if (startMin === null || endMin === null) return startMin;
-  return isStartAmbiguous && startMin + NOON_MIN < endMin ? startMin + NOON_MIN : startMin;
+  return isStartAmbiguous && startMin + NOON_MINUTES < endMin ? startMin + NOON_MINUTES : startMin;
 }
 
 /** Without both days, an end before the start is on the next day. */
@@ -142,7 +148,7 @@ export function readSessionTiming(rowCells: Cell[], context: RowContext): Sessio
 
   const utcOffset = readUtcOffset(start, findCell(cells, 'utcOffset'));
   return {
-    ...buildSessionStart(date.day, formatMinuteOfDay(startMin ?? NOON_MIN), utcOffset),
+    ...buildSessionStart(date.day, formatMinuteOfDay(startMin ?? NOON_MINUTES), utcOffset),
     hasTime: startMin !== null,
     durationMin,
     unusedCells,

@@ -1,10 +1,12 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import { MAX_SINGLE_LINE_LENGTH } from '@/constants/limits';
 
-import { groupBy, sumBy } from '../arrays';
 import { isPlaceholder } from './cellText';
 import type { Cell } from './columns';
 import type { EntryTechnique } from '../journal/journalEntry';
-import { findCatalogueTechnique, getTechniqueKey } from '../techniques';
+import { findCatalogueTechnique, getTechniqueKey } from '../techniques/names';
 
 const TECHNIQUE_PATTERN =
   / ?(?:"((?:[^"]|"")+)"|([^,;\n]+?))(?: \(landed (\d+), caught (\d+)\))?(?:[,;\n]|$)/g;
@@ -26,11 +28,13 @@ export function formatTechniquesCell(techniques: EntryTechnique[]): string {
 
 /** An entry lists each technique once, under whichever spelling or alias came first. */
 function mergeRepeatedTechniques(techniques: EntryTechnique[]): EntryTechnique[] {
-  return Array.from(groupBy(techniques, ({ name }) => getTechniqueKey(name)).values(), (group) => ({
-    name: group[0].name,
-    landedCount: sumBy(group, ({ landedCount }) => landedCount),
-    concededCount: sumBy(group, ({ concededCount }) => concededCount),
-  }));
+  return Object.values(groupBy(techniques, ({ name }) => getTechniqueKey(name))).flatMap((group) =>
+    group.slice(0, 1).map(({ name }) => ({
+      name,
+      landedCount: sumBy(group, ({ landedCount }) => landedCount),
+      concededCount: sumBy(group, ({ concededCount }) => concededCount),
+    })),
+  );
 }
 
 /** Reverses `formatTechniquesCell`, and also reads names separated by commas or line breaks. */

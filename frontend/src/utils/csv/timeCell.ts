@@ -20,7 +20,7 @@ interface ClockTimeMatch {
   remainder: string;
 }
 
-export const NOON_MIN = 12 * minutesInHour;
+export const NOON_MINUTES = 12 * minutesInHour;
 
 const TWELVE_HOUR_PATTERN =
   /^(1[0-2]|0?[1-9])(?:[:.]?([0-5]\d)(?::\d\d)?)? ?([ap])(?:\.? ?m)?\b\.?/;
@@ -42,7 +42,7 @@ function splitClockTime(text: string): ClockTimeMatch | null {
     const writtenMin = Number(hourText) * minutesInHour + Number(minuteText);
     return {
       minuteOfDay: meridiem
-        ? (writtenMin % NOON_MIN) + (meridiem === 'p' ? NOON_MIN : 0)
+        ? (writtenMin % NOON_MINUTES) + (meridiem === 'p' ? NOON_MINUTES : 0)
         : writtenMin,
       isAmbiguous: !meridiem && /^(?:[1-9]|1[01])\b/.test(timeText),
       remainder: text.slice(timeText.length).trim(),

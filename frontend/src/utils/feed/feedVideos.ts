@@ -1,7 +1,7 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
 import { FEED_PAGE_SIZE } from '@/constants/feed';
 import type { FeedPage, Video } from '@/types/api';
-
-import { removeDuplicates } from '../arrays';
 
 /** A `reconnected` list keeps the cached videos that it showed offline, and so its scroll offset. */
 export type ConnectionState = 'online' | 'offline' | 'reconnected';
@@ -28,5 +28,5 @@ export function mergeFeedVideos(
   const olderVideos = cachedVideos.filter(
     ({ publishedAt }) => Date.parse(publishedAt) <= Date.parse(lastVideo.publishedAt),
   );
-  return removeDuplicates([...loadedVideos, ...olderVideos], ({ id }) => id);
+  return uniqBy([...loadedVideos, ...olderVideos], ({ id }) => id);
 }

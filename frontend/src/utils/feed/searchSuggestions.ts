@@ -1,8 +1,9 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
 import type { Section } from '@/types/api';
 
-import { removeDuplicates } from '../arrays';
 import type { SubmissionTotal } from '../stats/rankings';
-import { getTechniqueKey } from '../techniques';
+import { getTechniqueKey } from '../techniques/names';
 
 const MAX_CONCEDED_SUGGESTION_COUNT = 4;
 
@@ -41,5 +42,5 @@ export function listSearchSuggestions(
     .sort((a, b) => b.concededCount - a.concededCount)
     .slice(0, MAX_CONCEDED_SUGGESTION_COUNT)
     .map(({ name }) => ({ text: name, isConceded: true }));
-  return removeDuplicates([...conceded, ...defaults], ({ text }) => getTechniqueKey(text));
+  return uniqBy([...conceded, ...defaults], ({ text }) => getTechniqueKey(text));
 }

@@ -8,7 +8,7 @@ import { type ClockTime, getLocalDay, getLocalTime, getTimestampTime } from '../
 import { entryFormSchema, type EntryFormValues } from './entryForm';
 import type { JournalEntry } from './journalEntry';
 
-const DEFAULT_DURATION_MIN = 60;
+const DEFAULT_DURATION_MINUTES = 60;
 
 const { day, time, sessionType, category } = entryFormSchema.shape;
 const entryPrefillSchema = z.partial(
@@ -31,7 +31,7 @@ function estimateStartTime(now: Date, durationMin: number): ClockTime {
 
 /** Returns the values of a new entry for today, which repeats `template` if there is one. */
 export function buildNewEntryValues(template: JournalEntry | null, now: Date): EntryFormValues {
-  const durationMin = template?.durationMin ?? DEFAULT_DURATION_MIN;
+  const durationMin = template?.durationMin ?? DEFAULT_DURATION_MINUTES;
   const templateTime = template && getTimestampTime(template.startedAt);
   const hasTemplateTimePassed = templateTime !== null && templateTime <= getLocalTime(now);
   return {

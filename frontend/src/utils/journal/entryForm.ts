@@ -2,12 +2,12 @@ import * as z from 'zod/mini';
 
 import { CATEGORIES, SESSION_TYPES } from '@/constants/journal';
 import {
-  MAX_DURATION_MIN,
+  MAX_DURATION_MINUTES,
   MAX_MULTILINE_LENGTH,
   MAX_SINGLE_LINE_LENGTH,
   MAX_SUBMISSION_COUNT,
   MAX_TECHNIQUES_PER_ENTRY,
-  MIN_DURATION_MIN,
+  MIN_DURATION_MINUTES,
 } from '@/constants/limits';
 
 import {
@@ -16,7 +16,7 @@ import {
   getLocalDay,
   getTimestampDay,
   getTimestampTime,
-  shiftDay,
+  addDaysToDay,
 } from '../dates';
 import {
   createIntegerTextSchema,
@@ -28,7 +28,7 @@ import type { JournalEntry } from './journalEntry';
 
 /** An entry may be dated at most one day ahead. */
 export function getLatestEntryDay(today: Day): Day {
-  return shiftDay(today, 1);
+  return addDaysToDay(today, 1);
 }
 
 const submissionCountSchema = z
@@ -55,9 +55,9 @@ export const entryFormSchema = z.object({
   sessionType: z.enum(SESSION_TYPES),
   category: z.pipe(z.nullable(z.enum(CATEGORIES)), z.enum(CATEGORIES, 'Choose a category')),
   durationMin: createIntegerTextSchema(
-    MIN_DURATION_MIN,
-    MAX_DURATION_MIN,
-    `Duration must be ${MIN_DURATION_MIN}–${MAX_DURATION_MIN} minutes`,
+    MIN_DURATION_MINUTES,
+    MAX_DURATION_MINUTES,
+    `Duration must be ${MIN_DURATION_MINUTES}–${MAX_DURATION_MINUTES} minutes`,
   ),
   partner: createTextSchema(MAX_SINGLE_LINE_LENGTH),
   notes: createTextSchema(MAX_MULTILINE_LENGTH),

@@ -1,7 +1,7 @@
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
-import { groupBy } from '../arrays';
 import { type DayRange, getLocalDay, getTimestampDay } from '../dates';
 import type { JournalEntry } from './journalEntry';
 import type { SessionTotal } from '../stats/totals';
@@ -41,7 +41,7 @@ export function buildJournalListItems(pages: JournalPage[]): JournalListItem[] {
   const totals = pages.flatMap(({ monthTotals }) => monthTotals);
   const entries = pages.flatMap((page) => page.entries);
   const items: JournalListItem[] = [];
-  for (const [month, monthEntries] of groupBy(entries, getEntryMonth)) {
+  for (const [month, monthEntries] of Object.entries(groupBy(entries, getEntryMonth))) {
     const total = totals.find((candidate) => candidate.month === month);
     if (total) items.push({ type: 'month', key: month, total });
     for (const entry of monthEntries) items.push({ type: 'entry', key: entry.id, entry });

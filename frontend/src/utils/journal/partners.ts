@@ -1,4 +1,5 @@
-import { removeDuplicates } from '../arrays';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
 import { matchesSearch, normalizeText } from '../text';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -6,7 +7,7 @@ const MAX_SUGGESTION_COUNT = 8;
 /** Splits a comma-separated partner field into distinct, trimmed names. */
 export function splitPartnerNames(partner: string | null): string[] {
   const names = (partner ?? '').split(',').map((name) => name.trim().replace(/\s+/g, ' '));
-  return removeDuplicates(names.filter(Boolean), normalizeText);
+  return uniqBy(names.filter(Boolean), normalizeText);
 }
 
 /** The text after the last comma is partial unless it is one of `knownNames`. */

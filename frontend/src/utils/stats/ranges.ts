@@ -1,7 +1,14 @@
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
 
-import { countDays, type Day, type DayRange, DAYS_PER_WEEK, getLocalDay, shiftDay } from '../dates';
+import {
+  countDays,
+  type Day,
+  type DayRange,
+  DAYS_PER_WEEK,
+  getLocalDay,
+  addDaysToDay,
+} from '../dates';
 
 export const STATS_PERIODS = ['4_weeks', '3_months', '12_months', 'all_time'] as const;
 export type StatsPeriod = (typeof STATS_PERIODS)[number];
@@ -16,7 +23,7 @@ export const STATS_PERIOD_LABELS: Record<StatsPeriod, string> = {
 export const DEFAULT_STATS_PERIOD: StatsPeriod = '3_months';
 
 function getMonthRangeStart(endDay: Day, monthCount: number): Day {
-  return shiftDay(getLocalDay(subMonths(parseISO(endDay), monthCount)), 1);
+  return addDaysToDay(getLocalDay(subMonths(parseISO(endDay), monthCount)), 1);
 }
 
 /** The range ends today, or tomorrow if the journal has an entry after today. */
@@ -25,9 +32,9 @@ export function resolveStatsRange(
   today: Day,
   journalSpan: DayRange,
 ): DayRange {
-  const endDay = journalSpan.endDay > today ? shiftDay(today, 1) : today;
+  const endDay = journalSpan.endDay > today ? addDaysToDay(today, 1) : today;
   const startDays: Record<StatsPeriod, Day> = {
-    '4_weeks': shiftDay(endDay, 1 - 4 * DAYS_PER_WEEK),
+    '4_weeks': addDaysToDay(endDay, 1 - 4 * DAYS_PER_WEEK),
     '3_months': getMonthRangeStart(endDay, 3),
     '12_months': getMonthRangeStart(endDay, 12),
     all_time: journalSpan.startDay < endDay ? journalSpan.startDay : endDay,
@@ -38,7 +45,7 @@ export function resolveStatsRange(
 /** Returns the range of equal length that ends on the day before `range` starts. */
 export function getPreviousRange(range: DayRange): DayRange {
   return {
-    startDay: shiftDay(range.startDay, -countDays(range)),
-    endDay: shiftDay(range.startDay, -1),
+    startDay: addDaysToDay(range.startDay, -countDays(range)),
+    endDay: addDaysToDay(range.startDay, -1),
   };
 }

@@ -1,6 +1,8 @@
-import { groupBy, sumBy } from '../arrays';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import { splitPartnerNames } from '../journal/partners';
-import { getCanonicalTechniqueName, getTechniqueKey } from '../techniques';
+import { getCanonicalTechniqueName, getTechniqueKey } from '../techniques/names';
 import { normalizeText } from '../text';
 
 export interface SubmissionTotal {
@@ -21,11 +23,14 @@ function countSubmissions({ landedCount, concededCount }: SubmissionTotal): numb
 /** Merges the spellings and aliases of each technique, and omits those that were only drilled. */
 export function mergeSubmissionTotals(totalsBySpelling: SubmissionTotal[]): SubmissionTotal[] {
   const groups = groupBy(totalsBySpelling, ({ name }) => getTechniqueKey(name));
-  return Array.from(groups.values(), (group) => ({
-    name: getCanonicalTechniqueName(group[0].name),
-    landedCount: sumBy(group, ({ landedCount }) => landedCount),
-    concededCount: sumBy(group, ({ concededCount }) => concededCount),
-  }))
+  return Object.values(groups)
+    .flatMap((group) =>
+      group.slice(0, 1).map(({ name }) => ({
+        name: getCanonicalTechniqueName(name),
+        landedCount: sumBy(group, ({ landedCount }) => landedCount),
+        concededCount: sumBy(group, ({ concededCount }) => concededCount),
+      })),
+    )
     .filter((total) => countSubmissions(total) > 0)
     .sort((a, b) => countSubmissions(b) - countSubmissions(a));
 }
@@ -38,8 +43,12 @@ export function mergePartnerTotals(
     splitPartnerNames(partner).map((name) => ({ name, sessionCount })),
   );
   const groups = groupBy(totalsBySpelling, ({ name }) => normalizeText(name));
-  return Array.from(groups.values(), (group) => ({
-    name: group[0].name,
-    sessionCount: sumBy(group, ({ sessionCount }) => sessionCount),
-  })).sort((a, b) => b.sessionCount - a.sessionCount);
+  return Object.values(groups)
+    .flatMap((group) =>
+      group.slice(0, 1).map(({ name }) => ({
+        name,
+        sessionCount: sumBy(group, ({ sessionCount }) => sessionCount),
+      })),
+    )
+    .sort((a, b) => b.sessionCount - a.sessionCount);
 }

@@ -1,8 +1,8 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import * as fc from 'fast-check';
 
 import { CATEGORIES } from '@/constants/journal';
 
-import { sumBy } from '../arrays';
 import { calculateCategoryShares, calculateSessionMetrics, formatMetricChange } from './totals';
 
 function calculatePercents(sessionCounts) {

@@ -1,8 +1,8 @@
 import { minutesInHour } from 'date-fns/constants';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Category } from '@/constants/journal';
 
-import { sumBy } from '../arrays';
 import { type Day, DAYS_PER_WEEK } from '../dates';
 import { formatNumber } from '../numberFormat';
 

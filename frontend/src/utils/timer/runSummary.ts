@@ -1,6 +1,6 @@
 import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
 
-import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/constants/limits';
+import { MAX_DURATION_MINUTES, MIN_DURATION_MINUTES } from '@/constants/limits';
 
 import { formatSettings } from './timerFormat';
 import { calculateTotalSec } from './timerPosition';
@@ -42,7 +42,9 @@ export function buildRunEntryPrefill(run: TimerRun): EntryPrefill {
     day: getLocalDay(startedAt),
     time: getLocalTime(startedAt),
     sessionType: 'roll',
-    durationMin: String(Math.min(Math.max(durationMin, MIN_DURATION_MIN), MAX_DURATION_MIN)),
+    durationMin: String(
+      Math.min(Math.max(durationMin, MIN_DURATION_MINUTES), MAX_DURATION_MINUTES),
+    ),
     notes: `${run.name}: ${formatFinishedRun(run)}.`,
   };
 }

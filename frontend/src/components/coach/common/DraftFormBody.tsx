@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import type { DraftForm } from '@/hooks/coach/useDraftForm';
+import type { DraftForm } from '@/hooks/useDraftForm';
 import { formatOverlapError, OverlapError } from '@/utils/coach/overlapError';
 
 import { Banner } from '../../ui/Banner';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { TECHNIQUE_CATALOGUE } from '@/constants/techniques';
 import type { LessonPlanFormControl } from '@/hooks/coach/useLessonPlanForm';
-import { searchTechniqueNames } from '@/utils/techniques';
+import { searchTechniqueNames } from '@/utils/techniques/names';
 
 import { Chip } from '../../ui/Chip';
 import { HorizontalScroll } from '../../ui/HorizontalScroll';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import { formatDayRange } from '@/utils/dateFormat';
-import { type Day, DAYS_PER_WEEK, getWeekRange, getWeekStart, shiftDay } from '@/utils/dates';
+import { type Day, DAYS_PER_WEEK, getWeekRange, getWeekStart, addDaysToDay } from '@/utils/dates';
 
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
@@ -28,7 +28,7 @@ export function WeekNavigator({
       <IconButton
         icon="chevron-back"
         label="Previous week"
-        onPress={() => onSelectDay(shiftDay(selectedDay, -DAYS_PER_WEEK))}
+        onPress={() => onSelectDay(addDaysToDay(selectedDay, -DAYS_PER_WEEK))}
       />
       <View aria-live="polite" className="flex-1 flex-row items-center justify-center">
         <Text variant="bodyBold" className="shrink text-center">
@@ -39,7 +39,7 @@ export function WeekNavigator({
       <IconButton
         icon="chevron-forward"
         label="Next week"
-        onPress={() => onSelectDay(shiftDay(selectedDay, DAYS_PER_WEEK))}
+        onPress={() => onSelectDay(addDaysToDay(selectedDay, DAYS_PER_WEEK))}
       />
     </View>
   );

@@ -8,7 +8,7 @@ import {
   savePlaylist,
   setPlaylistPinned,
 } from './playlistQueries';
-import { playlistItems } from './schema/playlists';
+import { playlistItems } from '../schema/playlists';
 
 const listNames = async (database) =>
   (await listPlaylistSummaries(database)).map(({ name }) => name);

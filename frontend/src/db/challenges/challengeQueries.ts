@@ -1,6 +1,6 @@
 import { and, count, desc, eq, gt, inArray, not, type SQL, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
-import { groupBy } from '@/utils/arrays';
 import { type Challenge, getCountedRange } from '@/utils/challenges/challenge';
 import type { ChallengeOverview } from '@/utils/challenges/challengeList';
 import type { ManualLog } from '@/utils/challenges/manualLogs';
@@ -10,13 +10,13 @@ import {
   type LandedSession,
 } from '@/utils/challenges/progress';
 import type { Day } from '@/utils/dates';
-import { listSpellingKeys } from '@/utils/techniques';
+import { listSpellingKeys } from '@/utils/techniques/names';
 
-import { isLive } from './conditions';
-import type { Reader } from './database';
-import { isLiveEntryInRange } from './journalQueries';
-import { challengeLogs, challenges } from './schema/challenges';
-import { journalEntries } from './schema/journal';
+import { isLive } from '../conditions';
+import type { Reader } from '../database';
+import { isLiveEntryInRange } from '../journal/journalQueries';
+import { challengeLogs, challenges } from '../schema/challenges';
+import { journalEntries } from '../schema/journal';
 
 export const CHALLENGE_PAGE_SIZE = 10;
 
@@ -76,7 +76,7 @@ async function listProgress(reader: Reader, rows: Challenge[]): Promise<Challeng
   return Promise.all(
     rows.map(async (challenge) => {
       const sessions = await listLandedSessions(reader, challenge);
-      return calculateProgress(challenge, sessions, logsByChallengeId.get(challenge.id) ?? []);
+      return calculateProgress(challenge, sessions, logsByChallengeId[challenge.id] ?? []);
     }),
   );
 }

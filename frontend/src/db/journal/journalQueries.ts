@@ -3,18 +3,18 @@ import { and, count, desc, eq, gte, isNotNull, lt, or, type SQL, sql } from 'dri
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Category } from '@/constants/journal';
-import { type Day, type DayRange, shiftDay } from '@/utils/dates';
+import { type Day, type DayRange, addDaysToDay } from '@/utils/dates';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
 import { getMonthSpan, type JournalPage, type MonthTotal } from '@/utils/journal/journalList';
 import { applyChanges } from '@/utils/objects';
-import { listSpellingKeys } from '@/utils/techniques';
+import { listSpellingKeys } from '@/utils/techniques/names';
 import { normalizeText } from '@/utils/text';
 
-import { containsEveryWord, isLive } from './conditions';
-import type { Reader, Transaction } from './database';
-import { ENTITIES } from './entities';
-import { journalEntries } from './schema/journal';
-import { deleteRecords, saveRecords } from './syncedRecords';
+import { containsEveryWord, isLive } from '../conditions';
+import type { Reader, Transaction } from '../database';
+import { ENTITIES } from '../entities';
+import { journalEntries } from '../schema/journal';
+import { deleteRecords, saveRecords } from '../syncedRecords';
 
 export const JOURNAL_PAGE_SIZE = 30;
 
@@ -52,7 +52,7 @@ export function isLiveEntryInRange({ startDay, endDay }: DayRange): SQL | undefi
   return and(
     isLive(journalEntries),
     gte(journalEntries.startedAt, startDay),
-    lt(journalEntries.startedAt, shiftDay(endDay, 1)),
+    lt(journalEntries.startedAt, addDaysToDay(endDay, 1)),
   );
 }
 

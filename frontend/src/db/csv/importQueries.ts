@@ -5,12 +5,12 @@ import { getEntryDayRange } from '@/utils/csv/importSummary';
 import { selectNewEntries } from '@/utils/csv/newEntries';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
 
-import { isLive } from './conditions';
-import type { Reader, Transaction } from './database';
-import { ENTITIES } from './entities';
-import { isLiveEntryInRange, saveEntries } from './journalQueries';
-import { journalEntries } from './schema/journal';
-import { deleteRecords } from './syncedRecords';
+import { isLive } from '../conditions';
+import type { Reader, Transaction } from '../database';
+import { ENTITIES } from '../entities';
+import { isLiveEntryInRange, saveEntries } from '../journal/journalQueries';
+import { journalEntries } from '../schema/journal';
+import { deleteRecords } from '../syncedRecords';
 
 // The ids of one import are one random UUID with a counter in its last hexadecimal digits. The
 // shared prefix identifies the import, so Undo needs no stored list of up to 50,000 ids.

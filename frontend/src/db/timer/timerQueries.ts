@@ -2,11 +2,11 @@ import { desc, eq } from 'drizzle-orm';
 
 import type { TimerPreset } from '@/constants/timer';
 
-import { isLive } from './conditions';
-import type { Reader, Transaction } from './database';
-import { ENTITIES } from './entities';
-import { timerPresets } from './schema/timer';
-import { deleteRecords, saveRecords } from './syncedRecords';
+import { isLive } from '../conditions';
+import type { Reader, Transaction } from '../database';
+import { ENTITIES } from '../entities';
+import { timerPresets } from '../schema/timer';
+import { deleteRecords, saveRecords } from '../syncedRecords';
 
 /** Returns the user's presets, the most recently saved first. */
 export function listPresets(reader: Reader): Promise<TimerPreset[]> {

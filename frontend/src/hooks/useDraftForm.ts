@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useEffectEvent, useState } from 'react';
 import {
   type DefaultValues,
@@ -16,11 +17,10 @@ import {
   saveCoachDraft,
 } from '@/store/coachDraftStore';
 import { showToast } from '@/store/toastStore';
-import { isJsonEqual } from '@/utils/objects';
 
-import { useCloseScreen } from '../useCloseScreen';
-import { useDatabaseMutation } from '../useDatabase';
-import type { FormSource } from './useFormSource';
+import type { FormSource } from './coach/useFormSource';
+import { useCloseScreen } from './useCloseScreen';
+import { useDatabaseMutation } from './useDatabase';
 
 interface DraftFormOptions<Values extends FieldValues, Output> {
   source: FormSource<NoInfer<Values & DefaultValues<Values>>>;
@@ -68,7 +68,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
   const updateDraft = useEffectEvent(() => {
     if (saveMutation.isError) saveMutation.reset();
     const changedEntries = Object.entries(form.getValues()).filter(
-      ([name, value]) => !isJsonEqual(value, initialValues[name]),
+      ([name, value]) => !isEqual(value, initialValues[name]),
     );
     if (changedEntries.length === 0 || saveMutation.isSuccess) discardCoachDraft(draftKey);
     else saveCoachDraft(draftKey, Object.fromEntries(changedEntries));

@@ -14,7 +14,7 @@ import {
   getChallengeOverview,
   listClosedChallenges,
 } from './challengeQueries';
-import { deleteEntry } from './journalQueries';
+import { deleteEntry } from '../journal/journalQueries';
 
 const listIds = (progressList) => progressList.map(({ challenge }) => challenge.id);
 

@@ -10,12 +10,12 @@ import {
 import type { ItemAnnotation } from '@/utils/playlists/playlistForms';
 import { calculateMoveUpdates, type Move, SORT_INDEX_GAP } from '@/utils/playlists/sortOrder';
 
-import { isLive } from './conditions';
-import type { Reader, Transaction } from './database';
-import { ENTITIES } from './entities';
+import { isLive } from '../conditions';
+import type { Reader, Transaction } from '../database';
+import { ENTITIES } from '../entities';
 import { findPlaylist } from './playlistQueries';
-import { playlistItems, playlists } from './schema/playlists';
-import { deleteRecords, saveRecords } from './syncedRecords';
+import { playlistItems, playlists } from '../schema/playlists';
+import { deleteRecords, saveRecords } from '../syncedRecords';
 
 const itemColumns = {
   id: playlistItems.id,

@@ -4,11 +4,11 @@ import type { Playlist, PlaylistDraft, PlaylistSummary } from '@/utils/playlists
 import type { PlaylistMove } from '@/utils/playlists/playlistRows';
 import { calculateMoveUpdates, SORT_INDEX_GAP } from '@/utils/playlists/sortOrder';
 
-import { isLive } from './conditions';
-import type { Reader, Transaction } from './database';
-import { ENTITIES } from './entities';
-import { playlistItems, playlists } from './schema/playlists';
-import { deleteRecords, saveRecords } from './syncedRecords';
+import { isLive } from '../conditions';
+import type { Reader, Transaction } from '../database';
+import { ENTITIES } from '../entities';
+import { playlistItems, playlists } from '../schema/playlists';
+import { deleteRecords, saveRecords } from '../syncedRecords';
 
 const playlistColumns = {
   id: playlists.id,

@@ -7,7 +7,7 @@ import {
   findPlaylistDetail,
   listPlaylistIdsWithVideo,
 } from './playlistItemQueries';
-import { playlistItems } from './schema/playlists';
+import { playlistItems } from '../schema/playlists';
 
 const createDatabase = (items) =>
   createTestDatabase({ playlist: [buildPlaylist()], playlist_item: items });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { useAnimationDuration } from '@/hooks/useAnimationDuration';
-import { type ToastContent, useToastStore } from '@/store/toastStore';
+import { type ToastContent, usePendingToastStore } from '@/store/toastStore';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -57,7 +57,7 @@ function renderToast({ isVisible, props }: ToastConfigParams<ToastContent>): Rea
 const TOAST_CONFIG = { success: renderToast };
 
 /** Draws toasts. The host that mounted last receives them, so a sheet mounts its own. */
-export function ToastHost(): ReactElement {
+export function ToastOverlay(): ReactElement {
   const insets = useSafeAreaInsets();
   const duration = useAnimationDuration();
   return (
@@ -71,7 +71,7 @@ export function ToastHost(): ReactElement {
 
 /** Shows the pending toast after render, when a closing sheet has already removed its host. */
 export function ToastPresenter(): null {
-  const toast = useToastStore((state) => state.pendingToast);
+  const toast = usePendingToastStore((state) => state.pendingToast);
 
   useEffect(() => {
     if (!toast) return;
@@ -79,7 +79,7 @@ export function ToastPresenter(): null {
     // A swipe that the action's button refuses would block the library's auto-hide.
     Toast.show({ props: toast, visibilityTime, swipeable: !toast.action });
     AccessibilityInfo.announceForAccessibility(toast.message);
-    useToastStore.setState({ pendingToast: null });
+    usePendingToastStore.setState({ pendingToast: null });
   }, [toast]);
 
   return null;

@@ -3,9 +3,9 @@ import * as z from 'zod/mini';
 import { buildEntry, buildEntryOnDay } from '@test/builders/journal';
 import { createTestConnection, createTestDatabase } from '@test/testDatabase';
 
-import { openDatabase } from './database';
+import { openDatabase } from '../database';
 import { countImportedEntries, deleteImportedEntries, importEntries } from './importQueries';
-import { deleteEntry, listEntries } from './journalQueries';
+import { deleteEntry, listEntries } from '../journal/journalQueries';
 
 const ENTRIES = ['2026-03-02', '2026-01-05', '2026-03-02'].map((day) => buildEntryOnDay(day));
 

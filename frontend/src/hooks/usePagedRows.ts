@@ -10,7 +10,7 @@ import type { Table } from 'drizzle-orm';
 import { COACH_PAGE_SIZE } from '@/constants/coach';
 import type { Reader } from '@/db/database';
 
-import { getDatabaseQueryDefaults, useDatabase } from '../useDatabase';
+import { getDatabaseQueryDefaults, useDatabase } from './useDatabase';
 
 interface PagedRowsOptions<Row> {
   queryKey: QueryKey;

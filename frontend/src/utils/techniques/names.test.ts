@@ -6,7 +6,7 @@ import {
   getSpellingKey,
   getVideoSearchText,
   searchTechniqueNames,
-} from './techniques';
+} from './names';
 
 it('has no name or alias twice in the catalogue', () => {
   const keys = TECHNIQUE_CATALOGUE.flatMap(({ name, aliases }) =>

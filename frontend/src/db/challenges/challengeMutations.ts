@@ -6,10 +6,10 @@ import { canApplyDelta, getChallengeStatus } from '@/utils/challenges/progress';
 import { getLocalDay } from '@/utils/dates';
 
 import { findChallengeProgress, listManualLogs } from './challengeQueries';
-import type { Transaction } from './database';
-import { ENTITIES } from './entities';
-import { challengeLogs, challenges } from './schema/challenges';
-import { deleteRecords, saveRecords } from './syncedRecords';
+import type { Transaction } from '../database';
+import { ENTITIES } from '../entities';
+import { challengeLogs, challenges } from '../schema/challenges';
+import { deleteRecords, saveRecords } from '../syncedRecords';
 
 export function startChallenge(
   transaction: Transaction,

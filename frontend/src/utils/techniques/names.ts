@@ -1,7 +1,8 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
 import { type CatalogueTechnique, TECHNIQUE_CATALOGUE } from '@/constants/techniques';
 
-import { removeDuplicates } from './arrays';
-import { normalizeText } from './text';
+import { normalizeText } from '../text';
 
 /** Returns a key that ignores case, accents, spaces and punctuation: "Arm-bar" gives "armbar". */
 export function getSpellingKey(name: string): string {
@@ -58,7 +59,7 @@ export function searchTechniqueNames(query: string, recentNames: string[] = []):
     ...recentNames.map(getCanonicalTechniqueName),
     ...TECHNIQUE_CATALOGUE.map(({ name }) => name),
   ];
-  return removeDuplicates(candidates, getTechniqueKey).filter((name) =>
+  return uniqBy(candidates, getTechniqueKey).filter((name) =>
     listSpellingKeys(name).some((key) => queryKeys.every((queryKey) => key.includes(queryKey))),
   );
 }

@@ -1,6 +1,6 @@
 import { and, asc, count, desc, isNotNull, max, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
-import { sumBy } from '@/utils/arrays';
 import type { Day, DayRange, WeekdayIndex } from '@/utils/dates';
 import { getPreviousRange, resolveStatsRange, type StatsPeriod } from '@/utils/stats/ranges';
 import {
@@ -11,10 +11,10 @@ import {
 } from '@/utils/stats/rankings';
 import type { CategoryTotal, DayTotal, SessionTotal, WeekTotal } from '@/utils/stats/totals';
 
-import { isLive } from './conditions';
-import type { Reader } from './database';
-import { entryDay, isLiveEntryInRange, sessionTotalColumns } from './journalQueries';
-import { journalEntries } from './schema/journal';
+import { isLive } from '../conditions';
+import type { Reader } from '../database';
+import { entryDay, isLiveEntryInRange, sessionTotalColumns } from '../journal/journalQueries';
+import { journalEntries } from '../schema/journal';
 
 export interface RangeStats {
   range: DayRange;
