@@ -13,7 +13,9 @@ class ApiModel(BaseModel):
 class ErrorCode(StrEnum):
     """Identifies the cause of an error. Unlike `detail`, a code never changes."""
 
+    ACCOUNT_DELETED = auto()
     ACCOUNT_FULL = auto()
+    CODE_ATTEMPTS_EXHAUSTED = auto()
     CURSOR_CONFLICT = auto()
     DATABASE_UNAVAILABLE = auto()
     INVALID_CODE = auto()

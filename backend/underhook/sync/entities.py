@@ -1,4 +1,7 @@
-"""The `data` of each entity: the app's columns, without sync metadata and derived columns."""
+"""The `data` of each entity: the app's columns, without sync metadata and derived columns.
+
+A field that is added to a released entity needs a default, because earlier apps omit it.
+"""
 
 from typing import Annotated, Literal
 
@@ -18,6 +21,10 @@ from underhook.sync.timestamps import ClockTime, Day, Instant, OffsetTimestamp
 
 DurationMinutes = Annotated[int, Field(ge=1, le=600)]
 SubmissionCount = Annotated[int, Field(ge=0, le=99)]
+Belt = Literal["white", "blue", "purple", "brown", "black"]
+TechniqueKind = Literal[
+    "submission", "position", "sweep", "pass", "takedown", "escape", "control", "concept"
+]
 
 
 class EntryTechnique(StrictModel):
@@ -26,15 +33,51 @@ class EntryTechnique(StrictModel):
     conceded_count: SubmissionCount
 
 
+EntryTechniques = Annotated[list[EntryTechnique], Field(max_length=50)]
+
+
+class EntryRound(StrictModel):
+    partner: ShortText | None
+    techniques: EntryTechniques
+    result: Literal["win", "loss", "draw"] | None
+
+
 class JournalEntryData(StrictModel):
     started_at: OffsetTimestamp
-    session_type: Literal["class", "open_mat", "roll", "private", "other"]
+    session_type: Literal["class", "open_mat", "roll", "private", "competition", "other"]
     category: Literal["gi", "nogi", "wrestling", "mma", "judo", "other"]
     duration_min: DurationMinutes
     partner: ShortText | None = None
     image_key: RecordId | None = None
-    techniques: Annotated[list[EntryTechnique], Field(max_length=50)]
+    techniques: EntryTechniques
     notes: LongText
+    rounds: list[EntryRound] = Field(default=[], max_length=50)
+    event_name: ShortText | None = None
+    medal: Literal["gold", "silver", "bronze"] | None = None
+
+
+class PreferenceData(StrictModel):
+    value: SafeInteger
+
+
+class TechniqueNoteData(StrictModel):
+    name: ShortText
+    kind: TechniqueKind | None = None
+    notes: LongText
+    is_focus: bool
+
+
+class PromotionData(StrictModel):
+    date: Day
+    belt: Belt
+    stripe_count: Annotated[int, Field(ge=0, le=10)]
+    notes: LongText
+
+
+class TrainingBreakData(StrictModel):
+    start_date: Day
+    end_date: Day | None = None
+    reason: ShortText
 
 
 class PlaylistData(StrictModel):
@@ -43,6 +86,7 @@ class PlaylistData(StrictModel):
     sort_index: SafeInteger
     gameplan_category: Literal["position", "submission", "concept"] | None = None
     created_at: Instant
+    notes: LongText = ""
 
 
 class PlaylistItemData(StrictModel):
@@ -52,6 +96,7 @@ class PlaylistItemData(StrictModel):
     added_at: Instant
     note: LongText
     start_sec: NonNegativeInteger | None = None
+    end_sec: NonNegativeInteger | None = None
     # Copied from the video, so no form limits their length.
     title: LongText
     channel_name: LongText
@@ -59,12 +104,20 @@ class PlaylistItemData(StrictModel):
     duration_sec: NonNegativeInteger | None = None
 
 
-class TimerPresetData(StrictModel):
-    name: ShortText
+class TimerSettings(StrictModel):
     rounds: Annotated[int, Field(ge=1, le=50)]
     work_sec: Annotated[int, Field(ge=10, le=1800)]
     rest_sec: Annotated[int, Field(ge=0, le=600)]
     warn_sec: Annotated[int, Field(ge=0, lt=1800)]
+
+
+class TimerPresetData(TimerSettings):
+    name: ShortText
+
+
+class TimerBlock(TimerSettings):
+    title: ShortText
+    starts_manually: bool
 
 
 class ChallengeData(StrictModel):
@@ -73,6 +126,7 @@ class ChallengeData(StrictModel):
     days: PositiveInteger
     start_date: Day
     abandoned_at: Instant | None = None
+    excluded_entry_ids: list[RecordId] = Field(default=[], max_length=200)
 
 
 class ChallengeLogData(StrictModel):
@@ -83,7 +137,7 @@ class ChallengeLogData(StrictModel):
 
 class TrainerData(StrictModel):
     name: ShortText
-    belt: Literal["white", "blue", "purple", "brown", "black"]
+    belt: Belt
     notes: LongText
 
 
@@ -92,6 +146,7 @@ class LessonPlanData(StrictModel):
     focus: ShortText
     planned_for: Day | None = None
     body: LongText
+    blocks: list[TimerBlock] = Field(default=[], max_length=20)
 
 
 class ClassSlotData(StrictModel):
@@ -101,6 +156,9 @@ class ClassSlotData(StrictModel):
     title: ShortText
     trainer_id: RecordId | None = None
     lesson_plan_id: RecordId | None = None
+    start_date: Day | None = None
+    end_date: Day | None = None
+    requires_lesson: bool = True
 
 
 class ClassOverrideData(StrictModel):
@@ -109,6 +167,21 @@ class ClassOverrideData(StrictModel):
     trainer_id: RecordId | None = None
     lesson_plan_id: RecordId | None = None
     cancelled: bool
+    has_no_lesson: bool = False
+
+
+class CurriculumData(StrictModel):
+    name: ShortText
+    lesson_plan_ids: Annotated[list[RecordId], Field(max_length=500)]
+    slot_ids: Annotated[list[RecordId], Field(max_length=500)]
+    start_date: Day
+    repeats: bool
+
+
+class GymClosureData(StrictModel):
+    start_date: Day
+    end_date: Day
+    reason: ShortText
 
 
 class TaughtClassData(StrictModel):

@@ -1,6 +1,6 @@
 """Text and number fields of synced records."""
 
-from typing import Annotated, Any
+from typing import Annotated
 
 from pydantic import ConfigDict, Field, StringConstraints, model_validator
 
@@ -11,11 +11,6 @@ MAX_SAFE_INTEGER = 2**53 - 1
 TEXT_PATTERN = r"^[^\x00]*$"
 
 
-def require_all_properties(schema: dict[str, Any]) -> None:
-    """A request can omit a nullable field, but the schema also types responses, which never do."""
-    schema["required"] = list(schema["properties"])
-
-
 class StrictModel(ApiModel):
     """Rejects the values that it would otherwise coerce, and the fields that it would drop."""
 
@@ -23,7 +18,6 @@ class StrictModel(ApiModel):
         strict=True,
         extra="forbid",
         validate_by_name=False,
-        json_schema_extra=require_all_properties,
     )
 
     @model_validator(mode="before")

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal, Self
 
-from pydantic import Discriminator, RootModel, model_validator
+from pydantic import Discriminator, Field, RootModel, model_validator
 
 from underhook.sync import entities
 from underhook.sync.fields import RecordId, StrictModel
@@ -15,6 +15,11 @@ class Record(StrictModel):
     updated_at: Instant
     deleted: bool
     data: StrictModel | None
+    field_updated_at: dict[str, Instant] = Field(
+        default={},
+        description="When each field of `data`, or `deleted`, last changed."
+        " An unlisted field changed at `updatedAt`.",
+    )
 
     @model_validator(mode="after")
     def check_data_presence(self) -> Self:
@@ -78,6 +83,36 @@ class TaughtClassRecord(Record):
     data: entities.TaughtClassData | None
 
 
+class PreferenceRecord(Record):
+    entity: Literal["preference"]
+    data: entities.PreferenceData | None
+
+
+class TechniqueNoteRecord(Record):
+    entity: Literal["technique_note"]
+    data: entities.TechniqueNoteData | None
+
+
+class PromotionRecord(Record):
+    entity: Literal["promotion"]
+    data: entities.PromotionData | None
+
+
+class TrainingBreakRecord(Record):
+    entity: Literal["training_break"]
+    data: entities.TrainingBreakData | None
+
+
+class CurriculumRecord(Record):
+    entity: Literal["curriculum"]
+    data: entities.CurriculumData | None
+
+
+class GymClosureRecord(Record):
+    entity: Literal["gym_closure"]
+    data: entities.GymClosureData | None
+
+
 class SyncRecord(RootModel[Record]):
     """One version of a row. `data` is null if and only if `deleted` is true."""
 
@@ -92,6 +127,12 @@ class SyncRecord(RootModel[Record]):
         | LessonPlanRecord
         | ClassSlotRecord
         | ClassOverrideRecord
-        | TaughtClassRecord,
+        | TaughtClassRecord
+        | PreferenceRecord
+        | TechniqueNoteRecord
+        | PromotionRecord
+        | TrainingBreakRecord
+        | CurriculumRecord
+        | GymClosureRecord,
         Discriminator("entity"),
     ]

@@ -73,6 +73,7 @@ export async function insertChallengeSample(
       days,
       startDate: getLocalDay(subDays(now, startAge)),
       abandonedAt: abandonedAge === undefined ? null : subDays(now, abandonedAge).toISOString(),
+      excludedEntryIds: [],
     }),
   );
   const logs = samples.flatMap(({ id: challengeId, logAges }) =>

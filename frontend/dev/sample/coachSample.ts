@@ -38,6 +38,7 @@ const OPEN_MAT_PLAN: LessonPlan = {
   focus: '',
   body: 'Six-minute rounds with a minute’s rest. Keep one corner free for drilling.',
   plannedFor: null,
+  blocks: [],
 };
 
 type SampleWeek = Pick<ScheduleRecords, 'lessonPlans' | 'overrides' | 'taughtClasses'>;
@@ -52,6 +53,9 @@ function buildSlots(): ClassSlot[] {
       durationMin,
       trainerId,
       lessonPlanId: title === 'Open mat' ? OPEN_MAT_PLAN.id : null,
+      startDate: null,
+      endDate: null,
+      requiresLesson: true,
     })),
   );
 }
@@ -78,13 +82,22 @@ function buildWeek(
       focus,
       body: buildLessonBody(focus),
       plannedFor: classSlots.map(getDate).sort()[0] ?? null,
+      blocks: [],
     });
     for (const slot of classSlots) {
       const date = getDate(slot);
       if (date >= today && random.drawBoolean(0.25)) continue;
       const id = buildClassId(slot.id, date);
       const cancelled = random.drawBoolean(0.03);
-      overrides.push({ id, slotId: slot.id, date, trainerId: null, lessonPlanId, cancelled });
+      overrides.push({
+        id,
+        slotId: slot.id,
+        date,
+        trainerId: null,
+        lessonPlanId,
+        cancelled,
+        hasNoLesson: false,
+      });
     }
   }
 

@@ -127,6 +127,9 @@ function drawEntry(
       { name: drilledName, landedCount: 0, concededCount: 0 },
       ...drawSubmissions(random),
     ],
+    rounds: [],
+    eventName: null,
+    medal: null,
   };
 }
 

@@ -129,6 +129,7 @@ export async function insertPlaylistSample(
     id: randomUUID(),
     sortIndex: index * SORT_INDEX_GAP,
     createdAt: new Date().toISOString(),
+    notes: '',
   }));
   const items = playlists.flatMap((playlist) =>
     playlist.videos.map(([id, title, channelName, durationSec, annotation], index) => {

@@ -21,7 +21,14 @@ export const CATEGORY_COLORS: Record<Category, ColorName> = {
   other: 'gray',
 };
 
-export const SESSION_TYPES = ['class', 'open_mat', 'roll', 'private', 'other'] as const;
+export const SESSION_TYPES = [
+  'class',
+  'open_mat',
+  'roll',
+  'private',
+  'competition',
+  'other',
+] as const;
 export type SessionType = (typeof SESSION_TYPES)[number];
 
 export const SESSION_TYPE_LABELS: Record<SessionType, string> = {
@@ -29,5 +36,30 @@ export const SESSION_TYPE_LABELS: Record<SessionType, string> = {
   open_mat: 'Open mat',
   roll: 'Roll',
   private: 'Private',
+  competition: 'Competition',
   other: 'Other',
+};
+
+export const MEDALS = ['gold', 'silver', 'bronze'] as const;
+export type Medal = (typeof MEDALS)[number];
+
+export const MEDAL_LABELS: Record<Medal, string> = {
+  gold: 'Gold',
+  silver: 'Silver',
+  bronze: 'Bronze',
+};
+
+export const MEDAL_COLORS: Record<Medal, ColorName> = {
+  gold: 'warning',
+  silver: 'foreground',
+  bronze: 'orange',
+};
+
+export const MATCH_RESULTS = ['win', 'loss', 'draw'] as const;
+export type MatchResult = (typeof MATCH_RESULTS)[number];
+
+export const MATCH_RESULT_LABELS: Record<MatchResult, string> = {
+  win: 'Win',
+  loss: 'Loss',
+  draw: 'Draw',
 };

@@ -1,4 +1,13 @@
-export const TECHNIQUE_KINDS = ['submission', 'position', 'sweep', 'pass', 'takedown'] as const;
+export const TECHNIQUE_KINDS = [
+  'submission',
+  'position',
+  'sweep',
+  'pass',
+  'takedown',
+  'escape',
+  'control',
+  'concept',
+] as const;
 export type TechniqueKind = (typeof TECHNIQUE_KINDS)[number];
 
 export const TECHNIQUE_KIND_LABELS: Record<TechniqueKind, string> = {
@@ -7,6 +16,9 @@ export const TECHNIQUE_KIND_LABELS: Record<TechniqueKind, string> = {
   sweep: 'Sweep',
   pass: 'Pass',
   takedown: 'Takedown',
+  escape: 'Escape',
+  control: 'Control',
+  concept: 'Concept',
 };
 
 export interface CatalogueTechnique {
@@ -134,6 +146,9 @@ const ALIASES_BY_NAME: Record<TechniqueKind, Record<string, string[]>> = {
     'Sumi gaeshi': ['Corner reversal'],
     'Foot sweep': ['De ashi barai'],
   },
+  escape: { 'Elbow escape': ['Knee escape'] },
+  control: { Underhook: [] },
+  concept: { 'Guard retention': [] },
 };
 
 export const TECHNIQUE_CATALOGUE: CatalogueTechnique[] = TECHNIQUE_KINDS.flatMap((kind) =>

@@ -1,15 +1,11 @@
-export interface TimerSettings {
-  rounds: number;
-  workSec: number;
-  restSec: number;
-  /** The time from the warning bell to the end of a round. 0 means no warning. */
-  warnSec: number;
-}
+import type { EntityRecord } from '@/types/api';
 
-export interface TimerPreset extends TimerSettings {
-  id: string;
-  name: string;
-}
+export type TimerPreset = EntityRecord<'timer_preset'>;
+
+/** `warnSec` is the time from the warning bell to the end of a round. 0 means no warning. */
+export type TimerSettings = Omit<TimerPreset, 'id' | 'name'>;
+
+export type TimerBlock = EntityRecord<'lesson_plan'>['blocks'][number];
 
 export type BellType = 'start' | 'warning' | 'end';
 

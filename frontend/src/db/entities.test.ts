@@ -1,4 +1,5 @@
-import { ENTITIES, ENTITY_NAMES, getDataColumns } from './entities';
+import { ENTITIES, ENTITY_NAMES } from './entities';
+import { getDataColumns } from './recordColumns';
 import openapi from '../../../backend/openapi.json';
 
 const { schemas } = openapi.components;

@@ -42,9 +42,16 @@ export async function upsertRows<EntityRecord extends { id: string }>(
   const names = columns.map(([, { name }]) => `"${name}"`);
   const values = columns.map(([property]) => `value ->> '${property}'`);
   const assignments = names.map((name) => `${name} = excluded.${name}`);
+  // A record from an earlier release lacks the fields that were added since.
+  const defaults = Object.fromEntries(
+    columns.map(([property, column]) => [property, column.default]),
+  );
+  const completeRows = rows.map((row) => ({ ...defaults, ...row }));
 
   // One JSON parameter binds much faster than one parameter per value.
-  const json = JSON.stringify(rows.map((row) => ({ ...row, ...entity.deriveColumns?.(row) })));
+  const json = JSON.stringify(
+    completeRows.map((row) => ({ ...row, ...entity.deriveColumns?.(row) })),
+  );
   // Without "materialized", SQLite serialises each element again for every column.
   // Without "where true", SQLite parses "on conflict" as a join constraint.
   await transaction.run(sql`

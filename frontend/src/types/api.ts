@@ -15,3 +15,8 @@ export type EntityName = SyncRecord['entity'];
 export type SyncRequest = Schemas['SyncRequest'];
 export type SyncResponse = Schemas['SyncResponse'];
 export type RejectedRecord = Schemas['RejectedRecord'];
+
+/** A record as the app stores and edits it: its id and every field of its `data`. */
+export type EntityRecord<Name extends EntityName> = { id: string } & Required<
+  NonNullable<Extract<SyncRecord, { entity: Name }>['data']>
+>;

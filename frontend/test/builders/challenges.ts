@@ -15,6 +15,7 @@ export function buildChallenge(overrides = {}) {
     days: 7,
     startDate: '2027-01-04',
     abandonedAt: null,
+    excludedEntryIds: [],
     ...overrides,
   };
 }

@@ -11,6 +11,9 @@ export function buildSlot(overrides = {}) {
     title: 'Fundamentals',
     trainerId: ANA.id,
     lessonPlanId: null,
+    startDate: null,
+    endDate: null,
+    requiresLesson: true,
     ...overrides,
   };
 }
@@ -27,13 +30,23 @@ export function buildLessonPlan(overrides = {}) {
     focus: 'Half guard',
     body: 'Frame, then swim.',
     plannedFor: null,
+    blocks: [],
     ...overrides,
   };
 }
 
 export function buildOverride(slotId, date, changes = {}) {
   const id = `${slotId}:${date}`;
-  return { id, slotId, date, trainerId: null, lessonPlanId: null, cancelled: false, ...changes };
+  return {
+    id,
+    slotId,
+    date,
+    trainerId: null,
+    lessonPlanId: null,
+    cancelled: false,
+    hasNoLesson: false,
+    ...changes,
+  };
 }
 
 /** A record of `buildSlot` taught with `buildLessonPlan`. */

@@ -11,6 +11,9 @@ export function buildEntry(overrides = {}) {
     notes: '',
     imageKey: null,
     techniques: [],
+    rounds: [],
+    eventName: null,
+    medal: null,
     ...overrides,
   };
 }
@@ -21,4 +24,8 @@ export function buildEntryOnDay(day, overrides = {}) {
 
 export function buildTechnique(name, counts = {}) {
   return { name, landedCount: 0, concededCount: 0, ...counts };
+}
+
+export function buildRound(partner, techniques = [], result = null) {
+  return { partner, techniques, result };
 }

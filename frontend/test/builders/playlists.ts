@@ -8,6 +8,7 @@ export function buildPlaylist(overrides = {}) {
     sortIndex: 0,
     gameplanCategory: null,
     createdAt: '2027-01-04T10:00:00.000Z',
+    notes: '',
     ...overrides,
   };
 }
@@ -32,6 +33,7 @@ export function buildPlaylistItem({
     addedAt: '2027-01-04T10:00:00.000Z',
     note: '',
     startSec: null,
+    endSec: null,
     title: 'Knee cut basics',
     channelName: 'Guard Lab',
     thumbnailUrl: `https://thumbnails.example/${videoId}.jpg`,

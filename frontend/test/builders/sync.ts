@@ -1,4 +1,4 @@
-import { buildEntry, buildTechnique } from './journal';
+import { buildEntry, buildRound, buildTechnique } from './journal';
 
 const TIMESTAMP = '2027-01-04T18:30:00.000Z';
 
@@ -18,7 +18,20 @@ export function buildRecordsOfEveryEntity(text = 'Guard') {
   };
   const classTime = { startTime: '18:00', durationMin: 60 };
   return {
-    journal_entry: [buildEntry({ partner: text, notes: text, techniques: [buildTechnique(text)] })],
+    preference: [{ id: 'weeklyGoal', value: 4 }],
+    technique_note: [{ id: 'guard', name: text, kind: 'escape', notes: text, isFocus: true }],
+    journal_entry: [
+      buildEntry({
+        partner: text,
+        notes: text,
+        techniques: [buildTechnique(text)],
+        rounds: [buildRound(text, [buildTechnique(text)], 'win')],
+        eventName: text,
+        medal: 'gold',
+      }),
+    ],
+    promotion: [{ id: 'promotion', date: '2027-01-04', belt: 'blue', stripeCount: 2, notes: text }],
+    training_break: [{ id: 'break', startDate: '2026-07-02', endDate: null, reason: text }],
     playlist: [
       {
         id: 'playlist',
@@ -27,6 +40,7 @@ export function buildRecordsOfEveryEntity(text = 'Guard') {
         sortIndex: -1024,
         gameplanCategory: null,
         createdAt: TIMESTAMP,
+        notes: text,
       },
     ],
     playlist_item: [
@@ -38,6 +52,7 @@ export function buildRecordsOfEveryEntity(text = 'Guard') {
         addedAt: TIMESTAMP,
         note: text,
         startSec: 0,
+        endSec: 40,
         title: text,
         channelName: text,
         thumbnailUrl: 'https://example.com/video.jpg',
@@ -53,15 +68,37 @@ export function buildRecordsOfEveryEntity(text = 'Guard') {
         days: 7,
         startDate: '2027-01-04',
         abandonedAt: null,
+        excludedEntryIds: ['entry'],
       },
     ],
     challenge_log: [{ id: 'log', challengeId: 'challenge', at: TIMESTAMP, delta: -1 }],
     trainer: [{ id: 'trainer', name: text, belt: 'brown', notes: text }],
-    lesson_plan: [{ id: 'plan', title: text, focus: text, plannedFor: null, body: text }],
-    class_slot: [
-      { id: 'slot', weekday: 1, ...classTime, title: text, trainerId: null, lessonPlanId: 'plan' },
+    lesson_plan: [
+      {
+        id: 'plan',
+        title: text,
+        focus: text,
+        plannedFor: null,
+        body: text,
+        blocks: [
+          { title: text, rounds: 2, workSec: 60, restSec: 0, warnSec: 0, startsManually: true },
+        ],
+      },
     ],
-    class_override: [{ ...classLinks, cancelled: false }],
+    class_slot: [
+      {
+        id: 'slot',
+        weekday: 1,
+        ...classTime,
+        title: text,
+        trainerId: null,
+        lessonPlanId: 'plan',
+        startDate: '2027-01-04',
+        endDate: null,
+        requiresLesson: false,
+      },
+    ],
+    class_override: [{ ...classLinks, cancelled: false, hasNoLesson: true }],
     taught_class: [
       {
         ...classLinks,
@@ -74,5 +111,16 @@ export function buildRecordsOfEveryEntity(text = 'Guard') {
         notes: text,
       },
     ],
+    curriculum: [
+      {
+        id: 'curriculum',
+        name: text,
+        lessonPlanIds: ['plan'],
+        slotIds: ['slot'],
+        startDate: '2027-01-04',
+        repeats: true,
+      },
+    ],
+    gym_closure: [{ id: 'closure', startDate: '2026-12-24', endDate: '2027-01-01', reason: text }],
   };
 }

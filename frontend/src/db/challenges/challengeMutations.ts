@@ -17,7 +17,15 @@ export function startChallenge(
   now: Date,
 ): Promise<void> {
   return saveRecords(transaction, ENTITIES.challenge, [
-    { id, technique, targetCount, days, startDate: getLocalDay(now), abandonedAt: null },
+    {
+      id,
+      technique,
+      targetCount,
+      days,
+      startDate: getLocalDay(now),
+      abandonedAt: null,
+      excludedEntryIds: [],
+    },
   ]);
 }
 

@@ -15,19 +15,13 @@ import { listSpellingKeys } from '@/utils/techniques/names';
 import { isLive } from '../conditions';
 import type { Reader } from '../database';
 import { isLiveEntryInRange } from '../journal/journalQueries';
+import { getRecordColumns } from '../recordColumns';
 import { challengeLogs, challenges } from '../schema/challenges';
 import { journalEntries } from '../schema/journal';
 
 export const CHALLENGE_PAGE_SIZE = 10;
 
-const challengeColumns = {
-  id: challenges.id,
-  technique: challenges.technique,
-  targetCount: challenges.targetCount,
-  days: challenges.days,
-  startDate: challenges.startDate,
-  abandonedAt: challenges.abandonedAt,
-};
+const challengeColumns = getRecordColumns(challenges);
 
 const lastDay = sql<Day>`date(${challenges.startDate}, ${challenges.days} || ' days')`;
 

@@ -20,6 +20,7 @@ import type { Day, DayRange } from '@/utils/dates';
 import { isLive } from '../conditions';
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
+import { getRecordColumns } from '../recordColumns';
 import { classOverrides, classSlots, lessonPlans, taughtClasses } from '../schema/coach';
 import { deleteRecords, saveRecords } from '../syncedRecords';
 import { clearLinks } from './clearLinks';
@@ -105,7 +106,7 @@ export async function getLessonPlanPage(
 ): Promise<LessonPlanSummary[]> {
   const pageKeys = await listPageKeys(reader, filter, offset);
   const planIds = pageKeys.map((key) => key.id);
-  const { id, title, focus, body, plannedFor } = lessonPlans;
+  const { id } = lessonPlans;
   const lastTaughtDate = reader
     .select({ date: max(taughtClasses.date) })
     .from(taughtClasses)
@@ -116,11 +117,7 @@ export async function getLessonPlanPage(
     .where(and(eq(classSlots.lessonPlanId, id), isLive(classSlots)));
   const plans = await reader
     .select({
-      id,
-      title,
-      focus,
-      body,
-      plannedFor,
+      ...getRecordColumns(lessonPlans),
       lastTaughtDate: sql<Day | null>`${lastTaughtDate}`,
       isWeekly: exists(linkedSlots).mapWith(Boolean),
     })

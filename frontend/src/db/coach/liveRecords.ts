@@ -10,12 +10,13 @@ import type {
 
 import { isLive } from '../conditions';
 import type { Reader } from '../database';
+import { getRecordColumns } from '../recordColumns';
 import { classOverrides, classSlots, lessonPlans, taughtClasses, trainers } from '../schema/coach';
 
 /** Sorted by name. */
 export async function listTrainers(reader: Reader, condition?: SQL): Promise<Trainer[]> {
   const rows = await reader
-    .select()
+    .select(getRecordColumns(trainers))
     .from(trainers)
     .where(and(isLive(trainers), condition));
   return rows.sort((first, second) => first.name.localeCompare(second.name));
@@ -23,28 +24,28 @@ export async function listTrainers(reader: Reader, condition?: SQL): Promise<Tra
 
 export async function listLessonPlans(reader: Reader, condition?: SQL): Promise<LessonPlan[]> {
   return reader
-    .select()
+    .select(getRecordColumns(lessonPlans))
     .from(lessonPlans)
     .where(and(isLive(lessonPlans), condition));
 }
 
 export async function listSlots(reader: Reader, condition?: SQL): Promise<ClassSlot[]> {
   return reader
-    .select()
+    .select(getRecordColumns(classSlots))
     .from(classSlots)
     .where(and(isLive(classSlots), condition));
 }
 
 export async function listOverrides(reader: Reader, condition?: SQL): Promise<ClassOverride[]> {
   return reader
-    .select()
+    .select(getRecordColumns(classOverrides))
     .from(classOverrides)
     .where(and(isLive(classOverrides), condition));
 }
 
 export async function listTaughtClasses(reader: Reader, condition?: SQL): Promise<TaughtClass[]> {
   return reader
-    .select()
+    .select(getRecordColumns(taughtClasses))
     .from(taughtClasses)
     .where(and(isLive(taughtClasses), condition));
 }

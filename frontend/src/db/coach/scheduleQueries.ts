@@ -75,6 +75,7 @@ async function updateOverride(
     trainerId: null,
     lessonPlanId: null,
     cancelled: false,
+    hasNoLesson: false,
     ...savedOverride,
     ...changes,
   };

@@ -13,6 +13,7 @@ import { normalizeText } from '@/utils/text';
 import { containsEveryWord, isLive } from '../conditions';
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
+import { getRecordColumns } from '../recordColumns';
 import { journalEntries } from '../schema/journal';
 import { deleteRecords, saveRecords } from '../syncedRecords';
 
@@ -33,18 +34,6 @@ export const entryDay = sql<Day>`substr(${journalEntries.startedAt}, 1, 10)`;
 export const sessionTotalColumns = {
   sessionCount: count(),
   totalMin: sql<number>`coalesce(sum(${journalEntries.durationMin}), 0)`,
-};
-
-const entryColumns = {
-  id: journalEntries.id,
-  startedAt: journalEntries.startedAt,
-  sessionType: journalEntries.sessionType,
-  category: journalEntries.category,
-  durationMin: journalEntries.durationMin,
-  partner: journalEntries.partner,
-  notes: journalEntries.notes,
-  imageKey: journalEntries.imageKey,
-  techniques: journalEntries.techniques,
 };
 
 /** Matches the live entries whose day is in the range. */
@@ -87,7 +76,7 @@ export async function listEntries(
   { condition, limit }: { condition?: SQL; limit?: number } = {},
 ): Promise<JournalEntry[]> {
   const query = reader
-    .select(entryColumns)
+    .select(getRecordColumns(journalEntries))
     .from(journalEntries)
     .where(and(isLive(journalEntries), condition))
     .orderBy(desc(journalEntries.startedAt), desc(journalEntries.id));

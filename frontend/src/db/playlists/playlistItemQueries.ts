@@ -13,23 +13,12 @@ import { calculateMoveUpdates, type Move, SORT_INDEX_GAP } from '@/utils/playlis
 import { isLive } from '../conditions';
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
+import { getRecordColumns } from '../recordColumns';
 import { findPlaylist } from './playlistQueries';
 import { playlistItems, playlists } from '../schema/playlists';
 import { deleteRecords, saveRecords } from '../syncedRecords';
 
-const itemColumns = {
-  id: playlistItems.id,
-  playlistId: playlistItems.playlistId,
-  videoId: playlistItems.videoId,
-  sortIndex: playlistItems.sortIndex,
-  addedAt: playlistItems.addedAt,
-  note: playlistItems.note,
-  startSec: playlistItems.startSec,
-  title: playlistItems.title,
-  channelName: playlistItems.channelName,
-  thumbnailUrl: playlistItems.thumbnailUrl,
-  durationSec: playlistItems.durationSec,
-};
+const itemColumns = getRecordColumns(playlistItems);
 
 async function listItems(reader: Reader, condition: SQL): Promise<PlaylistItem[]> {
   return reader

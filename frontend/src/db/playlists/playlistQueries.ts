@@ -7,17 +7,11 @@ import { calculateMoveUpdates, SORT_INDEX_GAP } from '@/utils/playlists/sortOrde
 import { isLive } from '../conditions';
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
+import { getRecordColumns } from '../recordColumns';
 import { playlistItems, playlists } from '../schema/playlists';
 import { deleteRecords, saveRecords } from '../syncedRecords';
 
-const playlistColumns = {
-  id: playlists.id,
-  name: playlists.name,
-  pinned: playlists.pinned,
-  sortIndex: playlists.sortIndex,
-  gameplanCategory: playlists.gameplanCategory,
-  createdAt: playlists.createdAt,
-};
+const playlistColumns = getRecordColumns(playlists);
 
 /** Returns the pinned playlists and then the rest, each in manual order. */
 export async function listPlaylistSummaries(reader: Reader): Promise<PlaylistSummary[]> {
@@ -54,6 +48,7 @@ async function buildNewPlaylist(reader: Reader, draft: PlaylistDraft): Promise<P
   return {
     ...draft,
     pinned: false,
+    notes: '',
     sortIndex: (row?.minSortIndex ?? 0) - SORT_INDEX_GAP,
     createdAt: new Date().toISOString(),
   };

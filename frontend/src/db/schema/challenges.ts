@@ -9,7 +9,13 @@ export const challenges = sqliteTable('challenge', {
   targetCount: integer('target_count').notNull(),
   days: integer('days').notNull(),
   startDate: text('start_date').notNull(),
+  /** UTC. */
   abandonedAt: text('abandoned_at'),
+  /** The sessions that counted for the challenge that this one restarts. */
+  excludedEntryIds: text('excluded_entry_ids', { mode: 'json' })
+    .$type<string[]>()
+    .notNull()
+    .default([]),
 });
 
 export const challengeLogs = sqliteTable(

@@ -1,6 +1,7 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Belt } from '@/constants/coach';
+import type { TimerBlock } from '@/constants/timer';
 
 import { syncColumns } from './syncColumns';
 
@@ -17,6 +18,7 @@ export const lessonPlans = sqliteTable('lesson_plan', {
   focus: text('focus').notNull(),
   plannedFor: text('planned_for'),
   body: text('body').notNull(),
+  blocks: text('blocks', { mode: 'json' }).$type<TimerBlock[]>().notNull().default([]),
   /** Derived on this device. */
   searchText: text('search_text').notNull(),
 });
@@ -30,6 +32,27 @@ export const classSlots = sqliteTable('class_slot', {
   title: text('title').notNull(),
   trainerId: text('trainer_id'),
   lessonPlanId: text('lesson_plan_id'),
+  /** The first and last days on which the slot applies. Null is unbounded. */
+  startDate: text('start_date'),
+  endDate: text('end_date'),
+  requiresLesson: integer('requires_lesson', { mode: 'boolean' }).notNull().default(true),
+});
+
+/** Gives each of `slotIds` one of `lessonPlanIds` a week, in order, from `startDate`. */
+export const curricula = sqliteTable('curriculum', {
+  ...syncColumns,
+  name: text('name').notNull(),
+  lessonPlanIds: text('lesson_plan_ids', { mode: 'json' }).$type<string[]>().notNull(),
+  slotIds: text('slot_ids', { mode: 'json' }).$type<string[]>().notNull(),
+  startDate: text('start_date').notNull(),
+  repeats: integer('repeats', { mode: 'boolean' }).notNull(),
+});
+
+export const gymClosures = sqliteTable('gym_closure', {
+  ...syncColumns,
+  startDate: text('start_date').notNull(),
+  endDate: text('end_date').notNull(),
+  reason: text('reason').notNull(),
 });
 
 /** Changes one date of a weekly slot. The id is `slotId:date`; a null link keeps the slot's. */
@@ -42,6 +65,7 @@ export const classOverrides = sqliteTable(
     trainerId: text('trainer_id'),
     lessonPlanId: text('lesson_plan_id'),
     cancelled: integer('cancelled', { mode: 'boolean' }).notNull(),
+    hasNoLesson: integer('has_no_lesson', { mode: 'boolean' }).notNull().default(false),
   },
   (table) => [index('class_override_date').on(table.date)],
 );

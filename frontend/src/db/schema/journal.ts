@@ -1,7 +1,7 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Category, SessionType } from '@/constants/journal';
-import type { EntryTechnique } from '@/utils/journal/journalEntry';
+import type { Category, Medal, SessionType } from '@/constants/journal';
+import type { EntryRound, EntryTechnique } from '@/utils/journal/journalEntry';
 
 import { syncColumns } from './syncColumns';
 
@@ -9,14 +9,19 @@ export const journalEntries = sqliteTable(
   'journal_entry',
   {
     ...syncColumns,
+    /** Local time with its UTC offset, so that travel never moves a session to another day. */
     startedAt: text('started_at').notNull(),
     sessionType: text('session_type').$type<SessionType>().notNull(),
     category: text('category').$type<Category>().notNull(),
     durationMin: integer('duration_min').notNull(),
+    /** One or more names, separated by commas. */
     partner: text('partner'),
     imageKey: text('image_key'),
     techniques: text('techniques', { mode: 'json' }).$type<EntryTechnique[]>().notNull(),
     notes: text('notes').notNull(),
+    rounds: text('rounds', { mode: 'json' }).$type<EntryRound[]>().notNull().default([]),
+    eventName: text('event_name'),
+    medal: text('medal').$type<Medal>(),
     // Derived on this device, because SQLite folds the case of ASCII only.
     partnerKeys: text('partner_keys', { mode: 'json' }).$type<string[]>().notNull(),
     techniqueKeys: text('technique_keys', { mode: 'json' }).$type<string[]>().notNull(),

@@ -11,6 +11,7 @@ export const playlists = sqliteTable('playlist', {
   sortIndex: integer('sort_index').notNull(),
   gameplanCategory: text('gameplan_category').$type<GameplanCategory>(),
   createdAt: text('created_at').notNull(),
+  notes: text('notes').notNull().default(''),
 });
 
 /** The id is `playlistId:videoId`, so two devices that save one video write the same row. */
@@ -24,6 +25,7 @@ export const playlistItems = sqliteTable(
     addedAt: text('added_at').notNull(),
     note: text('note').notNull(),
     startSec: integer('start_sec'),
+    endSec: integer('end_sec'),
     // Copied from the video, so that the item outlives the feed and its cache.
     title: text('title').notNull(),
     channelName: text('channel_name').notNull(),

@@ -6,7 +6,8 @@ import type { EntityName, SyncRecord } from '@/types/api';
 import { getRecordKey } from '@/utils/account/recordKey';
 
 import type { Transaction } from '../database';
-import { ENTITIES, ENTITY_NAMES, getDataColumns } from '../entities';
+import { ENTITIES, ENTITY_NAMES } from '../entities';
+import { getDataColumns } from '../recordColumns';
 import { getRowVersions, isAnyOf, purgeRows, setDirtyFlag } from './rowVersions';
 import { deferredRecords } from '../schema/sync';
 import { advanceSyncClock } from '../syncClock';
@@ -21,7 +22,8 @@ function fitsColumn(
   column: SQLiteColumn,
   enumValues?: readonly unknown[],
 ): boolean {
-  if (value === null || value === undefined) return !column.notNull;
+  if (value === undefined) return !column.notNull || column.hasDefault;
+  if (value === null) return !column.notNull;
   if (enumValues) return enumValues.includes(value);
   return column.dataType === 'json' ? Array.isArray(value) : typeof value === column.dataType;
 }

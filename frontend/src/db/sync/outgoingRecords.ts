@@ -4,7 +4,8 @@ import type { EntityName, RejectedRecord, SyncRecord } from '@/types/api';
 import { getRecordKey } from '@/utils/account/recordKey';
 
 import type { Reader, Transaction } from '../database';
-import { ENTITIES, ENTITY_NAMES, getDataColumns } from '../entities';
+import { ENTITIES, ENTITY_NAMES } from '../entities';
+import { getDataColumns } from '../recordColumns';
 import { requeueImages } from './imageTransferQueries';
 import { getRowVersions, purgeRows, setDirtyFlag } from './rowVersions';
 import { syncRejections } from '../schema/sync';

@@ -67,8 +67,8 @@ export function useLessonPlanForm(source: LessonPlanFormSource): DraftForm<Lesso
     source,
     resolver: zodResolver(lessonPlanFormSchema),
     async saveValues(transaction, { classIds, ...fields }) {
-      const before: LessonPlan = { ...source.initialValues, id: source.id };
-      const after = { ...fields, id: source.id };
+      const before: LessonPlan = { ...source.initialValues, id: source.id, blocks: [] };
+      const after = { ...before, ...fields };
       const currentPlan = (await findLessonPlan(transaction, source.id)) ?? before;
       const plan = applyChanges(currentPlan, { before, after });
       await saveLessonPlan(transaction, plan, classIds, previousClassIds);

@@ -41,10 +41,10 @@ export function useDuplicateLessonPlan(
   onDuplicated: (copyId: string) => void,
 ): (plan: LessonPlan) => void {
   return useDatabaseMutation(
-    async (transaction, { title, focus, body }: LessonPlan) => {
+    async (transaction, plan: LessonPlan) => {
       const id = randomUUID();
-      const copyTitle = title.slice(0, MAX_SINGLE_LINE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
-      await saveLessonPlan(transaction, { id, title: copyTitle, focus, body, plannedFor: null });
+      const title = plan.title.slice(0, MAX_SINGLE_LINE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
+      await saveLessonPlan(transaction, { ...plan, id, title, plannedFor: null });
       return id;
     },
     { onSuccess: onDuplicated },

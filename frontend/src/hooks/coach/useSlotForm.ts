@@ -71,7 +71,13 @@ export function useSlotForm(
       if (!before) {
         const newSlots = newSlotKeys
           .filter(({ weekday }) => weekdays.includes(weekday))
-          .map((slotKey) => ({ ...fields, ...slotKey }));
+          .map((slotKey) => ({
+            ...fields,
+            ...slotKey,
+            startDate: null,
+            endDate: null,
+            requiresLesson: true,
+          }));
         return saveSlots(transaction, newSlots, calendar);
       }
       const after = { ...before, ...fields, weekday: weekdays[0] ?? before.weekday };

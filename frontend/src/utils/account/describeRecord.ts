@@ -16,6 +16,18 @@ export function describeRecord({ entity, data }: SyncRecord): string {
   switch (entity) {
     case 'journal_entry':
       return describeSession(data.startedAt);
+    case 'preference':
+      return 'a setting';
+    case 'technique_note':
+      return `your key details of “${data.name}”`;
+    case 'promotion':
+      return 'a promotion';
+    case 'training_break':
+      return 'a break from training';
+    case 'curriculum':
+      return `the curriculum “${data.name}”`;
+    case 'gym_closure':
+      return 'a gym closure';
     case 'playlist':
       return `the playlist “${data.name}”`;
     case 'playlist_item':

@@ -1,18 +1,11 @@
-import { type Day, type DayRange, getLocalDay, addDaysToDay } from '../dates';
+import type { EntityRecord } from '@/types/api';
 
-/** What the user chooses when starting a challenge. */
-export interface ChallengeGoal {
-  technique: string;
-  targetCount: number;
-  days: number;
-}
+import { addDaysToDay, type Day, type DayRange, getLocalDay } from '../dates';
 
-export interface Challenge extends ChallengeGoal {
-  id: string;
-  startDate: Day;
-  /** UTC. */
-  abandonedAt: string | null;
-}
+export type Challenge = EntityRecord<'challenge'>;
+
+/** The fields that the challenge form edits. */
+export type ChallengeGoal = Pick<Challenge, 'technique' | 'targetCount' | 'days'>;
 
 export function getLastDay({ startDate, days }: Pick<Challenge, 'startDate' | 'days'>): Day {
   return addDaysToDay(startDate, days);

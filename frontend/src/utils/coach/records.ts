@@ -1,65 +1,22 @@
-import type { Belt } from '@/constants/coach';
+import type { EntityRecord } from '@/types/api';
 
-import type { ClockTime, Day } from '../dates';
+import type { Day } from '../dates';
 
-export interface Trainer {
-  id: string;
-  name: string;
-  belt: Belt;
-  notes: string;
-}
-
-export interface LessonPlan {
-  id: string;
-  title: string;
-  focus: string;
-  body: string;
-  plannedFor: Day | null;
-}
-
+export type Trainer = EntityRecord<'trainer'>;
+export type LessonPlan = EntityRecord<'lesson_plan'>;
 /** A class that repeats every week. */
-export interface ClassSlot {
-  id: string;
-  /** 1 is Monday and 7 is Sunday. */
-  weekday: number;
-  startTime: ClockTime;
-  durationMin: number;
-  title: string;
-  trainerId: string | null;
-  lessonPlanId: string | null;
-}
-
+export type ClassSlot = EntityRecord<'class_slot'>;
 /** Changes one date of a slot. A null link keeps the slot's. */
-export interface ClassOverride {
-  id: string;
-  slotId: string;
-  date: Day;
-  trainerId: string | null;
-  lessonPlanId: string | null;
-  cancelled: boolean;
-}
+export type ClassOverride = EntityRecord<'class_override'>;
+export type TaughtClass = EntityRecord<'taught_class'>;
+export type Curriculum = EntityRecord<'curriculum'>;
+export type GymClosure = EntityRecord<'gym_closure'>;
 
-export interface TrainerSnapshot {
-  trainerId: string | null;
-  trainerName: string | null;
-}
-
-export interface LessonSnapshot {
-  lessonPlanId: string | null;
-  lessonTitle: string | null;
-  lessonFocus: string | null;
-  lessonBody: string | null;
-}
-
-export interface TaughtClass extends TrainerSnapshot, LessonSnapshot {
-  id: string;
-  slotId: string | null;
-  date: Day;
-  classTitle: string;
-  startTime: ClockTime;
-  durationMin: number;
-  notes: string;
-}
+export type TrainerSnapshot = Pick<TaughtClass, 'trainerId' | 'trainerName'>;
+export type LessonSnapshot = Pick<
+  TaughtClass,
+  'lessonPlanId' | 'lessonTitle' | 'lessonFocus' | 'lessonBody'
+>;
 
 /** Identifies one date of a slot. Its override and its taught record both have this id. */
 export function buildClassId(slotId: string, date: Day): string {

@@ -26,7 +26,7 @@ export function formatLessonPlanText({
   focus,
   plannedFor,
   body,
-}: Omit<LessonPlan, 'id'>): string {
+}: Omit<LessonPlan, 'id' | 'blocks'>): string {
   const headerLines = [
     title,
     focus && `Focus: ${focus}`,

@@ -147,6 +147,9 @@ function convertSession(
     partner: readPartner(cells),
     notes: buildNotes(cells, [...labels.unusedCells, ...timing.unusedCells, ...unusedCells]),
     imageKey: null,
+    rounds: [],
+    eventName: '',
+    medal: null,
     techniques,
   });
   const writtenStartedAt = utcOffset ? `${day}T${time}:00${utcOffset}` : undefined;

@@ -51,7 +51,14 @@ const entryArbitrary = fc
   })
   .map(({ start, utcOffset, ...fields }) => {
     const [day, time] = start.toISOString().slice(0, 16).split('T');
-    const values = entryFormSchema.parse({ ...fields, day, time });
+    const values = entryFormSchema.parse({
+      ...fields,
+      day,
+      time,
+      rounds: [],
+      eventName: '',
+      medal: null,
+    });
     return convertFormValuesToEntry('id', values, `${day}T${time}:00${utcOffset}`);
   });
 const journalArbitrary = fc.array(entryArbitrary, { minLength: 1, maxLength: 5 });

@@ -22,6 +22,9 @@ it('repeats the time, type, category and duration of the template only', () => {
     notes: '',
     imageKey: null,
     techniques: [],
+    rounds: [],
+    eventName: '',
+    medal: null,
   });
 });
 

@@ -44,5 +44,8 @@ export function buildNewEntryValues(template: JournalEntry | null, now: Date): E
     notes: '',
     imageKey: null,
     techniques: [],
+    rounds: [],
+    eventName: '',
+    medal: null,
   };
 }

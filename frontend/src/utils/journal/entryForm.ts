@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
 
-import { CATEGORIES, SESSION_TYPES } from '@/constants/journal';
+import { CATEGORIES, MATCH_RESULTS, MEDALS, SESSION_TYPES } from '@/constants/journal';
 import {
   MAX_DURATION_MINUTES,
   MAX_MULTILINE_LENGTH,
+  MAX_ROUNDS_PER_ENTRY,
   MAX_SINGLE_LINE_LENGTH,
   MAX_SUBMISSION_COUNT,
   MAX_TECHNIQUES_PER_ENTRY,
@@ -44,6 +45,18 @@ const techniqueSchema = z.object({
   concededCount: submissionCountSchema,
 });
 
+const techniquesSchema = z
+  .array(techniqueSchema)
+  .check(
+    z.maxLength(MAX_TECHNIQUES_PER_ENTRY, `Add at most ${MAX_TECHNIQUES_PER_ENTRY} techniques`),
+  );
+
+const roundSchema = z.object({
+  partner: z.nullable(createTextSchema(MAX_SINGLE_LINE_LENGTH)),
+  techniques: techniquesSchema,
+  result: z.nullable(z.enum(MATCH_RESULTS)),
+});
+
 export const entryFormSchema = z.object({
   day: daySchema.check(
     z.refine(
@@ -62,11 +75,12 @@ export const entryFormSchema = z.object({
   partner: createTextSchema(MAX_SINGLE_LINE_LENGTH),
   notes: createTextSchema(MAX_MULTILINE_LENGTH),
   imageKey: z.nullable(z.string()),
-  techniques: z
-    .array(techniqueSchema)
-    .check(
-      z.maxLength(MAX_TECHNIQUES_PER_ENTRY, `Add at most ${MAX_TECHNIQUES_PER_ENTRY} techniques`),
-    ),
+  techniques: techniquesSchema,
+  rounds: z
+    .array(roundSchema)
+    .check(z.maxLength(MAX_ROUNDS_PER_ENTRY, `Add at most ${MAX_ROUNDS_PER_ENTRY} rounds`)),
+  eventName: createTextSchema(MAX_SINGLE_LINE_LENGTH),
+  medal: z.nullable(z.enum(MEDALS)),
 });
 
 /** What the form holds while it is being edited, valid or not. */
@@ -84,17 +98,26 @@ export function convertEntryToFormValues(entry: JournalEntry): EntryFormValues {
     notes: entry.notes,
     imageKey: entry.imageKey,
     techniques: entry.techniques,
+    rounds: entry.rounds,
+    eventName: entry.eventName ?? '',
+    medal: entry.medal,
   };
 }
 
 /** Keeps `savedStartedAt`, and so its UTC offset, unless the day or time was changed. */
 export function convertFormValuesToEntry(
   id: string,
-  { day, time, partner, ...fields }: ValidEntryFormValues,
+  { day, time, partner, eventName, ...fields }: ValidEntryFormValues,
   savedStartedAt?: string,
 ): JournalEntry {
   const startedAt = savedStartedAt?.startsWith(`${day}T${time}`)
     ? savedStartedAt
     : buildOffsetTimestamp(day, time);
-  return { ...fields, id, startedAt, partner: partner.replace(/^[\s,]+|[\s,]+$/g, '') || null };
+  return {
+    ...fields,
+    id,
+    startedAt,
+    eventName: eventName || null,
+    partner: partner.replace(/^[\s,]+|[\s,]+$/g, '') || null,
+  };
 }

@@ -1,18 +1,10 @@
-import type { GameplanCategory } from '@/constants/playlists';
-import type { Video } from '@/types/api';
+import type { EntityRecord, Video } from '@/types/api';
+
+export type Playlist = EntityRecord<'playlist'>;
+export type PlaylistItem = EntityRecord<'playlist_item'>;
 
 /** The fields that the playlist form edits. */
-export interface PlaylistDraft {
-  id: string;
-  name: string;
-  gameplanCategory: GameplanCategory | null;
-}
-
-export interface Playlist extends PlaylistDraft {
-  pinned: boolean;
-  sortIndex: number;
-  createdAt: string;
-}
+export type PlaylistDraft = Pick<Playlist, 'id' | 'name' | 'gameplanCategory'>;
 
 export interface PlaylistSummary extends Playlist {
   videoCount: number;
@@ -25,16 +17,6 @@ export type VideoSnapshot = Pick<
   Video,
   'id' | 'title' | 'channelName' | 'thumbnailUrl' | 'durationSec'
 >;
-
-export interface PlaylistItem extends Omit<VideoSnapshot, 'id'> {
-  id: string;
-  playlistId: string;
-  videoId: string;
-  sortIndex: number;
-  addedAt: string;
-  note: string;
-  startSec: number | null;
-}
 
 export interface PlaylistDetail {
   playlist: Playlist;
@@ -58,6 +40,7 @@ export function createPlaylistItem(
     addedAt: new Date().toISOString(),
     note: '',
     startSec: null,
+    endSec: null,
     title,
     channelName,
     thumbnailUrl,
