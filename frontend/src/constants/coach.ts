@@ -20,5 +20,3 @@ export const BELT_COLORS: Record<Belt, { cloth: string; rankBar: string }> = {
 
 /** As stored: 1 is Monday and 7 is Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
-export const COACH_PAGE_SIZE = 30;

@@ -11,3 +11,5 @@ export const MAX_BLOCKS_PER_LESSON = 20;
 export const MAX_SUBMISSION_COUNT = 99;
 export const MAX_IMAGE_EDGE_PX = 1600;
 export const MAX_IMAGE_BYTES = 2_000_000;
+/** The rows that a paged list reads with one query. */
+export const PAGE_SIZE = 30;

@@ -21,11 +21,14 @@ export interface Database extends Reader {
    * `transaction` argument: awaiting the database itself there would deadlock.
    */
   runTransaction<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Returns a reader that calls `onTableRead` for each table that a statement reads. */
+  createObservedReader(onTableRead: (tableName: string) => void): Reader;
   /** Calls `listener` after each transaction that wrote to a table. Returns the unsubscribe. */
   subscribeToCommits(listener: CommitListener): () => void;
 }
 
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from) "(\w+)"/i;
+const READ_TABLE_PATTERN = /\b(?:from|join) "(\w+)"/gi;
 
 function createOrm(executeStatement: SqliteConnection['executeStatement']): SqliteRemoteDatabase {
   return drizzle(async (sql, parameters) => ({ rows: await executeStatement(sql, parameters) }));
@@ -37,12 +40,18 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   // On one connection, an unrelated statement would otherwise join an open transaction.
   const runExclusive = createMutex();
   const listeners = new Set<CommitListener>();
-  const reader = createOrm((sql, parameters) =>
-    runExclusive(() => connection.executeStatement(sql, parameters)),
-  );
+  const executeRead: SqliteConnection['executeStatement'] = (sql, parameters) =>
+    runExclusive(() => connection.executeStatement(sql, parameters));
+  const reader = createOrm(executeRead);
 
   return {
     select: reader.select.bind(reader),
+
+    createObservedReader: (onTableRead) =>
+      createOrm((sql, parameters) => {
+        for (const [, tableName = ''] of sql.matchAll(READ_TABLE_PATTERN)) onTableRead(tableName);
+        return executeRead(sql, parameters);
+      }),
 
     async runTransaction(task) {
       const changedTableNames = new Set<string>();

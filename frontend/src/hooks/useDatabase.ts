@@ -6,6 +6,7 @@ import {
   type UseMutationOptions,
   type UseMutationResult,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getTableName, type Table } from 'drizzle-orm';
@@ -20,9 +21,9 @@ declare module '@tanstack/react-query' {
   }
 }
 
-interface DatabaseQueryOptions<Data> {
+export interface DatabaseQueryOptions<Data> {
   queryKey: QueryKey;
-  /** The tables that `queryFn` reads. A commit to any of them refetches the query. */
+  /** Every table that `queryFn` reads, so that a commit to it refetches. `[]` never refetches. */
   tables: Table[];
   queryFn(reader: Reader): Promise<Data>;
   enabled?: boolean;
@@ -70,15 +71,31 @@ export async function refetchTableQueries(
   await queryClient.invalidateQueries({ predicate });
 }
 
-export function useDatabaseQuery<Data>(options: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
-  const database = useDatabase();
-  return useQuery({
+/** Reports a read of a table that `tables` omits with `console.error`, which fails a screen test. */
+function createCheckedReader(database: Database, tables: Table[]): Reader {
+  if (tables.length === 0) return database;
+  const tableNames = tables.map((table) => getTableName(table));
+  return database.createObservedReader((tableName) => {
+    if (tableNames.includes(tableName)) return;
+    console.error(`queryFn reads ${tableName}, but tables lists only ${tableNames.join(', ')}`);
+  });
+}
+
+export function buildDatabaseQueryOptions<Data>(
+  database: Database,
+  options: DatabaseQueryOptions<Data>,
+): UseQueryOptions<Data> {
+  return {
     ...getDatabaseQueryDefaults(options.tables),
     queryKey: options.queryKey,
-    queryFn: () => options.queryFn(database),
+    queryFn: () => options.queryFn(createCheckedReader(database, options.tables)),
     enabled: options.enabled,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
-  });
+  };
+}
+
+export function useDatabaseQuery<Data>(options: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
+  return useQuery(buildDatabaseQueryOptions(useDatabase(), options));
 }
 
 /** Runs `write` in one transaction. Unless `onError` is given, a failure shows an error toast. */

@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useEffectEvent, useState } from 'react';
 import {
@@ -10,19 +11,16 @@ import {
 
 import type { Transaction } from '@/db/database';
 import { playHaptic } from '@/services/haptics';
-import {
-  discardCoachDraft,
-  type DraftChanges,
-  findCoachDraft,
-  saveCoachDraft,
-} from '@/store/coachDraftStore';
+import type { Draft, DraftStore } from '@/store/draftStore';
 import { showToast } from '@/store/toastStore';
+import { pickChanges } from '@/utils/objects';
 
-import type { FormSource } from './coach/useFormSource';
 import { useCloseScreen } from './useCloseScreen';
 import { useDatabaseMutation } from './useDatabase';
+import type { FormSource } from './useFormSource';
 
 interface DraftFormOptions<Values extends FieldValues, Output> {
+  draftStore: DraftStore;
   source: FormSource<NoInfer<Values & DefaultValues<Values>>>;
   resolver: Resolver<Values, unknown, Output>;
   /** Sync can change the record while the form is open, so write only the edited fields. */
@@ -32,31 +30,48 @@ interface DraftFormOptions<Values extends FieldValues, Output> {
 
 export interface DraftForm<Values extends FieldValues, Output = Values> {
   form: UseFormReturn<Values, unknown, Output>;
-  isDraftRestored: boolean;
+  restoredDraft: Draft | undefined;
   isSaving: boolean;
   /** The failure of the last save, until the next edit. */
   saveError: Error | null;
+  /** Saves the draft even if no value has changed. */
+  saveDraft(): void;
+  /** Saves the draft, or removes it if no value has changed. */
+  updateDraft(): void;
+  /** Resets the form and offers Undo. */
   discardDraft(): void;
   submitForm(): void;
 }
 
+/** Ignores a field of `draft` that `initialValues` lacks or holds with another type. */
+function applyDraft<Values extends FieldValues>(initialValues: Values, draft: Draft = {}): Values {
+  const validFields = pickBy(draft, (value, name) => {
+    const initialValue: unknown = initialValues[name];
+    if (Array.isArray(initialValue)) return Array.isArray(value);
+    if (initialValue === undefined) return false;
+    return value === null || initialValue === null || typeof value === typeof initialValue;
+  });
+  return { ...initialValues, ...validFields };
+}
+
 /** Holds a form, keeps every change in a draft until it is saved, and then closes the screen. */
 export function useDraftForm<Values extends FieldValues, Output>({
-  source: { draftKey, initialValues },
+  draftStore,
+  source: { draftKey, initialValues, isNew },
   resolver,
   saveValues,
   onSaved,
 }: DraftFormOptions<Values, Output>): DraftForm<Values, Output> {
   const closeScreen = useCloseScreen();
-  const [restoredChanges, setRestoredChanges] = useState(() => findCoachDraft(draftKey));
+  const [restoredDraft, setRestoredDraft] = useState(() => draftStore.getDrafts()[draftKey]);
   const form = useForm<Values, unknown, Output>({
     resolver,
-    defaultValues: { ...initialValues, ...restoredChanges },
+    defaultValues: applyDraft(initialValues, restoredDraft),
   });
 
   const saveMutation = useDatabaseMutation(saveValues, {
     onSuccess(_result, values) {
-      discardCoachDraft(draftKey);
+      draftStore.discardDraft(draftKey);
       playHaptic('success');
       closeScreen();
       onSaved?.(values);
@@ -65,42 +80,53 @@ export function useDraftForm<Values extends FieldValues, Output>({
     onError: undefined,
   });
 
-  const updateDraft = useEffectEvent(() => {
-    if (saveMutation.isError) saveMutation.reset();
-    const changedEntries = Object.entries(form.getValues()).filter(
-      ([name, value]) => !isEqual(value, initialValues[name]),
+  function saveDraft(): void {
+    const values = form.getValues();
+    // A new record's `initialValues` depend on the current date, so its draft keeps every value.
+    draftStore.saveDraft(
+      draftKey,
+      isNew ? values : pickChanges<Values>({ before: initialValues, after: values }),
     );
-    if (changedEntries.length === 0 || saveMutation.isSuccess) discardCoachDraft(draftKey);
-    else saveCoachDraft(draftKey, Object.fromEntries(changedEntries));
+  }
+
+  function updateDraft(): void {
+    const isUnchanged = isEqual(form.getValues(), initialValues);
+    if (isUnchanged || saveMutation.isSuccess) draftStore.discardDraft(draftKey);
+    else saveDraft();
+  }
+
+  const handleChange = useEffectEvent(() => {
+    if (saveMutation.isError) saveMutation.reset();
+    updateDraft();
   });
 
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: () => updateDraft() }),
+    () => form.subscribe({ formState: { values: true }, callback: () => handleChange() }),
     [form],
   );
 
-  function restoreDraft(changes: DraftChanges): void {
-    // The form may have closed since, and then no longer reports changes.
-    saveCoachDraft(draftKey, changes);
-    form.reset({ ...initialValues, ...changes });
-    setRestoredChanges(changes);
+  function restoreDraft(draft: Draft): void {
+    // An unmounted form no longer calls `handleChange`.
+    draftStore.saveDraft(draftKey, draft);
+    form.reset(applyDraft(initialValues, draft));
+    setRestoredDraft(draft);
   }
 
   function discardDraft(): void {
-    const changes = findCoachDraft(draftKey);
+    const draft = draftStore.getDrafts()[draftKey];
     form.reset(initialValues);
-    discardCoachDraft(draftKey);
-    setRestoredChanges(undefined);
-    if (changes) {
-      showToast('Draft discarded', { label: 'Undo', onPress: () => restoreDraft(changes) });
-    }
+    draftStore.discardDraft(draftKey);
+    setRestoredDraft(undefined);
+    if (draft) showToast('Draft discarded', { label: 'Undo', onPress: () => restoreDraft(draft) });
   }
 
   return {
     form,
-    isDraftRestored: restoredChanges !== undefined,
+    restoredDraft,
     isSaving: saveMutation.isPending,
     saveError: saveMutation.error,
+    saveDraft,
+    updateDraft,
     discardDraft,
     submitForm: form.handleSubmit((values) => saveMutation.mutate(values)),
   };

@@ -4,6 +4,7 @@ import { type Database, openDatabase } from '@/db/database';
 import { reconcileImages } from '@/services/reconcileImages';
 import { useServices } from '@/services/servicesContext';
 import { hydratePersistedStores } from '@/store/persistedStore';
+import { logError } from '@/utils/errorLog';
 
 import { refetchTableQueries } from './useDatabase';
 
@@ -22,7 +23,7 @@ export function useStartup(): UseQueryResult<Database> {
       const database = await openDatabase(connection);
       database.subscribeToCommits((tableNames) => refetchTableQueries(queryClient, tableNames));
       reconcileImages(database, imageStore).catch((error: unknown) =>
-        console.warn('reconcileImages failed and runs again at the next startup', error),
+        logError('reconcileImages', error),
       );
       return database;
     },

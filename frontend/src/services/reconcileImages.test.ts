@@ -1,14 +1,13 @@
-import { listEntryDrafts, saveEntryDraft, useEntryDraftStore } from '@/store/entryDraftStore';
+import { entryDraftStore } from '@/store/draftStore';
 import { buildEntry } from '@test/builders/journal';
 import { createFakeImageStore } from '@test/fakes/fakeImageStore';
 import { createTestDatabase } from '@test/testDatabase';
 
 import { reconcileImages } from './reconcileImages';
 
-const saveDraft = (entryId, imageKey) =>
-  saveEntryDraft({ entryId, isNew: true, values: { imageKey } });
+const saveDraft = (entryId, imageKey) => entryDraftStore.saveDraft(entryId, { imageKey });
 
-beforeEach(() => useEntryDraftStore.setState({ drafts: [] }));
+beforeEach(() => entryDraftStore.discardAllDrafts());
 
 it('deletes only the photos that no entry or draft uses', async () => {
   const database = await createTestDatabase({ journal_entry: [buildEntry({ imageKey: 'saved' })] });
@@ -30,6 +29,9 @@ it('attaches a photo picked before a restart to the latest draft', async () => {
 
   await reconcileImages(await createTestDatabase(), imageStore);
 
-  expect(listEntryDrafts().map(({ values }) => values.imageKey)).toEqual(['pending', null]);
+  expect(entryDraftStore.getDrafts()).toEqual({
+    older: { imageKey: null },
+    latest: { imageKey: 'pending' },
+  });
   expect(await imageStore.listImageKeys()).toEqual(['pending']);
 });

@@ -1,14 +1,14 @@
 import type { Reader } from '@/db/database';
 import { listEntryImageKeys } from '@/db/journal/journalQueries';
-import { listEntryDrafts, saveEntryDraft } from '@/store/entryDraftStore';
+import { entryDraftStore } from '@/store/draftStore';
 
 import type { ImageStore } from './types/imageStore';
 
 /** The form saves its draft before it opens the picker, so the photo belongs to the latest draft. */
 async function attachPendingImage(imageStore: ImageStore): Promise<void> {
   const imageKey = await imageStore.recoverPendingImage();
-  const [draft] = listEntryDrafts();
-  if (imageKey && draft) saveEntryDraft({ ...draft, values: { ...draft.values, imageKey } });
+  const [draftKey, draft] = Object.entries(entryDraftStore.getDrafts()).at(-1) ?? [];
+  if (imageKey && draftKey) entryDraftStore.saveDraft(draftKey, { ...draft, imageKey });
 }
 
 export async function deleteUnreferencedImages(
@@ -17,7 +17,7 @@ export async function deleteUnreferencedImages(
 ): Promise<void> {
   // A reference moves from draft to entry, so reading in this order misses no concurrent save.
   const storedKeys = await imageStore.listImageKeys();
-  const draftKeys = listEntryDrafts().map(({ values }) => values.imageKey);
+  const draftKeys = Object.values(entryDraftStore.getDrafts()).map(({ imageKey }) => imageKey);
   const referencedKeys = new Set([...draftKeys, ...(await listEntryImageKeys(reader))]);
   for (const imageKey of storedKeys) {
     if (!referencedKeys.has(imageKey)) await imageStore.deleteImage(imageKey);

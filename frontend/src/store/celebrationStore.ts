@@ -1,10 +1,13 @@
+import * as z from 'zod/mini';
+
 import { createPersistedStore } from './persistedStore';
 
 /** The completed challenges whose celebration this device has shown. */
-export const useCelebrationStore = createPersistedStore<{ celebratedIds: string[] }>(
-  'celebrations',
-  { celebratedIds: [] },
-);
+export const useCelebrationStore = createPersistedStore({
+  name: 'celebrations',
+  schema: z.object({ celebratedIds: z.array(z.string()) }),
+  initialState: { celebratedIds: [] },
+});
 
 export function isCelebrated(challengeId: string): boolean {
   return useCelebrationStore.getState().celebratedIds.includes(challengeId);

@@ -1,11 +1,16 @@
+import * as z from 'zod/mini';
+
 import { createPersistedStore } from './persistedStore';
 
-interface Follow {
-  channelId: string;
-  createdAt: string;
-}
+const followSchema = z.object({ channelId: z.string(), createdAt: z.string() });
 
-const useFollowStore = createPersistedStore<{ follows: Follow[] }>('follows', { follows: [] });
+type Follow = z.output<typeof followSchema>;
+
+const useFollowStore = createPersistedStore({
+  name: 'follows',
+  schema: z.object({ follows: z.array(followSchema) }),
+  initialState: { follows: [] },
+});
 
 export function useFollows(): Follow[] {
   return useFollowStore((state) => state.follows);

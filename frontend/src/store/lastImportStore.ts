@@ -1,16 +1,21 @@
+import * as z from 'zod/mini';
+
 import { createPersistedStore } from './persistedStore';
 
-export interface LastImport {
+const lastImportSchema = z.object({
   /** The start of the id of every entry that the import added. */
-  idPrefix: string;
-  fileName: string;
-}
+  idPrefix: z.string(),
+  fileName: z.string(),
+});
+
+export type LastImport = z.output<typeof lastImportSchema>;
 
 /** The most recent import, which can be undone until the next one. */
-export const useLastImportStore = createPersistedStore<{ lastImport: LastImport | null }>(
-  'lastImport',
-  { lastImport: null },
-);
+export const useLastImportStore = createPersistedStore({
+  name: 'lastImport',
+  schema: z.object({ lastImport: z.nullable(lastImportSchema) }),
+  initialState: { lastImport: null },
+});
 
 export function saveLastImport(lastImport: LastImport | null): void {
   useLastImportStore.setState({ lastImport });

@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type * as z from 'zod/mini';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+
+import { logError } from '@/utils/errorLog';
 
 import { showErrorToast } from './toastStore';
 
@@ -13,23 +16,45 @@ const rehydrateCallbacks: (() => void)[] = [];
 const storage: StateStorage = {
   getItem: (key) => preloadedValues.get(key) ?? null,
   setItem(key, value) {
-    AsyncStorage.setItem(key, value).catch(() =>
-      showErrorToast('Couldn’t save to this phone. Check that it has free space.'),
-    );
+    AsyncStorage.setItem(key, value).catch((error: unknown) => {
+      logError('AsyncStorage.setItem', error);
+      showErrorToast('Couldn’t save to this phone. Check that it has free space.');
+    });
   },
   removeItem: (key) => AsyncStorage.removeItem(key),
 };
 
+/** Converts the state of one version to the next. It may throw on a state that is invalid. */
+export type StoreMigration = (storedState: unknown) => unknown;
+
+interface PersistedStoreOptions<State> {
+  name: string;
+  schema: z.ZodMiniType<State>;
+  /** Also replaces a stored state that `schema` rejects. */
+  initialState: NoInfer<State>;
+  /** `migrations[n]` converts version n to n + 1, so the length is the current version. */
+  migrations?: StoreMigration[];
+}
+
 /** Creates a store of JSON-serialisable state that survives a restart. */
-export function createPersistedStore<State extends object>(
-  name: string,
-  initialState: State,
-): UseBoundStore<StoreApi<State>> {
+export function createPersistedStore<State extends object>({
+  name,
+  schema,
+  initialState,
+  migrations = [],
+}: PersistedStoreOptions<State>): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
-    persist(() => initialState, {
+    persist<State, [], [], unknown>(() => initialState, {
       name: KEY_PREFIX + name,
       storage: createJSONStorage(() => storage),
-      merge: (storedState) => Object.assign({}, initialState, storedState),
+      version: migrations.length,
+      migrate: (storedState, version) =>
+        migrations.slice(version).reduce((state, migrate) => migrate(state), storedState),
+      merge: (storedState) =>
+        storedState === undefined ? initialState : schema.parse(storedState),
+      onRehydrateStorage: () => (_state, error) => {
+        if (error) logError(`rehydrate ${name}`, error);
+      },
     }),
   );
   rehydrateCallbacks.push(store.persist.rehydrate);

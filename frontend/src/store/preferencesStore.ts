@@ -1,3 +1,5 @@
+import * as z from 'zod/mini';
+
 import type { WeekdayIndex } from '@/utils/dates';
 
 import { createPersistedStore } from './persistedStore';
@@ -8,9 +10,10 @@ interface Preferences {
   weekStartsOn: WeekdayIndex;
 }
 
-export const usePreferencesStore = createPersistedStore<Preferences>('preferences', {
-  weeklyGoal: 3,
-  weekStartsOn: 1,
+export const usePreferencesStore = createPersistedStore({
+  name: 'preferences',
+  schema: z.object({ weeklyGoal: z.int(), weekStartsOn: z.literal([0, 1, 2, 3, 4, 5, 6]) }),
+  initialState: { weeklyGoal: 3, weekStartsOn: 1 },
 });
 
 export function useWeekStartsOn(): WeekdayIndex {

@@ -1,15 +1,17 @@
-import { DEFAULT_TIMER_SETTINGS, type TimerSettings } from '@/constants/timer';
+import * as z from 'zod/mini';
+
+import { DEFAULT_TIMER_SETTINGS } from '@/constants/timer';
+import { timerSettingsSchema } from '@/utils/timer/timerRun';
 
 import { createPersistedStore } from './persistedStore';
 
-interface TimerSetupState {
-  /** The last valid settings. */
-  settings: TimerSettings;
-  /** The last chosen preset, which tells presets with equal settings apart. */
-  presetId: string | null;
-}
-
-export const useTimerSetupStore = createPersistedStore<TimerSetupState>('timerSetup', {
-  settings: DEFAULT_TIMER_SETTINGS,
-  presetId: null,
+export const useTimerSetupStore = createPersistedStore({
+  name: 'timerSetup',
+  schema: z.object({
+    /** The last valid settings. */
+    settings: timerSettingsSchema,
+    /** The last chosen preset, which tells presets with equal settings apart. */
+    presetId: z.nullable(z.string()),
+  }),
+  initialState: { settings: DEFAULT_TIMER_SETTINGS, presetId: null },
 });

@@ -1,8 +1,12 @@
+import * as z from 'zod/mini';
+
 import { createPersistedStore } from './persistedStore';
 
 /** The videos that the player reported as removed or not embeddable, until they play again. */
-const useUnavailableVideoStore = createPersistedStore<{ videoIds: string[] }>('unavailableVideos', {
-  videoIds: [],
+const useUnavailableVideoStore = createPersistedStore({
+  name: 'unavailableVideos',
+  schema: z.object({ videoIds: z.array(z.string()) }),
+  initialState: { videoIds: [] },
 });
 
 export function useIsVideoUnavailable(videoId: string): boolean {

@@ -1,13 +1,20 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
-/** Returns `target` with each property that differs between `before` and `after` taken from `after`. */
-export function applyChanges<Value extends object>(
-  target: Value,
-  { before, after }: { before: Value; after: Value },
-): Value {
-  const result = { ...target };
+interface Edit<Value> {
+  before: Value;
+  after: Value;
+}
+
+/** Returns the properties of `after` that differ from those of `before`. */
+export function pickChanges<Value extends object>({ before, after }: Edit<Value>): Partial<Value> {
+  const changes: Partial<Value> = {};
   for (const key in after) {
-    if (!isEqual(before[key], after[key])) result[key] = after[key];
+    if (!isEqual(before[key], after[key])) changes[key] = after[key];
   }
-  return result;
+  return changes;
+}
+
+/** Returns `target` with the properties that `edit` changes. */
+export function applyChanges<Value extends object>(target: Value, edit: Edit<Value>): Value {
+  return { ...target, ...pickChanges(edit) };
 }

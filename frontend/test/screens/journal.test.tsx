@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { JOURNAL_PAGE_SIZE, listEntries } from '@/db/journal/journalQueries';
+import { PAGE_SIZE } from '@/constants/limits';
+import { listEntries } from '@/db/journal/journalQueries';
 import { buildEntry, buildEntryOnDay } from '@test/builders/journal';
 import { enterText, flushAsyncWork, pressButton, selectOption } from '@test/interactions';
 import { renderApp } from '@test/testDevice';
@@ -166,7 +167,7 @@ it('undoes a deletion even after sync has removed the row', async () => {
 });
 
 it('loads no further page while another screen covers the list', async () => {
-  await renderJournal(Array.from({ length: 3 * JOURNAL_PAGE_SIZE }, () => buildEntry()));
+  await renderJournal(Array.from({ length: 3 * PAGE_SIZE }, () => buildEntry()));
   const list = screen.UNSAFE_getByType(FlashList.type);
   const itemCount = list.props.data.length;
   await pressButton('Stats');

@@ -47,7 +47,7 @@ export function ChallengesScreen(): ReactElement {
         renderItem={renderItem}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
-        onEndReached={query.fetchNextPage}
+        {...query.listProps}
         ListFooterComponent={
           <QueryView query={query} errorTitle="Couldn’t load your challenges">
             {(items) =>

@@ -26,16 +26,12 @@ import { SubmitButton } from '../ui/SubmitButton';
 const CATEGORY_OPTIONS = buildOptions(CATEGORIES, CATEGORY_LABELS);
 const SESSION_TYPE_OPTIONS = buildOptions(SESSION_TYPES, SESSION_TYPE_LABELS);
 
-interface EntryFormProps {
-  source: EntryFormSource;
-  onSaved(): void;
-}
-
-export function EntryForm({ source, onSaved }: EntryFormProps): ReactElement {
-  const entryForm = useEntryForm(source, onSaved);
-  const { control, imagePicker } = entryForm;
+export function EntryForm({ source }: { source: EntryFormSource }): ReactElement {
+  const entryForm = useEntryForm(source);
+  const { form, imagePicker, restoredDraft } = entryForm;
+  const { control } = form;
   const today = useToday();
-  const draftDay = source.draftValues?.day ?? today;
+  const draftDay = form.formState.defaultValues?.day ?? today;
 
   return (
     <FormBody
@@ -44,12 +40,12 @@ export function EntryForm({ source, onSaved }: EntryFormProps): ReactElement {
           control={control}
           label={imagePicker.isPending ? 'Adding photo' : 'Save session'}
           isSaving={entryForm.isSaving || imagePicker.isPending}
-          hasSaveFailed={entryForm.hasSaveFailed}
-          onPress={entryForm.submitEntry}
+          hasSaveFailed={entryForm.saveError !== null}
+          onPress={entryForm.submitForm}
         />
       }
     >
-      {entryForm.isDraftRestored && (
+      {restoredDraft && (
         <Banner
           icon="create-outline"
           color="highlight"
@@ -78,7 +74,7 @@ export function EntryForm({ source, onSaved }: EntryFormProps): ReactElement {
       <DurationField control={control} name="durationMin" />
       <PartnerField control={control} />
       {/* The key ends a running dictation, which would write the discarded notes back. */}
-      <NotesField key={String(entryForm.isDraftRestored)} control={control} />
+      <NotesField key={String(restoredDraft !== undefined)} control={control} />
       <TechniquesField control={control} />
       <PhotoField control={control} imagePicker={imagePicker} />
     </FormBody>

@@ -34,7 +34,7 @@ export function EntryScreen({ target }: { target: EntryFormTarget }): ReactEleme
       <QueryView query={query} errorTitle="Couldn’t open this session">
         {(source) =>
           source ? (
-            <EntryForm source={source} onSaved={closeScreen} />
+            <EntryForm source={source} />
           ) : (
             <EmptyState
               icon="book"

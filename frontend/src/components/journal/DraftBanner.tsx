@@ -1,17 +1,17 @@
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useEntryDraftStore } from '@/store/entryDraftStore';
+import { entryDraftStore, NEW_ENTRY_DRAFT_PREFIX } from '@/store/draftStore';
 
 import { Banner } from '../ui/Banner';
 
 /** Leads back to the most recently edited draft. */
 export function DraftBanner(): ReactElement | null {
-  const id = useEntryDraftStore(({ drafts }) => drafts[0]?.entryId);
-  const isNew = useEntryDraftStore(({ drafts }) => drafts[0]?.isNew);
-  if (id === undefined) return null;
+  const draftKey = entryDraftStore.useDrafts((drafts) => Object.keys(drafts).at(-1));
+  if (draftKey === undefined) return null;
 
-  const href: Href = isNew ? '/entry/new' : { pathname: '/entry/[id]', params: { id } };
+  const isNew = draftKey.startsWith(NEW_ENTRY_DRAFT_PREFIX);
+  const href: Href = isNew ? '/entry/new' : { pathname: '/entry/[id]', params: { id: draftKey } };
   return (
     <Banner
       icon="create-outline"

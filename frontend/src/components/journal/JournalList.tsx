@@ -1,10 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { JournalFilter } from '@/db/journal/journalQueries';
 import { useJournalPages } from '@/hooks/journal/useJournalPages';
 import { formatDay } from '@/utils/dateFormat';
-import type { JournalListItem, MonthTotal } from '@/utils/journal/journalList';
+import {
+  buildJournalListItems,
+  type JournalListItem,
+  type MonthTotal,
+} from '@/utils/journal/journalList';
 import { formatCount, formatMinutes } from '@/utils/numberFormat';
 
 import { EntryCard } from './EntryCard';
@@ -35,20 +39,21 @@ function renderItem({ item }: { item: JournalListItem }): ReactElement {
 
 export function JournalList({ filter, header, emptyState }: JournalListProps): ReactElement {
   const query = useJournalPages(filter);
+  const items = useMemo(() => buildJournalListItems(query.data ?? []), [query.data]);
   return (
     <List
-      data={query.data}
+      data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       scrollResetKey={JSON.stringify(filter)}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      {...query.listProps}
       ListHeaderComponent={header}
       ListFooterComponent={
         // The padding lets the last row scroll clear of the add button.
         <View className="pb-16">
           <QueryView query={query} errorTitle="Couldn’t load your journal">
-            {(items) => items.length === 0 && !query.isPlaceholderData && emptyState}
+            {(rows) => rows.length === 0 && !query.isPlaceholderData && emptyState}
           </QueryView>
         </View>
       }

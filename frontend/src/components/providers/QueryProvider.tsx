@@ -1,12 +1,26 @@
 import NetInfo from '@react-native-community/netinfo';
 import {
   focusManager,
+  MutationCache,
   onlineManager,
+  QueryCache,
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+
+import { logError } from '@/utils/errorLog';
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    // Only the first element of `queryKey` is a name. The others can hold the user's text.
+    queryCache: new QueryCache({
+      onError: (error, { queryKey }) => logError(`query ${queryKey[0]}`, error),
+    }),
+    mutationCache: new MutationCache({ onError: (error) => logError('mutation', error) }),
+  });
+}
 
 function subscribeToConnectivity(): () => void {
   // NetInfo's reachability probe would poll a third-party host.
@@ -27,7 +41,7 @@ function subscribeToAppState(): () => void {
 }
 
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
-  const [queryClient] = useState(() => new QueryClient());
+  const [queryClient] = useState(createQueryClient);
 
   useEffect(() => subscribeToConnectivity(), []);
   useEffect(() => subscribeToAppState(), []);

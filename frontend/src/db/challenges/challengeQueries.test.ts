@@ -126,7 +126,7 @@ describe('open and closed challenges', () => {
     });
 
     const firstPage = await listClosedChallenges(database, TODAY, 0);
-    const secondPage = await listClosedChallenges(database, TODAY, 1);
+    const secondPage = await listClosedChallenges(database, TODAY, CHALLENGE_PAGE_SIZE);
 
     expect(listIds([...firstPage, ...secondPage])).toEqual(ids);
   });

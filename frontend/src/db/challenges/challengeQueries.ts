@@ -110,7 +110,7 @@ export async function getChallengeOverview(reader: Reader, today: Day): Promise<
 export async function listClosedChallenges(
   reader: Reader,
   today: Day,
-  pageIndex: number,
+  offset: number,
 ): Promise<ChallengeProgress[]> {
   const rows = await reader
     .select(challengeColumns)
@@ -118,6 +118,6 @@ export async function listClosedChallenges(
     .where(and(isLive(challenges), not(isOpenOn(today))))
     .orderBy(desc(sql`coalesce(${challenges.abandonedAt}, ${lastDay})`), challenges.id)
     .limit(CHALLENGE_PAGE_SIZE)
-    .offset(pageIndex * CHALLENGE_PAGE_SIZE);
+    .offset(offset);
   return listProgress(reader, rows);
 }

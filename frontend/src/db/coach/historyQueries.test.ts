@@ -1,4 +1,4 @@
-import { COACH_PAGE_SIZE } from '@/constants/coach';
+import { PAGE_SIZE } from '@/constants/limits';
 import { addDaysToDay } from '@/utils/dates';
 import { ANA, buildOverride, buildSlot, buildTaughtClass, MARCUS } from '@test/builders/coach';
 import { createTestDatabase } from '@test/testDatabase';
@@ -16,12 +16,12 @@ const createHistory = (...records) => createTestDatabase({ taught_class: records
 
 describe('getHistoryPage', () => {
   it('pages newest first', async () => {
-    const dates = Array.from({ length: COACH_PAGE_SIZE + 2 }, (_, index) =>
+    const dates = Array.from({ length: PAGE_SIZE + 2 }, (_, index) =>
       addDaysToDay('2026-11-01', index),
     );
     const database = await createHistory(...dates.map((date) => buildTaughtClass(date)));
 
-    const secondPage = await getHistoryPage(database, {}, COACH_PAGE_SIZE);
+    const secondPage = await getHistoryPage(database, {}, PAGE_SIZE);
 
     expect(secondPage.map(({ date }) => date)).toEqual(['2026-11-02', '2026-11-01']);
   });

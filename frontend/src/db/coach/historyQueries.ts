@@ -13,7 +13,7 @@ import {
   sql,
 } from 'drizzle-orm';
 
-import { COACH_PAGE_SIZE } from '@/constants/coach';
+import { PAGE_SIZE } from '@/constants/limits';
 import { type FocusCoverage, mergeFocusTotals, sortByRelevance } from '@/utils/coach/coverage';
 import { parseClassId, type TaughtClass } from '@/utils/coach/records';
 import { canMarkTaught, type ScheduledClass } from '@/utils/coach/schedule';
@@ -91,7 +91,7 @@ export async function getHistoryPage(
     .from(taughtClasses)
     .where(await buildFilterCondition(reader, filter))
     .orderBy(desc(taughtClasses.date), desc(taughtClasses.startTime), desc(taughtClasses.id))
-    .limit(COACH_PAGE_SIZE)
+    .limit(PAGE_SIZE)
     .offset(offset);
 }
 

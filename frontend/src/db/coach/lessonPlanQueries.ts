@@ -12,7 +12,7 @@ import {
   sql,
 } from 'drizzle-orm';
 
-import { COACH_PAGE_SIZE } from '@/constants/coach';
+import { PAGE_SIZE } from '@/constants/limits';
 import type { LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
 import type { LessonPlan } from '@/utils/coach/records';
 import type { Day, DayRange } from '@/utils/dates';
@@ -94,7 +94,7 @@ async function listPageKeys(
       sql`substr(${searchText}, 1, length(${title}))`,
       id,
     )
-    .limit(COACH_PAGE_SIZE)
+    .limit(PAGE_SIZE)
     .offset(offset);
 }
 

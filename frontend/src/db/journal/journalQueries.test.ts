@@ -1,39 +1,37 @@
+import { PAGE_SIZE } from '@/constants/limits';
 import { buildEntry, buildEntryOnDay, buildTechnique } from '@test/builders/journal';
 import { createTestDatabase } from '@test/testDatabase';
 
-import {
-  deleteEntry,
-  findTemplateEntry,
-  getJournalPage,
-  JOURNAL_PAGE_SIZE,
-} from './journalQueries';
+import { deleteEntry, findTemplateEntry, getJournalPage } from './journalQueries';
 
 const createJournal = (entries) => createTestDatabase({ journal_entry: entries });
 
 async function listMatchingIds(entries, filter) {
   const page = await getJournalPage(await createJournal(entries), filter);
-  return page.entries.map(({ id }) => id);
+  return page.map(({ id }) => id);
 }
 
 describe('paging', () => {
-  const entries = Array.from({ length: JOURNAL_PAGE_SIZE + 5 }, () => buildEntry());
+  const entries = Array.from({ length: PAGE_SIZE + 5 }, () => buildEntry());
 
   it('neither repeats nor skips entries that share a start time', async () => {
     const database = await createJournal(entries);
 
     const firstPage = await getJournalPage(database, {});
-    const secondPage = await getJournalPage(database, {}, firstPage.entries.at(-1));
+    const secondPage = await getJournalPage(database, {}, PAGE_SIZE);
 
-    const pagedIds = [...firstPage.entries, ...secondPage.entries].map(({ id }) => id);
+    const pagedIds = [...firstPage, ...secondPage].map(({ id }) => id);
     expect(pagedIds.sort()).toEqual(entries.map(({ id }) => id).sort());
   });
 
   it('totals a month beyond the end of the page', async () => {
-    const { monthTotals } = await getJournalPage(await createJournal(entries), {});
+    const [{ monthTotal }] = await getJournalPage(await createJournal(entries), {});
 
-    expect(monthTotals).toEqual([
-      { month: '2027-01', sessionCount: entries.length, totalMin: entries.length * 60 },
-    ]);
+    expect(monthTotal).toEqual({
+      month: '2027-01',
+      sessionCount: entries.length,
+      totalMin: entries.length * 60,
+    });
   });
 
   it('sorts by local time, not by UTC', async () => {
@@ -50,7 +48,7 @@ describe('paging', () => {
 
     await database.runTransaction((transaction) => deleteEntry(transaction, 'deleted'));
 
-    expect(await getJournalPage(database, {})).toEqual({ entries: [], monthTotals: [] });
+    expect(await getJournalPage(database, {})).toEqual([]);
   });
 });
 

@@ -3,9 +3,15 @@ import { and, count, desc, eq, gte, isNotNull, lt, or, type SQL, sql } from 'dri
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Category } from '@/constants/journal';
+import { PAGE_SIZE } from '@/constants/limits';
 import { type Day, type DayRange, addDaysToDay } from '@/utils/dates';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
-import { getMonthSpan, type JournalPage, type MonthTotal } from '@/utils/journal/journalList';
+import {
+  getEntryMonth,
+  getMonthSpan,
+  type JournalRow,
+  type MonthTotal,
+} from '@/utils/journal/journalList';
 import { applyChanges } from '@/utils/objects';
 import { listSpellingKeys } from '@/utils/techniques/names';
 import { normalizeText } from '@/utils/text';
@@ -17,16 +23,12 @@ import { getRecordColumns } from '../recordColumns';
 import { journalEntries } from '../schema/journal';
 import { deleteRecords, saveRecords } from '../syncedRecords';
 
-export const JOURNAL_PAGE_SIZE = 30;
-
 export interface JournalFilter {
   searchQuery?: string;
   category?: Category | null;
   partnerName?: string;
   techniqueName?: string;
 }
-
-export type JournalCursor = Pick<JournalEntry, 'startedAt' | 'id'>;
 
 /** The session's own day. SQLite's `date()` would convert `startedAt` to UTC. */
 export const entryDay = sql<Day>`substr(${journalEntries.startedAt}, 1, 10)`;
@@ -73,14 +75,14 @@ function matchesFilter(filter: JournalFilter): SQL | undefined {
 /** Returns the live entries that match `condition`, newest first. */
 export async function listEntries(
   reader: Reader,
-  { condition, limit }: { condition?: SQL; limit?: number } = {},
+  { condition, limit, offset = 0 }: { condition?: SQL; limit?: number; offset?: number } = {},
 ): Promise<JournalEntry[]> {
   const query = reader
     .select(getRecordColumns(journalEntries))
     .from(journalEntries)
     .where(and(isLive(journalEntries), condition))
     .orderBy(desc(journalEntries.startedAt), desc(journalEntries.id));
-  return limit === undefined ? query : query.limit(limit);
+  return limit === undefined ? query : query.limit(limit).offset(offset);
 }
 
 export async function findEntry(reader: Reader, id: string): Promise<JournalEntry | null> {
@@ -108,22 +110,23 @@ async function listMonthTotals(
     .groupBy(month);
 }
 
-/** Returns the entries after `cursor`, with the totals of the months that they fall in. */
+/** Returns one page of the entries that match `filter`, starting at `offset`. */
 export async function getJournalPage(
   reader: Reader,
   filter: JournalFilter,
-  cursor: JournalCursor | null = null,
-): Promise<JournalPage> {
-  const isAfterCursor = cursor
-    ? sql`(${journalEntries.startedAt}, ${journalEntries.id}) < (${cursor.startedAt}, ${cursor.id})`
-    : undefined;
+  offset = 0,
+): Promise<JournalRow[]> {
   const entries = await listEntries(reader, {
-    condition: and(isAfterCursor, matchesFilter(filter)),
-    limit: JOURNAL_PAGE_SIZE,
+    condition: matchesFilter(filter),
+    limit: PAGE_SIZE,
+    offset,
   });
   const monthSpan = getMonthSpan(entries);
   const monthTotals = monthSpan ? await listMonthTotals(reader, filter, monthSpan) : [];
-  return { entries, monthTotals };
+  return entries.map((entry) => ({
+    ...entry,
+    monthTotal: monthTotals.find(({ month }) => month === getEntryMonth(entry)),
+  }));
 }
 
 export async function listEntryImageKeys(reader: Reader): Promise<string[]> {

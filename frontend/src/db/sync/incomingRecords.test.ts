@@ -56,7 +56,7 @@ it('makes a received entry searchable', async () => {
 
   await applyRecords(database, buildSyncRecord(buildEntry({ partner: 'João' })));
 
-  expect((await getJournalPage(database, { searchQuery: 'joao' })).entries).toHaveLength(1);
+  expect(await getJournalPage(database, { searchQuery: 'joao' })).toHaveLength(1);
 });
 
 it('ignores a field that this version lacks', async () => {

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
@@ -20,7 +20,8 @@ import {
 import type { ChallengeProgress } from '@/utils/challenges/progress';
 import { type Day, addDaysToDay } from '@/utils/dates';
 
-import { getDatabaseQueryDefaults, useDatabase, useDatabaseQuery } from '../useDatabase';
+import { useDatabaseQuery } from '../useDatabase';
+import { type PagedRows, usePagedRows } from '../usePagedRows';
 import { useToday } from '../useToday';
 
 const PROGRESS_TABLES = [challenges, challengeLogs, journalEntries];
@@ -29,7 +30,7 @@ interface ChallengeListQuery {
   data: ChallengeListItem[] | undefined;
   isError: boolean;
   refetch(): void;
-  fetchNextPage(): void;
+  listProps: PagedRows<ChallengeProgress>['listProps'];
 }
 
 /** Null means that there is no such challenge. */
@@ -64,27 +65,27 @@ export function useRecentChallenges(today: Day): UseQueryResult<ChallengeProgres
 
 /** Loads the open challenges at once and the closed ones a page at a time. */
 export function useChallengeList(): ChallengeListQuery {
-  const database = useDatabase();
   const today = useToday();
   const overviewQuery = useChallengeOverview();
-  const closedQuery = useInfiniteQuery({
-    ...getDatabaseQueryDefaults(PROGRESS_TABLES),
+  const closedQuery = usePagedRows({
     queryKey: ['closedChallenges', today],
-    queryFn: ({ pageParam }) => listClosedChallenges(database, today, pageParam),
-    initialPageParam: 0,
-    getNextPageParam: (page, pages) => (page.length === CHALLENGE_PAGE_SIZE ? pages.length : null),
-    placeholderData: keepPreviousData,
+    tables: PROGRESS_TABLES,
+    pageSize: CHALLENGE_PAGE_SIZE,
+    async getPage(reader, offset) {
+      const page = await listClosedChallenges(reader, today, offset);
+      return page.map((progress) => ({ ...progress, id: progress.challenge.id }));
+    },
     enabled: useIsFocused(),
   });
   const overview = overviewQuery.data;
-  const closedPages = closedQuery.data?.pages;
+  const closedChallenges = closedQuery.data;
 
   const items = useMemo(() => {
     if (!overview) return undefined;
     // The open challenges show without waiting for the first page of closed ones.
-    if (!closedPages && overview.openChallenges.length === 0) return undefined;
-    return buildChallengeListItems(overview, closedPages?.flat() ?? [], today);
-  }, [overview, closedPages, today]);
+    if (!closedChallenges && overview.openChallenges.length === 0) return undefined;
+    return buildChallengeListItems(overview, closedChallenges ?? [], today);
+  }, [overview, closedChallenges, today]);
 
   return {
     data: items,
@@ -93,8 +94,6 @@ export function useChallengeList(): ChallengeListQuery {
       overviewQuery.refetch();
       closedQuery.refetch();
     },
-    fetchNextPage() {
-      if (closedQuery.hasNextPage) closedQuery.fetchNextPage({ cancelRefetch: false });
-    },
+    listProps: closedQuery.listProps,
   };
 }

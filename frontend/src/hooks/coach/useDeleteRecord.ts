@@ -2,7 +2,7 @@ import { deleteTaughtClass } from '@/db/coach/historyQueries';
 import { deleteLessonPlan } from '@/db/coach/lessonPlanQueries';
 import { deleteSlot } from '@/db/coach/slotQueries';
 import { deleteTrainer } from '@/db/coach/trainerQueries';
-import { discardCoachDraft } from '@/store/coachDraftStore';
+import { coachDraftStore } from '@/store/draftStore';
 
 import { useDatabaseMutation } from '../useDatabase';
 
@@ -19,7 +19,7 @@ export type RecordKind = keyof typeof DELETE_FUNCTIONS;
 export function useDeleteRecord(kind: RecordKind, onDeleted?: () => void): (id: string) => void {
   return useDatabaseMutation(DELETE_FUNCTIONS[kind], {
     onSuccess(_result, id) {
-      discardCoachDraft(id);
+      coachDraftStore.discardDraft(id);
       onDeleted?.();
     },
   }).mutate;

@@ -1,4 +1,4 @@
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
   getHistoryPage,
@@ -12,12 +12,12 @@ import type { FocusCoverage } from '@/utils/coach/coverage';
 import type { TaughtClass } from '@/utils/coach/records';
 
 import { useDatabaseQuery } from '../useDatabase';
-import { usePagedRows } from '../usePagedRows';
+import { type PagedRows, usePagedRows } from '../usePagedRows';
 
-export function useHistoryPages(filter: HistoryFilter): UseInfiniteQueryResult<TaughtClass[]> {
+export function useHistoryPages(filter: HistoryFilter): PagedRows<TaughtClass> {
   return usePagedRows({
     queryKey: ['coachHistory', filter],
-    tables: [taughtClasses],
+    tables: [trainers, taughtClasses],
     getPage: (reader, offset) => getHistoryPage(reader, filter, offset),
   });
 }
@@ -25,7 +25,7 @@ export function useHistoryPages(filter: HistoryFilter): UseInfiniteQueryResult<T
 export function useFocusCoverage(filter: HistoryFilter): UseQueryResult<FocusCoverage[]> {
   return useDatabaseQuery({
     queryKey: ['focusCoverage', filter],
-    tables: [taughtClasses],
+    tables: [trainers, taughtClasses],
     queryFn: (reader) => listFocusCoverage(reader, filter),
     keepsPreviousData: true,
   });

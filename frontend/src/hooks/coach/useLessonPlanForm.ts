@@ -6,7 +6,7 @@ import type { Control } from 'react-hook-form';
 import { findLessonPlan, saveLessonPlan } from '@/db/coach/lessonPlanQueries';
 import { listScheduledClasses } from '@/db/coach/scheduleQueries';
 import type { Reader } from '@/db/database';
-import { NEW_PLAN_DRAFT_PREFIX } from '@/store/coachDraftStore';
+import { coachDraftStore, NEW_PLAN_DRAFT_PREFIX } from '@/store/draftStore';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import { lessonPlanFormSchema, type LessonPlanFormValues } from '@/utils/coach/formSchemas';
 import { type LessonPlan, parseClassId } from '@/utils/coach/records';
@@ -15,7 +15,7 @@ import { daySchema } from '@/utils/fieldSchemas';
 import { applyChanges } from '@/utils/objects';
 
 import { type DraftForm, useDraftForm } from '../useDraftForm';
-import { type FormSource, useFormSource } from './useFormSource';
+import { type FormSource, useFormSource } from '../useFormSource';
 
 export type LessonPlanFormSource = FormSource<LessonPlanFormValues>;
 export type LessonPlanFormControl = Control<LessonPlanFormValues, unknown, LessonPlanFormValues>;
@@ -64,6 +64,7 @@ export function useLessonPlanFormSource(
 export function useLessonPlanForm(source: LessonPlanFormSource): DraftForm<LessonPlanFormValues> {
   const previousClassIds = source.isNew ? [] : source.initialValues.classIds;
   return useDraftForm({
+    draftStore: coachDraftStore,
     source,
     resolver: zodResolver(lessonPlanFormSchema),
     async saveValues(transaction, { classIds, ...fields }) {

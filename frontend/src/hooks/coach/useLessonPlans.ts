@@ -1,4 +1,4 @@
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import { MAX_SINGLE_LINE_LENGTH } from '@/constants/limits';
@@ -13,13 +13,11 @@ import type { LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
 import type { LessonPlan } from '@/utils/coach/records';
 
 import { useDatabaseMutation, useDatabaseQuery } from '../useDatabase';
-import { usePagedRows } from '../usePagedRows';
+import { type PagedRows, usePagedRows } from '../usePagedRows';
 
 const COPY_SUFFIX = ' (copy)';
 
-export function useLessonPlanPages(
-  filter: LessonPlanFilter,
-): UseInfiniteQueryResult<LessonPlanSummary[]> {
+export function useLessonPlanPages(filter: LessonPlanFilter): PagedRows<LessonPlanSummary> {
   return usePagedRows({
     queryKey: ['lessonPlans', filter],
     tables: [lessonPlans, classSlots, classOverrides, taughtClasses],

@@ -6,6 +6,7 @@ import type { Control } from 'react-hook-form';
 
 import { WEEKDAYS } from '@/constants/coach';
 import { findSlot, saveSlots } from '@/db/coach/slotQueries';
+import { coachDraftStore } from '@/store/draftStore';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import {
   slotFormSchema,
@@ -16,8 +17,8 @@ import type { ClassSlot } from '@/utils/coach/records';
 import { applyChanges } from '@/utils/objects';
 
 import { type DraftForm, useDraftForm } from '../useDraftForm';
+import { type FormSource, useFormSource } from '../useFormSource';
 import { useToday } from '../useToday';
-import { type FormSource, useFormSource } from './useFormSource';
 
 export interface SlotFormSource extends FormSource<SlotFormValues> {
   savedSlot?: ClassSlot;
@@ -64,6 +65,7 @@ export function useSlotForm(
   const [newSlotKeys] = useState(() => WEEKDAYS.map((weekday) => ({ id: randomUUID(), weekday })));
 
   return useDraftForm({
+    draftStore: coachDraftStore,
     source,
     resolver: zodResolver(slotFormSchema),
     async saveValues(transaction, { weekdays, ...fields }) {

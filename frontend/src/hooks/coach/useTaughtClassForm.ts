@@ -2,13 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { findRecordableClass, findTaughtClass, saveTaughtClass } from '@/db/coach/historyQueries';
+import { coachDraftStore } from '@/store/draftStore';
 import { taughtClassFormSchema, type TaughtClassFormValues } from '@/utils/coach/formSchemas';
 import type { TaughtClass } from '@/utils/coach/records';
 import { applyChanges } from '@/utils/objects';
 
 import { type DraftForm, useDraftForm } from '../useDraftForm';
+import { type FormSource, useFormSource } from '../useFormSource';
 import { useToday } from '../useToday';
-import { type FormSource, useFormSource } from './useFormSource';
 
 export interface TaughtClassFormSource extends FormSource<TaughtClassFormValues> {
   record: TaughtClass;
@@ -43,6 +44,7 @@ export function useTaughtClassForm(
   }
 
   return useDraftForm({
+    draftStore: coachDraftStore,
     source,
     resolver: zodResolver(taughtClassFormSchema),
     async saveValues(transaction, values) {

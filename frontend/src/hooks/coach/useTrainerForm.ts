@@ -3,11 +3,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import { findTrainer, saveTrainer } from '@/db/coach/trainerQueries';
+import { coachDraftStore } from '@/store/draftStore';
 import { trainerFormSchema, type TrainerFormValues } from '@/utils/coach/formSchemas';
 import { applyChanges } from '@/utils/objects';
 
 import { type DraftForm, useDraftForm } from '../useDraftForm';
-import { type FormSource, useFormSource } from './useFormSource';
+import { type FormSource, useFormSource } from '../useFormSource';
 
 export type TrainerFormSource = FormSource<TrainerFormValues>;
 
@@ -30,6 +31,7 @@ export function useTrainerFormSource(id?: string): UseQueryResult<TrainerFormSou
 
 export function useTrainerForm(source: TrainerFormSource): DraftForm<TrainerFormValues> {
   return useDraftForm({
+    draftStore: coachDraftStore,
     source,
     resolver: zodResolver(trainerFormSchema),
     async saveValues(transaction, values) {

@@ -1,6 +1,6 @@
 import { countImportedEntries, deleteImportedEntries } from '@/db/csv/importQueries';
 import { journalEntries } from '@/db/schema/journal';
-import { discardEntryDraft, listEntryDrafts } from '@/store/entryDraftStore';
+import { entryDraftStore } from '@/store/draftStore';
 import { saveLastImport, useLastImportStore } from '@/store/lastImportStore';
 import { showToast } from '@/store/toastStore';
 
@@ -24,8 +24,8 @@ export function useUndoImport(onUndone?: () => void): UndoableImport | null {
   });
   const undoMutation = useDatabaseMutation(deleteImportedEntries, {
     onSuccess(_result, idPrefix) {
-      for (const { entryId } of listEntryDrafts()) {
-        if (entryId.startsWith(idPrefix)) discardEntryDraft(entryId);
+      for (const entryId of Object.keys(entryDraftStore.getDrafts())) {
+        if (entryId.startsWith(idPrefix)) entryDraftStore.discardDraft(entryId);
       }
       saveLastImport(null);
       showToast('Import undone');

@@ -1,11 +1,7 @@
 import { deleteEntry, findEntry, saveEntries } from '@/db/journal/journalQueries';
-import {
-  discardEntryDraft,
-  type EntryDraft,
-  findEntryDraft,
-  saveEntryDraft,
-} from '@/store/entryDraftStore';
+import { type Draft, entryDraftStore } from '@/store/draftStore';
 import { showErrorToast, showToast } from '@/store/toastStore';
+import { logError } from '@/utils/errorLog';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
 
 import { useDatabase, useDatabaseMutation } from '../useDatabase';
@@ -15,11 +11,12 @@ export function useDeleteEntry(onDeleted: () => void): (entryId: string) => void
   const database = useDatabase();
 
   // Writes the held copy back, because sync may already have removed the deleted row.
-  async function restoreEntry(entry: JournalEntry, draft: EntryDraft | undefined): Promise<void> {
+  async function restoreEntry(entry: JournalEntry, draft: Draft | undefined): Promise<void> {
     try {
       await database.runTransaction((transaction) => saveEntries(transaction, [entry]));
-      if (draft) saveEntryDraft(draft);
-    } catch {
+      if (draft) entryDraftStore.saveDraft(entry.id, draft);
+    } catch (error) {
+      logError('restoreEntry', error);
       showErrorToast('Couldn’t restore the session', {
         label: 'Retry',
         onPress: () => restoreEntry(entry, draft),
@@ -35,8 +32,8 @@ export function useDeleteEntry(onDeleted: () => void): (entryId: string) => void
     },
     {
       onSuccess(deletedEntry, entryId) {
-        const draft = findEntryDraft(entryId);
-        discardEntryDraft(entryId);
+        const draft = entryDraftStore.getDrafts()[entryId];
+        entryDraftStore.discardDraft(entryId);
         if (deletedEntry) {
           showToast('Session deleted', {
             label: 'Undo',

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Control, useForm } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
 import { saveEntries, saveEntryChanges } from '@/db/journal/journalQueries';
-import { playHaptic } from '@/services/haptics';
-import { discardEntryDraft } from '@/store/entryDraftStore';
+import { entryDraftStore } from '@/store/draftStore';
 import { showToast } from '@/store/toastStore';
 import {
   convertFormValuesToEntry,
@@ -12,61 +11,35 @@ import {
   type ValidEntryFormValues,
 } from '@/utils/journal/entryForm';
 
-import { useEntryDraft } from './useEntryDraft';
 import type { EntryFormSource } from './useEntryFormSource';
 import { type ImagePicker, useImagePicker } from './useImagePicker';
-import { useDatabaseMutation } from '../useDatabase';
+import { type DraftForm, useDraftForm } from '../useDraftForm';
 
 export type EntryFormControl = Control<EntryFormValues, unknown, ValidEntryFormValues>;
 
-interface EntryForm {
-  control: EntryFormControl;
+interface EntryForm extends DraftForm<EntryFormValues, ValidEntryFormValues> {
   imagePicker: ImagePicker;
-  isDraftRestored: boolean;
-  isSaving: boolean;
-  hasSaveFailed: boolean;
-  discardDraft(): void;
-  submitEntry(): void;
 }
 
-export function useEntryForm(source: EntryFormSource, onSaved: () => void): EntryForm {
-  const { entryId, savedEntry, initialValues, draftValues } = source;
-  const form = useForm<EntryFormValues, unknown, ValidEntryFormValues>({
+export function useEntryForm(source: EntryFormSource): EntryForm {
+  const { id, savedEntry } = source;
+  const draftForm = useDraftForm<EntryFormValues, ValidEntryFormValues>({
+    draftStore: entryDraftStore,
+    source,
     resolver: zodResolver(entryFormSchema),
-    defaultValues: draftValues ?? initialValues,
-  });
-
-  const saveMutation = useDatabaseMutation(
-    (transaction, values: ValidEntryFormValues) => {
-      const entry = convertFormValuesToEntry(entryId, values, savedEntry?.startedAt);
+    saveValues(transaction, values) {
+      const entry = convertFormValuesToEntry(id, values, savedEntry?.startedAt);
       return savedEntry
         ? saveEntryChanges(transaction, { before: savedEntry, after: entry })
         : saveEntries(transaction, [entry]);
     },
-    {
-      onSuccess() {
-        discardEntryDraft(entryId);
-        playHaptic('success');
-        showToast('Session saved');
-        onSaved();
-      },
-    },
-  );
-  const draft = useEntryDraft(form, source, saveMutation.isSuccess);
+    onSaved: () => showToast('Session saved'),
+  });
   const imagePicker = useImagePicker({
     // Android can end the process while the picker is open. Startup adds the photo to this draft.
-    onOpen: draft.saveDraft,
-    onPicked: (imageKey) => form.setValue('imageKey', imageKey),
-    onClose: draft.updateDraft,
+    onOpen: draftForm.saveDraft,
+    onPicked: (imageKey) => draftForm.form.setValue('imageKey', imageKey),
+    onClose: draftForm.updateDraft,
   });
-
-  return {
-    control: form.control,
-    imagePicker,
-    isDraftRestored: draft.isDraftRestored,
-    isSaving: saveMutation.isPending,
-    hasSaveFailed: saveMutation.isError,
-    discardDraft: draft.discardDraft,
-    submitEntry: form.handleSubmit((values) => saveMutation.mutate(values)),
-  };
+  return { ...draftForm, imagePicker };
 }

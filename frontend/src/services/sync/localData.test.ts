@@ -1,5 +1,4 @@
-import { useCoachDraftStore } from '@/store/coachDraftStore';
-import { listEntryDrafts, saveEntryDraft, useEntryDraftStore } from '@/store/entryDraftStore';
+import { coachDraftStore, entryDraftStore } from '@/store/draftStore';
 import { buildEntry } from '@test/builders/journal';
 import {
   createSignedInDevice,
@@ -11,9 +10,9 @@ import {
 
 import { findPreviousAccount } from './localData';
 
-const draft = { entryId: 'draft', isNew: true, values: { imageKey: null } };
+const draft = { notes: 'Half written' };
 
-beforeEach(() => useEntryDraftStore.setState({ drafts: [] }));
+beforeEach(() => entryDraftStore.discardAllDrafts());
 
 it('finds no previous account before the first sign-in', async () => {
   const device = await createSyncDevice({ entries: [buildEntry()] });
@@ -42,7 +41,7 @@ it('counts the records, photos and drafts that were never backed up', async () =
   await device.service.signOut();
   device.imageStore.imageKeys.add('local');
   await device.saveEntry(buildEntry({ imageKey: 'local' }));
-  saveEntryDraft(draft);
+  entryDraftStore.saveDraft('entry', draft);
 
   expect(await findPreviousAccount(device, { email: OTHER_EMAIL })).toEqual({
     email: EMAIL,
@@ -55,18 +54,18 @@ it.each([
   ['remove', []],
 ])('applies the choice to %s to the drafts too', async (localDataChoice, expectedDrafts) => {
   const device = await createSignedInDevice();
-  saveEntryDraft(draft);
+  entryDraftStore.saveDraft('entry', draft);
 
   await device.signIn(OTHER_EMAIL, localDataChoice);
 
-  expect(listEntryDrafts()).toEqual(expectedDrafts);
+  expect(Object.values(entryDraftStore.getDrafts())).toEqual(expectedDrafts);
 });
 
 it('removes the coach drafts with the records', async () => {
   const device = await createSignedInDevice();
-  useCoachDraftStore.setState({ drafts: { plan: { title: 'Back takes' } } });
+  coachDraftStore.saveDraft('plan', { title: 'Back takes' });
 
   await device.signIn(OTHER_EMAIL, 'remove');
 
-  expect(useCoachDraftStore.getState().drafts).toEqual({});
+  expect(coachDraftStore.getDrafts()).toEqual({});
 });

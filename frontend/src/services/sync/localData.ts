@@ -1,8 +1,7 @@
 import { findBackupSummary } from '@/db/sync/backupSummaryQueries';
 import { listPendingImages } from '@/db/sync/imageTransferQueries';
 import { findSyncState, type SyncState } from '@/db/sync/syncStateQueries';
-import { useCoachDraftStore } from '@/store/coachDraftStore';
-import { listEntryDrafts, useEntryDraftStore } from '@/store/entryDraftStore';
+import { coachDraftStore, entryDraftStore } from '@/store/draftStore';
 import { useLastImportStore } from '@/store/lastImportStore';
 
 import { requeueFailedItems } from './requeueFailedItems';
@@ -31,8 +30,10 @@ export async function findPreviousAccount(
   const storedKeys = new Set(await imageStore.listImageKeys());
   const pendingImages = await listPendingImages(database);
   const imageCount = pendingImages.filter(({ imageKey }) => storedKeys.has(imageKey)).length;
-  const coachDrafts = Object.values(useCoachDraftStore.getState().drafts);
-  const draftCount = listEntryDrafts().length + coachDrafts.length;
+  const draftCount = Object.keys({
+    ...entryDraftStore.getDrafts(),
+    ...coachDraftStore.getDrafts(),
+  }).length;
   return { email: state.email, unsyncedChangeCount: recordCount + imageCount + draftCount };
 }
 
@@ -41,8 +42,8 @@ export async function removeDraftsAndImages({
   database,
   imageStore,
 }: SyncDependencies): Promise<void> {
-  useEntryDraftStore.setState({ drafts: [] });
-  useCoachDraftStore.setState({ drafts: {} });
+  entryDraftStore.discardAllDrafts();
+  coachDraftStore.discardAllDrafts();
   useLastImportStore.setState({ lastImport: null });
   await deleteUnreferencedImages(database, imageStore).catch((error: unknown) =>
     console.warn('deleteUnreferencedImages failed and runs again at the next startup', error),

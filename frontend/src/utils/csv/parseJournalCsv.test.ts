@@ -31,6 +31,9 @@ it('reads a tidy log into journal entries', () => {
       notes: 'Frames, then "hips out"',
       imageKey: null,
       techniques: [],
+      rounds: [],
+      eventName: null,
+      medal: null,
     },
   ]);
 });

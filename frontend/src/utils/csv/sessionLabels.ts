@@ -35,6 +35,7 @@ const CATEGORY_PATTERNS: [Category, RegExp][] = [
 const SESSION_TYPE_PATTERNS: [SessionType, RegExp][] = [
   ['open_mat', /\bopen ?mats?\b/],
   ['private', /\b(privates?|(1|one) (on|to|2) (1|one))\b/],
+  ['competition', /^competition$/],
   ['class', /\b(class|lesson)\b/],
   ['roll', /\b(rolls?|rolling|spar|sparring|randori)\b/],
   ['other', /\b(seminar|competition|tournament|camp)\b/],

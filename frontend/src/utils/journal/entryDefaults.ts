@@ -4,6 +4,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { subMinutes } from 'date-fns/subMinutes';
 import * as z from 'zod/mini';
 
+import { MAX_ROUNDS_PER_ENTRY } from '@/constants/limits';
+
 import { type ClockTime, getLocalDay, getLocalTime, getTimestampTime } from '../dates';
 import { entryFormSchema, type EntryFormValues } from './entryForm';
 import type { JournalEntry } from './journalEntry';
@@ -12,7 +14,17 @@ const DEFAULT_DURATION_MINUTES = 60;
 
 const { day, time, sessionType, category } = entryFormSchema.shape;
 const entryPrefillSchema = z.partial(
-  z.object({ day, time, sessionType, category, durationMin: z.string(), notes: z.string() }),
+  z.object({
+    day,
+    time,
+    sessionType,
+    category,
+    durationMin: z.string(),
+    notes: z.string(),
+    /** The id of the new entry, with which the caller can later find it. */
+    entryId: z.string().check(z.regex(/^[\w.:-]{1,200}$/)),
+    roundCount: z.pipe(z.coerce.number(), z.int().check(z.gte(0), z.lte(MAX_ROUNDS_PER_ENTRY))),
+  }),
 );
 
 /** The route parameters of `/entry/new`, with which another feature starts an entry. */

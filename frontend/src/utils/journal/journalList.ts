@@ -1,6 +1,5 @@
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
-import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { type DayRange, getLocalDay, getTimestampDay } from '../dates';
 import type { JournalEntry } from './journalEntry';
@@ -11,17 +10,16 @@ export interface MonthTotal extends SessionTotal {
   month: string;
 }
 
-export interface JournalPage {
-  entries: JournalEntry[];
-  /** Totals of whole months, including their entries on other pages. */
-  monthTotals: MonthTotal[];
+export interface JournalRow extends JournalEntry {
+  /** Includes the month's entries on other pages. */
+  monthTotal: MonthTotal | undefined;
 }
 
 export type JournalListItem =
   | { type: 'month'; key: string; total: MonthTotal }
   | { type: 'entry'; key: string; entry: JournalEntry };
 
-function getEntryMonth(entry: JournalEntry): string {
+export function getEntryMonth(entry: JournalEntry): string {
   return entry.startedAt.slice(0, 7);
 }
 
@@ -36,15 +34,16 @@ export function getMonthSpan(entries: JournalEntry[]): DayRange | null {
   };
 }
 
-/** Flattens `pages` into list rows, with a header before each month. */
-export function buildJournalListItems(pages: JournalPage[]): JournalListItem[] {
-  const totals = pages.flatMap(({ monthTotals }) => monthTotals);
-  const entries = pages.flatMap((page) => page.entries);
+/** Inserts a header before the first of `rows` in each month. */
+export function buildJournalListItems(rows: JournalRow[]): JournalListItem[] {
   const items: JournalListItem[] = [];
-  for (const [month, monthEntries] of Object.entries(groupBy(entries, getEntryMonth))) {
-    const total = totals.find((candidate) => candidate.month === month);
-    if (total) items.push({ type: 'month', key: month, total });
-    for (const entry of monthEntries) items.push({ type: 'entry', key: entry.id, entry });
+  let previousMonth: string | undefined;
+  for (const { monthTotal, ...entry } of rows) {
+    if (monthTotal && monthTotal.month !== previousMonth) {
+      items.push({ type: 'month', key: monthTotal.month, total: monthTotal });
+      previousMonth = monthTotal.month;
+    }
+    items.push({ type: 'entry', key: entry.id, entry });
   }
   return items;
 }

@@ -1,22 +1,36 @@
 import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
+import * as z from 'zod/mini';
 
-import type { TimerSettings } from '@/constants/timer';
+import { TIMER_LIMITS, type TimerSettings } from '@/constants/timer';
 
 import { getTimerPosition } from './timerPosition';
 
-/** Only the user's actions change a run. Its position follows from these timestamps. */
-export interface TimerRun {
-  name: string;
-  settings: TimerSettings;
-  startedAtMs: number;
-  /** The start of the current pause. */
-  pausedAtMs: number | null;
-  /** The total length of the pauses that have ended. */
-  pausedMs: number;
-  skippedWorkMs: number;
-  skippedRestMs: number;
+function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodMiniType<number> {
+  return z.int().check(z.gte(min), z.lte(max));
 }
+
+export const timerSettingsSchema = z.object({
+  rounds: createRangeSchema(TIMER_LIMITS.rounds),
+  workSec: createRangeSchema(TIMER_LIMITS.workSec),
+  restSec: createRangeSchema(TIMER_LIMITS.restSec),
+  warnSec: createRangeSchema(TIMER_LIMITS.warnSec),
+});
+
+export const timerRunSchema = z.object({
+  name: z.string(),
+  settings: timerSettingsSchema,
+  startedAtMs: z.number(),
+  /** The start of the current pause. */
+  pausedAtMs: z.nullable(z.number()),
+  /** The total length of the pauses that have ended. */
+  pausedMs: z.number(),
+  skippedWorkMs: z.number(),
+  skippedRestMs: z.number(),
+});
+
+/** Only the user's actions change a run. Its position follows from these timestamps. */
+export type TimerRun = z.output<typeof timerRunSchema>;
 
 export type RunStatus = 'idle' | 'running' | 'paused' | 'finished';
 

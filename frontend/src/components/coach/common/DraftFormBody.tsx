@@ -19,7 +19,7 @@ export function DraftFormBody<Values extends FieldValues, Output>({
   submitLabel,
   children,
 }: DraftFormBodyProps<Values, Output>): ReactElement {
-  const { form, isDraftRestored, isSaving, saveError, discardDraft, submitForm } = draftForm;
+  const { form, restoredDraft, isSaving, saveError, discardDraft, submitForm } = draftForm;
   const isOverlap = saveError instanceof OverlapError;
   const footer = (
     <>
@@ -38,7 +38,7 @@ export function DraftFormBody<Values extends FieldValues, Output>({
 
   return (
     <FormBody footer={footer}>
-      {isDraftRestored && (
+      {restoredDraft && (
         <Banner
           icon="create-outline"
           color="highlight"

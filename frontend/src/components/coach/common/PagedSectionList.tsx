@@ -1,6 +1,6 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
+import type { PagedRows } from '@/hooks/usePagedRows';
 import { buildSectionListItems } from '@/utils/coach/listSections';
 
 import { List } from '../../ui/List';
@@ -8,7 +8,7 @@ import { QueryView } from '../../ui/QueryView';
 import { SectionHeader } from '../../ui/SectionHeader';
 
 interface PagedSectionListProps<Row> {
-  query: UseInfiniteQueryResult<Row[]>;
+  query: PagedRows<Row>;
   getSectionTitle(row: Row): string;
   renderRow(row: Row): ReactElement;
   scrollResetKey: string;
@@ -35,7 +35,7 @@ export function PagedSectionList<Row extends { id: string }>(
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       scrollResetKey={props.scrollResetKey}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      {...query.listProps}
       ListHeaderComponent={props.header}
       ListFooterComponent={
         <QueryView query={query} errorTitle={props.errorTitle}>

@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import type { RecordKind } from '@/hooks/coach/useDeleteRecord';
-import type { FormSource } from '@/hooks/coach/useFormSource';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
+import type { FormSource } from '@/hooks/useFormSource';
 
 import { DeleteSheet, RECORD_NOUNS } from './DeleteSheet';
 import { EmptyState } from '../../ui/EmptyState';

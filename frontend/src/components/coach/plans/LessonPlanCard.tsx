@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useCoachDraftStore } from '@/store/coachDraftStore';
+import { coachDraftStore } from '@/store/draftStore';
 import { formatPlanDates, type LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
 import type { Day } from '@/utils/dates';
 
@@ -23,7 +23,7 @@ export const LessonPlanCard = memo(function LessonPlanCard({
   onOpenMenu,
 }: LessonPlanCardProps): ReactElement {
   const { id, title, focus, isWeekly } = plan;
-  const hasDraft = useCoachDraftStore(({ drafts }) => id in drafts);
+  const hasDraft = coachDraftStore.useDrafts((drafts) => id in drafts);
   const datesText = formatPlanDates(plan, today);
   const labelParts = [
     title,

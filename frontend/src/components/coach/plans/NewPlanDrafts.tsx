@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { NEW_PLAN_DRAFT_PREFIX, useCoachDraftStore } from '@/store/coachDraftStore';
+import { coachDraftStore, NEW_PLAN_DRAFT_PREFIX } from '@/store/draftStore';
 
 import { Banner } from '../../ui/Banner';
 import { openNewLessonPlan } from '../common/navigation';
 
 /** A banner for each lesson plan that was started and never saved. */
 export function NewPlanDrafts(): ReactElement[] {
-  const drafts = useCoachDraftStore((state) => state.drafts);
+  const drafts = coachDraftStore.useDrafts((allDrafts) => allDrafts);
   return Object.entries(drafts)
     .filter(([draftKey]) => draftKey.startsWith(NEW_PLAN_DRAFT_PREFIX))
     .map(([draftKey, { title }]) => (

@@ -3,7 +3,7 @@ import { useId } from 'react';
 
 import type { Reader } from '@/db/database';
 
-import { useDatabaseQuery } from '../useDatabase';
+import { useDatabaseQuery } from './useDatabase';
 
 export interface FormSource<Values> {
   /** Assigned before the first save, so that a repeated save writes the same row. */
@@ -18,7 +18,7 @@ export function useFormSource<Source>(
   loadSource: (reader: Reader) => Promise<Source | null>,
 ): UseQueryResult<Source | null> {
   return useDatabaseQuery({
-    queryKey: ['coachFormSource', useId()],
+    queryKey: ['formSource', useId()],
     tables: [],
     queryFn: loadSource,
   });
