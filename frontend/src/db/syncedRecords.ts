@@ -16,6 +16,12 @@ export interface SyncedEntity<EntityRecord extends { id: string } = { id: string
   enumValues?: Record<string, readonly unknown[]>;
   /** Computes the columns that exist only on this device, such as normalised search text. */
   deriveColumns?(record: EntityRecord): Record<string, unknown>;
+  /** Runs after each write to the rows `ids`. `liveRecords` holds those that are not deleted. */
+  replaceDerivedRows?(
+    transaction: Transaction,
+    ids: string[],
+    liveRecords: EntityRecord[],
+  ): Promise<void>;
 }
 
 export interface SyncMetadata {
@@ -44,7 +50,7 @@ export async function upsertRows<EntityRecord extends { id: string }>(
   const assignments = names.map((name) => `${name} = excluded.${name}`);
   // A record from an earlier release lacks the fields that were added since.
   const defaults = Object.fromEntries(
-    columns.map(([property, column]) => [property, column.default]),
+    columns.map(([property, column]) => [property, column.default ?? null]),
   );
   const completeRows = rows.map((row) => ({ ...defaults, ...row }));
 
@@ -59,6 +65,33 @@ export async function upsertRows<EntityRecord extends { id: string }>(
     with record as materialized (select value from json_each(${json}))
     select ${sql.raw(values.join())} from record where true
     on conflict (id) do update set ${sql.raw(assignments.join())}`);
+  await entity.replaceDerivedRows?.(
+    transaction,
+    rows.map(({ id }) => id),
+    completeRows.filter(({ deleted }) => !deleted),
+  );
+}
+
+async function deleteDerivedRows(
+  transaction: Transaction,
+  entity: SyncedEntity,
+  rows: { id: string }[],
+): Promise<void> {
+  const ids = rows.map(({ id }) => id);
+  if (ids.length > 0) await entity.replaceDerivedRows?.(transaction, ids, []);
+}
+
+/** Removes the rows that match `condition`, or all rows, and leaves no deletion to upload. */
+export async function purgeRows(
+  transaction: Transaction,
+  entity: SyncedEntity,
+  condition?: SQL,
+): Promise<void> {
+  const rows = await transaction
+    .delete(entity.table)
+    .where(condition)
+    .returning({ id: sql<string>`id` });
+  await deleteDerivedRows(transaction, entity, rows);
 }
 
 /** Creates or replaces `records` as a local change that the next sync uploads. */
@@ -78,12 +111,14 @@ export async function saveRecords<EntityRecord extends { id: string }>(
 /** Soft-deletes the rows that match `condition`. Sync removes them once the server knows. */
 export async function deleteRecords(
   transaction: Transaction,
-  { table }: { table: SyncedTable },
+  entity: SyncedEntity,
   condition: SQL,
 ): Promise<void> {
   const updatedAt = await generateUpdatedAt(transaction);
-  await transaction
-    .update(table)
+  const rows = await transaction
+    .update(entity.table)
     .set({ updatedAt, deleted: true, dirty: true })
-    .where(and(condition, isLive(table)));
+    .where(and(condition, isLive(entity.table)))
+    .returning({ id: sql<string>`id` });
+  await deleteDerivedRows(transaction, entity, rows);
 }

@@ -8,10 +8,10 @@ import { getRecordKey } from '@/utils/account/recordKey';
 import type { Transaction } from '../database';
 import { ENTITIES, ENTITY_NAMES } from '../entities';
 import { getDataColumns } from '../recordColumns';
-import { getRowVersions, isAnyOf, purgeRows, setDirtyFlag } from './rowVersions';
+import { getRowVersions, isAnyOf, matchesIds, setDirtyFlag } from './rowVersions';
 import { deferredRecords } from '../schema/sync';
 import { advanceSyncClock } from '../syncClock';
-import { type SyncedEntity, upsertRows } from '../syncedRecords';
+import { purgeRows, type SyncedEntity, upsertRows } from '../syncedRecords';
 
 const DATA_COLUMNS_BY_ENTITY = new Map<EntityName, [string, SQLiteColumn][]>(
   ENTITY_NAMES.map((name) => [name, Object.entries(getDataColumns(ENTITIES[name].table))]),
@@ -57,7 +57,8 @@ async function mergeRecords(
       .filter(({ deleted }) => !deleted)
       .map(({ id, updatedAt, data }) => ({ ...data, id, updatedAt, deleted: false, dirty }));
 
-    await purgeRows(transaction, entity.table, deletions);
+    if (deletions.length > 0)
+      await purgeRows(transaction, entity, matchesIds(entity.table, deletions));
     await upsertRows(transaction, entity, rows);
     // The newer row is dirty already, unless the server has lost a version that it acknowledged.
     await setDirtyFlag(transaction, entity.table, records.filter(isOutdated), true);

@@ -7,8 +7,9 @@ import type { Reader, Transaction } from '../database';
 import { ENTITIES, ENTITY_NAMES } from '../entities';
 import { getDataColumns } from '../recordColumns';
 import { requeueImages } from './imageTransferQueries';
-import { getRowVersions, purgeRows, setDirtyFlag } from './rowVersions';
+import { getRowVersions, matchesIds, setDirtyFlag } from './rowVersions';
 import { syncRejections } from '../schema/sync';
+import { purgeRows } from '../syncedRecords';
 
 export const MAX_BATCH_RECORD_COUNT = 500;
 const MAX_BATCH_BYTES = 1_000_000;
@@ -112,7 +113,7 @@ export async function acknowledgeRecords(
     const versions = await getRowVersions(transaction, table, records);
     const unchangedRecords = records.filter(({ id, updatedAt }) => versions.get(id) === updatedAt);
     const deletions = unchangedRecords.filter(({ deleted }) => deleted);
-    await purgeRows(transaction, table, deletions);
+    await purgeRows(transaction, ENTITIES[entity], matchesIds(table, deletions));
     await setDirtyFlag(transaction, table, unchangedRecords, false);
   }
 

@@ -11,7 +11,7 @@ export function isAnyOf(column: SQLiteColumn, values: string[]): SQL {
   return sql`(${column} in (select value from json_each(${JSON.stringify(values)})))`;
 }
 
-function matchesIds(table: SyncedTable, rows: RowIds): SQL {
+export function matchesIds(table: SyncedTable, rows: RowIds): SQL {
   const ids = rows.map(({ id }) => id);
   return isAnyOf(table.id, ids);
 }
@@ -37,14 +37,4 @@ export async function setDirtyFlag(
 ): Promise<void> {
   if (rows.length === 0) return;
   await transaction.update(table).set({ dirty }).where(matchesIds(table, rows));
-}
-
-/** Removes `rows` and leaves no deletion to upload. */
-export async function purgeRows(
-  transaction: Transaction,
-  table: SyncedTable,
-  rows: RowIds,
-): Promise<void> {
-  if (rows.length === 0) return;
-  await transaction.delete(table).where(matchesIds(table, rows));
 }

@@ -3,11 +3,12 @@ import { eq, getTableName } from 'drizzle-orm';
 import type { SyncRecord, SyncResponse } from '@/types/api';
 
 import type { Reader, Transaction } from '../database';
-import { SYNCED_TABLES } from '../entities';
+import { ENTITIES, SYNCED_TABLES } from '../entities';
 import { applyIncomingRecords } from './incomingRecords';
 import { acknowledgeRecords, clearRejections } from './outgoingRecords';
 import { deferredRecords, imageTransfers, syncState } from '../schema/sync';
 import { syncClock } from '../schema/syncClock';
+import { purgeRows } from '../syncedRecords';
 
 export const INITIAL_CURSOR = 0;
 
@@ -75,5 +76,6 @@ export async function linkAccount(
 
 /** Removes every record from this device only: no deletion is left to upload. */
 export async function purgeAllRecords(transaction: Transaction): Promise<void> {
-  for (const table of [...SYNCED_TABLES, deferredRecords]) await transaction.delete(table);
+  for (const entity of Object.values(ENTITIES)) await purgeRows(transaction, entity);
+  await transaction.delete(deferredRecords);
 }
