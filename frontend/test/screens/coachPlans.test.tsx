@@ -121,7 +121,7 @@ it('detaches a plan from its classes when its date is cleared', async () => {
   await pressButton('Clear date');
   await pressButton('Save lesson plan');
 
-  expect(await listOverrides(database)).toEqual([]);
+  expect(await listOverrides(database)).toMatchObject([{ lessonPlanId: null }]);
 });
 
 it('duplicates a plan without its date', async () => {

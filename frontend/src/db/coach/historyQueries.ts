@@ -41,14 +41,14 @@ export interface HistoryFilter {
   focusSpellings?: string[];
 }
 
+function hasNoLiveTrainer(reader: Reader): SQL | undefined {
+  const liveIds = reader.select({ id: trainers.id }).from(trainers).where(isLive(trainers));
+  return or(isNull(taughtClasses.trainerId), notInArray(taughtClasses.trainerId, liveIds));
+}
+
 function matchesTrainer(reader: Reader, { id, name }: HistoryTrainer): SQL | undefined {
   if (id !== null) return eq(taughtClasses.trainerId, id);
-  const liveIds = reader.select({ id: trainers.id }).from(trainers).where(isLive(trainers));
-  return and(
-    eq(taughtClasses.trainerName, name),
-    // A class that another device recorded before it received the deletion keeps its link.
-    or(isNull(taughtClasses.trainerId), notInArray(taughtClasses.trainerId, liveIds)),
-  );
+  return and(eq(taughtClasses.trainerName, name), hasNoLiveTrainer(reader));
 }
 
 async function buildFilterCondition(
@@ -69,11 +69,7 @@ export async function listHistoryTrainers(reader: Reader): Promise<HistoryTraine
     .select({ id: sql<null>`null`, name: sql<string>`${taughtClasses.trainerName}` })
     .from(taughtClasses)
     .where(
-      and(
-        isLive(taughtClasses),
-        isNull(taughtClasses.trainerId),
-        isNotNull(taughtClasses.trainerName),
-      ),
+      and(isLive(taughtClasses), hasNoLiveTrainer(reader), isNotNull(taughtClasses.trainerName)),
     )
     .groupBy(taughtClasses.trainerName)
     .orderBy(taughtClasses.trainerName);

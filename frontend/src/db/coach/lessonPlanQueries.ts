@@ -23,7 +23,6 @@ import { ENTITIES } from '../entities';
 import { getRecordColumns } from '../recordColumns';
 import { classOverrides, classSlots, lessonPlans, taughtClasses } from '../schema/coach';
 import { deleteRecords, saveRecords } from '../syncedRecords';
-import { clearLinks } from './clearLinks';
 import { listLessonPlans, listOverrides } from './liveRecords';
 import { assignLessonPlan } from './scheduleQueries';
 import { buildSearchCondition } from './searchCondition';
@@ -148,7 +147,6 @@ export async function saveLessonPlan(
   await assignLessonPlan(transaction, addedIds, plan.id);
 }
 
-export async function deleteLessonPlan(transaction: Transaction, id: string): Promise<void> {
-  await deleteRecords(transaction, ENTITIES.lesson_plan, eq(lessonPlans.id, id));
-  await clearLinks(transaction, 'lessonPlanId', id);
+export function deleteLessonPlan(transaction: Transaction, id: string): Promise<void> {
+  return deleteRecords(transaction, ENTITIES.lesson_plan, eq(lessonPlans.id, id));
 }

@@ -56,13 +56,13 @@ it('keeps the lesson of a class that is cancelled and restored', async () => {
   });
 });
 
-it('deletes an override that no longer changes anything', async () => {
+it('keeps an override that no longer changes anything, as another device may have edited it', async () => {
   const database = await createDatabase({ class_slot: [buildSlot()] });
   await substituteMarcus(database);
 
   await changeFundamentals(database, { trainerId: ANA.id });
 
-  expect(await listOverrides(database)).toEqual([]);
+  expect(await listOverrides(database)).toEqual([buildOverride('fundamentals', MONDAY)]);
 });
 
 it('writes no override for a deleted slot', async () => {
@@ -130,7 +130,7 @@ describe('swapTrainers', () => {
     await database.runTransaction((transaction) => swapTrainers(transaction, [first, second]));
   }
 
-  it('deletes both overrides when a swap is reversed', async () => {
+  it('removes both substitutes when a swap is reversed', async () => {
     const database = await createDatabase({
       class_override: [
         buildOverride('fundamentals', MONDAY, { trainerId: MARCUS.id }),
@@ -140,7 +140,7 @@ describe('swapTrainers', () => {
 
     await swapMondayTrainers(database);
 
-    expect(await listOverrides(database)).toEqual([]);
+    expect(await listOverrides(database)).toMatchObject([{ trainerId: null }, { trainerId: null }]);
   });
 
   it('is rejected and rolled back when a trainer would overlap a third class', async () => {

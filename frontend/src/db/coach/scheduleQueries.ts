@@ -14,7 +14,7 @@ import { type Day, DAYS_PER_WEEK, listWeekDays, addDaysToDay } from '@/utils/dat
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
 import { classOverrides, classSlots, lessonPlans, taughtClasses } from '../schema/coach';
-import { deleteRecords, saveRecords } from '../syncedRecords';
+import { saveRecords } from '../syncedRecords';
 import {
   listLessonPlans,
   listOverrides,
@@ -34,11 +34,14 @@ export async function listScheduledClasses(
 ): Promise<ScheduledClass[]> {
   const slots = await listSlots(reader);
   const overrides = await listOverrides(reader, inArray(classOverrides.date, dates));
-  const planIds = [...slots, ...overrides].flatMap(({ lessonPlanId }) => lessonPlanId ?? []);
+  const taughtRecords = await listTaughtClasses(reader, inArray(taughtClasses.date, dates));
+  const planIds = [...slots, ...overrides, ...taughtRecords].flatMap(
+    ({ lessonPlanId }) => lessonPlanId ?? [],
+  );
   const records = {
     slots,
     overrides,
-    taughtClasses: await listTaughtClasses(reader, inArray(taughtClasses.date, dates)),
+    taughtClasses: taughtRecords,
     trainers: await listTrainers(reader),
     lessonPlans: await listLessonPlans(reader, inArray(lessonPlans.id, planIds)),
   };
@@ -66,8 +69,7 @@ async function updateOverride(
   // Sync can delete the slot while its class is on screen.
   if (!slot) return;
 
-  const hasClassId = eq(classOverrides.id, classId);
-  const [savedOverride] = await listOverrides(transaction, hasClassId);
+  const [savedOverride] = await listOverrides(transaction, eq(classOverrides.id, classId));
   const override: ClassOverride = {
     id: classId,
     slotId,
@@ -79,13 +81,9 @@ async function updateOverride(
     ...savedOverride,
     ...changes,
   };
-  if (override.trainerId === slot.trainerId) override.trainerId = null;
-
-  if (override.trainerId || override.lessonPlanId || override.cancelled) {
-    await saveRecords(transaction, ENTITIES.class_override, [override]);
-  } else {
-    await deleteRecords(transaction, ENTITIES.class_override, hasClassId);
-  }
+  if (changes.trainerId === slot.trainerId) override.trainerId = null;
+  // An empty override is kept, because its deletion would erase a field that another device set.
+  await saveRecords(transaction, ENTITIES.class_override, [override]);
 }
 
 async function assertNoOverlap(reader: Reader, classId: string): Promise<void> {

@@ -9,12 +9,12 @@ import { type Day, addDaysToDay, type WeekdayIndex } from '@/utils/dates';
 
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
-import { classOverrides, classSlots, taughtClasses, trainers } from '../schema/coach';
+import { classOverrides, classSlots, taughtClasses } from '../schema/coach';
 import { deleteRecords, saveRecords } from '../syncedRecords';
-import { clearHistoryLinks } from './clearLinks';
 import { findLessonPlan } from './lessonPlanQueries';
-import { listOverrides, listSlots, listTaughtClasses, listTrainers } from './liveRecords';
+import { listOverrides, listSlots, listTaughtClasses } from './liveRecords';
 import { changeClass, listScheduledClasses } from './scheduleQueries';
+import { findTrainer } from './trainerQueries';
 
 interface Calendar {
   today: Day;
@@ -26,11 +26,18 @@ export async function findSlot(reader: Reader, id: string): Promise<ClassSlot | 
   return slot ?? null;
 }
 
+/** Returns `slot` with null for each link whose record has been deleted. */
+export async function resolveSlotLinks(reader: Reader, slot: ClassSlot): Promise<ClassSlot> {
+  const trainer = slot.trainerId ? await findTrainer(reader, slot.trainerId) : null;
+  const plan = slot.lessonPlanId ? await findLessonPlan(reader, slot.lessonPlanId) : null;
+  return { ...slot, trainerId: trainer?.id ?? null, lessonPlanId: plan?.id ?? null };
+}
+
 async function assertNoWeeklyOverlap(reader: Reader, slot: ClassSlot): Promise<void> {
   const otherSlot = findOverlappingSlot(slot, await listSlots(reader));
   if (!otherSlot?.trainerId) return;
   // Slots that share a dangling link have no trainer, so they do not conflict.
-  const [trainer] = await listTrainers(reader, eq(trainers.id, otherSlot.trainerId));
+  const trainer = await findTrainer(reader, otherSlot.trainerId);
   if (!trainer) return;
   throw new OverlapError({ ...otherSlot, classTitle: otherSlot.title, trainerName: trainer.name });
 }
@@ -105,8 +112,6 @@ export async function saveSlots(
   }
 }
 
-export async function deleteSlot(transaction: Transaction, id: string): Promise<void> {
-  await deleteRecords(transaction, ENTITIES.class_slot, eq(classSlots.id, id));
-  await deleteRecords(transaction, ENTITIES.class_override, eq(classOverrides.slotId, id));
-  await clearHistoryLinks(transaction, 'slotId', id);
+export function deleteSlot(transaction: Transaction, id: string): Promise<void> {
+  return deleteRecords(transaction, ENTITIES.class_slot, eq(classSlots.id, id));
 }

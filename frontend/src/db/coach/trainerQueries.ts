@@ -8,7 +8,6 @@ import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
 import { taughtClasses, trainers } from '../schema/coach';
 import { deleteRecords, saveRecords } from '../syncedRecords';
-import { clearLinks } from './clearLinks';
 import { listSlots, listTrainers } from './liveRecords';
 
 export async function findTrainer(reader: Reader, id: string): Promise<Trainer | null> {
@@ -34,7 +33,6 @@ export function saveTrainer(transaction: Transaction, trainer: Trainer): Promise
   return saveRecords(transaction, ENTITIES.trainer, [trainer]);
 }
 
-export async function deleteTrainer(transaction: Transaction, id: string): Promise<void> {
-  await deleteRecords(transaction, ENTITIES.trainer, eq(trainers.id, id));
-  await clearLinks(transaction, 'trainerId', id);
+export function deleteTrainer(transaction: Transaction, id: string): Promise<void> {
+  return deleteRecords(transaction, ENTITIES.trainer, eq(trainers.id, id));
 }

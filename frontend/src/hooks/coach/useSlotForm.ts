@@ -5,7 +5,7 @@ import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { WEEKDAYS } from '@/constants/coach';
-import { findSlot, saveSlots } from '@/db/coach/slotQueries';
+import { findSlot, resolveSlotLinks, saveSlots } from '@/db/coach/slotQueries';
 import { coachDraftStore } from '@/store/draftStore';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import {
@@ -46,8 +46,9 @@ export function useSlotFormSource(target: SlotFormTarget): UseQueryResult<SlotFo
       const initialValues = buildNewSlotValues(target.weekday);
       return { id: randomUUID(), isNew: true, draftKey: 'newSlot', initialValues };
     }
-    const slot = await findSlot(reader, target.id);
-    if (!slot) return null;
+    const storedSlot = await findSlot(reader, target.id);
+    if (!storedSlot) return null;
+    const slot = await resolveSlotLinks(reader, storedSlot);
     const initialValues = {
       ...slot,
       weekdays: [slot.weekday],

@@ -50,12 +50,15 @@ function findById<Item extends { id: string }>(
 }
 
 function resolveTaughtClass(records: ScheduleRecords, taughtClass: TaughtClass): ScheduledClass {
+  const trainer = findById(records.trainers, taughtClass.trainerId);
   return {
     ...taughtClass,
+    trainerId: trainer?.id ?? null,
+    lessonPlanId: findById(records.lessonPlans, taughtClass.lessonPlanId)?.id ?? null,
     slotId: findById(records.slots, taughtClass.slotId)?.id ?? null,
     status: 'taught',
     weekday: getWeekday(taughtClass.date),
-    trainerBelt: findById(records.trainers, taughtClass.trainerId)?.belt ?? null,
+    trainerBelt: trainer?.belt ?? null,
     hasSubstitute: false,
     defaultLessonPlanId: null,
   };
