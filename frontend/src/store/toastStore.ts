@@ -11,10 +11,26 @@ export interface ToastContent {
   action?: ToastAction;
 }
 
-/** Holds a toast until `ToastPresenter` has shown it. */
+/** Holds a toast until it expires or is hidden, so that it outlives the sheet that showed it. */
 export const usePendingToastStore = create<{ pendingToast: ToastContent | null }>(() => ({
   pendingToast: null,
 }));
+
+interface ToastLayout {
+  /** The mounted `ToastOverlay`s, oldest first. */
+  overlayIds: string[];
+  /** For each visible bottom control, the distance from its top to the bottom of the screen. */
+  clearanceById: Record<string, number>;
+}
+
+export const useToastLayoutStore = create<ToastLayout>(() => ({
+  overlayIds: [],
+  clearanceById: {},
+}));
+
+export function hideToast(): void {
+  usePendingToastStore.setState({ pendingToast: null });
+}
 
 export function showToast(message: string, action?: ToastAction): void {
   usePendingToastStore.setState({ pendingToast: { message, isError: false, action } });

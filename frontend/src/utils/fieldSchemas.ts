@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { EARLIEST_DAY } from '@/constants/limits';
 
 import { formatNumber } from './numberFormat';
-import { sanitizeText } from './text';
+import { normalizeDigits, sanitizeText } from './text';
 
 export const daySchema = z.iso
   .date('Choose a date')
@@ -35,5 +35,8 @@ export function createIntegerTextSchema(
 ): z.ZodMiniType<number, string> {
   const isInRange = (text: string): boolean =>
     /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
-  return z.pipe(z.string().check(z.trim(), z.refine(isInRange, message)), z.transform(Number));
+  return z.pipe(
+    z.string().check(z.overwrite(normalizeDigits), z.trim(), z.refine(isInRange, message)),
+    z.transform(Number),
+  );
 }

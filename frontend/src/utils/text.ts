@@ -1,3 +1,7 @@
+import { once } from 'es-toolkit/function/once';
+
+// Arabic-Indic, Persian and full-width. Each range starts at a multiple of 16.
+const NON_LATIN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const SURROGATE_PAIR_OR_LONE_SURROGATE = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
@@ -30,6 +34,18 @@ export function normalizeText(text: string): string {
     .toLowerCase()
     .replace(COMBINING_MARKS, '')
     .replace(/[^ -~]/g, (character) => ASCII_EQUIVALENTS[character] ?? character);
+}
+
+/** Replaces the Arabic-Indic, Persian and full-width digits in `text` with 0–9. */
+export function normalizeDigits(text: string): string {
+  return text.replace(NON_LATIN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+const getNameCollator = once(() => new Intl.Collator(undefined, { numeric: true }));
+
+/** Orders names alphabetically and the numbers in them by value: "Week 2" before "Week 10". */
+export function compareNames(first: string, second: string): number {
+  return getNameCollator().compare(first, second);
 }
 
 export function splitSearchWords(query: string): string[] {

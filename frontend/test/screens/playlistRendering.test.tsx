@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
-import * as rowModule from '@/components/playlists/ReorderableRow';
+import * as rowModule from '@/components/ui/ReorderableRow';
 import { SORT_INDEX_GAP } from '@/utils/playlists/sortOrder';
 import { buildPlaylist, buildPlaylistItem } from '@test/builders/playlists';
 import { flushAsyncWork, pressButton } from '@test/interactions';

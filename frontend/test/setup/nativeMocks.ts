@@ -32,3 +32,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+
+// React Native's TextInput mock lacks this method of the native component.
+jest.requireActual('react-native').TextInput.prototype.setSelection = jest.fn();

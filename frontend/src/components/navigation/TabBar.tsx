@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { type ReactElement, use, useEffect } from 'react';
+import { type ReactElement, use, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { playHaptic } from '@/services/haptics';
 
 import { CompactTimerBar } from '../timer/CompactTimerBar';
@@ -11,8 +12,6 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 const MIN_BOTTOM_MARGIN = 12;
-// Lets the first screen finish loading.
-const JOURNAL_PRELOAD_DELAY_MS = 1000;
 const FADE_COLORS = [`${COLORS.background}00`, COLORS.background, COLORS.background] as const;
 
 const TABS: { routeName: string; label: string; icon: IconName }[] = [
@@ -27,14 +26,8 @@ const TABS: { routeName: string; label: string; icon: IconName }[] = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const activeRouteName = state.routes[state.index]?.name;
-
-  // The journal is the most used tab, so it renders in the background before its first tap.
-  useEffect(() => {
-    const timeoutId = setTimeout(() => {
-      if (navigation.isFocused()) navigation.preload('journal');
-    }, JOURNAL_PRELOAD_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [navigation]);
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
 
   function selectTab(routeName: string): void {
     playHaptic('press');
@@ -48,7 +41,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       role="navigation"
       className="absolute inset-x-0 bottom-0 gap-2 px-4"
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => {
+        setHeight(nativeEvent.layout.height);
+        reportHeight?.(nativeEvent.layout.height);
+      }}
     >
       <LinearGradient colors={FADE_COLORS} style={StyleSheet.absoluteFill} />
       <CompactTimerBar />

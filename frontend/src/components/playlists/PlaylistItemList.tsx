@@ -9,8 +9,8 @@ import { formatPlaylistSubtitle } from '@/utils/playlists/playlistFormat';
 
 import { ItemNoteSheet } from './ItemNoteSheet';
 import { PlaylistItemRow } from './PlaylistItemRow';
-import { ReorderableList, type RowControls } from './ReorderableList';
-import type { RowAction } from './SwipeActions';
+import { ReorderableList, type RowControls } from '../ui/ReorderableList';
+import type { RowAction } from '../ui/SwipeActions';
 import { listMoveActions } from './moveActions';
 import { ActionSheet } from '../ui/ActionSheet';
 import { SectionHeader } from '../ui/SectionHeader';

@@ -6,8 +6,8 @@ import { useIsVideoUnavailable } from '@/store/unavailableVideoStore';
 import { formatSeconds } from '@/utils/numberFormat';
 import type { PlaylistItem } from '@/utils/playlists/playlist';
 
-import { ReorderableRow } from './ReorderableRow';
-import { areRowPropsEqual, type RowProps } from './rowProps';
+import { ReorderableRow } from '../ui/ReorderableRow';
+import { areRowPropsEqual, type RowProps } from '../ui/rowProps';
 import { VideoThumbnail } from '../feed/VideoThumbnail';
 import { VideoByline } from '../feed/YouTubeAttribution';
 import { Badge } from '../ui/Badge';

@@ -13,8 +13,8 @@ import {
 } from '@/utils/playlists/playlistRows';
 
 import { PlaylistRow } from './PlaylistRow';
-import { ReorderableList, type RowControls } from './ReorderableList';
-import type { RowAction } from './SwipeActions';
+import { ReorderableList, type RowControls } from '../ui/ReorderableList';
+import type { RowAction } from '../ui/SwipeActions';
 import { listMoveActions } from './moveActions';
 import { ActionSheet } from '../ui/ActionSheet';
 import { SectionHeader } from '../ui/SectionHeader';

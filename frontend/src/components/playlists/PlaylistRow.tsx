@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import type { PlaylistSummary } from '@/utils/playlists/playlist';
 import { formatPlaylistSubtitle } from '@/utils/playlists/playlistFormat';
 
-import { ReorderableRow } from './ReorderableRow';
-import { areRowPropsEqual, type RowProps } from './rowProps';
+import { ReorderableRow } from '../ui/ReorderableRow';
+import { areRowPropsEqual, type RowProps } from '../ui/rowProps';
 import { VideoThumbnail } from '../feed/VideoThumbnail';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

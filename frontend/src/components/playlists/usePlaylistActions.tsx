@@ -7,7 +7,7 @@ import { showToast } from '@/store/toastStore';
 import type { Playlist, PlaylistDraft } from '@/utils/playlists/playlist';
 
 import { PlaylistFormSheet } from './PlaylistFormSheet';
-import type { RowAction } from './SwipeActions';
+import type { RowAction } from '../ui/SwipeActions';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 interface PlaylistActions {

@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from './Text';
+import { ErrorViewsContext } from './fieldContexts';
 
 interface FieldProps {
   label?: string;
@@ -10,6 +11,16 @@ interface FieldProps {
 }
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+  const errorViews = use(ErrorViewsContext);
+  const viewRef = useRef<View>(null);
+
+  useEffect(() => {
+    const view = viewRef.current;
+    if (!view) return;
+    errorViews?.add(view);
+    return () => void errorViews?.delete(view);
+  }, [errorViews, message]);
+
   // Neither VoiceOver nor TalkBack announces an element because of its `alert` role.
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
@@ -17,9 +28,11 @@ export function FieldError({ message }: { message?: string }): ReactElement | nu
 
   if (!message) return null;
   return (
-    <Text role="alert" variant="caption" color="destructive">
-      {message}
-    </Text>
+    <View ref={viewRef}>
+      <Text role="alert" variant="caption" color="destructive">
+        {message}
+      </Text>
+    </View>
   );
 }
 

@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useToastClearance } from '@/hooks/useToastClearance';
 
 import { Icon } from './Icon';
 import { RaisedPressable } from './RaisedPressable';
 import type { Action } from './TextButton';
 
+const BUTTON_SIZE = 60;
+
 export function FloatingAddButton({ label, onPress }: Action): ReactElement {
   const bottomInset = useBottomInset();
+  useToastClearance(bottomInset + BUTTON_SIZE);
   return (
     <View className="absolute right-4" style={{ bottom: bottomInset }}>
       <RaisedPressable

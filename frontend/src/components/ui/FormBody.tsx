@@ -1,12 +1,21 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 
 import { SCREEN_GUTTER } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useToastClearance } from '@/hooks/useToastClearance';
+
+import { ErrorViewsContext, ScrollToErrorContext } from './fieldContexts';
 
 // Leaves room for an error message or a row of suggestions under the focused field.
 const FOCUSED_FIELD_MARGIN = 64;
+// Leaves room for the label and the control above an error message.
+const ERROR_TOP_MARGIN = 120;
 
 interface FormBodyProps {
   /** The submit button, which stays above the keyboard. */
@@ -14,20 +23,41 @@ interface FormBodyProps {
   children: ReactNode;
 }
 
-/** The content of a form screen. It scrolls the focused field clear of the keyboard. */
+function measureTop(view: View, ancestor: View): Promise<number> {
+  return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));
+}
+
+/**
+ * The content of a form screen. It scrolls the focused field clear of the keyboard, and to the first
+ * `FieldError` when the `SubmitButton` in `footer` reports a rejected submission.
+ */
 export function FormBody({ footer, children }: FormBodyProps): ReactElement {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const insetBehindKeyboard = bottomInset - SCREEN_GUTTER;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const [errorViews] = useState(() => new Set<View>());
+  useToastClearance(footerHeight);
+
+  async function scrollToFirstError(): Promise<void> {
+    const content = contentRef.current;
+    if (!content || errorViews.size === 0) return;
+    const errorTops = await Promise.all([...errorViews].map((view) => measureTop(view, content)));
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, Math.min(...errorTops) - ERROR_TOP_MARGIN) });
+  }
 
   return (
     <View className="-mx-4 flex-1">
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         bottomOffset={footerHeight - insetBehindKeyboard + FOCUSED_FIELD_MARGIN}
       >
-        <View className="gap-3.5 px-4 pb-4">{children}</View>
+        <View ref={contentRef} className="gap-3.5 px-4 pb-4">
+          <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insetBehindKeyboard }}>
         <View
@@ -35,7 +65,7 @@ export function FormBody({ footer, children }: FormBodyProps): ReactElement {
           style={{ paddingBottom: bottomInset }}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         >
-          {footer}
+          <ScrollToErrorContext value={scrollToFirstError}>{footer}</ScrollToErrorContext>
         </View>
       </KeyboardStickyView>
     </View>

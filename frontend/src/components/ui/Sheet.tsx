@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -10,6 +10,9 @@ import { useAnimationDuration } from '@/hooks/useAnimationDuration';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastOverlay } from './ToastOverlay';
+import { type SheetPhase, SheetPhaseContext } from './fieldContexts';
+
+const MAX_TOAST_HEIGHT = 96;
 
 export interface SheetVisibilityProps {
   isVisible: boolean;
@@ -30,18 +33,25 @@ interface SheetProps extends SheetVisibilityProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that stays above the keyboard. Its content is mounted only while it shows. */
+/**
+ * A bottom sheet that stays above the keyboard. Its content is mounted only while it shows.
+ * A field with `autoFocus` takes focus once the sheet has opened.
+ */
 export function Sheet(props: SheetProps): ReactElement {
   const { isVisible, onClose, title, onHidden, header, footer, isFullHeight, children } = props;
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const duration = useAnimationDuration();
+  const [phase, setPhase] = useState<SheetPhase>('transitioning');
+  const [isNearTop, setIsNearTop] = useState(Boolean(isFullHeight));
 
   return (
     <Modal
       isVisible={isVisible}
       aria-label={title}
       onBackButtonPress={onClose}
+      onModalShow={() => setPhase('open')}
+      onModalWillHide={() => setPhase('transitioning')}
       // On iOS, onModalHide precedes the native dismissal, during which nothing can be presented.
       {...(Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden })}
       animationInTiming={duration}
@@ -65,6 +75,9 @@ export function Sheet(props: SheetProps): ReactElement {
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
+          onLayout={({ nativeEvent }) =>
+            setIsNearTop(nativeEvent.layout.height < insets.top + MAX_TOAST_HEIGHT)
+          }
           style={{ minHeight: insets.top + 24, flexGrow: isFullHeight ? 0 : 1 }}
         />
         <View
@@ -84,18 +97,20 @@ export function Sheet(props: SheetProps): ReactElement {
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          {header}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            className="-mx-4"
-            contentContainerClassName="gap-2.5 px-4"
-          >
-            {children}
-          </ScrollView>
-          {footer}
+          <SheetPhaseContext value={phase}>
+            {header}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              className="-mx-4"
+              contentContainerClassName="gap-2.5 px-4"
+            >
+              {children}
+            </ScrollView>
+            {footer}
+          </SheetPhaseContext>
         </View>
       </KeyboardAvoidingView>
-      {isVisible && <ToastOverlay />}
+      {isVisible && <ToastOverlay placement={isNearTop ? 'sheetTitle' : 'top'} />}
     </Modal>
   );
 }

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use, useEffect, useEffectEvent } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 
 import { Button } from './Button';
 import { FieldError } from './Field';
+import { ScrollToErrorContext } from './fieldContexts';
 
 interface SubmitButtonProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -12,7 +13,7 @@ interface SubmitButtonProps<Values extends FieldValues, Output> {
   onPress(): void;
 }
 
-/** A form's save button. It says why saving failed, since the invalid field may be off screen. */
+/** A form's save button. It says why saving failed and scrolls its `FormBody` to the first error. */
 export function SubmitButton<Values extends FieldValues, Output>({
   control,
   label,
@@ -20,7 +21,14 @@ export function SubmitButton<Values extends FieldValues, Output>({
   hasSaveFailed,
   onPress,
 }: SubmitButtonProps<Values, Output>): ReactElement {
-  const { errors } = useFormState({ control });
+  const { errors, submitCount } = useFormState({ control });
+  const scrollToFirstError = use(ScrollToErrorContext);
+  const handleSubmitted = useEffectEvent(() => scrollToFirstError?.());
+
+  useEffect(() => {
+    if (submitCount > 0) handleSubmitted();
+  }, [submitCount]);
+
   return (
     <>
       {Object.keys(errors).length > 0 && <FieldError message="Fix the marked fields to save." />}

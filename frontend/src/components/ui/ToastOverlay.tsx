@@ -1,51 +1,58 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactElement, useEffect, useId } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { useAnimationDuration } from '@/hooks/useAnimationDuration';
-import { type ToastContent, usePendingToastStore } from '@/store/toastStore';
+import {
+  hideToast,
+  type ToastContent,
+  usePendingToastStore,
+  useToastLayoutStore,
+} from '@/store/toastStore';
 
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
 const SHORT_VISIBILITY_MS = 2500;
 const LONG_VISIBILITY_MS = 8000;
-// Keeps the header's buttons reachable while a toast shows.
-const HEADER_HEIGHT = 72;
+const TOAST_MARGIN = 8;
+// Clears a row of buttons at the end of a screen that does not call `useToastClearance`.
+const MIN_CLEARANCE = 72;
+const SHEET_CLOSE_BUTTON_WIDTH = 52;
+
+/** `sheetTitle` is `top` without the width of a tall sheet's Close button. */
+type ToastPlacement = 'bottom' | 'top' | 'sheetTitle';
 
 function renderToast({ isVisible, props }: ToastConfigParams<ToastContent>): ReactElement | null {
   if (!isVisible) return null;
   const { message, isError, action } = props;
-  const color = isError ? 'destructive' : 'brand';
   return (
-    <View className="mx-4 min-h-12 flex-row items-center gap-2.5 self-stretch rounded-control border-2 border-b-4 border-placeholder bg-control pl-3.5 pr-2">
-      {action ? (
-        // At the far end from the action, so that a missed tap on Undo does not dismiss it.
-        <View className="-mx-3">
-          <IconButton
-            variant="flat"
-            icon="close"
-            color={color}
-            label="Hide message"
-            onPress={() => Toast.hide()}
-          />
-        </View>
-      ) : (
-        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={color} />
-      )}
-      <Text role="alert" className="flex-1 py-2.5">
-        {message}
-      </Text>
+    <View className="mx-4 min-h-12 flex-row items-center gap-2.5 self-stretch rounded-control border-2 border-b-4 border-placeholder bg-control pr-2">
+      <View className="min-h-11 flex-1 flex-row items-center gap-2.5 pl-3.5">
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          color={isError ? 'destructive' : 'brand'}
+        />
+        <Text role="alert" className="flex-1 py-2.5">
+          {message}
+        </Text>
+        <Pressable
+          role="button"
+          aria-label="Hide message"
+          onPress={hideToast}
+          className="absolute inset-0"
+        />
+      </View>
       {action && (
         <TextButton
           label={action.label}
           // The toast's pan responder would cancel a press that moves by more than 2 px.
           cancelable={false}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         />
@@ -56,31 +63,83 @@ function renderToast({ isVisible, props }: ToastConfigParams<ToastContent>): Rea
 
 const TOAST_CONFIG = { success: renderToast };
 
-/** Draws toasts. The host that mounted last receives them, so a sheet mounts its own. */
-export function ToastOverlay(): ReactElement {
+function PlacedToast({
+  toast,
+  placement,
+}: {
+  toast: ToastContent;
+  placement: ToastPlacement;
+}): ReactElement {
   const insets = useSafeAreaInsets();
   const duration = useAnimationDuration();
+  const keyboardHeight = useKeyboardState(({ height, isVisible }) => (isVisible ? height : 0));
+  const clearance = useToastLayoutStore(({ clearanceById }) =>
+    Math.max(insets.bottom + MIN_CLEARANCE, ...Object.values(clearanceById)),
+  );
+
+  useEffect(() => {
+    Toast.show({ props: toast, swipeable: !toast.action, onHide: hideToast });
+  }, [toast]);
+
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      topOffset={insets.top + HEADER_HEIGHT}
-      animationConfig={{ type: 'timing', duration }}
-    />
+    <View
+      testID="toast-area"
+      pointerEvents="box-none"
+      className="absolute left-0"
+      style={{
+        top: insets.top,
+        right: placement === 'sheetTitle' ? SHEET_CLOSE_BUTTON_WIDTH : 0,
+        bottom: clearance + Math.max(0, keyboardHeight - insets.bottom),
+      }}
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        position={placement === 'bottom' ? 'bottom' : 'top'}
+        topOffset={TOAST_MARGIN}
+        bottomOffset={TOAST_MARGIN}
+        avoidKeyboard={false}
+        autoHide={false}
+        animationConfig={{ type: 'timing', duration }}
+      />
+    </View>
   );
 }
 
-/** Shows the pending toast after render, when a closing sheet has already removed its host. */
+/** Draws the toast if no overlay mounted later. A modal covers the root's, so a sheet has its own. */
+export function ToastOverlay({
+  placement = 'bottom',
+}: {
+  placement?: ToastPlacement;
+}): ReactElement | null {
+  const id = useId();
+  const toast = usePendingToastStore(({ pendingToast }) => pendingToast);
+  const isTopmost = useToastLayoutStore(({ overlayIds }) => overlayIds.at(-1) === id);
+
+  useEffect(() => {
+    useToastLayoutStore.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, id] }));
+    return () =>
+      useToastLayoutStore.setState(({ overlayIds }) => ({
+        overlayIds: overlayIds.filter((otherId) => otherId !== id),
+      }));
+  }, [id]);
+
+  return toast && isTopmost ? <PlacedToast toast={toast} placement={placement} /> : null;
+}
+
+/** Announces each toast and hides it after its timeout, whichever overlay draws it. */
 export function ToastPresenter(): null {
-  const toast = usePendingToastStore((state) => state.pendingToast);
+  const toast = usePendingToastStore(({ pendingToast }) => pendingToast);
 
   useEffect(() => {
     if (!toast) return;
-    const visibilityTime = toast.isError || toast.action ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS;
-    // A swipe that the action's button refuses would block the library's auto-hide.
-    Toast.show({ props: toast, visibilityTime, swipeable: !toast.action });
     AccessibilityInfo.announceForAccessibility(toast.message);
-    usePendingToastStore.setState({ pendingToast: null });
+    const visibilityMs = toast.isError || toast.action ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS;
+    const timeoutId = setTimeout(hideToast, visibilityMs);
+    return () => clearTimeout(timeoutId);
   }, [toast]);
+
+  // A toast's action refers to the database of the tree that is unmounting.
+  useEffect(() => hideToast, []);
 
   return null;
 }

@@ -6,9 +6,9 @@ import { COLORS } from '@/constants/theme';
 
 import { SwipeActions } from './SwipeActions';
 import type { RowProps } from './rowProps';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
 // Leaves the left edge of the screen to the back gesture of iOS.
 const SWIPE_AREA = { left: -32 };

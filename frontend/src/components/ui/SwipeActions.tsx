@@ -3,9 +3,9 @@ import { Pressable, View } from 'react-native';
 
 import { type ColorName, COLORS } from '@/constants/theme';
 
-import type { SheetAction } from '../ui/ActionSheet';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import type { SheetAction } from './ActionSheet';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 const ACTION_WIDTH = 74;
 

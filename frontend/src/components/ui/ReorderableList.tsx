@@ -1,6 +1,7 @@
 import { type ReactElement, type RefObject, useCallback, useRef, useState } from 'react';
 import DraggableFlatList, {
   type DragEndParams,
+  type DraggableFlatListProps,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -16,6 +17,7 @@ const CONTAINER_STYLE = { flex: 1, marginHorizontal: -SCREEN_GUTTER };
 // In screen heights. The list renders every mounted cell again when a drag starts or ends.
 const RENDER_WINDOW_SIZE = 5;
 
+type DragValues = Parameters<Required<DraggableFlatListProps<unknown>>['onAnimValInit']>[0];
 type SwipeableRef = RefObject<SwipeableMethods | null>;
 
 export interface RowControls {
@@ -33,6 +35,16 @@ interface ReorderableListProps<Row> {
   onMove(move: Move, droppedRows: Row[]): Promise<void>;
 }
 
+/**
+ * The library resets these only when the keys change. A stale `activeIndexAnim` offsets the next
+ * drag of that row by the distance scrolled in between.
+ */
+function resetDragValues({ activeIndexAnim, spacerIndexAnim, touchTranslate }: DragValues): void {
+  activeIndexAnim.value = -1;
+  spacerIndexAnim.value = -1;
+  touchTranslate.value = 0;
+}
+
 export function ReorderableList<Row extends { id: string }>({
   rows,
   header,
@@ -41,6 +53,7 @@ export function ReorderableList<Row extends { id: string }>({
 }: ReorderableListProps<Row>): ReactElement {
   const bottomInset = useBottomInset();
   const activeSwipeableRef = useRef<SwipeableRef>(null);
+  const dragValuesRef = useRef<DragValues>(null);
   // Keeps a dropped row in position until the saved order arrives in `rows`.
   const [drop, setDrop] = useState<{ sourceRows: Row[]; droppedRows: Row[] } | null>(null);
 
@@ -60,7 +73,10 @@ export function ReorderableList<Row extends { id: string }>({
 
   function handleDragEnd({ from, to, data: droppedRows }: DragEndParams<Row>): void {
     const movedRow = displayedRows[from];
-    if (!movedRow || from === to) return;
+    if (!movedRow || from === to) {
+      if (dragValuesRef.current) resetDragValues(dragValuesRef.current);
+      return;
+    }
     setDrop({ sourceRows: rows, droppedRows });
     onMove(buildMove(displayedRows, movedRow.id, to), droppedRows).catch(() => setDrop(null));
   }
@@ -74,6 +90,9 @@ export function ReorderableList<Row extends { id: string }>({
       ListHeaderComponentStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: ITEM_GAP }}
       onDragBegin={() => playHaptic('dragStart')}
       onDragEnd={handleDragEnd}
+      onAnimValInit={(dragValues) => {
+        dragValuesRef.current = dragValues;
+      }}
       dragHitSlop={DRAG_HANDLE_AREA}
       windowSize={RENDER_WINDOW_SIZE}
       containerStyle={CONTAINER_STYLE}
