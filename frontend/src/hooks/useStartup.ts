@@ -4,6 +4,7 @@ import { type Database, openDatabase } from '@/db/database';
 import { reconcileImages } from '@/services/reconcileImages';
 import { useServices } from '@/services/servicesContext';
 import { hydratePersistedStores } from '@/store/persistedStore';
+import { connectPreferencesStore } from '@/store/preferencesStore';
 import { logError } from '@/utils/errorLog';
 
 import { refetchTableQueries } from './useDatabase';
@@ -21,6 +22,7 @@ export function useStartup(): UseQueryResult<Database> {
     async queryFn() {
       const [connection] = await Promise.all([openSqliteConnection(), hydratePersistedStores()]);
       const database = await openDatabase(connection);
+      await connectPreferencesStore(database);
       database.subscribeToCommits((tableNames) => refetchTableQueries(queryClient, tableNames));
       reconcileImages(database, imageStore).catch((error: unknown) =>
         logError('reconcileImages', error),

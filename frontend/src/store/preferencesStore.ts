@@ -1,25 +1,46 @@
-import * as z from 'zod/mini';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getTableName } from 'drizzle-orm';
+import { create } from 'zustand';
 
+import type { Database } from '@/db/database';
+import { getPreferences, importPreferences } from '@/db/preferenceQueries';
+import { preferences } from '@/db/schema/preferences';
 import type { WeekdayIndex } from '@/utils/dates';
+import { logError } from '@/utils/errorLog';
+import { pickChanges } from '@/utils/objects';
+import { parsePreferences } from '@/utils/preferences';
 
-import { createPersistedStore } from './persistedStore';
+const LEGACY_STORAGE_KEY = 'store:preferences';
 
-interface Preferences {
-  /** Sessions a week. 0 means no goal. */
-  weeklyGoal: number;
-  weekStartsOn: WeekdayIndex;
-}
-
-export const usePreferencesStore = createPersistedStore({
-  name: 'preferences',
-  schema: z.object({ weeklyGoal: z.int(), weekStartsOn: z.literal([0, 1, 2, 3, 4, 5, 6]) }),
-  initialState: { weeklyGoal: 3, weekStartsOn: 1 },
-});
+/** A synchronous copy of the `preference` table. Write with `savePreferences`. */
+export const usePreferencesStore = create(() => parsePreferences({}));
 
 export function useWeekStartsOn(): WeekdayIndex {
   return usePreferencesStore((state) => state.weekStartsOn);
 }
 
-export function updatePreferences(changes: Partial<Preferences>): void {
-  usePreferencesStore.setState(changes);
+/** Release 1.0.0 also stored untouched defaults, which must not reach the account. */
+async function migrateLegacyPreferences(database: Database): Promise<void> {
+  const json = await AsyncStorage.getItem(LEGACY_STORAGE_KEY);
+  if (json === null) return;
+  const storedValues = parsePreferences(JSON.parse(json).state);
+  const changes = pickChanges({ before: parsePreferences({}), after: storedValues });
+  await database.runTransaction((transaction) => importPreferences(transaction, changes));
+  await AsyncStorage.removeItem(LEGACY_STORAGE_KEY);
+}
+
+async function loadPreferences(database: Database): Promise<void> {
+  usePreferencesStore.setState(await getPreferences(database));
+}
+
+/** Fills the store and keeps it current. Startup awaits this before the first screen. */
+export async function connectPreferencesStore(database: Database): Promise<void> {
+  await migrateLegacyPreferences(database).catch((error: unknown) =>
+    logError('migrateLegacyPreferences', error),
+  );
+  await loadPreferences(database);
+  database.subscribeToCommits((tableNames) => {
+    if (!tableNames.has(getTableName(preferences))) return;
+    loadPreferences(database).catch((error: unknown) => logError('loadPreferences', error));
+  });
 }

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listOverrides, listSlots } from '@/db/coach/liveRecords';
-import { updatePreferences } from '@/store/preferencesStore';
+import { usePreferencesStore } from '@/store/preferencesStore';
 import {
   ANA,
   buildLessonPlan,
@@ -92,7 +92,7 @@ it('moves a weekly class to another weekday', async () => {
 it('starts the grid on the preferred first day of the week', async () => {
   await renderSchedule({ class_slot: [buildSlot()] });
 
-  act(() => updatePreferences({ weekStartsOn: 0 }));
+  act(() => usePreferencesStore.setState({ weekStartsOn: 0 }));
   await flushAsyncWork();
 
   const [firstDay, secondDay] = screen.getAllByRole('radio');

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { updatePreferences, usePreferencesStore } from '@/store/preferencesStore';
+import { savePreferences } from '@/db/preferenceQueries';
+import { useDatabaseMutation } from '@/hooks/useDatabase';
+import { usePreferencesStore } from '@/store/preferencesStore';
 import type { WeekdayIndex } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
 import type { Option } from '@/utils/options';
@@ -22,6 +24,7 @@ const WEEK_START_OPTIONS: Option<WeekdayIndex>[] = [
 
 export function TrainingSettings(): ReactElement {
   const { weeklyGoal, weekStartsOn } = usePreferencesStore();
+  const { mutate: updatePreferences } = useDatabaseMutation(savePreferences);
   return (
     <>
       <SectionHeader title="Training" />

@@ -1,5 +1,8 @@
 import { integer, type SQLiteColumn, type SQLiteTable, text } from 'drizzle-orm/sqlite-core';
 
+/** The timestamp of a value that any edit replaces. */
+export const EPOCH = '1970-01-01T00:00:00.000Z';
+
 /** The columns that every synced table starts with. Write them only through `db/syncedRecords`. */
 export const syncColumns = {
   id: text('id').primaryKey(),
