@@ -118,5 +118,5 @@ it('moves a plan from its previous classes to the chosen ones', async () => {
     saveLessonPlan(transaction, buildLessonPlan(), [expectedOverride.id], [previousOverride.id]),
   );
 
-  expect(await listOverrides(database)).toMatchObject([expectedOverride]);
+  expect(await listOverrides(database)).toMatchObject([{ lessonPlanId: null }, expectedOverride]);
 });
