@@ -5,7 +5,7 @@ import { TECHNIQUE_KINDS } from '@/constants/techniques';
 import type { EntityName, EntityRecord } from '@/types/api';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
 import { splitPartnerNames } from '@/utils/journal/partners';
-import { getSpellingKey } from '@/utils/techniques/names';
+import { getSpellingKey } from '@/utils/techniques/spellings';
 import { normalizeText } from '@/utils/text';
 
 import { promotions, trainingBreaks } from './schema/belt';

@@ -1,20 +1,11 @@
-import { TECHNIQUE_CATALOGUE } from '@/constants/techniques';
-
 import {
   canBeSubmission,
   getCanonicalTechniqueName,
-  getSpellingKey,
+  getTechniqueId,
+  getTechniqueKind,
   getVideoSearchText,
   searchTechniqueNames,
 } from './names';
-
-it('has no name or alias twice in the catalogue', () => {
-  const keys = TECHNIQUE_CATALOGUE.flatMap(({ name, aliases }) =>
-    [name, ...aliases].map(getSpellingKey),
-  );
-
-  expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
-});
 
 it.each(['RNC', 'mata leao', 'Mata-Leão', 'rear-naked choke'])(
   'resolves the alias "%s"',
@@ -57,7 +48,40 @@ it('finds a technique by part of an alias', () => {
 it.each([
   ['D’Arce choke', 'D’Arce'],
   ['Rear naked choke', 'Rear naked choke'],
-  ['Ninja choke', 'Ninja choke'],
+  ['Sam’s special', 'Sam’s special'],
 ])('searches videos of "%s" as "%s"', (name, expectedText) => {
   expect(getVideoSearchText(name)).toBe(expectedText);
+});
+
+it.each([
+  ['Armbars', 'Armbar'],
+  ['knee slice pass', 'Knee cut'],
+  ['DLR guard', 'De la Riva guard'],
+  ['omaplata', 'Omoplata'],
+  ['Bow & arrow', 'Bow and arrow choke'],
+  ['Kimura sweep', 'Kimura sweep'],
+])('resolves the name "%s" to "%s"', (name, expectedName) => {
+  expect(getCanonicalTechniqueName(name)).toBe(expectedName);
+});
+
+it.each([
+  ['Knee slice', 'escape', 'pass'],
+  ['Sam’s special', 'escape', 'escape'],
+  ['Sam’s special', null, 'submission'],
+])('gives "%s" with customKind %s the kind %s', (name, customKind, expectedKind) => {
+  expect(getTechniqueKind(name, customKind)).toBe(expectedKind);
+});
+
+describe('getTechniqueId', () => {
+  it('is equal for aliases', () => {
+    expect(getTechniqueId('Mata leão')).toBe('rearnakedchoke');
+  });
+
+  it.each(['腕挫十字固', '🥋', '...', 'a'.repeat(200)])('is a valid record id for "%s"', (name) => {
+    expect(getTechniqueId(name)).toMatch(/^[a-z0-9-]{1,64}$/);
+  });
+
+  it('differs between names outside ASCII', () => {
+    expect(getTechniqueId('Бросок')).not.toBe(getTechniqueId('Захват'));
+  });
 });

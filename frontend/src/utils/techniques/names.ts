@@ -1,27 +1,22 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { memoize } from 'es-toolkit/function/memoize';
 
-import { type CatalogueTechnique, TECHNIQUE_CATALOGUE } from '@/constants/techniques';
+import {
+  type CatalogueTechnique,
+  COUNTABLE_KINDS,
+  TECHNIQUE_CATALOGUE,
+  type TechniqueKind,
+} from '@/constants/techniques';
 
-import { normalizeText } from '../text';
+import { findTechniqueByStem, getSpellingKey, listStems } from './spellings';
 
-/** Returns a key that ignores case, accents, spaces and punctuation: "Arm-bar" gives "armbar". */
-export function getSpellingKey(name: string): string {
-  return normalizeText(name).replace(/[\s'./-]/g, '');
-}
+const ID_SAFE_KEY = /^[a-z0-9]{1,64}$/;
+const FNV_OFFSET_BASIS = 0xcbf29ce484222325n;
+const FNV_PRIME = 0x100000001b3n;
 
-function listCatalogueSpellingKeys({ name, aliases }: CatalogueTechnique): string[] {
-  return [name, ...aliases].map(getSpellingKey);
-}
-
-const CATALOGUE_BY_SPELLING_KEY = new Map(
-  TECHNIQUE_CATALOGUE.flatMap((technique) =>
-    listCatalogueSpellingKeys(technique).map((key) => [key, technique] as const),
-  ),
-);
-
-/** Finds a technique by its name or an alias. */
+/** Finds the technique that the whole of `name` spells, in any alias, inflection or misspelling. */
 export function findCatalogueTechnique(name: string): CatalogueTechnique | undefined {
-  return CATALOGUE_BY_SPELLING_KEY.get(getSpellingKey(name));
+  return listStems(getSpellingKey(name)).map(findTechniqueByStem).find(Boolean);
 }
 
 /** Resolves an alias to its catalogue name. A custom name is returned unchanged. */
@@ -34,10 +29,40 @@ export function getTechniqueKey(name: string): string {
   return getSpellingKey(getCanonicalTechniqueName(name));
 }
 
-/** Returns the spelling keys of `name` and of all its aliases. */
-export function listSpellingKeys(name: string): string[] {
+/** Returns the 64-bit FNV-1a hash of the code points of `text`, in hexadecimal. */
+function hashText(text: string): string {
+  let hash = FNV_OFFSET_BASIS;
+  for (const character of text) {
+    hash = BigInt.asUintN(64, (hash ^ BigInt(character.codePointAt(0) ?? 0)) * FNV_PRIME);
+  }
+  return hash.toString(16);
+}
+
+/**
+ * Returns the id of the technique's `technique_note` and of its rows in the journal index: its key,
+ * or a hash of a key that is not a valid record id.
+ */
+export function getTechniqueId(name: string): string {
+  const key = getTechniqueKey(name);
+  return ID_SAFE_KEY.test(key) ? key : `hash-${hashText(key)}`;
+}
+
+/** Returns the catalogue name and aliases of `name`, or only `name` for a custom technique. */
+export function listSpellings(name: string): string[] {
   const technique = findCatalogueTechnique(name);
-  return technique ? listCatalogueSpellingKeys(technique) : [getSpellingKey(name)];
+  return technique ? [technique.name, ...technique.aliases] : [name];
+}
+
+/** Returns the spelling keys of `name` and of all its aliases. */
+export const listSpellingKeys = memoize((name: string) => listSpellings(name).map(getSpellingKey));
+
+/** `customKind` is the `kind` of the technique's note. A custom name without one is a submission. */
+export function getTechniqueKind(name: string, customKind?: TechniqueKind | null): TechniqueKind {
+  return findCatalogueTechnique(name)?.kind ?? customKind ?? 'submission';
+}
+
+export function isCountableKind(kind: TechniqueKind): boolean {
+  return COUNTABLE_KINDS.includes(kind);
 }
 
 /** Shortens "D’Arce choke" to its alias "D’Arce", because a video title must have every word. */
@@ -47,7 +72,7 @@ export function getVideoSearchText(name: string): string {
 
 /** A custom technique has no known kind, so it may be a submission. */
 export function canBeSubmission(name: string): boolean {
-  return (findCatalogueTechnique(name)?.kind ?? 'submission') === 'submission';
+  return getTechniqueKind(name) === 'submission';
 }
 
 /** Returns the names that match `query`: an exact match, then `recentNames`, then the catalogue. */

@@ -1,0 +1,179 @@
+import { once } from 'es-toolkit/function/once';
+
+import {
+  AMBIGUOUS_PATTERNS,
+  CONTEXT_PATTERNS,
+  EXCLUDED_PATTERNS,
+} from '@/constants/catalogue/wording';
+
+import { findCatalogueTechnique } from './names';
+import {
+  expandPattern,
+  findTechniqueByStem,
+  getCatalogueBySpellingKey,
+  getSpellingKey,
+  listStems,
+} from './spellings';
+import { splitWords, type TextRange, type Word } from './words';
+
+/** Words that join into a shorter key do so by accident: "up a" and "up as" are not "upa". */
+const ACCIDENTAL_KEY = /^[a-z]{1,4}$/;
+const NO_CUSTOM_NAMES: readonly string[] = [];
+
+export interface TechniqueMention extends TextRange {
+  /** The catalogue name, or an item of `customNames`. */
+  name: string;
+}
+
+interface CustomLookup {
+  namesByKey: Map<string, string>;
+  keyPrefixes: Set<string>;
+}
+
+interface Meaning {
+  /** Null for an excluded phrase. */
+  name: string | null;
+  isAmbiguous: boolean;
+}
+
+interface PhraseMatch extends Meaning, TextRange {
+  wordCount: number;
+  sentenceIndex: number;
+}
+
+function collectPrefixes(keys: Iterable<string>): Set<string> {
+  const prefixes = new Set<string>();
+  for (const key of keys) {
+    for (let prefix = key; prefix && !prefixes.has(prefix); prefix = prefix.slice(0, -1)) {
+      prefixes.add(prefix);
+    }
+  }
+  return prefixes;
+}
+
+const getCatalogueLookup = once(() => {
+  const excludedKeys = new Set(EXCLUDED_PATTERNS.flatMap(expandPattern));
+  return {
+    excludedKeys,
+    ambiguousKeys: new Set(AMBIGUOUS_PATTERNS.flatMap(expandPattern)),
+    contextKeys: new Set(CONTEXT_PATTERNS.flatMap(expandPattern)),
+    keyPrefixes: collectPrefixes([...getCatalogueBySpellingKey().keys(), ...excludedKeys]),
+  };
+});
+
+const customLookupCache = new WeakMap<readonly string[], CustomLookup>();
+
+function getCustomLookup(customNames: readonly string[]): CustomLookup {
+  const cachedLookup = customLookupCache.get(customNames);
+  if (cachedLookup) return cachedLookup;
+  const names = customNames.filter((name) => !findCatalogueTechnique(name));
+  const namesByKey = new Map(names.map((name) => [getSpellingKey(name), name]));
+  const lookup = { namesByKey, keyPrefixes: collectPrefixes(namesByKey.keys()) };
+  customLookupCache.set(customNames, lookup);
+  return lookup;
+}
+
+function findMeaning(key: string, wordCount: number, custom: CustomLookup): Meaning | undefined {
+  const { excludedKeys, ambiguousKeys } = getCatalogueLookup();
+  for (const stem of listStems(key)) {
+    const customName = stem && custom.namesByKey.get(stem);
+    if (customName) return { name: customName, isAmbiguous: false };
+    if (excludedKeys.has(stem)) return { name: null, isAmbiguous: false };
+    const technique = findTechniqueByStem(stem);
+    if (technique && (wordCount === 1 || !ACCIDENTAL_KEY.test(stem))) {
+      return { name: technique.name, isAmbiguous: ambiguousKeys.has(stem) };
+    }
+  }
+  return undefined;
+}
+
+/** Returns the longest known phrase that starts at `words[firstIndex]`. */
+function matchPhrase(
+  words: Word[],
+  firstIndex: number,
+  custom: CustomLookup,
+): PhraseMatch | undefined {
+  const { keyPrefixes } = getCatalogueLookup();
+  const startIndex = words[firstIndex]?.startIndex ?? 0;
+  let match: PhraseMatch | undefined;
+  let key = '';
+  for (let wordCount = 1; ; wordCount += 1) {
+    const word = words[firstIndex + wordCount - 1];
+    if (!word?.key || (wordCount > 1 && !word.continuesPhrase)) return match;
+    key += word.key;
+    const meaning = findMeaning(key, wordCount, custom);
+    const { endIndex, sentenceIndex } = word;
+    if (meaning) match = { ...meaning, startIndex, endIndex, wordCount, sentenceIndex };
+    if (!keyPrefixes.has(key) && !custom.keyPrefixes.has(key)) return match;
+  }
+}
+
+function listPhraseMatches(words: Word[], customNames: readonly string[]): PhraseMatch[] {
+  const custom = getCustomLookup(customNames);
+  const matches: PhraseMatch[] = [];
+  for (let wordIndex = 0; wordIndex < words.length;) {
+    const match = matchPhrase(words, wordIndex, custom);
+    if (match?.name) matches.push(match);
+    wordIndex += match?.wordCount ?? 1;
+  }
+  return matches;
+}
+
+/**
+ * Returns the indexes of the sentences without grappling context: those that have an unmatched
+ * word, no context word and no unambiguous match.
+ */
+function findUnrelatedSentences(words: Word[], matches: PhraseMatch[]): Set<number> {
+  const { contextKeys } = getCatalogueLookup();
+  const unmatchedWordCounts = new Map<number, number>();
+  for (const { sentenceIndex, wordCount } of matches) {
+    unmatchedWordCounts.set(
+      sentenceIndex,
+      (unmatchedWordCounts.get(sentenceIndex) ?? 0) - wordCount,
+    );
+  }
+  for (const { sentenceIndex, isAmbiguous } of matches) {
+    if (!isAmbiguous) unmatchedWordCounts.delete(sentenceIndex);
+  }
+  for (const { sentenceIndex, key } of words) {
+    const wordCount = unmatchedWordCounts.get(sentenceIndex);
+    if (wordCount === undefined || key === 'and') continue;
+    if (listStems(key).some((stem) => contextKeys.has(stem)))
+      unmatchedWordCounts.delete(sentenceIndex);
+    else unmatchedWordCounts.set(sentenceIndex, wordCount + 1);
+  }
+  return new Set([...unmatchedWordCounts].filter(([, count]) => count > 0).map(([index]) => index));
+}
+
+function buildMentions(matches: PhraseMatch[]): TechniqueMention[] {
+  return matches.flatMap(({ name, startIndex, endIndex }) =>
+    name ? { name, startIndex, endIndex } : [],
+  );
+}
+
+/**
+ * Returns the techniques that the prose `text` names, in order and without overlaps. The lookup for
+ * `customNames` is cached by the array's identity, so pass the same array for many texts.
+ */
+export function findTechniqueMentions(
+  text: string,
+  customNames = NO_CUSTOM_NAMES,
+): TechniqueMention[] {
+  const words = splitWords(text);
+  const matches = listPhraseMatches(words, customNames);
+  if (!matches.some(({ isAmbiguous }) => isAmbiguous)) return buildMentions(matches);
+  const unrelatedSentences = findUnrelatedSentences(words, matches);
+  return buildMentions(
+    matches.filter(({ sentenceIndex }) => !unrelatedSentences.has(sentenceIndex)),
+  );
+}
+
+/** Like `findTechniqueMentions`, for a search query, where "truck" or "pass" needs no context. */
+export function findQueryMentions(query: string): TechniqueMention[] {
+  return buildMentions(listPhraseMatches(splitWords(query), NO_CUSTOM_NAMES));
+}
+
+/** Returns the distinct names that `text` mentions, in order of first mention. */
+export function listMentionedNames(text: string, customNames?: readonly string[]): string[] {
+  return [...new Set(findTechniqueMentions(text, customNames).map(({ name }) => name))];
+}
