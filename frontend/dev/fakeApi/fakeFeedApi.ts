@@ -1,3 +1,4 @@
+import { ApiError } from '@/services/api/apiError';
 import type { FeedApi } from '@/services/api/feedApi';
 import type { Channel, Video } from '@/types/api';
 import { matchesSearch } from '@/utils/text';
@@ -11,7 +12,7 @@ export interface FakeFeedApi extends FeedApi {
 }
 
 function assertReachable({ isReachable }: FakeFeedApi): void {
-  if (!isReachable) throw new Error('Network Error');
+  if (!isReachable) throw new ApiError('unreachable');
 }
 
 export function createFakeFeedApi(): FakeFeedApi {
@@ -44,7 +45,7 @@ export function createFakeFeedApi(): FakeFeedApi {
     async getVideo(videoId) {
       assertReachable(this);
       const video = this.videos.find(({ id }) => id === videoId);
-      if (!video) throw new Error(`No video with videoId ${videoId}`);
+      if (!video) throw new ApiError('not_found');
       return video;
     },
   };
