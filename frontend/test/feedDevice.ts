@@ -9,6 +9,7 @@ import { flushAsyncWork, pressButton, pressElement } from './interactions';
 import { createTestDevice } from './testDevice';
 
 export const SEARCH_LABEL = 'Search videos or channels';
+export const OFFLINE_BANNER = 'Offline – showing saved feed';
 
 const CHANNELS = [
   buildChannel(),
@@ -66,6 +67,11 @@ export async function renderFeedApp(url = '/', deviceOptions?) {
   const device = await createFeedDevice(deviceOptions);
   await device.launchApp(url);
   return device;
+}
+
+export async function restartOffline(device, url = '/') {
+  await device.setAirplaneMode(true);
+  await device.launchApp(url);
 }
 
 export function listVideoTitles() {

@@ -2,10 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { type Persister, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import * as z from 'zod/mini';
 
-import type { Section, Video } from '@/types/api';
-import { truncateDescription } from '@/utils/feed/cachedVideos';
+import type { FeedPage, Section, Video } from '@/types/api';
+import { logError } from '@/utils/errorLog';
+import { applyPageToCache, CACHED_VIDEO_COUNT, type ReceivedPage } from '@/utils/feed/cachedVideos';
+import { EMPTY_FILTER } from '@/utils/feed/feedFilter';
 import { channelListSchema, sectionSchema, videoSchema } from '@/utils/feed/feedSchemas';
 
 import type { FeedApi } from './api/feedApi';
@@ -14,9 +17,10 @@ export const FEED_CACHE_STORAGE_KEY = 'feedCache';
 
 /** The first elements of the query keys that are persisted. The second is the section. */
 export const CACHED_VIDEOS_KEY = 'cachedVideos';
+export const CACHE_REVISION_KEY = 'cacheRevision';
 export const CHANNELS_KEY = 'channels';
+const PERSISTED_KEYS = [CACHED_VIDEOS_KEY, CACHE_REVISION_KEY, CHANNELS_KEY];
 
-const CACHED_VIDEO_COUNT = 200;
 // The server's maximum for `limit`.
 const DOWNLOAD_PAGE_SIZE = 100;
 
@@ -27,31 +31,19 @@ const persistedQueriesSchema = z.array(
       state: z.object({ data: z.array(videoSchema) }),
     }),
     z.object({
+      queryKey: z.tuple([z.literal(CACHE_REVISION_KEY), sectionSchema]),
+      state: z.object({ data: z.string() }),
+    }),
+    z.object({
       queryKey: z.tuple([z.literal(CHANNELS_KEY), sectionSchema]),
       state: z.object({ data: channelListSchema }),
     }),
   ]),
 );
 
-/** Returns the newest videos of `section`, in the form that is stored on the device. */
-export async function downloadCachedVideos(feedApi: FeedApi, section: Section): Promise<Video[]> {
-  const videos: Video[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await feedApi.getFeedPage(
-      { section, cursor, limit: DOWNLOAD_PAGE_SIZE },
-      { bypassesHttpCache: true },
-    );
-    videos.push(...page.items.map(truncateDescription));
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor && videos.length < CACHED_VIDEO_COUNT);
-  return videos;
-}
-
 function isPersistedQuery(query: { queryKey: QueryKey; state: { data: unknown } }): boolean {
-  const [name] = query.queryKey;
   // The status is ignored, so that a failed refetch does not remove the stored data.
-  return (name === CACHED_VIDEOS_KEY || name === CHANNELS_KEY) && query.state.data !== undefined;
+  return PERSISTED_KEYS.includes(String(query.queryKey[0])) && query.state.data !== undefined;
 }
 
 /** The library's own restore would pass unvalidated data to the screens. */
@@ -65,22 +57,22 @@ async function restoreQueries(queryClient: QueryClient, persister: Persister): P
 }
 
 /**
- * Restores the stored videos and channels, then stores them after each download.
+ * Restores the stored videos and channels, then stores them after each change.
  * `PersistQueryClientProvider` is unsuitable: it pauses SQLite queries while it restores, and
  * rewrites the whole cache whenever any query changes.
  */
-export async function startFeedPersistence(queryClient: QueryClient): Promise<void> {
+async function startFeedPersistence(queryClient: QueryClient): Promise<void> {
   // Garbage collection would otherwise drop a section that is not opened.
-  queryClient.setQueryDefaults([CACHED_VIDEOS_KEY], { gcTime: Infinity });
-  queryClient.setQueryDefaults([CHANNELS_KEY], { gcTime: Infinity });
+  for (const key of PERSISTED_KEYS) queryClient.setQueryDefaults([key], { gcTime: Infinity });
 
   const persister = createAsyncStoragePersister({
     storage: AsyncStorage,
     key: FEED_CACHE_STORAGE_KEY,
     throttleTime: 0,
   });
+  // The next download replaces an unreadable cache.
   await restoreQueries(queryClient, persister).catch((error: unknown) =>
-    console.warn('The stored feed cache is unreadable; the next download replaces it', error),
+    logError('restoreFeedCache', error),
   );
 
   queryClient.getQueryCache().subscribe((event) => {
@@ -95,4 +87,46 @@ export async function startFeedPersistence(queryClient: QueryClient): Promise<vo
       },
     });
   });
+}
+
+/** Runs `startFeedPersistence` once for each query client. */
+export const FEED_PERSISTENCE_QUERY = {
+  queryKey: ['feedPersistence'],
+  queryFn: ({ client }: { client: QueryClient }) => startFeedPersistence(client).then(() => null),
+  networkMode: 'always',
+  staleTime: 'static',
+  gcTime: Infinity,
+} as const;
+
+/** Updates the offline copy of `section`, so that it holds what the server last listed. */
+export async function cacheFeedPage(
+  queryClient: QueryClient,
+  section: Section,
+  receivedPage: ReceivedPage,
+): Promise<void> {
+  // A later restore would overwrite the update.
+  await queryClient.query(FEED_PERSISTENCE_QUERY);
+  queryClient.setQueryData<Video[]>([CACHED_VIDEOS_KEY, section], (cachedVideos = []) => {
+    const videos = applyPageToCache(cachedVideos, receivedPage);
+    // Undefined skips the update, and with it the write to storage.
+    return isEqual(videos, cachedVideos) ? undefined : videos;
+  });
+}
+
+/** Caches the newest videos of `section`. A failure keeps the pages that arrived before it. */
+export async function downloadCachedVideos(
+  queryClient: QueryClient,
+  feedApi: FeedApi,
+  section: Section,
+): Promise<void> {
+  let page: FeedPage | undefined;
+  for (let offset = 0; offset < CACHED_VIDEO_COUNT; offset += DOWNLOAD_PAGE_SIZE) {
+    const previousVideo = page?.items.at(-1);
+    page = await feedApi.getFeedPage(
+      { section, cursor: page?.nextCursor ?? undefined, limit: DOWNLOAD_PAGE_SIZE },
+      { bypassesHttpCache: true },
+    );
+    await cacheFeedPage(queryClient, section, { page, filter: EMPTY_FILTER, previousVideo });
+    if (!page.nextCursor) return;
+  }
 }

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAutomaticRetry } from '@/hooks/feed/useAutomaticRetry';
 import { formatSeconds } from '@/utils/numberFormat';
 
 import { Icon } from '../ui/Icon';
@@ -20,6 +21,11 @@ export function VideoThumbnail({
   durationSec,
   className = '',
 }: VideoThumbnailProps): ReactElement {
+  // A URL instead of a flag, because a recycled row keeps its state.
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const [retryCount, setRetryCount] = useState(0);
+  useAutomaticRetry(failedUrl === url, () => setRetryCount((count) => count + 1));
+
   return (
     <View
       className={`aspect-video items-center justify-center overflow-hidden bg-control ${className}`}
@@ -27,11 +33,14 @@ export function VideoThumbnail({
       <Icon name="film-outline" size={28} color="placeholder" />
       {url !== null && (
         <Image
+          key={retryCount}
           source={url}
           recyclingKey={url}
           accessibilityLabel=""
           contentFit="cover"
           style={StyleSheet.absoluteFill}
+          onLoad={() => setFailedUrl(undefined)}
+          onError={() => setFailedUrl(url)}
         />
       )}
       {durationSec ? (

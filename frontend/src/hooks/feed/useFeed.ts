@@ -1,9 +1,10 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { Section, Video } from '@/types/api';
 import { type FeedFilter, filterVideos, isUnfiltered } from '@/utils/feed/feedFilter';
 import { mergeFeedVideos } from '@/utils/feed/feedVideos';
 
+import { retryFailedLoads, useAutomaticRetry } from './useAutomaticRetry';
 import { useConnectionState } from './useConnectionState';
 import { useCachedVideos, useChannels, useIsFeedCacheRestored } from './useFeedCache';
 import { useFeedPages } from './useFeedPages';
@@ -24,16 +25,25 @@ export interface Feed {
 /** Returns the videos for `filter`: from the server, or from the cache until the server answers. */
 export function useFeed(section: Section, filter: FeedFilter): Feed {
   const { query, hasLastRequestFailed, isRefreshing, refreshPages } = useFeedPages(section, filter);
-  const { data: channels, refetch: refetchChannels } = useChannels(section);
+  const channelsQuery = useChannels(section);
+  const { data: channels, refetch: refetchChannels } = channelsQuery;
   const pages = query.data?.pages;
   const cachedVideos = useCachedVideos(section, isUnfiltered(filter) ? pages?.[0]?.items : []);
   const isRestored = useIsFeedCacheRestored();
   const connectionState = useConnectionState(filter, hasLastRequestFailed);
 
+  // `isError` is false during each attempt, which would reset the backoff.
+  const hasChannelRequestFailed = channelsQuery.errorUpdatedAt > channelsQuery.dataUpdatedAt;
+  useAutomaticRetry(hasChannelRequestFailed, () => void refetchChannels({ cancelRefetch: false }));
+
+  useEffect(() => {
+    if (connectionState === 'reconnected') retryFailedLoads();
+  }, [connectionState]);
+
   function getStatus(): FeedStatus {
     if (connectionState !== 'offline') return pages ? 'online' : 'loading';
     if (pages || cachedVideos) return 'offline';
-    return isRestored && !query.isFetching ? 'failed' : 'loading';
+    return isRestored && !isRefreshing ? 'failed' : 'loading';
   }
 
   const videos = useMemo(() => {

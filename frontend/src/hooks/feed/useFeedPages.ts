@@ -9,11 +9,13 @@ import { useState } from 'react';
 
 import { FEED_PAGE_SIZE } from '@/constants/feed';
 import type { FeedRequestOptions } from '@/services/api/feedApi';
+import { cacheFeedPage } from '@/services/feedCache';
 import { useServices } from '@/services/servicesContext';
-import type { FeedPage, Section } from '@/types/api';
+import type { FeedPage, Section, Video } from '@/types/api';
 import { type FeedFilter, selectsNoChannel } from '@/utils/feed/feedFilter';
 
 import { FEED_QUERY_DEFAULTS } from './feedQueryDefaults';
+import { useAutomaticRetry } from './useAutomaticRetry';
 import { useDebouncedValue } from '../useDebouncedValue';
 
 export const FEED_PAGES_KEY = 'feedPages';
@@ -29,6 +31,18 @@ interface FeedPages {
   refreshPages(): void;
 }
 
+/** Where a page starts. Both fields are undefined for the first page. */
+interface PagePosition {
+  cursor?: string;
+  previousVideo?: Video;
+}
+
+const FIRST_PAGE_POSITION: PagePosition = {};
+
+function getNextPagePosition({ items, nextCursor }: FeedPage): PagePosition | null {
+  return nextCursor ? { cursor: nextCursor, previousVideo: items.at(-1) } : null;
+}
+
 /** Loads the server's pages for `filter`. A filter that selects no channel makes no request. */
 export function useFeedPages(section: Section, filter: FeedFilter): FeedPages {
   const { api } = useServices();
@@ -36,31 +50,45 @@ export function useFeedPages(section: Section, filter: FeedFilter): FeedPages {
   const { searchQuery, channelIds } = filter;
   const isTyping = useDebouncedValue(searchQuery, SEARCH_DEBOUNCE_MS) !== searchQuery;
   const hasChannels = !selectsNoChannel(filter);
+  const [hasLastRequestFailed, setHasLastRequestFailed] = useState(false);
 
-  function getPage(cursor: string | undefined, options: FeedRequestOptions): Promise<FeedPage> {
+  async function getPage(
+    { cursor, previousVideo }: PagePosition,
+    options: FeedRequestOptions,
+  ): Promise<FeedPage> {
     const q = searchQuery || undefined;
     const channelId = channelIds ?? undefined;
-    return api.feed.getFeedPage({ section, cursor, limit: FEED_PAGE_SIZE, q, channelId }, options);
+    const feedQuery = { section, cursor, limit: FEED_PAGE_SIZE, q, channelId };
+    const page = await api.feed.getFeedPage(feedQuery, options);
+    void cacheFeedPage(queryClient, section, { page, filter, previousVideo });
+    return page;
   }
 
   const queryOptions = {
     ...FEED_QUERY_DEFAULTS,
     queryKey: [FEED_PAGES_KEY, section, filter],
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }: FeedPage) => nextCursor,
+    initialPageParam: FIRST_PAGE_POSITION,
+    getNextPageParam: getNextPagePosition,
   };
 
   const query = useInfiniteQuery({
     ...queryOptions,
-    queryFn: ({ pageParam, signal }) => getPage(pageParam, { signal }),
+    // After a failure, only a response from the server shows that it has returned.
+    queryFn: ({ pageParam, signal }) =>
+      getPage(pageParam, { signal, bypassesHttpCache: hasLastRequestFailed }),
     enabled: hasChannels && !isTyping,
   });
 
-  const [hasLastRequestFailed, setHasLastRequestFailed] = useState(false);
   const isAwaitingResponse = hasChannels && query.isPending;
   if (!isAwaitingResponse && query.isError !== hasLastRequestFailed) {
     setHasLastRequestFailed(query.isError);
   }
+
+  useAutomaticRetry(hasLastRequestFailed, () => {
+    if (query.isFetching || isTyping) return;
+    if (query.isFetchNextPageError) void query.fetchNextPage();
+    else void query.refetch();
+  });
 
   const refreshMutation = useMutation({
     networkMode: 'always',
@@ -69,7 +97,7 @@ export function useFeedPages(section: Section, filter: FeedFilter): FeedPages {
       await queryClient.cancelQueries({ queryKey: queryOptions.queryKey });
       await queryClient.infiniteQuery({
         ...queryOptions,
-        queryFn: ({ signal }) => getPage(undefined, { signal, bypassesHttpCache: true }),
+        queryFn: ({ signal }) => getPage(FIRST_PAGE_POSITION, { signal, bypassesHttpCache: true }),
         pages: 1,
         staleTime: 0,
       });

@@ -11,6 +11,8 @@ export interface FeedFilter {
   channelIds: string[] | null;
 }
 
+export const EMPTY_FILTER: FeedFilter = { searchQuery: '', channelIds: null };
+
 /** Returns `searchText` in a form that the server accepts. */
 export function buildSearchQuery(searchText: string): string {
   return sanitizeText(searchText.slice(0, MAX_QUERY_LENGTH)).trim();
