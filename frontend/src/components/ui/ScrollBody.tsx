@@ -1,10 +1,14 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
 
+interface ScrollBodyProps extends Pick<ScrollViewProps, 'children' | 'onLayout'> {
+  ref?: Ref<ScrollView>;
+}
+
 /** The scrolling content of a screen. Use `List` when the number of rows is unbounded. */
-export function ScrollBody({ children }: PropsWithChildren): ReactElement {
+export function ScrollBody({ children, ...props }: ScrollBodyProps): ReactElement {
   const bottomInset = useBottomInset();
   return (
     <ScrollView
@@ -12,6 +16,7 @@ export function ScrollBody({ children }: PropsWithChildren): ReactElement {
       className="-mx-4 flex-1"
       contentContainerClassName="gap-2.5 px-4"
       contentContainerStyle={{ paddingBottom: bottomInset }}
+      {...props}
     >
       {children}
     </ScrollView>

@@ -67,7 +67,11 @@ export const classOverrides = sqliteTable(
     cancelled: integer('cancelled', { mode: 'boolean' }).notNull(),
     hasNoLesson: integer('has_no_lesson', { mode: 'boolean' }).notNull().default(false),
   },
-  (table) => [index('class_override_date').on(table.date)],
+  (table) => [
+    index('class_override_date').on(table.date),
+    index('class_override_cancelled').on(table.cancelled, table.date),
+    index('class_override_lesson_plan_id').on(table.lessonPlanId, table.date),
+  ],
 );
 
 /** The id is `slotId:date`. */
@@ -93,16 +97,18 @@ export const taughtClasses = sqliteTable(
   },
   (table) => [
     index('taught_class_timeline').on(table.deleted, table.date, table.startTime, table.id),
-    // Covers the summary by focus, so that it never reads lesson text.
+    // Covers the coverage query, so that it never reads lesson text.
     index('taught_class_coverage').on(
       table.deleted,
       table.lessonFocus,
+      table.lessonTitle,
       table.date,
       table.startTime,
+      table.trainerId,
       table.trainerName,
     ),
     index('taught_class_lesson_plan_id').on(table.lessonPlanId, table.deleted, table.date),
-    index('taught_class_trainer_id').on(table.trainerId, table.deleted),
+    index('taught_class_trainer_id').on(table.trainerId, table.deleted, table.trainerName),
     index('taught_class_dirty').on(table.dirty, table.id),
   ],
 );
