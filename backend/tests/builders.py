@@ -18,6 +18,15 @@ SAMPLE_DATA = {
         "imageKey": PHOTO_KEY,
         "techniques": [{"name": "D'Arce", "landedCount": 2, "concededCount": 0}],
         "notes": "Kept the underhook.\nLost it twice 🤼",
+        "rounds": [
+            {
+                "partner": "Marta",
+                "techniques": [{"name": "Kimura", "landedCount": 1, "concededCount": 0}],
+                "result": "win",
+            }
+        ],
+        "eventName": "Winter Open",
+        "medal": "bronze",
     },
     "playlist": {
         "name": "Half guard",
@@ -25,6 +34,7 @@ SAMPLE_DATA = {
         "sortIndex": -1024,
         "gameplanCategory": "position",
         "createdAt": "2027-01-01T08:30:00.120Z",
+        "notes": "Knee shield first",
     },
     "playlist_item": {
         "playlistId": "playlist-1",
@@ -33,6 +43,7 @@ SAMPLE_DATA = {
         "addedAt": "2027-01-02T00:00:00.000Z",
         "note": "Watch the knee",
         "startSec": 95,
+        "endSec": 110,
         "title": "Knee shield basics",
         "channelName": "Guard Lab",
         "thumbnailUrl": "https://images.example/a_B-3/hqdefault.jpg",
@@ -45,6 +56,7 @@ SAMPLE_DATA = {
         "days": 30,
         "startDate": "2027-01-01",
         "abandonedAt": None,
+        "excludedEntryIds": ["record-2"],
     },
     "challenge_log": {"challengeId": "challenge-1", "at": "2027-01-03T19:05:00.000Z", "delta": -1},
     "trainer": {"name": "Marta", "belt": "brown", "notes": ""},
@@ -53,6 +65,16 @@ SAMPLE_DATA = {
         "focus": "Hand fighting",
         "plannedFor": "2027-02-01",
         "body": "Warm up, drill, spar",
+        "blocks": [
+            {
+                "title": "Drill",
+                "rounds": 4,
+                "workSec": 180,
+                "restSec": 30,
+                "warnSec": 10,
+                "startsManually": True,
+            }
+        ],
     },
     "class_slot": {
         "weekday": 7,
@@ -61,6 +83,9 @@ SAMPLE_DATA = {
         "title": "Fundamentals",
         "trainerId": "trainer-1",
         "lessonPlanId": None,
+        "startDate": "2027-01-03",
+        "endDate": None,
+        "requiresLesson": False,
     },
     "class_override": {
         "slotId": "slot-1",
@@ -68,6 +93,7 @@ SAMPLE_DATA = {
         "trainerId": None,
         "lessonPlanId": "plan-1",
         "cancelled": False,
+        "hasNoLesson": False,
     },
     "taught_class": {
         "slotId": None,
@@ -83,6 +109,18 @@ SAMPLE_DATA = {
         "lessonBody": None,
         "notes": "12 on the mat",
     },
+    "preference": {"value": 3},
+    "technique_note": {"name": "Kimura", "kind": None, "notes": "Elbow high", "isFocus": True},
+    "promotion": {"date": "2026-12-12", "belt": "blue", "stripeCount": 2, "notes": ""},
+    "training_break": {"startDate": "2026-08-01", "endDate": None, "reason": "Knee"},
+    "curriculum": {
+        "name": "Fundamentals",
+        "lessonPlanIds": ["plan-1", "plan-2"],
+        "slotIds": ["slot-1"],
+        "startDate": "2027-01-03",
+        "repeats": True,
+    },
+    "gym_closure": {"startDate": "2026-12-24", "endDate": "2026-12-26", "reason": "Holidays"},
 }
 
 
@@ -94,6 +132,25 @@ def build_record(record_id="record-1", updated_at=UPDATED_AT, *, entity="journal
         "deleted": False,
         "data": SAMPLE_DATA[entity] | data,
     }
+
+
+def build_release_1_0_record(updated_at=UPDATED_AT, **data):
+    """Return a journal entry with only the fields that release 1.0.0 sends."""
+    record = build_record(updated_at=updated_at, **data)
+    for name in ["rounds", "eventName", "medal"]:
+        del record["data"][name]
+    return record
+
+
+def build_edit(record, updated_at, **changes):
+    """Return `record` with `changes` and `deleted` stamped `updated_at`."""
+    field_updated_at = {
+        name: record.get("fieldUpdatedAt", {}).get(name, record["updatedAt"])
+        for name in record["data"]
+        if name not in changes
+    }
+    data = record["data"] | changes
+    return record | {"updatedAt": updated_at, "data": data, "fieldUpdatedAt": field_updated_at}
 
 
 def build_records(count, prefix="record"):

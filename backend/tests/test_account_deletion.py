@@ -21,13 +21,19 @@ def device(device):
     return device
 
 
-def test_deletion_leaves_only_the_hashed_rate_limit_rows(device, database):
+def test_deletion_leaves_only_hashed_code_requests_and_sessions(device, database):
     assert device.delete_account().status_code == 204
 
     nonempty_tables = [
         name for name in Base.metadata.tables if database.execute(f"SELECT FROM {name}").rowcount
     ]
-    assert nonempty_tables == ["code_request"]
+    assert sorted(nonempty_tables) == ["code_request", "session"]
+
+
+def test_deletion_unlinks_the_sessions_from_the_account(device, database):
+    device.delete_account()
+
+    assert database.execute("SELECT account_id FROM session").fetchall() == [(None,)]
 
 
 def test_deletion_removes_the_media_directory(device, media_directory):
@@ -39,7 +45,20 @@ def test_deletion_removes_the_media_directory(device, media_directory):
 def test_deletion_invalidates_every_token(device, sign_in):
     sign_in().delete_account()
 
-    assert get_error(device.request_sync()) == (401, "invalid_token")
+    assert get_error(device.request_sync()) == (401, "account_deleted")
+
+
+def test_repeated_deletion_reports_the_deleted_account(device):
+    device.delete_account()
+
+    assert get_error(device.delete_account()) == (401, "account_deleted")
+
+
+def test_token_does_not_open_a_new_account_with_the_same_email(device, sign_in):
+    device.delete_account()
+    sign_in()
+
+    assert get_error(device.request_sync()) == (401, "account_deleted")
 
 
 def test_deletion_keeps_other_accounts(device, sign_in):
@@ -75,5 +94,5 @@ def test_upload_that_overlaps_the_deletion_writes_no_file(
         upload = executor.submit(device.upload_photo, OTHER_PHOTO_KEY, build_image())
         wait_for_blocked_queries(database, 1)
 
-    assert get_error(upload.result()) == (401, "invalid_token")
+    assert get_error(upload.result()) == (401, "account_deleted")
     assert list_media_files() == [f"{PHOTO_KEY}.jpg"]

@@ -53,7 +53,7 @@ def settings(settings, expected, time_machine):
     return settings.model_copy(update={"jwt_secret": SecretStr(expected["jwtSecret"])})
 
 
-def test_new_phone_gets_the_account_with_its_records_and_photo(
+def test_new_device_gets_the_account_with_its_records_and_photo(
     client, mailer, expected, dump_directory
 ):
     [photo_path] = dump_directory.rglob("*.jpg")
@@ -67,7 +67,7 @@ def test_new_phone_gets_the_account_with_its_records_and_photo(
     assert device.download_photo(photo_path.stem).content == photo_path.read_bytes()
 
 
-def test_signed_in_phone_continues_from_its_cursor(client, expected):
+def test_signed_in_device_continues_from_its_cursor(client, expected):
     device = Device(client, expected["token"])
     device.cursor = expected["cursor"]
 
@@ -77,4 +77,6 @@ def test_signed_in_phone_continues_from_its_cursor(client, expected):
 def test_records_of_the_release_still_match_the_schema(expected):
     records = [SyncRecord.model_validate(record) for record in expected["records"]]
 
-    assert [record.model_dump(by_alias=True) for record in records] == expected["records"]
+    assert [record.model_dump(by_alias=True, exclude_unset=True) for record in records] == expected[
+        "records"
+    ]

@@ -103,6 +103,18 @@ def test_code_allows_five_attempts(client, mailer, code, failure_count, expected
     assert verify_code(client, code).status_code == expected_status
 
 
+def test_fifth_failed_attempt_reports_exhausted_attempts(client, mailer, code):
+    errors = [get_error(verify_code(client, mailer.incorrect_code)) for _ in range(5)]
+
+    assert errors == [(401, "invalid_code")] * 4 + [(401, "code_attempts_exhausted")]
+
+
+def test_correct_code_reports_exhausted_attempts_after_five_failures(client, mailer, code):
+    verify_concurrently(client, [mailer.incorrect_code] * 5)
+
+    assert get_error(verify_code(client, code)) == (401, "code_attempts_exhausted")
+
+
 def test_only_five_of_many_concurrent_attempts_are_evaluated(client, mailer, code, monkeypatch):
     comparisons = []
     monkeypatch.setattr("hmac.compare_digest", lambda *hashes: comparisons.append(hashes))

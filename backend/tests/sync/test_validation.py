@@ -1,6 +1,6 @@
 import pytest
 
-from tests.builders import SAMPLE_DATA, build_record
+from tests.builders import EARLIER, LATER, SAMPLE_DATA, build_record
 
 MAX_SAFE_INTEGER = 2**53 - 1
 TECHNIQUE = {"name": "x" * 200, "landedCount": 99, "concededCount": 0}
@@ -32,7 +32,7 @@ INVALID_RECORDS = {
     "zero duration": (build_record(durationMin=0), "durationMin"),
     "number as text": (build_record(durationMin="60"), "durationMin"),
     "no offset": (build_record(startedAt="2027-01-04T07:00:00"), "startedAt"),
-    "unknown field": (build_record(searchText=""), "expected 8 fields"),
+    "unknown field": (build_record(searchText=""), "expected 11 fields"),
     "missing field": (build_record() | {"data": {}}, "startedAt"),
     "data of another entity": (build_record() | {"data": SAMPLE_DATA["trainer"]}, "startedAt"),
     "no data": (build_record() | {"data": None}, "data must be null"),
@@ -48,6 +48,18 @@ INVALID_RECORDS = {
     "nonexistent day": (build_record(entity="challenge", startDate="2027-02-29"), "startDate"),
     "nonexistent time": (build_record(entity="class_slot", startTime="24:00"), "startTime"),
     "unsafe integer": (build_record(entity="playlist", sortIndex=2**53), "sortIndex"),
+    "timestamp of an unknown field": (
+        build_record() | {"fieldUpdatedAt": {"pinned": EARLIER}},
+        "fieldUpdatedAt",
+    ),
+    "field later than the record": (
+        build_record() | {"fieldUpdatedAt": {"notes": LATER}},
+        "fieldUpdatedAt",
+    ),
+    "invalid field timestamp": (
+        build_record() | {"fieldUpdatedAt": {"notes": "today"}},
+        "fieldUpdatedAt.notes",
+    ),
 }
 
 
@@ -60,11 +72,12 @@ def test_valid_record_returns_unchanged(device, record):
 @pytest.mark.parametrize(
     "entity", [name for name, data in SAMPLE_DATA.items() if None in data.values()]
 )
-def test_omitted_nullable_field_returns_as_null(device, entity):
+def test_field_that_was_never_submitted_is_absent_from_the_response(device, entity):
     record = build_record(entity=entity)
     data = {name: value for name, value in record["data"].items() if value is not None}
+    submitted = record | {"data": data}
 
-    assert device.sync_records(record | {"data": data})["records"] == [record]
+    assert device.sync_records(submitted)["records"] == [submitted]
 
 
 @pytest.mark.parametrize(
@@ -86,6 +99,7 @@ def test_reasons_do_not_echo_input(device):
         build_record(startedAt=SECRET),
         build_record(entity="trainer") | {"data": {SECRET: 1}},
         build_record() | {"entity": SECRET},
+        build_record() | {"fieldUpdatedAt": {SECRET: SECRET}},
         SECRET,
     ]
 

@@ -18,7 +18,7 @@ router = APIRouter(tags=["account"], responses=build_error_responses(HTTPStatus.
 async def delete_account(
     session: SessionDependency, engine: EngineDependency, storage: MediaStorageDependency
 ) -> None:
-    """Delete the account with its records and photos, and invalidate all its tokens."""
+    """Delete the account with its records and photos. Its tokens then get `account_deleted`."""
     async with engine.begin() as connection:
         await connection.execute(delete(AccountRow).where(AccountRow.id == session.account_id))
         await queue_directory_deletion(connection, session.account_id)

@@ -7,11 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from underhook.account.models import AccountRow
 from underhook.account.quota import Usage
-from underhook.auth.sessions import InvalidTokenError
-
-
-class AccountDeletedError(InvalidTokenError):
-    """Another transaction deleted the account after its id was read."""
+from underhook.auth.sessions import AccountDeletedError
 
 
 @dataclass
@@ -42,7 +38,7 @@ async def lock_account(connection: AsyncConnection, account_id: UUID) -> LockedA
     )
     row = result.one_or_none()
     if row is None:
-        raise AccountDeletedError("The token's account was deleted")
+        raise AccountDeletedError
     return LockedAccount(
         row.id, row.revision, row.cursor_offset, Usage(row.record_count, row.stored_bytes)
     )

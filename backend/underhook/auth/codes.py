@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 
 from pydantic import SecretStr
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -21,6 +21,17 @@ MAX_ATTEMPT_COUNT = 5
 class InvalidCodeError(DomainError):
     status_code = HTTPStatus.UNAUTHORIZED
     code = ErrorCode.INVALID_CODE
+
+    def __init__(self) -> None:
+        super().__init__("The code is incorrect, expired or already used")
+
+
+class CodeAttemptsExhaustedError(DomainError):
+    status_code = HTTPStatus.UNAUTHORIZED
+    code = ErrorCode.CODE_ATTEMPTS_EXHAUSTED
+
+    def __init__(self) -> None:
+        super().__init__(f"The code had {MAX_ATTEMPT_COUNT} failed attempts. Request a new one")
 
 
 def generate_code() -> str:
@@ -43,22 +54,25 @@ async def store_code(connection: AsyncConnection, secret: SecretStr, email: str,
 
 async def redeem_code(
     connection: AsyncConnection, secret: SecretStr, email: str, code: str
-) -> bool:
-    """Count an attempt and return whether `code` is valid. Commit whatever the result is."""
+) -> DomainError | None:
+    """Consume `code`, or count a failed attempt and return the error to raise after the commit."""
     has_email = SignInCodeRow.email_hash == compute_keyed_hash(secret, "email", email)
-    # The update locks the row, so concurrent attempts are counted one at a time.
-    expected_hash = await connection.scalar(
-        update(SignInCodeRow)
-        .where(
-            has_email,
-            SignInCodeRow.expires_at > datetime.now(UTC),
-            SignInCodeRow.attempt_count < MAX_ATTEMPT_COUNT,
-        )
-        .values(attempt_count=SignInCodeRow.attempt_count + 1)
-        .returning(SignInCodeRow.code_hash)
+    # The row lock serialises concurrent attempts.
+    result = await connection.execute(
+        select(SignInCodeRow)
+        .where(has_email, SignInCodeRow.expires_at > datetime.now(UTC))
+        .with_for_update()
     )
-    actual_hash = compute_keyed_hash(secret, "code", email, code)
-    if expected_hash is None or not hmac.compare_digest(expected_hash, actual_hash):
-        return False
-    await connection.execute(delete(SignInCodeRow).where(has_email))
-    return True
+    row = result.one_or_none()
+    if row is None:
+        return InvalidCodeError()
+    if row.attempt_count >= MAX_ATTEMPT_COUNT:
+        return CodeAttemptsExhaustedError()
+    if hmac.compare_digest(row.code_hash, compute_keyed_hash(secret, "code", email, code)):
+        await connection.execute(delete(SignInCodeRow).where(has_email))
+        return None
+    attempt_count = row.attempt_count + 1
+    await connection.execute(
+        update(SignInCodeRow).where(has_email).values(attempt_count=attempt_count)
+    )
+    return InvalidCodeError() if attempt_count < MAX_ATTEMPT_COUNT else CodeAttemptsExhaustedError()

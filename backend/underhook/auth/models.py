@@ -37,7 +37,8 @@ class SessionRow(Base):
     __tablename__ = "session"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    account_id: Mapped[UUID] = mapped_column(
-        ForeignKey(AccountRow.id, ondelete="CASCADE"), index=True
+    # Null after the account is deleted, which distinguishes a deletion from a sign-out.
+    account_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(AccountRow.id, ondelete="SET NULL"), index=True
     )
     expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -3,7 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter, Request, Response
 
 from underhook.account.service import find_or_create_account
-from underhook.auth.codes import InvalidCodeError, generate_code, redeem_code, store_code
+from underhook.auth.codes import generate_code, redeem_code, store_code
 from underhook.auth.dependencies import MailerDependency, RateLimitsDependency, SessionDependency
 from underhook.auth.mailer import MailError
 from underhook.auth.rate_limit import count_code_request, exclude_from_address_limits
@@ -61,15 +61,16 @@ async def verify_code(
 ) -> VerifyResponse:
     """Exchange a code for a token. The first sign-in creates the account.
 
-    Errors: 401 `invalid_code`.
+    Errors: 401 `invalid_code`; 401 `code_attempts_exhausted`, from the fifth failed attempt on.
     """
     async with engine.begin() as connection:
-        if await redeem_code(connection, settings.jwt_secret, body.email, body.code):
+        error = await redeem_code(connection, settings.jwt_secret, body.email, body.code)
+        if error is None:
             account_id = await find_or_create_account(connection, body.email)
             token = await create_session(connection, settings.jwt_secret, account_id)
             return VerifyResponse(token=token, user_id=account_id)
     # Raised after the commit, because a rollback would not count the attempt.
-    raise InvalidCodeError("The code is incorrect, expired or already used")
+    raise error
 
 
 @router.post(

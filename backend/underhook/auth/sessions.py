@@ -23,6 +23,13 @@ class InvalidTokenError(DomainError):
     headers = MappingProxyType({"WWW-Authenticate": "Bearer"})
 
 
+class AccountDeletedError(InvalidTokenError):
+    code = ErrorCode.ACCOUNT_DELETED
+
+    def __init__(self) -> None:
+        super().__init__("The token's account was deleted")
+
+
 @dataclass(frozen=True)
 class Session:
     id: UUID
@@ -50,12 +57,15 @@ async def load_session(engine: AsyncEngine, secret: SecretStr, token: str) -> Se
         raise InvalidTokenError("The token is malformed or has expired") from error
     session_id = UUID(claims["jti"])
     async with engine.connect() as connection:
-        account_id = await connection.scalar(
+        result = await connection.execute(
             select(SessionRow.account_id).where(SessionRow.id == session_id)
         )
-    if account_id is None:
+    row = result.one_or_none()
+    if row is None:
         raise InvalidTokenError("The token's session has ended")
-    return Session(session_id, account_id)
+    if row.account_id is None:
+        raise AccountDeletedError
+    return Session(session_id, row.account_id)
 
 
 async def delete_session(connection: AsyncConnection, session: Session) -> None:

@@ -7,7 +7,7 @@ client was disconnected, and again after another session of the account stores r
 Close codes:
 
 - 4400: the first message is not `{token}`, or the client sent a second message.
-- 4401: the token is invalid, expired or signed out, or its account was deleted. Do not reconnect.
+- 4401: the reason is `invalid_token` or `account_deleted`, as in an HTTP 401. Do not reconnect.
 - 4408: no message arrived within TOKEN_TIMEOUT_SEC.
 - 1009: a message exceeds uvicorn's --ws-max-size.
 - 1012: the server is restarting. Reconnect with backoff.
@@ -86,14 +86,15 @@ async def serve_websocket(
     await websocket.accept()
     with suppress(WebSocketDisconnect):
         close_code = CloseCode.INVALID_MESSAGE
+        reason = None
         try:
             await send_updates(websocket, listener, engine, settings.jwt_secret)
         except ValidationError:
             pass
-        except InvalidTokenError:
-            close_code = CloseCode.INVALID_TOKEN
+        except InvalidTokenError as error:
+            close_code, reason = CloseCode.INVALID_TOKEN, error.code
         except TimeoutError:
             close_code = CloseCode.TOKEN_TIMEOUT
         except (OperationalError, PoolTimeoutError):
             close_code = CloseCode.DATABASE_UNAVAILABLE
-        await websocket.close(close_code)
+        await websocket.close(close_code, reason)

@@ -8,7 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from underhook.account.models import AccountRow
 from underhook.account.quota import Usage
-from underhook.account.service import AccountDeletedError, LockedAccount, lock_account, save_account
+from underhook.account.service import LockedAccount, lock_account, save_account
+from underhook.auth.sessions import AccountDeletedError
 from underhook.media.models import DirectoryDeletionRow, MediaFileRow
 from underhook.media.storage import MediaStorage, StorageError
 from underhook.sync.models import RecordRow

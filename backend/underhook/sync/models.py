@@ -10,7 +10,7 @@ from underhook.database import Base
 
 
 class RecordRow(Base):
-    """The newest version of a record of any entity."""
+    """The merged version of a record of any entity."""
 
     __tablename__ = "record"
     __table_args__ = (UniqueConstraint("account_id", "revision"),)
@@ -24,4 +24,6 @@ class RecordRow(Base):
     updated_at: Mapped[datetime]
     # Null in a tombstone.
     data: Mapped[dict[str, object] | None] = mapped_column(JSONB(none_as_null=True))
+    # ISO 8601 timestamps of the fields that changed before `updated_at`.
+    field_updated_at: Mapped[dict[str, str]] = mapped_column(JSONB, server_default="{}")
     size_bytes: Mapped[int]

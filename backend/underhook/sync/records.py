@@ -1,11 +1,13 @@
 """The record of each entity, and their union."""
 
-from typing import Annotated, Literal, Self
+from functools import cache
+from typing import Annotated, Literal, Self, get_args
 
-from pydantic import Discriminator, Field, RootModel, model_validator
+from pydantic import Discriminator, Field, RootModel, field_validator, model_validator
 
 from underhook.sync import entities
 from underhook.sync.fields import RecordId, StrictModel
+from underhook.sync.merge import DELETED_FIELD
 from underhook.sync.timestamps import Instant
 
 
@@ -26,6 +28,27 @@ class Record(StrictModel):
         if self.deleted != (self.data is None):
             raise ValueError("data must be null if and only if deleted is true")
         return self
+
+    @field_validator("field_updated_at", mode="before")
+    @classmethod
+    def check_field_names(cls, value: object) -> object:
+        # Runs first, so that it also bounds the number of timestamps to parse.
+        if isinstance(value, dict) and not value.keys() <= list_field_names(cls):
+            raise ValueError("each key must be deleted or a field of data")
+        return value
+
+    @model_validator(mode="after")
+    def check_field_timestamps(self) -> Self:
+        if any(instant > self.updated_at for instant in self.field_updated_at.values()):
+            raise ValueError("no value of fieldUpdatedAt can be later than updatedAt")
+        return self
+
+
+@cache
+def list_field_names(record_class: type[Record]) -> set[str]:
+    """Return the keys that `fieldUpdatedAt` of `record_class` accepts."""
+    data_class, _ = get_args(record_class.model_fields["data"].annotation)
+    return {DELETED_FIELD, *(field.alias for field in data_class.model_fields.values())}
 
 
 class JournalEntryRecord(Record):

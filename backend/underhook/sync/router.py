@@ -24,14 +24,18 @@ async def sync_records(
     connection: TransactionDependency,
     quota: QuotaDependency,
 ) -> SyncResponse:
-    """Store each record whose `updatedAt` is later than the stored one, and return changes.
+    """Store each submitted field that changed later than the stored one, and return changes.
 
-    The response has up to 500 records stored after `cursor`, this request's included, plus the
-    stored version of each submitted record that was not later. A record that is invalid or exceeds
-    the account's quota is listed in `rejectedRecords` and does not affect the others.
+    A field that `data` omits keeps its stored value, and is absent from responses if it has none.
+    If `deleted` ends up true, only a tombstone is kept.
+
+    The response has up to 500 records stored after `cursor`, this request's included, plus each
+    merged record that differs from the submitted one. Past about 1 MB, the rest follows in the
+    next pages. A record that is invalid or exceeds the account's quota is listed in
+    `rejectedRecords` and does not affect the others.
 
     A `date-time` field takes an ISO 8601 timestamp with a zone and returns in UTC with
-    milliseconds. `startedAt` keeps its offset. An omitted nullable field of `data` is null.
+    milliseconds. `startedAt` keeps its offset.
 
     Errors: 409 `cursor_conflict`, after which the client sends every record again from cursor 0.
     """

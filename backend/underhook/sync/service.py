@@ -10,6 +10,7 @@ from underhook.auth.sessions import Session
 from underhook.live.events import publish_event
 from underhook.sync import queries
 from underhook.sync.cursor import decode_cursor, encode_cursor
+from underhook.sync.merge import RecordVersion, merge_versions
 from underhook.sync.queries import RecordKey, StoredRecord
 from underhook.sync.records import Record
 from underhook.sync.schemas import MAX_BATCH_SIZE, RejectedRecord, SyncRequest, SyncResponse
@@ -17,30 +18,38 @@ from underhook.sync.timestamps import format_instant
 
 # Approximates a row's keys and index entries, so that the quota also bounds tombstones.
 ROW_OVERHEAD_BYTES = 300
+# Takes 20 s at 400 kbit/s. A response can exceed it by one record.
+MAX_RESPONSE_BYTES = 1_000_000
 
 
 @dataclass
 class MergeResult:
-    accepted: dict[RecordKey, StoredRecord] = field(default_factory=dict)
-    # The stored versions that are at least as new as the submitted ones.
-    retained: dict[RecordKey, StoredRecord] = field(default_factory=dict)
+    # The records that have a new revision.
+    revised: dict[RecordKey, StoredRecord] = field(default_factory=dict)
+    # The records whose merged version differs from the submitted one.
+    corrections: dict[RecordKey, StoredRecord] = field(default_factory=dict)
     rejected: list[RejectedRecord] = field(default_factory=list)
 
 
-def build_stored_record(record: Record, revision: int) -> StoredRecord:
-    data = None if record.data is None else record.data.model_dump(by_alias=True)
-    size_bytes = ROW_OVERHEAD_BYTES + len(to_json(data))
-    return StoredRecord(record.entity, record.id, record.updated_at, data, revision, size_bytes)
+def build_version(record: Record) -> RecordVersion:
+    data = record.data.model_dump(by_alias=True, exclude_unset=True) if record.data else None
+    return RecordVersion(record.updated_at, data, record.field_updated_at)
 
 
 def serialize_record(record: StoredRecord) -> dict[str, object]:
-    return {
+    version = record.version
+    body: dict[str, object] = {
         "entity": record.entity,
         "id": record.id,
-        "updatedAt": format_instant(record.updated_at),
-        "deleted": record.data is None,
-        "data": record.data,
+        "updatedAt": format_instant(version.updated_at),
+        "deleted": version.data is None,
+        "data": version.data,
     }
+    if version.field_updated_at:
+        body["fieldUpdatedAt"] = {
+            name: format_instant(instant) for name, instant in version.field_updated_at.items()
+        }
+    return body
 
 
 def merge_records(
@@ -49,30 +58,49 @@ def merge_records(
     stored_records: Iterable[StoredRecord],
     submitted_records: Iterable[Record],
 ) -> MergeResult:
-    """Accept each submitted record that is newer and fits, and update the counters of `account`."""
+    """Merge each submitted record that fits `quota`, and update the counters of `account`."""
     result = MergeResult()
     current_records = {stored.key: stored for stored in stored_records}
     for record in submitted_records:
         key = (record.entity, record.id)
         current = current_records.get(key)
-        if current and current.updated_at >= record.updated_at:
-            result.retained[key] = current
-            continue
-        candidate = build_stored_record(record, account.revision + 1)
-        change = candidate.usage - current.usage if current else candidate.usage
-        try:
-            account.usage = quota.apply_change(account.usage, change)
-        except AccountFullError as error:
-            result.rejected.append(
-                RejectedRecord(
-                    entity=record.entity, id=record.id, code="account_full", reason=str(error)
+        submitted = build_version(record)
+        merged = merge_versions(current.version if current else None, submitted)
+        if current is None or merged != current.version:
+            size_bytes = ROW_OVERHEAD_BYTES + len(to_json(merged))
+            candidate = StoredRecord(*key, merged, account.revision + 1, size_bytes)
+            change = candidate.usage - current.usage if current else candidate.usage
+            try:
+                account.usage = quota.apply_change(account.usage, change)
+            except AccountFullError as error:
+                result.rejected.append(
+                    RejectedRecord(
+                        entity=record.entity, id=record.id, code="account_full", reason=str(error)
+                    )
                 )
-            )
-            continue
-        account.revision = candidate.revision
-        current_records[key] = result.accepted[key] = candidate
-        result.retained.pop(key, None)
+                continue
+            account.revision = candidate.revision
+            current_records[key] = result.revised[key] = candidate
+        if merged == submitted:
+            result.corrections.pop(key, None)
+        else:
+            result.corrections[key] = current_records[key]
     return result
+
+
+def defer_excess_corrections(
+    account: LockedAccount, result: MergeResult, received_revision: int
+) -> None:
+    """Move the corrections past MAX_RESPONSE_BYTES to the pages after `received_revision`."""
+    total_bytes = 0
+    for key, record in list(result.corrections.items()):
+        total_bytes += record.size_bytes
+        if total_bytes <= MAX_RESPONSE_BYTES:
+            continue
+        del result.corrections[key]
+        if record.revision <= received_revision:
+            account.revision += 1
+            result.revised[key] = record._replace(revision=account.revision)
 
 
 async def exchange_records(
@@ -88,16 +116,22 @@ async def exchange_records(
         connection, account.id, {(record.entity, record.id) for record in valid_records}
     )
     result = merge_records(account, quota, stored_records, valid_records)
-    if result.accepted:
-        await queries.upsert_records(connection, account.id, result.accepted.values())
+    defer_excess_corrections(account, result, received_revision)
+    if result.revised:
+        await queries.upsert_records(connection, account.id, result.revised.values())
         await save_account(connection, account)
         await publish_event(connection, "records_changed", session)
 
+    correction_bytes = sum(record.size_bytes for record in result.corrections.values())
     page = await queries.load_records_after(
-        connection, account.id, received_revision, MAX_BATCH_SIZE
+        connection,
+        account.id,
+        received_revision,
+        max_count=MAX_BATCH_SIZE,
+        max_bytes=MAX_RESPONSE_BYTES - correction_bytes,
     )
     last_revision = page[-1].revision if page else account.revision
-    returned_records = {stored.key: stored for stored in page} | result.retained
+    returned_records = {stored.key: stored for stored in page} | result.corrections
     return SyncResponse(
         cursor=encode_cursor(account, last_revision),
         records=[serialize_record(stored) for stored in returned_records.values()],

@@ -14,7 +14,7 @@ from pydantic import (
     WithJsonSchema,
 )
 
-# A device writes `updatedAt` at least 1 ms after every value it has received, so the range ends
+# A device writes `updatedAt` at least 1 ms after the record's previous value, so the range ends
 # long before the last year that has four digits.
 MIN_INSTANT = datetime(1, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(9000, 1, 1, tzinfo=UTC)
