@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import ForeignKey, Index, false
+from sqlalchemy import Computed, ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from underhook.database import Base
@@ -25,10 +25,9 @@ class VideoRow(Base):
         Index(None, "channel_id", "published_at", "id"),
         Index(
             None,
-            "search_title",
-            "search_channel_name",
+            "search_compact_text",
             postgresql_using="gin",
-            postgresql_ops={"search_title": "gin_trgm_ops", "search_channel_name": "gin_trgm_ops"},
+            postgresql_ops={"search_compact_text": "gin_trgm_ops"},
         ),
     )
 
@@ -39,6 +38,9 @@ class VideoRow(Base):
     thumbnail_url: Mapped[str]
     published_at: Mapped[datetime]
     search_title: Mapped[str]
+    search_compact_text: Mapped[str] = mapped_column(
+        Computed("replace(search_title || '|' || search_channel_name, ' ', '')", persisted=True)
+    )
 
     # Copies of channel values, because an index cannot span two tables.
     section: Mapped[str]

@@ -13,19 +13,22 @@ from underhook.feed.schemas import ID_PATTERN, Channel, FeedPage, Section, Video
 CACHE_CONTROL = "public, max-age=60"
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
-MAX_QUERY_LENGTH = 200
+MAX_QUERY_COUNT = 5
+MAX_QUERY_LENGTH = 1000
 MAX_CHANNEL_ID_COUNT = 200
 
 CursorParameter = Annotated[
     str, Query(pattern=f"^({CURSOR_PATTERN})?$", description="`nextCursor` of the previous page.")
 ]
-SearchParameter = Annotated[
-    str,
+QueriesParameter = Annotated[
+    tuple[
+        Annotated[str, StringConstraints(max_length=MAX_QUERY_LENGTH, pattern=r"^[^\x00]*$")], ...
+    ],
     Query(
-        max_length=MAX_QUERY_LENGTH,
-        # PostgreSQL text cannot contain NUL.
-        pattern=r"^[^\x00]*$",
-        description="Words that must all occur in the title or the channel name.",
+        alias="q",
+        max_length=MAX_QUERY_COUNT,
+        description="A video matches any `q` whose words all occur in its title or channel name."
+        " `|` separates the alternatives of one word: `darce|brabo escape|counter`.",
     ),
 ]
 ChannelIdsParameter = Annotated[
@@ -43,7 +46,7 @@ async def get_feed(
     section: Section,
     cursor: CursorParameter = "",
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
-    q: SearchParameter = "",
+    queries: QueriesParameter = (),
     channel_ids: ChannelIdsParameter = (),
 ) -> FeedPage:
     """List the videos of active channels, newest first. Empty filter values are ignored."""
@@ -54,7 +57,7 @@ async def get_feed(
             section=section,
             cursor=cursor,
             limit=limit,
-            query=q,
+            queries=[query for query in queries if query.strip()],
             channel_ids=[channel_id for channel_id in channel_ids if channel_id],
         )
 

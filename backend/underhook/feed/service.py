@@ -1,14 +1,13 @@
 from collections.abc import Sequence
-from functools import lru_cache
 
-from sqlalchemy import Executable, bindparam, or_, select, tuple_
+from sqlalchemy import or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from underhook.errors import NotFoundError
 from underhook.feed.cursor import decode_cursor, encode_cursor
 from underhook.feed.models import ChannelRow, VideoRow
 from underhook.feed.schemas import Channel, FeedPage, Section, Video
-from underhook.feed.search import build_like_patterns, normalize_text
+from underhook.feed.search import build_search_condition, normalize_text
 
 SELECT_VIDEOS = select(
     VideoRow.id,
@@ -40,58 +39,32 @@ async def load_video(connection: AsyncConnection, video_id: str) -> Video:
     return Video.model_validate(row)
 
 
-# Cached, because building a statement takes longer than PostgreSQL takes to execute it.
-@lru_cache(maxsize=64)
-def build_feed_statement(*, has_cursor: bool, has_channel_ids: bool, word_count: int) -> Executable:
-    conditions = [VideoRow.section == bindparam("section"), ~VideoRow.unavailable]
-    if has_cursor:
-        conditions.append(
-            tuple_(VideoRow.published_at, VideoRow.id)
-            < tuple_(bindparam("cursor_published_at"), bindparam("cursor_id"))
-        )
-    if has_channel_ids:
-        conditions.append(VideoRow.channel_id.in_(bindparam("channel_ids")))
-    for index in range(word_count):
-        pattern = bindparam(f"pattern_{index}", type_=VideoRow.search_title.type)
-        conditions.append(
-            or_(VideoRow.search_title.like(pattern), VideoRow.search_channel_name.like(pattern))
-        )
-    return (
-        SELECT_VIDEOS.where(ChannelRow.active, *conditions)
-        .order_by(VideoRow.published_at.desc(), VideoRow.id.desc())
-        .limit(bindparam("row_count"))
-    )
-
-
 async def load_feed_page(
     connection: AsyncConnection,
     *,
     section: Section,
     cursor: str,
     limit: int,
-    query: str,
+    queries: Sequence[str],
     channel_ids: Sequence[str],
 ) -> FeedPage:
     """Return the `limit` newest videos after `cursor`. An empty filter value matches all videos."""
-    patterns = build_like_patterns(query)
-    statement = build_feed_statement(
-        has_cursor=bool(cursor), has_channel_ids=bool(channel_ids), word_count=len(patterns)
-    )
-    parameters: dict[str, object] = {
-        "section": section.value,
-        "channel_ids": channel_ids,
+    statement = (
+        SELECT_VIDEOS.where(ChannelRow.active, VideoRow.section == section, ~VideoRow.unavailable)
+        .order_by(VideoRow.published_at.desc(), VideoRow.id.desc())
         # The extra row shows whether another page exists.
-        "row_count": limit + 1,
-        **{f"pattern_{index}": pattern for index, pattern in enumerate(patterns)},
-    }
+        .limit(limit + 1)
+    )
     if cursor:
-        parameters["cursor_published_at"], parameters["cursor_id"] = decode_cursor(cursor)
+        sort_key = tuple_(VideoRow.published_at, VideoRow.id)
+        statement = statement.where(sort_key < decode_cursor(cursor))
+    if channel_ids:
+        statement = statement.where(VideoRow.channel_id.in_(channel_ids))
+    if queries:
+        statement = statement.where(or_(*map(build_search_condition, queries)))
 
-    result = await connection.execute(statement, parameters)
-    # Pydantic validates a dict several times faster than a RowMapping.
-    column_names = list(result.keys())
-    rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
-    page = FeedPage.model_validate({"items": rows[:limit], "next_cursor": None})
-    if len(rows) > limit:
-        page.next_cursor = encode_cursor(page.items[-1].published_at, page.items[-1].id)
-    return page
+    rows = (await connection.execute(statement)).mappings().all()
+    videos = [Video.model_validate(row) for row in rows[:limit]]
+    has_more = len(rows) > limit
+    next_cursor = encode_cursor(videos[-1].published_at, videos[-1].id) if has_more else None
+    return FeedPage(items=videos, next_cursor=next_cursor)
