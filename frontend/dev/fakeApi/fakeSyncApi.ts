@@ -4,12 +4,44 @@ import type { SyncApi } from '@/services/api/syncApi';
 import type { RejectedRecord, SyncRecord } from '@/types/api';
 import { getRecordKey } from '@/utils/account/recordKey';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { authenticateRequest, type FakeAccount, type FakeServer } from './fakeServer';
 
 export interface FakeSyncApi extends SyncApi {
   /** Accepts every record, until a test replaces it. */
   getRejectionCode(record: SyncRecord): RejectedRecord['code'] | null;
+}
+
+function listFields(record: SyncRecord): [string, { value: unknown; updatedAt: string }][] {
+  return Object.entries({ ...record.data, deleted: record.deleted }).map(([name, value]) => [
+    name,
+    { value, updatedAt: record.fieldUpdatedAt?.[name] ?? record.updatedAt },
+  ]);
+}
+
+/** Follows `merge_versions` in backend/underhook/sync/merge.py. */
+function mergeRecord(stored: SyncRecord, submitted: SyncRecord): SyncRecord {
+  const fields = new Map(listFields(stored));
+  for (const [name, field] of listFields(submitted)) {
+    if (field.updatedAt > (fields.get(name)?.updatedAt ?? '')) fields.set(name, field);
+  }
+  const deleted = fields.get('deleted')?.value === true;
+  const { updatedAt } = stored.updatedAt > submitted.updatedAt ? stored : submitted;
+  const data: Record<string, unknown> = {};
+  const fieldUpdatedAt: Record<string, string> = {};
+  for (const [name, field] of fields) {
+    if (name !== 'deleted') data[name] = field.value;
+    const isRetained = name === 'deleted' || !deleted;
+    if (isRetained && field.updatedAt < updatedAt) fieldUpdatedAt[name] = field.updatedAt;
+  }
+  return {
+    ...stored,
+    updatedAt,
+    fieldUpdatedAt,
+    deleted,
+    data: deleted ? null : data,
+  } as SyncRecord;
 }
 
 function storeRecord(account: FakeAccount, record: SyncRecord): void {
@@ -36,14 +68,18 @@ export function createFakeSyncApi(server: FakeServer): FakeSyncApi {
 
       const previousRevision = account.revision;
       const rejectedRecords: RejectedRecord[] = [];
-      const retainedRecords: SyncRecord[] = [];
+      const differingRecords: SyncRecord[] = [];
       for (const record of records) {
-        const { entity, id, updatedAt } = record;
+        const { entity, id } = record;
         const code = this.getRejectionCode(record);
         const stored = account.records.get(getRecordKey(record))?.record;
-        if (code) rejectedRecords.push({ entity, id, code, reason: code });
-        else if (stored && stored.updatedAt >= updatedAt) retainedRecords.push(stored);
-        else storeRecord(account, record);
+        if (code) {
+          rejectedRecords.push({ entity, id, code, reason: code });
+          continue;
+        }
+        const result = mergeRecord(stored ?? record, record);
+        if (!isEqual(result, stored)) storeRecord(account, result);
+        if (!isEqual(result, record)) differingRecords.push(result);
       }
       if (account.revision > previousRevision) notifyOtherSessions(server, session.token);
 
@@ -54,7 +90,7 @@ export function createFakeSyncApi(server: FakeServer): FakeSyncApi {
       const nextCursor = page.at(-1)?.revision ?? account.revision;
       return {
         cursor: nextCursor,
-        records: uniqBy([...pageRecords, ...retainedRecords], getRecordKey),
+        records: uniqBy([...pageRecords, ...differingRecords], getRecordKey),
         rejectedRecords,
         hasMore: nextCursor < account.revision,
       };

@@ -1,5 +1,5 @@
 import { openDatabase } from '@/db/database';
-import { syncClock } from '@/db/schema/syncClock';
+import { SYNCED_TABLES } from '@/db/entities';
 import type { SqliteConnection } from '@/db/sqliteConnection';
 
 import { insertChallengeSample } from './challengeSample';
@@ -9,13 +9,15 @@ import { insertPlaylistSample } from './playlistSample';
 import type { SampleContext } from './sampleContext';
 import { insertTimerSample } from './timerSample';
 
-/** Fills a database that has never been written to. */
+/** Fills a database that holds no record. */
 export async function loadSampleData(
   connection: SqliteConnection,
   context: SampleContext,
 ): Promise<void> {
   const database = await openDatabase(connection);
-  if ((await database.select().from(syncClock)).length > 0) return;
+  for (const table of SYNCED_TABLES) {
+    if ((await database.select().from(table).limit(1)).length > 0) return;
+  }
 
   await database.runTransaction(async (transaction) => {
     await insertJournalSample(transaction, context);

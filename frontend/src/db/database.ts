@@ -13,14 +13,20 @@ export type Transaction = Pick<
   'select' | 'insert' | 'update' | 'delete' | 'run'
 >;
 
-type CommitListener = (changedTableNames: ReadonlySet<string>) => void;
+/** A `local` write is a change to upload. A `sync` write stores the result of a sync. */
+type WriteOrigin = 'local' | 'sync';
+
+type CommitListener = (changedTableNames: ReadonlySet<string>, origin: WriteOrigin) => void;
 
 export interface Database extends Reader {
   /**
    * The only way to write. Other statements wait until it ends, so `task` must use its
    * `transaction` argument: awaiting the database itself there would deadlock.
    */
-  runTransaction<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  runTransaction<Result>(
+    task: (transaction: Transaction) => Promise<Result>,
+    origin?: WriteOrigin,
+  ): Promise<Result>;
   /** Returns a reader that calls `onTableRead` for each table that a statement reads. */
   createObservedReader(onTableRead: (tableName: string) => void): Reader;
   /** Calls `listener` after each transaction that wrote to a table. Returns the unsubscribe. */
@@ -53,7 +59,7 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
         return executeRead(sql, parameters);
       }),
 
-    async runTransaction(task) {
+    async runTransaction(task, origin = 'local') {
       const changedTableNames = new Set<string>();
       const transaction = createOrm((sql, parameters) => {
         const tableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
@@ -63,7 +69,8 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
       const result = await runExclusive(() =>
         runInTransaction(connection, () => task(transaction)),
       );
-      if (changedTableNames.size > 0) listeners.forEach((listener) => listener(changedTableNames));
+      if (changedTableNames.size > 0)
+        listeners.forEach((listener) => listener(changedTableNames, origin));
       return result;
     },
 

@@ -54,6 +54,13 @@ CREATE TABLE `preference` (
 	`value` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `tombstone` (
+	`table_name` text NOT NULL,
+	`id` text NOT NULL,
+	`updated_at` text NOT NULL,
+	PRIMARY KEY(`table_name`, `id`)
+);
+--> statement-breakpoint
 CREATE TABLE `technique_note` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,
@@ -66,6 +73,7 @@ CREATE TABLE `technique_note` (
 	`is_focus` integer NOT NULL
 );
 --> statement-breakpoint
+DROP TABLE `sync_clock`;--> statement-breakpoint
 ALTER TABLE `challenge_log` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `challenge` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `challenge` ADD `excluded_entry_ids` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
@@ -87,4 +95,7 @@ ALTER TABLE `playlist_item` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--
 ALTER TABLE `playlist_item` ADD `end_sec` integer;--> statement-breakpoint
 ALTER TABLE `playlist` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `playlist` ADD `notes` text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE `sync_state` ADD `has_more` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `sync_state` ADD `merge_started_at` text;--> statement-breakpoint
+ALTER TABLE `sync_state` ADD `is_account_deleted` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `timer_preset` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;

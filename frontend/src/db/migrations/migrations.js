@@ -12,3 +12,4 @@ m0001
     }
   }
   
+// Checksum of the inlined SQL, which invalidates transform caches: b713f4a1

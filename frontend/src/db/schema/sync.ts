@@ -11,7 +11,23 @@ export const syncState = sqliteTable('sync_state', {
   cursor: integer('cursor').notNull(),
   /** For display only. */
   lastSyncAt: text('last_sync_at'),
+  /** The server holds records after `cursor`. */
+  hasMore: integer('has_more', { mode: 'boolean' }).notNull().default(false),
+  /** When the device's data joined this account. Null once the first sync has finished. */
+  mergeStartedAt: text('merge_started_at'),
+  isAccountDeleted: integer('is_account_deleted', { mode: 'boolean' }).notNull().default(false),
 });
+
+/** The deletions that the server has stored. A record that is created again must be later. */
+export const tombstones = sqliteTable(
+  'tombstone',
+  {
+    tableName: text('table_name').notNull(),
+    id: text('id').notNull(),
+    updatedAt: text('updated_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.tableName, table.id] })],
+);
 
 /** The versions that the server refused. An edit changes `updatedAt`, so the row is sent again. */
 export const syncRejections = sqliteTable(

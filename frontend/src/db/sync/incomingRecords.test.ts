@@ -1,4 +1,6 @@
-import { buildEntry } from '@test/builders/journal';
+import { omit } from 'es-toolkit/object/omit';
+
+import { buildEntry, buildRound } from '@test/builders/journal';
 import { buildSyncRecord } from '@test/builders/sync';
 import { listRows } from '@test/storedRecords';
 import { createTestDatabase, saveTestRecords } from '@test/testDatabase';
@@ -67,12 +69,62 @@ it('ignores a field that this version lacks', async () => {
   expect(await listRows(database)).toMatchObject([remoteEntry]);
 });
 
+it('drops the timestamp of a field that this version lacks', async () => {
+  const database = await createTestDatabase();
+  const fieldUpdatedAt = { intensity: PAST, notes: PAST };
+
+  await applyRecords(
+    database,
+    buildSyncRecord({ ...remoteEntry, intensity: 7 }, { fieldUpdatedAt }),
+  );
+
+  expect((await listRows(database))[0].fieldUpdatedAt).toEqual({ notes: PAST });
+});
+
+it('keeps an unsent field that a newer record omits', async () => {
+  const database = await createTestDatabase({ journal_entry: [{ ...localEntry, medal: 'gold' }] });
+
+  await applyRecords(
+    database,
+    buildSyncRecord(omit(remoteEntry, ['medal']), { updatedAt: FUTURE }),
+  );
+
+  expect(await listRows(database)).toMatchObject([{ notes: 'Remote', medal: 'gold', dirty: true }]);
+});
+
+it('merges a newer field into a row with an unsent change', async () => {
+  const database = await createTestDatabase({ journal_entry: [localEntry] });
+  const timestamps = { updatedAt: FUTURE, fieldUpdatedAt: { notes: PAST } };
+
+  await applyRecords(database, buildSyncRecord({ ...remoteEntry, durationMin: 45 }, timestamps));
+
+  expect(await listRows(database)).toMatchObject([
+    { notes: 'Local', durationMin: 45, dirty: true },
+  ]);
+});
+
+it('dates a record after a received deletion whose row is gone', async () => {
+  const database = await createTestDatabase();
+  await applyRecords(
+    database,
+    buildSyncRecord(localEntry, { updatedAt: FUTURE, deleted: true, data: null }),
+  );
+
+  await saveTestRecords(database, { journal_entry: [localEntry] });
+
+  expect(await listRows(database)).toMatchObject([{ updatedAt: '2999-01-01T00:00:00.001Z' }]);
+});
+
 describe('a record that this version cannot store', () => {
   const samboRecord = buildSyncRecord({ ...remoteEntry, category: 'sambo' });
 
   it.each([
     ['an unknown entity', buildSyncRecord({ id: 'medal' }, { entity: 'competition' })],
     ['an unknown enum value', samboRecord],
+    [
+      'an unknown result of a round',
+      buildSyncRecord(buildEntry({ rounds: [buildRound('Sam', [], 'walkover')] })),
+    ],
     ['a missing value', buildSyncRecord(buildEntry({ durationMin: null }))],
     ['a value of another type', buildSyncRecord(buildEntry({ techniques: 'Armbar' }))],
   ])('is deferred for %s, and does not block the others', async (_name, record) => {

@@ -2,16 +2,16 @@ import { hashKey } from '@tanstack/react-query';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { partition } from 'es-toolkit/array/partition';
 
+import { MATCH_RESULTS } from '@/constants/journal';
 import type { EntityName, SyncRecord } from '@/types/api';
 import { getRecordKey } from '@/utils/account/recordKey';
 
 import type { Transaction } from '../database';
 import { ENTITIES, ENTITY_NAMES } from '../entities';
 import { getDataColumns } from '../recordColumns';
-import { getRowVersions, isAnyOf, matchesIds, setDirtyFlag } from './rowVersions';
+import { mergeRecords } from './mergeRecords';
+import { isAnyOf } from './rowVersions';
 import { deferredRecords } from '../schema/sync';
-import { advanceSyncClock } from '../syncClock';
-import { purgeRows, type SyncedEntity, upsertRows } from '../syncedRecords';
 
 const DATA_COLUMNS_BY_ENTITY = new Map<EntityName, [string, SQLiteColumn][]>(
   ENTITY_NAMES.map((name) => [name, Object.entries(getDataColumns(ENTITIES[name].table))]),
@@ -28,41 +28,21 @@ function fitsColumn(
   return column.dataType === 'json' ? Array.isArray(value) : typeof value === column.dataType;
 }
 
-/** A later version of the app, on another device, can add an entity or an enum value. */
-function isSupported({ entity, data }: SyncRecord): boolean {
-  const columns = DATA_COLUMNS_BY_ENTITY.get(entity);
-  if (!columns) return false;
-  if (data === null) return true;
-  const values: Record<string, unknown> = data;
-  return columns.every(([property, column]) =>
-    fitsColumn(values[property], column, ENTITIES[entity].enumValues?.[property]),
-  );
+function hasUnknownRoundResult(record: SyncRecord): boolean {
+  const rounds = record.entity === 'journal_entry' ? (record.data?.rounds ?? []) : [];
+  return rounds.some(({ result }) => result !== null && !MATCH_RESULTS.includes(result));
 }
 
-/** The greater `updatedAt` wins, and the server's version wins a tie. */
-async function mergeRecords(
-  transaction: Transaction,
-  incomingRecords: SyncRecord[],
-  { dirty }: { dirty: boolean },
-): Promise<void> {
-  for (const entityName of new Set(incomingRecords.map(({ entity }) => entity))) {
-    const records = incomingRecords.filter((record) => record.entity === entityName);
-    const entity: SyncedEntity = ENTITIES[entityName];
-    const versions = await getRowVersions(transaction, entity.table, records);
-    const isOutdated = ({ id, updatedAt }: SyncRecord): boolean =>
-      updatedAt < (versions.get(id) ?? '');
-    const currentRecords = records.filter((record) => !isOutdated(record));
-    const deletions = currentRecords.filter(({ deleted }) => deleted);
-    const rows = currentRecords
-      .filter(({ deleted }) => !deleted)
-      .map(({ id, updatedAt, data }) => ({ ...data, id, updatedAt, deleted: false, dirty }));
-
-    if (deletions.length > 0)
-      await purgeRows(transaction, entity, matchesIds(entity.table, deletions));
-    await upsertRows(transaction, entity, rows);
-    // The newer row is dirty already, unless the server has lost a version that it acknowledged.
-    await setDirtyFlag(transaction, entity.table, records.filter(isOutdated), true);
-  }
+/** A later version of the app, on another device, can add an entity or an enum value. */
+function isSupported(record: SyncRecord): boolean {
+  const columns = DATA_COLUMNS_BY_ENTITY.get(record.entity);
+  if (!columns) return false;
+  if (record.data === null) return true;
+  const values: Record<string, unknown> = record.data;
+  const fitsTable = columns.every(([property, column]) =>
+    fitsColumn(values[property], column, ENTITIES[record.entity].enumValues?.[property]),
+  );
+  return fitsTable && !hasUnknownRoundResult(record);
 }
 
 async function deleteDeferredVersions(
@@ -73,13 +53,17 @@ async function deleteDeferredVersions(
   await transaction.delete(deferredRecords).where(isAnyOf(deferredRecords.key, keys));
 }
 
-/** Drops the records that return as they were sent. A tie has the same `updatedAt` but other data. */
-function removeEchoes(records: SyncRecord[], sentRecords: SyncRecord[]): SyncRecord[] {
+/** `hashKey` serialises with sorted keys, and PostgreSQL does not keep their order. */
+function serializeRecord(record: SyncRecord): string {
+  return hashKey([{ fieldUpdatedAt: {}, ...record }]);
+}
+
+/** Returns the elements of `records` that no element of `sentRecords` equals. */
+function omitUnchangedRecords(records: SyncRecord[], sentRecords: SyncRecord[]): SyncRecord[] {
   const sentRecordByKey = new Map(sentRecords.map((record) => [getRecordKey(record), record]));
   return records.filter((record) => {
     const sentRecord = sentRecordByKey.get(getRecordKey(record));
-    // hashKey serialises with sorted keys, and PostgreSQL does not keep their order.
-    return !sentRecord || hashKey([sentRecord]) !== hashKey([record]);
+    return !sentRecord || serializeRecord(sentRecord) !== serializeRecord(record);
   });
 }
 
@@ -89,15 +73,9 @@ export async function applyIncomingRecords(
   records: SyncRecord[],
   sentRecords: SyncRecord[],
 ): Promise<void> {
-  const maxUpdatedAt = records
-    .map(({ updatedAt }) => updatedAt)
-    .sort()
-    .at(-1);
-  if (!maxUpdatedAt) return;
-  await advanceSyncClock(transaction, maxUpdatedAt);
-
+  if (records.length === 0) return;
   const [supportedRecords, unsupportedRecords] = partition(
-    removeEchoes(records, sentRecords),
+    omitUnchangedRecords(records, sentRecords),
     isSupported,
   );
   await mergeRecords(transaction, supportedRecords, { dirty: false });

@@ -12,7 +12,7 @@ it('sends neither the dirty flag nor derived columns', async () => {
   const entry = buildEntry();
 
   expect(await getOutgoingBatch(await createJournal(1, entry))).toEqual([
-    buildSyncRecord(entry, { updatedAt: expect.any(String) }),
+    buildSyncRecord(entry, { updatedAt: expect.any(String), fieldUpdatedAt: {} }),
   ]);
 });
 

@@ -7,9 +7,8 @@ import type { Reader, Transaction } from '../database';
 import { ENTITIES, ENTITY_NAMES } from '../entities';
 import { getDataColumns } from '../recordColumns';
 import { requeueImages } from './imageTransferQueries';
-import { getRowVersions, matchesIds, setDirtyFlag } from './rowVersions';
+import { getUpdatedAtById, saveTombstones, setDirtyFlag } from './rowVersions';
 import { syncRejections } from '../schema/sync';
-import { purgeRows } from '../syncedRecords';
 
 export const MAX_BATCH_RECORD_COUNT = 500;
 const MAX_BATCH_BYTES = 1_000_000;
@@ -37,18 +36,19 @@ export async function listDirtyRecords(
   for (const entity of ENTITY_NAMES) {
     if (records.length === limit) break;
     const { table } = ENTITIES[entity];
-    const { id, updatedAt, deleted } = table;
+    const { id, updatedAt, fieldUpdatedAt, deleted } = table;
     const rows = await reader
-      .select({ id, updatedAt, deleted, data: getDataColumns(table) })
+      .select({ id, updatedAt, fieldUpdatedAt, deleted, data: getDataColumns(table) })
       .from(table)
       .where(and(eq(table.dirty, true), buildCondition(entity)))
       // Adjacent rows share pages, so acknowledging a batch rewrites few of them.
       .orderBy(sql`rowid`)
       .limit(limit - records.length);
-    // entities.test.ts checks each table's columns against the OpenAPI schema.
-    records.push(
-      ...rows.map((row) => ({ ...row, entity, data: row.deleted ? null : row.data }) as SyncRecord),
-    );
+    for (const row of rows) {
+      const record = row.deleted ? { ...row, fieldUpdatedAt: {}, data: null } : row;
+      // entities.test.ts checks each table's columns against the OpenAPI schema.
+      records.push({ ...record, entity } as SyncRecord);
+    }
   }
   return records;
 }
@@ -110,10 +110,12 @@ export async function acknowledgeRecords(
   for (const entity of new Set(acceptedRecords.map((record) => record.entity))) {
     const records = acceptedRecords.filter((record) => record.entity === entity);
     const { table } = ENTITIES[entity];
-    const versions = await getRowVersions(transaction, table, records);
-    const unchangedRecords = records.filter(({ id, updatedAt }) => versions.get(id) === updatedAt);
+    const updatedAtById = await getUpdatedAtById(transaction, table, records);
+    const unchangedRecords = records.filter(
+      ({ id, updatedAt }) => updatedAtById.get(id) === updatedAt,
+    );
     const deletions = unchangedRecords.filter(({ deleted }) => deleted);
-    await purgeRows(transaction, ENTITIES[entity], matchesIds(table, deletions));
+    await saveTombstones(transaction, table, deletions);
     await setDirtyFlag(transaction, table, unchangedRecords, false);
   }
 

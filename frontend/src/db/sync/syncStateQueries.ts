@@ -1,4 +1,4 @@
-import { eq, getTableName } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 
 import type { SyncRecord, SyncResponse } from '@/types/api';
 
@@ -6,8 +6,7 @@ import type { Reader, Transaction } from '../database';
 import { ENTITIES, SYNCED_TABLES } from '../entities';
 import { applyIncomingRecords } from './incomingRecords';
 import { acknowledgeRecords, clearRejections } from './outgoingRecords';
-import { deferredRecords, imageTransfers, syncState } from '../schema/sync';
-import { syncClock } from '../schema/syncClock';
+import { deferredRecords, imageTransfers, syncState, tombstones } from '../schema/sync';
 import { purgeRows } from '../syncedRecords';
 
 export const INITIAL_CURSOR = 0;
@@ -26,14 +25,6 @@ export async function updateSyncState(
   await transaction.update(syncState).set(changes);
 }
 
-/** Tells a user's commit from sync's: both advance the clock, but only sync saves a cursor. */
-export function isLocalChange(changedTableNames: ReadonlySet<string>): boolean {
-  return (
-    changedTableNames.has(getTableName(syncClock)) &&
-    !changedTableNames.has(getTableName(syncState))
-  );
-}
-
 export async function applySyncResponse(
   transaction: Transaction,
   sentRecords: SyncRecord[],
@@ -41,7 +32,7 @@ export async function applySyncResponse(
 ): Promise<void> {
   await acknowledgeRecords(transaction, sentRecords, response.rejectedRecords);
   await applyIncomingRecords(transaction, response.records, sentRecords);
-  await updateSyncState(transaction, { cursor: response.cursor });
+  await updateSyncState(transaction, { cursor: response.cursor, hasMore: response.hasMore });
 }
 
 /** Makes the next sync send every record and photo, and read the account from its start. */
@@ -68,14 +59,28 @@ export async function linkAccount(
     return;
   }
   await unlinkAccount(transaction);
+  const mergeStartedAt = new Date().toISOString();
   await transaction
     .insert(syncState)
-    .values({ userId, email, isSignedIn: true, cursor: INITIAL_CURSOR });
+    .values({ userId, email, isSignedIn: true, cursor: INITIAL_CURSOR, mergeStartedAt });
+  // A deletion from before the merge must not remove this account's record with the same id.
+  for (const entity of Object.values(ENTITIES)) {
+    await purgeRows(transaction, entity, eq(entity.table.deleted, true));
+  }
   await resetSyncHistory(transaction);
+}
+
+/** Removes the data of the deletions that the server has stored. Only Undo needs it. */
+export async function purgeSyncedDeletions(transaction: Transaction): Promise<void> {
+  for (const entity of Object.values(ENTITIES)) {
+    const { deleted, dirty } = entity.table;
+    await purgeRows(transaction, entity, and(eq(deleted, true), not(dirty)));
+  }
 }
 
 /** Removes every record from this device only: no deletion is left to upload. */
 export async function purgeAllRecords(transaction: Transaction): Promise<void> {
   for (const entity of Object.values(ENTITIES)) await purgeRows(transaction, entity);
   await transaction.delete(deferredRecords);
+  await transaction.delete(tombstones);
 }

@@ -24,5 +24,5 @@ export function runSessionTransaction(
   return database.runTransaction(async (transaction) => {
     if (session.signal.aborted) throw new Error('session.signal is aborted');
     await write(transaction);
-  });
+  }, 'sync');
 }

@@ -1,8 +1,9 @@
+import { purgeSyncedDeletions } from '@/db/sync/syncStateQueries';
 import type { SyncActivity, SyncFailure } from '@/types/sync';
 import { calculateBackoffMs } from '@/utils/account/backoff';
 
 import { requeueFailedItems } from './requeueFailedItems';
-import type { SyncContext, SyncDependencies } from './syncContext';
+import { runSessionTransaction, type SyncContext, type SyncDependencies } from './syncContext';
 import { getImageRetryDelayMs, syncImages } from './syncImages';
 import { syncRecords } from './syncRecords';
 import { subscribeToSyncTriggers } from './syncTriggers';
@@ -53,6 +54,7 @@ export function startSyncEngine(
     try {
       if (isRequeueRequested) {
         await requeueFailedItems(context);
+        await runSessionTransaction(context, purgeSyncedDeletions);
         isRequeueRequested = false;
       }
       await syncRecords(context);

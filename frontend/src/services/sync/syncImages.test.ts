@@ -132,7 +132,7 @@ it('downloads the photo of a deleted entry that another device’s edit restores
   await jest.advanceTimersByTimeAsync(100);
 
   device.api.server.isReachable = true;
-  await otherDevice.saveEntry(entry);
+  await otherDevice.saveEntry({ ...entry, notes: 'Edited' });
   await waitForChangeSync();
 
   expect(await device.imageStore.listImageKeys()).toEqual(['photo']);
@@ -142,7 +142,7 @@ it('uploads the photo of an edited entry again, in case the server has removed i
   const device = await createSignedInDevice({ entries: [entry] });
   getServerAccount(device.api).images.clear();
 
-  await device.saveEntry(entry);
+  await device.saveEntry({ ...entry, notes: 'Edited' });
   await waitForChangeSync();
 
   expect(listServerImages(device.api)).toEqual(['photo']);

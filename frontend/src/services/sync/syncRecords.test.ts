@@ -46,12 +46,13 @@ it('reports how many records it has restored so far', async () => {
   expect(progressReports).toContainEqual({ phase: 'records', restoredCount: 500 });
 });
 
-it('removes a deleted row from both devices', async () => {
+it('removes a deleted row from both devices by the next launch', async () => {
   const first = await createSignedInDevice({ entries: [entry] });
   const second = await createSignedInDevice({ api: first.api });
 
   await first.deleteEntry(entry);
   await waitForChangeSync();
+  await first.launchService();
 
   expect([await listRows(first.database), await listRows(second.database)]).toEqual([[], []]);
 });

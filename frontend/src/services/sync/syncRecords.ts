@@ -54,7 +54,7 @@ export async function syncRecords(context: SyncContext): Promise<void> {
 
   const lastSyncAt = new Date().toISOString();
   await runSessionTransaction(context, (transaction) =>
-    updateSyncState(transaction, { lastSyncAt }),
+    updateSyncState(transaction, { lastSyncAt, mergeStartedAt: null }),
   );
 }
 

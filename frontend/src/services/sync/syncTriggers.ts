@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { getTableName } from 'drizzle-orm';
 
-import { isLocalChange } from '@/db/sync/syncStateQueries';
+import { SYNCED_TABLES } from '@/db/entities';
 
 import { subscribeToLiveUpdates } from './liveUpdates';
 import type { SyncContext } from './syncContext';
@@ -31,8 +32,13 @@ export function subscribeToSyncTriggers(
   }
 
   const unsubscribeCallbacks = [
-    database.subscribeToCommits((tableNames) => {
-      if (isLocalChange(tableNames)) changeTimer ??= setTimeout(flushChanges, CHANGE_DELAY_MS);
+    database.subscribeToCommits((tableNames, origin) => {
+      if (
+        origin === 'local' &&
+        SYNCED_TABLES.some((table) => tableNames.has(getTableName(table)))
+      ) {
+        changeTimer ??= setTimeout(flushChanges, CHANGE_DELAY_MS);
+      }
     }),
     focusManager.subscribe((isFocused) => {
       restartLiveUpdates();

@@ -1,0 +1,83 @@
+import { and, not } from 'drizzle-orm';
+
+import type { SyncRecord } from '@/types/api';
+
+import type { Transaction } from '../database';
+import { ENTITIES } from '../entities';
+import {
+  editVersion,
+  getFieldUpdatedAt,
+  mergeVersions,
+  normalizeVersion,
+  type RecordVersion,
+} from './fieldVersions';
+import {
+  getStoredVersions,
+  matchesIds,
+  saveTombstones,
+  setDirtyFlag,
+  type StoredVersion,
+} from './rowVersions';
+import { syncState } from '../schema/sync';
+import { getDefaultData, purgeRows, type SyncedEntity, upsertRows } from '../syncedRecords';
+
+/** Returns the version to store and upload, or null if the device adopts `remote`. */
+function resolveConflict(
+  local: StoredVersion,
+  remote: RecordVersion,
+  mergeStartedAt: string | null,
+): RecordVersion | null {
+  // The user chose to keep the device's data, so an earlier deletion in the account is undone.
+  const isDeletedBeforeMerge =
+    remote.deleted && mergeStartedAt && getFieldUpdatedAt(remote, 'deleted') <= mergeStartedAt;
+  if (isDeletedBeforeMerge && !local.deleted) {
+    const time = { nowMs: Date.now(), deletedAt: remote.updatedAt };
+    return editVersion({ ...local, deleted: true }, local.data, time);
+  }
+  // A clean row is later than `remote` only if the server has lost a version that it acknowledged.
+  const hasUnsentChange = local.dirty || local.updatedAt > remote.updatedAt;
+  return hasUnsentChange ? mergeVersions(local, remote) : null;
+}
+
+async function applyDeletions(
+  transaction: Transaction,
+  entity: SyncedEntity,
+  deletions: RecordVersion[],
+): Promise<void> {
+  if (deletions.length === 0) return;
+  const { table } = entity;
+  await saveTombstones(transaction, table, deletions);
+  // A row that this device deleted stays for Undo.
+  await purgeRows(transaction, entity, and(matchesIds(table, deletions), not(table.deleted)));
+  await setDirtyFlag(transaction, table, deletions, false);
+}
+
+/** Merges `incomingRecords` into their tables. `dirty` is the flag of a row that adopts one. */
+export async function mergeRecords(
+  transaction: Transaction,
+  incomingRecords: SyncRecord[],
+  { dirty }: { dirty: boolean },
+): Promise<void> {
+  if (incomingRecords.length === 0) return;
+  const [state] = await transaction.select().from(syncState);
+
+  for (const entityName of new Set(incomingRecords.map(({ entity }) => entity))) {
+    const records = incomingRecords.filter((record) => record.entity === entityName);
+    const entity: SyncedEntity = ENTITIES[entityName];
+    const defaults = getDefaultData(entity.table);
+    const localVersions = await getStoredVersions(transaction, entity.table, records);
+    const versions: StoredVersion[] = [];
+    const deletions: RecordVersion[] = [];
+
+    for (const { data, fieldUpdatedAt = {}, ...record } of records) {
+      const remote = normalizeVersion({ ...record, fieldUpdatedAt, data: data ?? {} }, defaults);
+      const local = localVersions.get(record.id);
+      const merged = local && resolveConflict(local, remote, state?.mergeStartedAt ?? null);
+      if (merged) versions.push({ ...merged, dirty: true });
+      else if (remote.deleted) deletions.push(remote);
+      else versions.push({ ...remote, dirty });
+    }
+    await applyDeletions(transaction, entity, deletions);
+    await upsertRows(transaction, entity, versions);
+  }
+}
