@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { DEFAULT_TIMER_SETTINGS } from '@/constants/timer';
-import { timerSettingsSchema } from '@/utils/timer/timerRun';
+import { timerSettingsSchema } from '@/utils/timer/blocks';
 
 import { createPersistedStore } from './persistedStore';
 
@@ -12,6 +12,13 @@ export const useTimerSetupStore = createPersistedStore({
     settings: timerSettingsSchema,
     /** The last chosen preset, which tells presets with equal settings apart. */
     presetId: z.nullable(z.string()),
+    hasLeadIn: z.prefault(z.boolean(), false),
+    isMatView: z.prefault(z.boolean(), false),
   }),
-  initialState: { settings: DEFAULT_TIMER_SETTINGS, presetId: null },
+  initialState: {
+    settings: DEFAULT_TIMER_SETTINGS,
+    presetId: null,
+    hasLeadIn: false,
+    isMatView: false,
+  },
 });

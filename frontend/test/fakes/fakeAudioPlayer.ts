@@ -15,8 +15,8 @@ export class FakeAudioPlayer {
   listeners = new Set();
   playbackCount = 0;
 
-  constructor(phone, source, { updateInterval = 500 } = {}) {
-    Object.assign(this, { phone, updateInterval });
+  constructor(device, source, { updateInterval = 500 } = {}) {
+    Object.assign(this, { device, updateInterval });
     this.replace(source);
   }
 
@@ -28,7 +28,7 @@ export class FakeAudioPlayer {
   replace(source) {
     this.source = source;
     this.currentTime = 0;
-    this.phone.scheduleTask(LOAD_DELAY_MS, () => {
+    this.device.scheduleTask(LOAD_DELAY_MS, () => {
       this.isLoaded = true;
       this.updatePlayback();
       this.emitStatus();
@@ -36,7 +36,7 @@ export class FakeAudioPlayer {
   }
 
   play() {
-    this.phone.activateAudio();
+    this.device.activateAudio();
     this.playWhenReady = true;
     this.updatePlayback();
   }
@@ -48,7 +48,7 @@ export class FakeAudioPlayer {
 
   seekTo(seconds) {
     return new Promise((resolve) => {
-      this.phone.scheduleTask(SEEK_DELAY_MS, () => {
+      this.device.scheduleTask(SEEK_DELAY_MS, () => {
         this.currentTime = seconds;
         this.playing = false;
         this.updatePlayback();
@@ -58,11 +58,11 @@ export class FakeAudioPlayer {
   }
 
   setActiveForLockScreen(isActive, metadata) {
-    this.phone.setLockScreen(isActive ? { player: this, metadata } : null);
+    this.device.setLockScreen(isActive ? { player: this, metadata } : null);
   }
 
   updateLockScreenMetadata(metadata) {
-    if (this.phone.lockScreen?.player === this) this.phone.lockScreen.metadata = metadata;
+    if (this.device.lockScreen?.player === this) this.device.lockScreen.metadata = metadata;
   }
 
   /** After an error a player stays idle until its source is replaced. */
@@ -75,7 +75,7 @@ export class FakeAudioPlayer {
   /** The status is captured now and delivered later, so it can be outdated on arrival. */
   emitStatus(fields = {}) {
     const status = { playing: this.playing, isLoaded: this.isLoaded, error: null, ...fields };
-    this.phone.scheduleTask(EVENT_DELAY_MS, () =>
+    this.device.scheduleTask(EVENT_DELAY_MS, () =>
       this.listeners.forEach((listener) => listener(status)),
     );
   }
@@ -91,7 +91,7 @@ export class FakeAudioPlayer {
 
     this.scheduleStatusUpdate();
     if (this.loop) return;
-    if (this.currentTime === 0) this.phone.sounds.push({ source: this.source, atMs: Date.now() });
+    if (this.currentTime === 0) this.device.sounds.push({ source: this.source, atMs: Date.now() });
     this.currentTime = Number.MIN_VALUE;
     this.scheduleWhilePlaying(SOUND_DURATION_SEC * 1000, () => this.finishPlayback());
   }
@@ -99,7 +99,7 @@ export class FakeAudioPlayer {
   finishPlayback() {
     this.currentTime = SOUND_DURATION_SEC;
     // AVPlayer pauses at the end. ExoPlayer does not, so a seek alone restarts it.
-    if (this.phone.platform === 'ios') this.playWhenReady = false;
+    if (this.device.platform === 'ios') this.playWhenReady = false;
     this.updatePlayback();
   }
 
@@ -112,6 +112,6 @@ export class FakeAudioPlayer {
 
   scheduleWhilePlaying(delayMs, task) {
     const { playbackCount } = this;
-    this.phone.scheduleTask(delayMs, () => playbackCount === this.playbackCount && task());
+    this.device.scheduleTask(delayMs, () => playbackCount === this.playbackCount && task());
   }
 }

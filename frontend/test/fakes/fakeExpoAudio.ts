@@ -3,16 +3,17 @@ import { AppState, Platform } from 'react-native';
 
 import { installFakeAppState } from './fakeAppState';
 import { FakeAudioPlayer } from './fakeAudioPlayer';
+import { installFakeMonotonicClock } from './fakeMonotonicClock';
 
 const ANDROID_BACKGROUND_LIMIT_MS = 180_000;
 
-let currentPhone = null;
+let currentDevice = null;
 
-export const createAudioPlayer = (source, options) => currentPhone.createPlayer(source, options);
+export const createAudioPlayer = (source, options) => currentDevice.createPlayer(source, options);
 
 export async function setAudioModeAsync(audioMode) {
-  currentPhone.audioMode = audioMode;
-  currentPhone.audioModeChangeCount += 1;
+  currentDevice.audioMode = audioMode;
+  currentDevice.audioModeChangeCount += 1;
 }
 
 /** The system around expo-audio, after AudioModule.kt, AudioControlsService.kt and AudioModule.swift. */
@@ -27,6 +28,7 @@ class FakeAudioDevice {
   isInCall = false;
   nativeTasks = [];
   setAppState = installFakeAppState();
+  shiftSystemTime = installFakeMonotonicClock();
 
   constructor(platform) {
     this.platform = platform;
@@ -87,6 +89,12 @@ class FakeAudioDevice {
     };
   }
 
+  /** Native tasks follow the monotonic clock, so they keep their remaining delays. */
+  changeSystemClock(changeSec) {
+    this.shiftSystemTime(changeSec);
+    for (const task of this.nativeTasks) task.dueAtMs += changeSec * 1000;
+  }
+
   /** Native tasks run whether or not JavaScript timers do. */
   scheduleTask(delayMs, runTask) {
     this.nativeTasks.push({ dueAtMs: Date.now() + delayMs, runTask });
@@ -113,9 +121,9 @@ class FakeAudioDevice {
   }
 }
 
-/** Makes this module behave as expo-audio on a new phone. Requires fake timers. */
-export function createFakeAudioPhone(platform) {
+/** Makes this module behave as expo-audio on a new device. Requires fake timers. */
+export function createFakeAudioDevice(platform) {
   jest.replaceProperty(Platform, 'OS', platform);
-  currentPhone = new FakeAudioDevice(platform);
-  return currentPhone;
+  currentDevice = new FakeAudioDevice(platform);
+  return currentDevice;
 }

@@ -72,6 +72,14 @@ it('remembers the last valid settings after a restart', async () => {
   expect(listSettingTexts()).toEqual(['5', '7:00', '1:00', '0:30']);
 });
 
+it.each(['٧٣٠', '۷۳۰', '７３０'])('reads the digits %s as 7:30', async (digits) => {
+  await renderApp('/timer');
+
+  await enterText('Round length', digits);
+
+  expect(screen.getByLabelText('Round length')).toHaveDisplayValue('7:30');
+});
+
 it('rings a test bell', async () => {
   const { services } = await renderApp('/timer');
 
@@ -150,6 +158,43 @@ describe('presets', () => {
 
     expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Preset name')).toHaveDisplayValue('Friday');
+  });
+
+  it('updates a preset that is saved under its name', async () => {
+    const { database } = await renderWithSelectedPreset();
+    await pressButton('Increase rounds');
+
+    await savePresetAs('Shark tank');
+
+    expect(await listPresets(database)).toMatchObject([{ name: 'Shark tank', rounds: 3 }]);
+  });
+
+  it('updates the last chosen preset with one tap', async () => {
+    const { database } = await renderWithSelectedPreset();
+    await pressButton('Increase rounds');
+
+    await pressButton('Update “Shark tank”');
+
+    expect(await listPresets(database)).toMatchObject([{ name: 'Shark tank', rounds: 3 }]);
+  });
+
+  it('lists "Week 2" before "Week 10"', async () => {
+    const presets = ['Week 10', 'Week 2'].map((name) => buildTimerPreset({ name }));
+
+    await renderApp('/timer', { records: { timer_preset: presets } });
+
+    expect(listPresetNames()).toEqual(['Week 2', 'Week 10', ...BUILT_IN_NAMES]);
+  });
+
+  it('discards a name that was typed and not saved', async () => {
+    await renderWithSelectedPreset();
+    await pressButton('Rename preset');
+    await enterText('Preset name', 'Unsaved');
+
+    await pressButton('Close');
+    await pressButton('Rename preset');
+
+    expect(screen.getByLabelText('Preset name')).toHaveDisplayValue('Shark tank');
   });
 
   it('renames a preset', async () => {

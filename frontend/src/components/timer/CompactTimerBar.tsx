@@ -3,35 +3,29 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
-import { useTimerEngine } from '@/hooks/timer/useTimerEngine';
+import { PHASE_COLORS } from '@/constants/timer';
+import { usePauseToggle } from '@/hooks/timer/usePauseToggle';
 import { useTimerPosition, useTimerRun } from '@/hooks/timer/useTimerRun';
-import { formatPhase } from '@/utils/timer/timerFormat';
-import { isRunPaused, type TimerRun } from '@/utils/timer/timerRun';
+import { formatPhase, formatRound } from '@/utils/timer/timerFormat';
+import { isRunWaiting, type TimerRun } from '@/utils/timer/timerRun';
 
 import { CountdownText } from './CountdownText';
+import { PressGuard } from './PressGuard';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-function BarAction({ run, isFinished }: { run: TimerRun; isFinished: boolean }): ReactElement {
-  const { clearRun, pauseRun, resumeRun } = useTimerEngine();
-  const props = { variant: 'flat', color: 'foreground' } as const;
-  if (isFinished) {
-    return <IconButton {...props} icon="close" label="Dismiss timer" onPress={clearRun} />;
-  }
-  if (isRunPaused(run)) {
-    return <IconButton {...props} icon="play" label="Resume timer" onPress={resumeRun} />;
-  }
-  return <IconButton {...props} icon="pause" label="Pause timer" onPress={pauseRun} />;
-}
-
 function RunBar({ run }: { run: TimerRun }): ReactElement {
-  const phase = useTimerPosition(run, (position) => position.phase);
-  const round = useTimerPosition(run, (position) => position.round);
+  const pauseToggle = usePauseToggle(run);
+  const phaseColor = useTimerPosition(run, ({ phase }) => PHASE_COLORS[phase]);
+  const phaseText = useTimerPosition(run, (position) => formatPhase(run, position));
+  const roundText = useTimerPosition(run, formatRound);
+  const blockTitle = useTimerPosition(run, ({ block }) => block.title);
   const isFinished = useTimerPosition(run, (position) => position.isFinished);
-  const color = isFinished ? 'brand' : phase;
-  const title = isFinished ? 'Finished' : formatPhase(phase, isRunPaused(run));
-  const subtitle = isFinished ? 'See the summary' : `Round ${round}/${run.settings.rounds}`;
+  const color = isFinished ? 'brand' : phaseColor;
+  const title = isFinished ? 'Finished' : phaseText;
+  const progressText = `${run.lesson ? blockTitle : 'Round'} ${roundText}`;
+  const subtitle = isFinished ? 'See the summary' : progressText;
 
   return (
     <View
@@ -55,12 +49,21 @@ function RunBar({ run }: { run: TimerRun }): ReactElement {
         </View>
         {!isFinished && <CountdownText run={run} variant="numberMedium" />}
       </Pressable>
-      <BarAction run={run} isFinished={isFinished} />
+      {!isFinished && (
+        <PressGuard resetKey={isRunWaiting(run)}>
+          <IconButton
+            {...pauseToggle}
+            label={`${pauseToggle.label} timer`}
+            variant="flat"
+            color="foreground"
+          />
+        </PressGuard>
+      )}
     </View>
   );
 }
 
-/** Shows the current run above the tabs, and returns to it when pressed. */
+/** Shows the current run, and returns to it when pressed. */
 export function CompactTimerBar(): ReactElement | null {
   const run = useTimerRun();
   return run && <RunBar run={run} />;

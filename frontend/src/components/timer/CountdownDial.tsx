@@ -1,18 +1,17 @@
-import { type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
 
-import { COLORS, SCREEN_GUTTER } from '@/constants/theme';
-import type { TimerPhase } from '@/constants/timer';
+import { type ColorName, COLORS, SCREEN_GUTTER } from '@/constants/theme';
+import { PHASE_COLORS } from '@/constants/timer';
 import { useAnimatedTimerPosition, useTimerPosition } from '@/hooks/timer/useTimerRun';
-import { formatSeconds } from '@/utils/numberFormat';
 import { formatPhase } from '@/utils/timer/timerFormat';
 import { getRemainingFraction } from '@/utils/timer/timerPosition';
 import { isRunPaused, type TimerRun } from '@/utils/timer/timerRun';
 
-import { CountdownText } from './CountdownText';
+import { buildFontStyle, FittedCountdown, RoundCounter } from './CountdownText';
 import { Text } from '../ui/Text';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -24,27 +23,22 @@ const PHASE_FONT_RATIO = 0.085;
 const PAUSED_PHASE_FONT_RATIO = 0.052;
 const ROUND_FONT_RATIO = 0.11;
 
-// Fractions of the font size.
-const MONO_CHARACTER_WIDTH = 0.6;
-const LINE_HEIGHT = 1.25;
-
-function buildFontStyle(fontSize: number): { fontSize: number; lineHeight: number } {
-  return { fontSize, lineHeight: fontSize * LINE_HEIGHT };
-}
+// A short split screen leaves the dial no height, and Android throws on a `fontSize` of 0.
+const MIN_DIAMETER = 212;
 
 interface RingProps {
   run: TimerRun;
-  phase: TimerPhase;
+  color: ColorName;
   diameter: number;
 }
 
-function Ring({ run, phase, diameter }: RingProps): ReactElement {
+function Ring({ run, color, diameter }: RingProps): ReactElement {
   const remainingFraction = useAnimatedTimerPosition(run, getRemainingFraction);
   const strokeWidth = diameter * STROKE_WIDTH_RATIO;
   const center = diameter / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
-  const circleProps = { cx: center, cy: center, r: radius, strokeWidth, stroke: COLORS[phase] };
+  const circleProps = { cx: center, cy: center, r: radius, strokeWidth, stroke: COLORS[color] };
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - remainingFraction.get()),
   }));
@@ -66,50 +60,40 @@ function Ring({ run, phase, diameter }: RingProps): ReactElement {
 }
 
 /** The phase, the countdown and the round inside a ring, as large as the free space allows. */
-export function CountdownDial({ run }: { run: TimerRun }): ReactElement {
-  const phase = useTimerPosition(run, (position) => position.phase);
-  const round = useTimerPosition(run, (position) => position.round);
-  const characterCount = useTimerPosition(
-    run,
-    (position) => formatSeconds(position.periodRemainingSec).length,
-  );
+export function CountdownDial({
+  run,
+  children,
+}: PropsWithChildren<{ run: TimerRun }>): ReactElement {
+  const color = useTimerPosition(run, ({ phase }) => PHASE_COLORS[phase]);
+  const phaseText = useTimerPosition(run, (position) => formatPhase(run, position));
   const [availableHeight, setAvailableHeight] = useState(Infinity);
-  const diameter = Math.min(useSafeAreaFrame().width - 2 * SCREEN_GUTTER, availableHeight);
-  const digitFontSize = (diameter * DIGITS_WIDTH_RATIO) / (characterCount * MONO_CHARACTER_WIDTH);
-  const isPaused = isRunPaused(run);
+  const availableWidth = useSafeAreaFrame().width - 2 * SCREEN_GUTTER;
+  const diameter = Math.max(MIN_DIAMETER, Math.min(availableWidth, availableHeight));
 
   return (
     <View
+      testID="countdown-dial"
       className="flex-1 items-center justify-center"
+      style={{ minHeight: MIN_DIAMETER }}
       onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
     >
-      <Ring run={run} phase={phase} diameter={diameter} />
+      <Ring run={run} color={color} diameter={diameter} />
       <Text
         variant="button"
-        color={phase}
+        color={color}
         maxFontSizeMultiplier={1}
         style={[
           buildFontStyle(diameter * PHASE_FONT_RATIO),
-          isPaused ? { fontSize: diameter * PAUSED_PHASE_FONT_RATIO } : { letterSpacing: 4 },
+          isRunPaused(run)
+            ? { fontSize: diameter * PAUSED_PHASE_FONT_RATIO }
+            : { letterSpacing: 4 },
         ]}
       >
-        {formatPhase(phase, isPaused)}
+        {phaseText}
       </Text>
-      <CountdownText
-        run={run}
-        role="timer"
-        variant="numberDisplay"
-        color={isPaused ? 'secondary' : 'foreground'}
-        style={buildFontStyle(digitFontSize)}
-      />
-      <Text
-        role="status"
-        aria-label={`Round ${round} of ${run.settings.rounds}`}
-        variant="numberDisplay"
-        style={buildFontStyle(diameter * ROUND_FONT_RATIO)}
-      >
-        {round}/{run.settings.rounds}
-      </Text>
+      <FittedCountdown run={run} width={diameter * DIGITS_WIDTH_RATIO} />
+      <RoundCounter run={run} fontSize={diameter * ROUND_FONT_RATIO} />
+      {children}
     </View>
   );
 }

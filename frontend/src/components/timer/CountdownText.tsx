@@ -2,9 +2,24 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { useTimerPosition } from '@/hooks/timer/useTimerRun';
 import { formatSeconds } from '@/utils/numberFormat';
-import type { TimerRun } from '@/utils/timer/timerRun';
+import { formatRound } from '@/utils/timer/timerFormat';
+import { isRunPaused, type TimerRun } from '@/utils/timer/timerRun';
 
 import { Text } from '../ui/Text';
+
+// Fractions of the font size.
+const MONO_CHARACTER_WIDTH = 0.6;
+const LINE_HEIGHT = 1.25;
+
+interface FittedCountdownProps {
+  run: TimerRun;
+  width: number;
+  maxFontSize?: number;
+}
+
+export function buildFontStyle(fontSize: number): { fontSize: number; lineHeight: number } {
+  return { fontSize, lineHeight: fontSize * LINE_HEIGHT };
+}
 
 /** The time left in the current round or rest. It is a leaf, because it renders every second. */
 export function CountdownText({
@@ -13,4 +28,36 @@ export function CountdownText({
 }: ComponentProps<typeof Text> & { run: TimerRun }): ReactElement {
   const remainingSec = useTimerPosition(run, (position) => position.periodRemainingSec);
   return <Text {...props}>{formatSeconds(remainingSec)}</Text>;
+}
+
+/** The countdown at the font size that fills `width`. */
+export function FittedCountdown({
+  run,
+  width,
+  maxFontSize = Infinity,
+}: FittedCountdownProps): ReactElement {
+  const characterCount = useTimerPosition(
+    run,
+    (position) => formatSeconds(position.periodRemainingSec).length,
+  );
+  const fontSize = Math.min(maxFontSize, width / (characterCount * MONO_CHARACTER_WIDTH));
+  return (
+    <CountdownText
+      run={run}
+      role="timer"
+      variant="numberDisplay"
+      color={isRunPaused(run) ? 'secondary' : 'foreground'}
+      style={buildFontStyle(fontSize)}
+    />
+  );
+}
+
+export function RoundCounter({ run, fontSize }: { run: TimerRun; fontSize: number }): ReactElement {
+  const roundText = useTimerPosition(run, formatRound);
+  const label = useTimerPosition(run, ({ round, block }) => `Round ${round} of ${block.rounds}`);
+  return (
+    <Text role="status" aria-label={label} variant="numberDisplay" style={buildFontStyle(fontSize)}>
+      {roundText}
+    </Text>
+  );
 }

@@ -2,9 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { BUILT_IN_PRESETS, type TimerPreset, type TimerSettings } from '@/constants/timer';
-import { useDeletePreset } from '@/hooks/timer/useTimerPresets';
+import type { TimerPreset, TimerSettings } from '@/constants/timer';
+import { useDeletePreset, useSavePreset } from '@/hooks/timer/useTimerPresets';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
+import { useTimerSetupStore } from '@/store/timerSetupStore';
+import { isBuiltInPreset } from '@/utils/timer/presets';
 
 import { PresetNameForm } from './PresetNameForm';
 import { Button } from '../ui/Button';
@@ -17,16 +19,27 @@ interface PresetActionsProps {
   settings: TimerSettings | undefined;
 }
 
-/** Rename and Delete while one of the user's presets is selected, and Save otherwise. */
+/** Rename and Delete while one of the user's presets is selected, and Update and Save otherwise. */
 export function PresetActions(props: PresetActionsProps): ReactElement {
   const { presets, selectedPreset, settings } = props;
   const nameSheet = useSheetTarget<TimerPreset>();
   const deleteSheet = useSheetTarget<TimerPreset>();
   const deletePreset = useDeletePreset();
+  const saveMutation = useSavePreset();
+  const lastPresetId = useTimerSetupStore((state) => state.presetId);
+  const lastPreset = presets.find(({ id }) => id === lastPresetId);
 
   return (
     <>
-      {selectedPreset && !BUILT_IN_PRESETS.includes(selectedPreset) ? (
+      {settings && lastPreset && lastPreset !== selectedPreset && !isBuiltInPreset(lastPreset) && (
+        <Button
+          label={`Update “${lastPreset.name}”`}
+          icon="bookmark"
+          variant="secondary"
+          onPress={() => saveMutation.mutate({ ...lastPreset, ...settings })}
+        />
+      )}
+      {selectedPreset && !isBuiltInPreset(selectedPreset) ? (
         <View className="flex-row flex-wrap gap-2">
           <Button
             label="Rename"

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import type { TimerPreset } from '@/constants/timer';
 import { useSavePreset } from '@/hooks/timer/useTimerPresets';
-import { createPresetFormSchema } from '@/utils/timer/presets';
+import { createPresetFormSchema, findReplacedPreset } from '@/utils/timer/presets';
 import { formatSettings } from '@/utils/timer/timerFormat';
 
 import { SubmitButton } from '../ui/SubmitButton';
@@ -21,10 +21,17 @@ interface PresetNameFormProps {
 export function PresetNameForm({ preset, allPresets, onSaved }: PresetNameFormProps): ReactElement {
   const saveMutation = useSavePreset(onSaved);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createPresetFormSchema(allPresets.filter(({ id }) => id !== preset.id))),
+    resolver: zodResolver(createPresetFormSchema(preset, allPresets)),
     defaultValues: { name: preset.name },
   });
-  const submitPreset = handleSubmit(({ name }) => saveMutation.mutate({ ...preset, name }));
+  const replacedPreset = findReplacedPreset(
+    preset,
+    useWatch({ control, name: 'name' }),
+    allPresets,
+  );
+  const submitPreset = handleSubmit(({ name }) =>
+    saveMutation.mutate({ ...preset, id: replacedPreset?.id ?? preset.id, name }),
+  );
 
   return (
     <>
@@ -38,6 +45,11 @@ export function PresetNameForm({ preset, allPresets, onSaved }: PresetNameFormPr
         enterKeyHint="done"
         onSubmitEditing={() => submitPreset()}
       />
+      {replacedPreset && (
+        <Text variant="caption" color="warning">
+          This replaces “{replacedPreset.name}”: {formatSettings(replacedPreset)}.
+        </Text>
+      )}
       <SubmitButton
         control={control}
         label="Save preset"

@@ -1,17 +1,20 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-// With more rounds, wide gaps would leave no room for the segments.
-const MAX_SPACED_ROUNDS = 12;
+// Above this count, wide gaps would leave no room for the segments.
+const MAX_SPACED_SEGMENT_COUNT = 12;
 
 interface SegmentRowProps extends PropsWithChildren {
-  rounds: number;
+  segmentCount: number;
   height: number;
 }
 
-export function SegmentRow({ rounds, height, children }: SegmentRowProps): ReactElement {
+export function SegmentRow({ segmentCount, height, children }: SegmentRowProps): ReactElement {
   return (
-    <View className="flex-row" style={{ height, gap: rounds > MAX_SPACED_ROUNDS ? 1 : 4 }}>
+    <View
+      className="flex-row"
+      style={{ height, gap: segmentCount > MAX_SPACED_SEGMENT_COUNT ? 1 : 4 }}
+    >
       {children}
     </View>
   );

@@ -1,67 +1,127 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { useTimerEngine } from '@/hooks/timer/useTimerEngine';
 import { useTimerPosition, useTimerRun } from '@/hooks/timer/useTimerRun';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { buildRunEntryPrefill } from '@/utils/timer/runSummary';
-import { isRunPaused, type TimerRun } from '@/utils/timer/timerRun';
+import { useToastClearance } from '@/hooks/useToastClearance';
+import { usePendingRunStore } from '@/store/timerRunStore';
+import { useTimerSetupStore } from '@/store/timerSetupStore';
+import type { TimerRun } from '@/utils/timer/timerRun';
 
 import { CountdownDial } from './CountdownDial';
 import { KeepAwake } from './KeepAwake';
+import { LessonCard } from './LessonCard';
+import { MatView } from './MatView';
 import { MuteWarning } from './MuteWarning';
 import { PhaseBackground } from './PhaseBackground';
-import { RoundProgress } from './RoundProgress';
+import { clearPendingRun, ReplaceRunPrompt } from './ReplaceRunPrompt';
 import { RunControls } from './RunControls';
+import { RunProgress } from './RunProgress';
 import { RunSummary } from './RunSummary';
+import { SummaryActions } from './SummaryActions';
+import { UndoSkipChip } from './UndoSkipChip';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Screen, StackScreen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
+interface RunPartProps {
+  run: TimerRun;
+  isFinished: boolean;
+}
+
 function openSetupScreen(): void {
   router.dismissTo('/timer');
 }
 
-function RunView({ run }: { run: TimerRun }): ReactElement {
-  const { clearRun } = useTimerEngine();
-  const isFinished = useTimerPosition(run, (position) => position.isFinished);
+function RunHeader({ run, isFinished }: RunPartProps): ReactElement {
   const closeScreen = useCloseScreen();
-  const bottomInset = useBottomInset();
+  const blockTitle = useTimerPosition(run, ({ block }) => block.title);
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconButton icon="chevron-down" label="Minimise timer" onPress={closeScreen} />
+      <View className="flex-1">
+        {run.lesson && !isFinished && (
+          <Text variant="label" color="brand" numberOfLines={1}>
+            {run.name}
+          </Text>
+        )}
+        <Text role="heading" aria-level={1} variant="title" numberOfLines={1}>
+          {isFinished ? run.name : blockTitle}
+        </Text>
+      </View>
+      {!isFinished && (
+        <IconButton
+          icon="expand"
+          label="Mat view"
+          onPress={() => useTimerSetupStore.setState({ isMatView: true })}
+        />
+      )}
+    </View>
+  );
+}
+
+function RunCountdown({ run }: { run: TimerRun }): ReactElement {
+  return (
+    <>
+      <KeepAwake />
+      <MuteWarning />
+      <CountdownDial run={run}>
+        <View className="absolute bottom-0 right-0">
+          <UndoSkipChip run={run} />
+        </View>
+      </CountdownDial>
+      <RunProgress run={run} />
+      {run.lesson?.text ? <LessonCard title={run.name} lessonText={run.lesson.text} /> : null}
+    </>
+  );
+}
+
+function RunFooter({ run, isFinished }: RunPartProps): ReactElement {
+  const { clearRun } = useTimerEngine();
+  const closeScreen = useCloseScreen();
+  const pendingRequest = usePendingRunStore((state) => state.request);
 
   function endRun(): void {
     clearRun();
-    openSetupScreen();
+    if (run.lesson) closeScreen();
+    else openSetupScreen();
   }
 
-  function logSession(): void {
-    clearRun();
-    router.replace({ pathname: '/entry/new', params: buildRunEntryPrefill(run) });
-  }
+  if (pendingRequest) return <ReplaceRunPrompt request={pendingRequest} isFinished={isFinished} />;
+  if (isFinished) return <SummaryActions run={run} onDismiss={endRun} />;
+  return <RunControls run={run} onReset={endRun} />;
+}
 
+function RunView({ run }: { run: TimerRun }): ReactElement {
+  const isFinished = useTimerPosition(run, (position) => position.isFinished);
+  const isMatView = useTimerSetupStore((state) => state.isMatView);
+  const hasPendingRequest = usePendingRunStore(({ request }) => request !== null);
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(footerHeight);
+
+  if (isMatView && !isFinished && !hasPendingRequest) return <MatView run={run} />;
   return (
     <Screen>
       {!isFinished && <PhaseBackground run={run} />}
-      <View className="flex-row items-center gap-3">
-        <IconButton icon="chevron-down" label="Minimise timer" onPress={closeScreen} />
-        <Text role="heading" aria-level={1} variant="title" numberOfLines={1} className="flex-1">
-          {run.name}
-        </Text>
-      </View>
-      <View className="flex-1 gap-2.5" style={{ paddingBottom: bottomInset }}>
-        {isFinished ? (
-          <RunSummary run={run} onLogSession={logSession} onClose={endRun} />
-        ) : (
-          <>
-            <KeepAwake />
-            <MuteWarning />
-            <CountdownDial run={run} />
-            <RoundProgress run={run} />
-            <RunControls isPaused={isRunPaused(run)} onReset={endRun} />
-          </>
-        )}
+      <RunHeader run={run} isFinished={isFinished} />
+      <ScrollView
+        tabIndex={0}
+        className="flex-1"
+        contentContainerClassName="grow gap-2.5"
+        alwaysBounceVertical={false}
+      >
+        {isFinished ? <RunSummary run={run} /> : <RunCountdown run={run} />}
+      </ScrollView>
+      <View
+        style={{ paddingBottom: bottomInset }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        <RunFooter run={run} isFinished={isFinished} />
       </View>
     </Screen>
   );
@@ -72,6 +132,9 @@ export function TimerRunScreen(): ReactElement {
   // A cleared run stays on the screen during the closing animation.
   const [shownRun, setShownRun] = useState(run);
   if (run && run !== shownRun) setShownRun(run);
+
+  // Leaving the screen declines a pending request.
+  useEffect(() => clearPendingRun, []);
 
   if (shownRun) return <RunView run={shownRun} />;
   return (

@@ -1,28 +1,39 @@
-import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
-import { Keyboard } from 'react-native';
+import { FormProvider } from 'react-hook-form';
 
-import { BUILT_IN_PRESETS } from '@/constants/timer';
+import { BUILT_IN_PRESETS, LEAD_IN_SEC } from '@/constants/timer';
 import { useSavedPresets } from '@/hooks/timer/useTimerPresets';
 import { useRunStatus } from '@/hooks/timer/useTimerRun';
 import { useTimerSetup } from '@/hooks/timer/useTimerSetup';
+import { useTimerSetupStore } from '@/store/timerSetupStore';
 
 import { MuteWarning } from './MuteWarning';
 import { PresetActions } from './PresetActions';
 import { PresetChips } from './PresetChips';
-import { SettingStepper } from './SettingStepper';
+import { SettingFields } from './SettingFields';
 import { TestBellButton } from './TestBellButton';
 import { TotalCard } from './TotalCard';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { CheckRow } from '../ui/CheckRow';
 import { FormBody } from '../ui/FormBody';
 import { TabScreen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
-function openRunScreen(): void {
-  Keyboard.dismiss();
-  router.navigate('/timer-run');
+function LeadInCard(): ReactElement {
+  const hasLeadIn = useTimerSetupStore((state) => state.hasLeadIn);
+  return (
+    <Card className="px-4 py-2">
+      <CheckRow
+        role="checkbox"
+        title="Lead-in"
+        subtitle={`${LEAD_IN_SEC} seconds to get onto the mat`}
+        isChecked={hasLeadIn}
+        onPress={() => useTimerSetupStore.setState({ hasLeadIn: !hasLeadIn })}
+      />
+    </Card>
+  );
 }
 
 export function TimerSetupScreen(): ReactElement {
@@ -31,8 +42,8 @@ export function TimerSetupScreen(): ReactElement {
     () => [...(savedPresets.data ?? []), ...BUILT_IN_PRESETS],
     [savedPresets.data],
   );
-  const setup = useTimerSetup(presets, openRunScreen);
-  const { control, settings, selectedPreset } = setup;
+  const setup = useTimerSetup(presets);
+  const { form, settings, selectedPreset } = setup;
   const runStatus = useRunStatus();
 
   return (
@@ -44,7 +55,7 @@ export function TimerSetupScreen(): ReactElement {
       />
       <FormBody
         footer={
-          runStatus === 'running' || runStatus === 'paused' ? (
+          runStatus !== 'idle' && runStatus !== 'finished' ? (
             <Text variant="caption" color="secondary" className="text-center">
               A timer is on. Changes apply to the next one.
             </Text>
@@ -62,14 +73,12 @@ export function TimerSetupScreen(): ReactElement {
             action={{ label: 'Retry', onPress: savedPresets.refetch }}
           />
         )}
-        <Card className="gap-5 p-4">
-          <SettingStepper control={control} name="rounds" label="Rounds" />
-          <SettingStepper control={control} name="workSec" label="Round length" />
-          <SettingStepper control={control} name="restSec" label="Rest" />
-          <SettingStepper control={control} name="warnSec" label="Warning" />
-        </Card>
+        <FormProvider {...form}>
+          <SettingFields />
+        </FormProvider>
         <TotalCard settings={settings} />
         <PresetActions presets={presets} selectedPreset={selectedPreset} settings={settings} />
+        <LeadInCard />
       </FormBody>
     </TabScreen>
   );

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { TimerSettings } from '@/constants/timer';
 import { formatSeconds } from '@/utils/numberFormat';
+import { calculateTotalSec, createBlock } from '@/utils/timer/blocks';
 import { formatSettings } from '@/utils/timer/timerFormat';
-import { calculateTotalSec } from '@/utils/timer/timerPosition';
 
 import { SegmentRow } from './SegmentRow';
 import { Card } from '../ui/Card';
@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 
 function Timeline({ rounds, workSec, restSec }: TimerSettings): ReactElement {
   return (
-    <SegmentRow rounds={rounds} height={14}>
+    <SegmentRow segmentCount={rounds} height={14}>
       {Array.from({ length: rounds }, (_, index) => (
         <Fragment key={index}>
           {index > 0 && restSec > 0 && (
@@ -27,7 +27,9 @@ function Timeline({ rounds, workSec, restSec }: TimerSettings): ReactElement {
 
 /** The length of a run, with its rounds and rests drawn to scale. */
 export function TotalCard({ settings }: { settings: TimerSettings | undefined }): ReactElement {
-  const totalText = settings ? formatSeconds(calculateTotalSec(settings)) : '–:––';
+  const totalText = settings
+    ? formatSeconds(calculateTotalSec([createBlock('', settings)]))
+    : '–:––';
   return (
     <Card
       accessible

@@ -16,12 +16,12 @@ export function useSavedPresets(): UseQueryResult<TimerPreset[]> {
   });
 }
 
-export function useSavePreset(onSaved: () => void): UseMutationResult<void, Error, TimerPreset> {
+export function useSavePreset(onSaved?: () => void): UseMutationResult<void, Error, TimerPreset> {
   return useDatabaseMutation(savePreset, {
     onSuccess(_result, preset) {
       useTimerSetupStore.setState({ presetId: preset.id });
       showToast('Preset saved');
-      onSaved();
+      onSaved?.();
     },
   });
 }

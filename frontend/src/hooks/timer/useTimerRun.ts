@@ -18,29 +18,29 @@ export function useRunStatus(): RunStatus {
 
 /** Returns one value of the current position, and re-renders only when that value changes. */
 export function useTimerPosition<Value extends string | number | boolean>(
-  { settings }: TimerRun,
+  { blocks }: TimerRun,
   selectValue: (position: TimerPosition) => Value,
 ): Value {
-  return useTimerClockStore(({ offsetSec }) => selectValue(getTimerPosition(settings, offsetSec)));
+  return useTimerClockStore(({ offsetSec }) => selectValue(getTimerPosition(blocks, offsetSec)));
 }
 
 /** Follows one value of the current position on the UI thread, without re-rendering. */
 export function useAnimatedTimerPosition(
-  { settings }: TimerRun,
+  { blocks }: TimerRun,
   selectValue: (position: TimerPosition) => number,
 ): SharedValue<number> {
   const sharedValue = useSharedValue(
-    selectValue(getTimerPosition(settings, useTimerClockStore.getState().offsetSec)),
+    selectValue(getTimerPosition(blocks, useTimerClockStore.getState().offsetSec)),
   );
 
   useEffect(() => {
     function animateValue({ offsetSec }: { offsetSec: number }): void {
-      const value = selectValue(getTimerPosition(settings, offsetSec));
+      const value = selectValue(getTimerPosition(blocks, offsetSec));
       sharedValue.set(withTiming(value, { duration: ANIMATION_DURATION_MS }));
     }
     animateValue(useTimerClockStore.getState());
     return useTimerClockStore.subscribe(animateValue);
-  }, [settings, selectValue, sharedValue]);
+  }, [blocks, selectValue, sharedValue]);
 
   return sharedValue;
 }

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useCallback, useEffect } from 'react';
-import { type Control, useForm, useWatch } from 'react-hook-form';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { TimerPreset, TimerSettings } from '@/constants/timer';
 import { useTimerSetupStore } from '@/store/timerSetupStore';
+import { createBlock } from '@/utils/timer/blocks';
 import { findMatchingPreset } from '@/utils/timer/presets';
 import {
   convertSettingsToFormValues,
@@ -11,14 +12,12 @@ import {
   type TimerFormValues,
 } from '@/utils/timer/timerForm';
 
-import { useTimerEngine } from './useTimerEngine';
+import { useStartRun } from './useStartRun';
 
 const CUSTOM_RUN_NAME = 'Custom rounds';
 
-export type TimerFormControl = Control<TimerFormValues, unknown, TimerSettings>;
-
 interface TimerSetup {
-  control: TimerFormControl;
+  form: UseFormReturn<TimerFormValues, unknown, TimerSettings>;
   /** Undefined while a field is invalid. */
   settings: TimerSettings | undefined;
   selectedPreset: TimerPreset | undefined;
@@ -27,8 +26,8 @@ interface TimerSetup {
 }
 
 /** Holds the setup form and remembers its last valid settings. */
-export function useTimerSetup(presets: TimerPreset[], onStarted: () => void): TimerSetup {
-  const engine = useTimerEngine();
+export function useTimerSetup(presets: TimerPreset[]): TimerSetup {
+  const startRun = useStartRun();
   const presetId = useTimerSetupStore((state) => state.presetId);
   const form = useForm<TimerFormValues, unknown, TimerSettings>({
     resolver: zodResolver(timerFormSchema),
@@ -60,13 +59,13 @@ export function useTimerSetup(presets: TimerPreset[], onStarted: () => void): Ti
   );
 
   return {
-    control: form.control,
+    form,
     settings,
     selectedPreset,
     selectPreset,
     startRun: form.handleSubmit((validSettings) => {
-      engine.startRun(selectedPreset?.name ?? CUSTOM_RUN_NAME, validSettings);
-      onStarted();
+      const name = selectedPreset?.name ?? CUSTOM_RUN_NAME;
+      startRun({ name, blocks: [createBlock(name, validSettings)], lesson: null });
     }),
   };
 }

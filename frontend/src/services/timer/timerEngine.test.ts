@@ -1,6 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { getTimerState, launchTimerPhone, listRungBells, startRunOnPhone } from '@test/timerDevice';
+import { buildRunRequest, buildTimerBlock } from '@test/builders/timer';
+import {
+  getTimerState,
+  launchTimerDevice,
+  listRungBells,
+  restoreRunAt,
+  startRequestOnDevice,
+  startRunOnDevice,
+} from '@test/timerDevice';
 
 import { playHaptic } from '../haptics';
 
@@ -9,98 +17,130 @@ jest.mock('../haptics');
 beforeEach(() => jest.clearAllMocks());
 
 it('delays the remaining bells by the length of a pause', async () => {
-  const { phone, engine } = await startRunOnPhone('android', { rounds: 1 });
-  await phone.advanceTime(4);
+  const { device, engine } = await startRunOnDevice('android', { rounds: 1 });
+  await device.advanceTime(4);
 
   engine.pauseRun();
-  await phone.advanceTime(60);
+  await device.advanceTime(60);
   engine.resumeRun();
-  await phone.advanceTime(10);
+  await device.advanceTime(10);
 
-  expect(listRungBells(phone)).toEqual(['0 start', '67 warning', '70 end']);
+  expect(listRungBells(device)).toEqual(['0 start', '67 warning', '70 end']);
 });
 
 it('rings the end bell and no warning when a round is skipped', async () => {
-  const { phone, engine } = await startRunOnPhone('android', { warnSec: 1 });
-  await phone.advanceTime(3);
+  const { device, engine } = await startRunOnDevice('android', { warnSec: 1 });
+  await device.advanceTime(3);
 
   engine.skipPeriod();
-  await phone.advanceTime(6);
+  await device.advanceTime(6);
 
-  expect(listRungBells(phone)).toEqual(['0 start', '3 end', '8 start']);
+  expect(listRungBells(device)).toEqual(['0 start', '3 end', '8 start']);
 });
 
 it('holds the bell of a skip during a pause until Resume', async () => {
-  const { phone, engine } = await startRunOnPhone('android', { restSec: 0 });
-  await phone.advanceTime(3);
+  const { device, engine } = await startRunOnDevice('android', { restSec: 0 });
+  await device.advanceTime(3);
 
   engine.pauseRun();
   engine.skipPeriod();
-  await phone.advanceTime(20);
+  await device.advanceTime(20);
   engine.resumeRun();
-  await phone.advanceTime(1);
+  await device.advanceTime(1);
 
-  expect(listRungBells(phone)).toEqual(['0 start', '23 start']);
+  expect(listRungBells(device)).toEqual(['0 start', '23 start']);
+});
+
+it('delays every bell by the lead-in', async () => {
+  const blocks = [buildTimerBlock({ rounds: 1 })];
+  const { device } = await startRequestOnDevice('android', { blocks, hasLeadIn: true });
+
+  device.enterBackground();
+  await device.advanceTime(30);
+
+  expect(listRungBells(device)).toEqual(['10 start', '17 warning', '20 end']);
+});
+
+it.each([
+  ['restartRound', ['0 start', '4 start', '14 end']],
+  ['addRound', ['0 start', '10 end', '15 start', '25 end']],
+  ['finishRun', ['0 start', '4 end']],
+])('after %s at 4 s rings %j', async (actionName, expectedBells) => {
+  const { device, engine } = await startRunOnDevice('android', { rounds: 1, warnSec: 0 });
+  await device.advanceTime(4);
+
+  engine[actionName]();
+  await device.advanceTime(30);
+
+  expect(listRungBells(device)).toEqual(expectedBells);
+});
+
+it('rings the remaining bells after the skip that finished the run is undone', async () => {
+  const { device, engine } = await startRunOnDevice('android', { rounds: 1 });
+  await device.advanceTime(4);
+  engine.skipPeriod();
+  await device.advanceTime(20);
+
+  engine.undoSkip();
+  device.enterBackground();
+  await device.advanceTime(10);
+
+  expect(listRungBells(device)).toEqual(['0 start', '4 end', '27 warning', '30 end']);
 });
 
 it('leaves no playback, notification or interval after a reset', async () => {
-  const { phone, engine } = await startRunOnPhone('android');
-  await phone.advanceTime(3);
+  const { device, engine } = await startRunOnDevice('android');
+  await device.advanceTime(3);
 
   engine.clearRun();
-  await phone.advanceTime(30);
+  await device.advanceTime(30);
 
-  expect([phone.isPlaying(), phone.lockScreen, jest.getTimerCount()]).toEqual([false, null, 0]);
+  expect([device.isPlaying(), device.lockScreen, jest.getTimerCount()]).toEqual([false, null, 0]);
 });
 
 it('does not start the loop when a reset comes before the audio mode is set', async () => {
-  const { phone, engine } = await launchTimerPhone('android');
+  const { device, engine } = await launchTimerDevice('android');
 
-  engine.startRun('Sparring', { rounds: 1, workSec: 60, restSec: 0, warnSec: 0 });
+  engine.startRun(buildRunRequest());
   engine.clearRun();
-  await phone.advanceTime(5);
+  await device.advanceTime(5);
 
-  expect(phone.isPlaying()).toBe(false);
+  expect(device.isPlaying()).toBe(false);
 });
 
 it('rings a second run on the same players', async () => {
-  const { phone, engine } = await startRunOnPhone('android', { rounds: 1, warnSec: 0 });
-  await phone.advanceTime(20);
+  const { device, engine } = await startRunOnDevice('android', { rounds: 1, warnSec: 0 });
+  await device.advanceTime(20);
 
-  engine.startRun('Again', { rounds: 1, workSec: 600, restSec: 0, warnSec: 0 });
-  phone.enterBackground();
-  await phone.advanceTime(601);
+  const blocks = [buildTimerBlock({ rounds: 1, workSec: 600, warnSec: 0 })];
+  engine.startRun(buildRunRequest({ blocks }));
+  device.enterBackground();
+  await device.advanceTime(601);
 
-  expect(listRungBells(phone)).toEqual(['0 start', '10 end', '20 start', '620 end']);
+  expect(listRungBells(device)).toEqual(['0 start', '10 end', '20 start', '620 end']);
 });
 
 it('gives one haptic for each phase change', async () => {
-  const { phone } = await startRunOnPhone('ios');
+  const { device } = await startRunOnDevice('ios');
 
-  await phone.advanceTime(30);
+  await device.advanceTime(30);
 
   expect(playHaptic.mock.calls).toEqual(new Array(6).fill(['phaseChange']));
 });
 
 it('writes nothing to storage while it ticks', async () => {
-  const { phone } = await startRunOnPhone('android');
+  const { device } = await startRunOnDevice('android');
   AsyncStorage.setItem.mockClear();
 
-  await phone.advanceTime(30);
+  await device.advanceTime(30);
 
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
 
 describe('after process termination', () => {
-  async function restoreRunAt(offsetSec) {
-    const { phone, engine } = await launchTimerPhone('android', offsetSec);
-    engine.restoreRun();
-    return phone;
-  }
-
   async function runForOneSecond() {
-    const { phone, engine } = await startRunOnPhone('android');
-    await phone.advanceTime(1);
+    const { device, engine } = await startRunOnDevice('android');
+    await device.advanceTime(1);
     return engine;
   }
 
@@ -115,11 +155,11 @@ describe('after process termination', () => {
   it('rings the remaining bells and no missed one', async () => {
     await runForOneSecond();
 
-    const phone = await restoreRunAt(15.5);
-    phone.enterBackground();
-    await phone.advanceTime(15);
+    const device = await restoreRunAt(15.5);
+    device.enterBackground();
+    await device.advanceTime(15);
 
-    expect(listRungBells(phone)).toEqual(['22 warning', '25 end']);
+    expect(listRungBells(device)).toEqual(['22 warning', '25 end']);
   });
 
   it('keeps a paused run paused', async () => {
@@ -134,20 +174,20 @@ describe('after process termination', () => {
     const terminatedEngine = await runForOneSecond();
     terminatedEngine.pauseRun();
     terminatedEngine.skipPeriod();
-    const { phone, engine } = await launchTimerPhone('android', 600);
+    const { device, engine } = await launchTimerDevice('android', 600);
     engine.restoreRun();
 
     engine.resumeRun();
-    await phone.advanceTime(1);
+    await device.advanceTime(1);
 
-    expect(listRungBells(phone)).toEqual(['600 end']);
+    expect(listRungBells(device)).toEqual(['600 end']);
   });
 
   it('finishes a run that ended meanwhile without creating a player', async () => {
     await runForOneSecond();
 
-    const phone = await restoreRunAt(3600);
+    const device = await restoreRunAt(3600);
 
-    expect([getTimerState().status, phone.players]).toEqual(['finished', []]);
+    expect([getTimerState().status, device.players]).toEqual(['finished', []]);
   });
 });

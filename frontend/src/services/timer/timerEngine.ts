@@ -1,37 +1,60 @@
-import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 import { AppState } from 'react-native';
 
-import type { BellType, TimerSettings } from '@/constants/timer';
+import type { BellType } from '@/constants/timer';
 import { useTimerClockStore, useTimerRunStore } from '@/store/timerRunStore';
 import { showErrorToast } from '@/store/toastStore';
-import { findDueBell } from '@/utils/timer/bellSchedule';
-import { formatPhase } from '@/utils/timer/timerFormat';
-import { calculateTotalSec, getTimerPosition } from '@/utils/timer/timerPosition';
+import { logError } from '@/utils/errorLog';
 import {
+  buildBellSchedule,
+  findDueBell,
+  MAX_BELL_DELAY_MS,
+  type ScheduledBell,
+} from '@/utils/timer/bellSchedule';
+import { calculateTotalSec } from '@/utils/timer/blocks';
+import {
+  applyAddRound,
+  applyClockChange,
+  applyDueWait,
+  applyFinish,
   applyPause,
+  applyRestartRound,
   applyResume,
   applySkip,
+  applyUndoSkip,
+} from '@/utils/timer/runActions';
+import { formatPhase, formatRound } from '@/utils/timer/timerFormat';
+import { getTimerPosition } from '@/utils/timer/timerPosition';
+import {
   createRun,
+  floorToSeconds,
   getRunOffsetMs,
   isRunFinished,
   isRunPaused,
+  isRunWaiting,
+  type RunRequest,
   type TimerRun,
 } from '@/utils/timer/timerRun';
 
 import { playHaptic } from '../haptics';
+import { createClockMonitor } from './clockMonitor';
 import type { AudioSession, LockScreenText, TimerAudio } from '../types/timerAudio';
 
 const TICK_INTERVAL_MS = 100;
-// The audio session outlasts the run, so that the last bell rings out in the background.
+// Delay between the last bell and `stopSession`.
 const LAST_BELL_DURATION_SEC = 3;
 
 export interface TimerEngine {
-  startRun(name: string, settings: TimerSettings): void;
+  /** Replaces the current run. */
+  startRun(request: RunRequest): void;
   /** Continues the stored run after a restart, without the bells that it missed. */
   restoreRun(): void;
   pauseRun(): void;
   resumeRun(): void;
   skipPeriod(): void;
+  undoSkip(): void;
+  restartRound(): void;
+  addRound(): void;
+  finishRun(): void;
   clearRun(): void;
   playBell(bellType: BellType): void;
 }
@@ -41,30 +64,45 @@ function getRun(): TimerRun | null {
 }
 
 function buildLockScreenText(run: TimerRun, offsetSec: number): LockScreenText {
-  const { phase, round, isFinished } = getTimerPosition(run.settings, offsetSec);
-  const title = `${formatPhase(phase, isRunPaused(run))} · Round ${round}/${run.settings.rounds}`;
-  return { title: isFinished ? 'Finished' : title, subtitle: run.name };
+  const position = getTimerPosition(run.blocks, offsetSec);
+  if (position.isFinished) return { title: 'Finished', subtitle: run.name };
+  const title = `${formatPhase(run, position)} · Round ${formatRound(position)}`;
+  return { title, subtitle: position.block.title };
 }
 
 export function createTimerEngine(audio: TimerAudio): TimerEngine {
+  const sampleClock = createClockMonitor();
   let session: AudioSession | null = null;
   let intervalId: ReturnType<typeof setInterval> | undefined;
   let publishedRun: TimerRun | null = null;
+  let publishedAtMs = 0;
   /** Bells up to this offset have rung or were missed. */
   let bellCursorMs = 0;
 
   function playBell(bellType: BellType): void {
-    audio
-      .playBell(bellType)
-      .catch(() => showErrorToast('Couldn’t ring the bell. A call may be using the speaker.'));
+    audio.playBell(bellType).catch((error: unknown) => {
+      logError('playBell', error);
+      showErrorToast('Couldn’t ring the bell. A call may be using the speaker.');
+    });
   }
 
-  function playDueBell(run: TimerRun, offsetMs: number): void {
-    const bell = findDueBell(run.settings, bellCursorMs, offsetMs);
-    bellCursorMs = offsetMs;
+  function playDueBell(bells: ScheduledBell[], offsetMs: number): void {
+    const bell = findDueBell(bells, bellCursorMs, offsetMs);
     if (!bell) return;
     playBell(bell.bellType);
     playHaptic('phaseChange');
+  }
+
+  /** A pause leaves `bellCursorMs` unchanged, so that the bell at `offsetMs` rings on Resume. */
+  function updateBells(run: TimerRun, offsetMs: number, wasTicking: boolean): void {
+    const bells = buildBellSchedule(run.blocks);
+    if (!isRunPaused(run)) {
+      playDueBell(bells, offsetMs);
+      bellCursorMs = offsetMs;
+    } else if (wasTicking && isRunWaiting(run)) {
+      const endBells = bells.filter(({ bellType }) => bellType === 'end');
+      playDueBell(endBells, offsetMs);
+    }
   }
 
   function stopInterval(): void {
@@ -91,63 +129,85 @@ export function createTimerEngine(audio: TimerAudio): TimerEngine {
     session.update({ isPaused, ...buildLockScreenText(run, offsetSec) });
   }
 
-  /** Idempotent, because the interval, the audio session and app state changes all call it. */
-  function advanceTimer(): void {
-    const run = getRun();
-    if (!run) return stopSession();
-
-    const offsetMs = getRunOffsetMs(run, Date.now());
-    const offsetSec = millisecondsToSeconds(offsetMs);
+  /** Updates the stores, the audio session and the bells if `run` or its whole second changed. */
+  function publishRun(run: TimerRun, nowMs: number): void {
+    const offsetMs = getRunOffsetMs(run, nowMs);
+    const offsetSec = floorToSeconds(offsetMs);
     if (run === publishedRun && offsetSec === useTimerClockStore.getState().offsetSec) return;
+    const wasTicking = intervalId !== undefined && nowMs - publishedAtMs <= MAX_BELL_DELAY_MS;
     publishedRun = run;
+    publishedAtMs = nowMs;
+    if (run !== getRun()) useTimerRunStore.setState({ run });
     useTimerClockStore.setState({ offsetSec });
 
-    if (offsetSec >= calculateTotalSec(run.settings) + LAST_BELL_DURATION_SEC) stopSession();
+    if (offsetSec >= calculateTotalSec(run.blocks) + LAST_BELL_DURATION_SEC) stopSession();
     else updateSession(run, offsetSec);
-    // After a skip during a pause, the new period's bell waits for Resume.
-    if (!isRunPaused(run)) playDueBell(run, offsetMs);
+    updateBells(run, offsetMs, wasTicking);
   }
 
-  function saveRun(run: TimerRun | null): void {
-    useTimerRunStore.setState({ run });
-    advanceTimer();
+  /** Applies a system clock change and a due wait to the current run, and then `applyAction`. */
+  function updateRun(applyAction?: (run: TimerRun, nowMs: number) => TimerRun): void {
+    let run = getRun();
+    if (!run) return stopSession();
+
+    const { nowMs, changeMs } = sampleClock();
+    if (changeMs !== 0) run = applyClockChange(run, changeMs);
+    run = applyDueWait(run, nowMs);
+    const nextRun = applyAction?.(run, nowMs) ?? run;
+    if (nextRun.seeks !== run.seeks) bellCursorMs = nextRun.anchorOffsetMs - 1;
+    publishRun(nextRun, nowMs);
   }
 
-  function changeRun(applyChange: (run: TimerRun, nowMs: number) => TimerRun): void {
-    const run = getRun();
-    if (run) saveRun(applyChange(run, Date.now()));
+  /** Idempotent, because the interval, the audio session and app state changes all call it. */
+  function advanceTimer(): void {
+    updateRun();
+  }
+
+  /** The bell at exactly the offset of `run` is due, and every earlier one is not. */
+  function loadRun(run: TimerRun, nowMs: number): void {
+    bellCursorMs = getRunOffsetMs(run, nowMs) - 1;
+    publishRun(applyDueWait(run, nowMs), nowMs);
   }
 
   function pauseRun(): void {
     const run = getRun();
     // A lock screen pause during the last bell ends the ticks that would stop the session.
     if (run && isRunFinished(run, Date.now())) stopSession();
-    else changeRun(applyPause);
+    else updateRun(applyPause);
   }
 
   function resumeRun(): void {
-    changeRun(applyResume);
+    updateRun(applyResume);
   }
 
   AppState.addEventListener('change', () => {
-    if (session) advanceTimer();
+    if (publishedRun === getRun()) advanceTimer();
   });
 
   return {
-    startRun(name, settings) {
-      bellCursorMs = -1;
-      saveRun(createRun(name, settings, Date.now()));
+    startRun(request) {
+      const { nowMs } = sampleClock();
+      loadRun(createRun(request, nowMs), nowMs);
     },
     restoreRun() {
       const run = getRun();
-      // The bell at exactly this offset is still due: a skip during a pause has not rung it yet.
-      if (run && !session) bellCursorMs = getRunOffsetMs(run, Date.now()) - 1;
-      advanceTimer();
+      if (!run || session) return advanceTimer();
+      const { nowMs } = sampleClock();
+      // A negative `elapsedMs` means that the clock was set back while no process was running.
+      const elapsedMs = nowMs - (run.anchoredAtMs ?? nowMs);
+      loadRun(elapsedMs < 0 ? applyClockChange(run, elapsedMs) : run, nowMs);
     },
     pauseRun,
     resumeRun,
-    skipPeriod: () => changeRun(applySkip),
-    clearRun: () => saveRun(null),
+    skipPeriod: () => updateRun(applySkip),
+    undoSkip: () => updateRun(applyUndoSkip),
+    restartRound: () => updateRun(applyRestartRound),
+    addRound: () => updateRun(applyAddRound),
+    finishRun: () => updateRun(applyFinish),
+    clearRun() {
+      useTimerRunStore.setState({ run: null });
+      stopSession();
+    },
     playBell,
   };
 }

@@ -1,35 +1,35 @@
 import { usePendingToastStore } from '@/store/toastStore';
 import {
   getTimerState,
-  launchTimerPhone,
+  launchTimerDevice,
   listBellOffsetsMs,
   listRungBells,
-  startRunOnPhone,
+  startRunOnDevice,
 } from '@test/timerDevice';
 
 const ALL_BELLS = ['0 start', '7 warning', '10 end', '15 start', '22 warning', '25 end'];
 
 async function startLockedRun(platform, settingOverrides) {
-  const { phone } = await startRunOnPhone(platform, settingOverrides);
-  phone.enterBackground();
-  return phone;
+  const { device } = await startRunOnDevice(platform, settingOverrides);
+  device.enterBackground();
+  return device;
 }
 
-describe.each(['android', 'ios'])('a locked %s phone', (platform) => {
+describe.each(['android', 'ios'])('a locked %s device', (platform) => {
   it('acceptance 8: rings at 0, 7, 10, 15, 22 and 25 s', async () => {
-    const phone = await startLockedRun(platform);
+    const device = await startLockedRun(platform);
 
-    await phone.advanceTime(60);
+    await device.advanceTime(60);
 
-    expect(listRungBells(phone)).toEqual(ALL_BELLS);
+    expect(listRungBells(device)).toEqual(ALL_BELLS);
   });
 
   it('acceptance 8: ends at 25 s', async () => {
-    const phone = await startLockedRun(platform);
+    const device = await startLockedRun(platform);
 
-    await phone.advanceTime(24.95);
+    await device.advanceTime(24.95);
     expect(getTimerState().status).toBe('running');
-    await phone.advanceTime(0.25);
+    await device.advanceTime(0.25);
 
     expect(getTimerState().status).toBe('finished');
   });
@@ -39,11 +39,11 @@ describe.each(['android', 'ios'])('a locked %s phone', (platform) => {
     const expectedOffsetsSec = Array.from({ length: 50 }, (_, index) => index * 360).flatMap(
       (startSec) => [startSec, startSec + 270, startSec + 300],
     );
-    const phone = await startLockedRun(platform, settings);
+    const device = await startLockedRun(platform, settings);
 
-    await phone.advanceTime(50 * 360);
+    await device.advanceTime(50 * 360);
 
-    const delaysMs = listBellOffsetsMs(phone).map(
+    const delaysMs = listBellOffsetsMs(device).map(
       (offsetMs, index) => offsetMs - expectedOffsetsSec[index] * 1000,
     );
     expect(delaysMs).toHaveLength(150);
@@ -52,152 +52,155 @@ describe.each(['android', 'ios'])('a locked %s phone', (platform) => {
   });
 
   it('rings a bell again after its player failed', async () => {
-    const phone = await startLockedRun(platform);
-    await phone.advanceTime(1);
+    const device = await startLockedRun(platform);
+    await device.advanceTime(1);
 
-    phone.players.find(({ source }) => source === 'start').failPlayback();
-    await phone.advanceTime(30);
+    device.players.find(({ source }) => source === 'start').failPlayback();
+    await device.advanceTime(30);
 
-    expect(listRungBells(phone)).toEqual(ALL_BELLS);
+    expect(listRungBells(device)).toEqual(ALL_BELLS);
   });
 
   it('keeps the music playing', async () => {
-    const phone = await startLockedRun(platform);
+    const device = await startLockedRun(platform);
 
-    await phone.advanceTime(30);
+    await device.advanceTime(30);
 
-    expect(phone.isMusicPlaying).toBe(true);
+    expect(device.isMusicPlaying).toBe(true);
   });
 
   it('stops all playback after the last bell', async () => {
-    const phone = await startLockedRun(platform);
+    const device = await startLockedRun(platform);
 
-    await phone.advanceTime(29);
+    await device.advanceTime(29);
 
-    expect(phone.isPlaying()).toBe(false);
+    expect(device.isPlaying()).toBe(false);
   });
 });
 
 describe('the Android lock screen', () => {
   it('shows the phase and the round', async () => {
-    const phone = await startLockedRun('android');
+    const device = await startLockedRun('android');
 
-    await phone.advanceTime(23);
+    await device.advanceTime(23);
 
-    expect(phone.lockScreen.metadata).toEqual({ title: 'Warning · Round 2/2', artist: 'Sparring' });
+    expect(device.lockScreen.metadata).toEqual({
+      title: 'Warning · Round 2/2',
+      artist: 'Sparring',
+    });
   });
 
   it('is cleared only once the last bell has rung out', async () => {
-    const phone = await startLockedRun('android');
+    const device = await startLockedRun('android');
 
-    await phone.advanceTime(27.5);
-    expect(phone.lockScreen).not.toBeNull();
-    await phone.advanceTime(1);
+    await device.advanceTime(27.5);
+    expect(device.lockScreen).not.toBeNull();
+    await device.advanceTime(1);
 
-    expect(phone.lockScreen).toBeNull();
+    expect(device.lockScreen).toBeNull();
   });
 
   it('pauses the run', async () => {
-    const phone = await startLockedRun('android');
-    await phone.advanceTime(4);
+    const device = await startLockedRun('android');
+    await device.advanceTime(4);
 
-    phone.lockScreen.player.pause();
-    await phone.advanceTime(60);
-    phone.enterForeground();
+    device.lockScreen.player.pause();
+    await device.advanceTime(60);
+    device.enterForeground();
 
     expect(getTimerState()).toMatchObject({ status: 'paused', periodRemainingSec: 6 });
   });
 
   it('resumes the run', async () => {
-    const phone = await startLockedRun('android', { rounds: 1 });
-    await phone.advanceTime(4);
-    phone.lockScreen.player.pause();
-    await phone.advanceTime(60);
+    const device = await startLockedRun('android', { rounds: 1 });
+    await device.advanceTime(4);
+    device.lockScreen.player.pause();
+    await device.advanceTime(60);
 
-    phone.lockScreen.player.play();
-    await phone.advanceTime(10);
+    device.lockScreen.player.play();
+    await device.advanceTime(10);
 
-    expect(listRungBells(phone)).toEqual(['0 start', '67 warning', '70 end']);
+    expect(listRungBells(device)).toEqual(['0 start', '67 warning', '70 end']);
   });
 
   it('is cleared by a pause during the last bell', async () => {
-    const phone = await startLockedRun('android');
-    await phone.advanceTime(26);
+    const device = await startLockedRun('android');
+    await device.advanceTime(26);
 
-    phone.lockScreen.player.pause();
-    await phone.advanceTime(1);
+    device.lockScreen.player.pause();
+    await device.advanceTime(1);
 
-    expect(phone.lockScreen).toBeNull();
+    expect(device.lockScreen).toBeNull();
   });
 
   it('is activated once a run that was restored in the background becomes visible', async () => {
-    await startRunOnPhone('android');
-    const { phone, engine } = await launchTimerPhone('android', 2);
-    phone.enterBackground();
+    await startRunOnDevice('android');
+    const { device, engine } = await launchTimerDevice('android', 2);
+    device.enterBackground();
     engine.restoreRun();
 
-    phone.enterForeground();
-    await phone.advanceTime(1.5);
+    device.enterForeground();
+    await device.advanceTime(1.5);
 
-    expect(phone.lockScreen.metadata.title).toBe('Work · Round 1/2');
+    expect(device.lockScreen.metadata.title).toBe('Work · Round 1/2');
   });
 });
 
 describe('iOS interruptions', () => {
   it('rings every bell after a headphone disconnect', async () => {
-    const phone = await startLockedRun('ios');
-    await phone.advanceTime(1);
+    const device = await startLockedRun('ios');
+    await device.advanceTime(1);
 
-    phone.disconnectHeadphones();
-    await phone.advanceTime(30);
+    device.disconnectHeadphones();
+    await device.advanceTime(30);
 
-    expect(listRungBells(phone)).toEqual(ALL_BELLS);
+    expect(listRungBells(device)).toEqual(ALL_BELLS);
   });
 
   it('survives more disconnects than the limit on consecutive restarts', async () => {
-    const phone = await startLockedRun('ios');
+    const device = await startLockedRun('ios');
 
     for (let count = 0; count < 10; count += 1) {
-      await phone.advanceTime(2.6);
-      phone.disconnectHeadphones();
+      await device.advanceTime(2.6);
+      device.disconnectHeadphones();
     }
 
-    expect(listRungBells(phone)).toEqual(ALL_BELLS);
+    expect(listRungBells(device)).toEqual(ALL_BELLS);
   });
 
   it('continues after a call without the bells that it missed', async () => {
-    const phone = await startLockedRun('ios');
-    await phone.advanceTime(3);
+    const device = await startLockedRun('ios');
+    await device.advanceTime(3);
 
-    const endCall = phone.startCall();
-    await phone.advanceTime(15);
+    const endCall = device.startCall();
+    await device.advanceTime(15);
     endCall({ shouldResume: true });
-    await phone.advanceTime(10);
+    await device.advanceTime(10);
 
-    expect(listRungBells(phone)).toEqual(['0 start', '22 warning', '25 end']);
+    expect(listRungBells(device)).toEqual(['0 start', '22 warning', '25 end']);
   });
 
   it('recovers from a call that iOS does not resume once the app is opened', async () => {
-    const phone = await startLockedRun('ios');
-    await phone.advanceTime(3);
-    const endCall = phone.startCall();
-    await phone.advanceTime(15);
+    const device = await startLockedRun('ios');
+    await device.advanceTime(3);
+    const endCall = device.startCall();
+    await device.advanceTime(15);
     endCall({ shouldResume: false });
 
-    phone.enterForeground();
-    await phone.advanceTime(0.5);
-    phone.enterBackground();
-    await phone.advanceTime(10);
+    device.enterForeground();
+    await device.advanceTime(0.5);
+    device.enterBackground();
+    await device.advanceTime(10);
 
-    expect(listRungBells(phone)).toEqual(['0 start', '22 warning', '25 end']);
+    expect(listRungBells(device)).toEqual(['0 start', '22 warning', '25 end']);
   });
 
   it('tells the user when a bell cannot ring', async () => {
-    const { phone } = await startRunOnPhone('ios');
-    await phone.advanceTime(3);
+    const { device } = await startRunOnDevice('ios');
+    await device.advanceTime(3);
 
-    phone.startCall();
-    await phone.advanceTime(5);
+    device.startCall();
+    await device.advanceTime(5);
 
     expect(usePendingToastStore.getState().pendingToast.message).toMatch(/^Couldn’t ring the bell/);
   });

@@ -1,9 +1,11 @@
-import { buildTimerSettings } from '@test/builders/timer';
+import { buildTimerBlock } from '@test/builders/timer';
 
 import { buildBellSchedule, findDueBell } from './bellSchedule';
 
-const listBells = (overrides) =>
-  buildBellSchedule(buildTimerSettings(overrides))
+const ONE_ROUND = { rounds: 1, warnSec: 0 };
+
+const listBells = (...blockOverrides) =>
+  buildBellSchedule(blockOverrides.map((overrides) => buildTimerBlock(overrides)))
     .map(({ offsetSec, bellType }) => `${offsetSec} ${bellType}`)
     .join(', ');
 
@@ -19,10 +21,24 @@ describe('buildBellSchedule', () => {
   it('has one bell between rounds for a rest of 0', () => {
     expect(listBells({ restSec: 0, warnSec: 0 })).toBe('0 start, 10 start, 20 end');
   });
+
+  it('rests after the last round of every block but the last', () => {
+    expect(listBells(ONE_ROUND, ONE_ROUND)).toBe('0 start, 10 end, 15 start, 25 end');
+  });
+
+  it('has one bell between blocks for a rest of 0', () => {
+    expect(listBells({ ...ONE_ROUND, restSec: 0 }, ONE_ROUND)).toBe('0 start, 10 start, 20 end');
+  });
+
+  it('has an end bell before a manual start, even for a rest of 0', () => {
+    expect(listBells({ ...ONE_ROUND, restSec: 0 }, { ...ONE_ROUND, startsManually: true })).toBe(
+      '0 start, 10 end, 10 start, 20 end',
+    );
+  });
 });
 
 describe('findDueBell', () => {
-  const settings = buildTimerSettings({ warnSec: 1 });
+  const bells = buildBellSchedule([buildTimerBlock({ warnSec: 1 })]);
 
   it.each([
     ['no bell before its time', 0, 8999, undefined],
@@ -32,6 +48,6 @@ describe('findDueBell', () => {
     ['a bell that is 2 s late', 9000, 12_000, 'end'],
     ['no bell that is over 2 s late', 9000, 12_001, undefined],
   ])('returns %s', (_description, previousOffsetMs, offsetMs, expectedBellType) => {
-    expect(findDueBell(settings, previousOffsetMs, offsetMs)?.bellType).toBe(expectedBellType);
+    expect(findDueBell(bells, previousOffsetMs, offsetMs)?.bellType).toBe(expectedBellType);
   });
 });

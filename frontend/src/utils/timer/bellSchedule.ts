@@ -1,36 +1,44 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 
-import type { BellType, TimerSettings } from '@/constants/timer';
+import type { BellType, TimerBlock } from '@/constants/timer';
+
+import { listPeriods } from './blocks';
 
 // A later bell would mislead more than a missing one.
-const MAX_BELL_DELAY_MS = 2000;
+export const MAX_BELL_DELAY_MS = 2000;
 
 export interface ScheduledBell {
   offsetSec: number;
   bellType: BellType;
 }
 
-/** Returns every bell of a run in order. Without rest, the next start bell also ends a round. */
-export function buildBellSchedule(settings: TimerSettings): ScheduledBell[] {
-  const { rounds, workSec, restSec, warnSec } = settings;
+/**
+ * Returns every bell of `blocks` in order. A round that another follows at once has no end bell.
+ * The wait for a manual start takes no offset, so an end bell and a start bell can share one.
+ */
+export function buildBellSchedule(blocks: TimerBlock[]): ScheduledBell[] {
   const bells: ScheduledBell[] = [];
-  for (let round = 1; round <= rounds; round += 1) {
-    const startSec = (round - 1) * (workSec + restSec);
-    const endSec = startSec + workSec;
+  listPeriods(blocks).forEach(({ block, isRest, startSec, endSec }, index, periods) => {
+    if (isRest) return;
     bells.push({ offsetSec: startSec, bellType: 'start' });
-    if (warnSec > 0) bells.push({ offsetSec: endSec - warnSec, bellType: 'warning' });
-    if (restSec > 0 || round === rounds) bells.push({ offsetSec: endSec, bellType: 'end' });
-  }
+    if (block.warnSec > 0 && block.warnSec < block.workSec) {
+      bells.push({ offsetSec: endSec - block.warnSec, bellType: 'warning' });
+    }
+    const nextPeriod = periods[index + 1];
+    if (!nextPeriod || nextPeriod.isRest || nextPeriod.startsManually) {
+      bells.push({ offsetSec: endSec, bellType: 'end' });
+    }
+  });
   return bells;
 }
 
-/** Returns the newest bell after `previousOffsetMs` and up to `offsetMs`, unless it is too late. */
+/** Returns the newest of `bells` after `previousOffsetMs` and up to `offsetMs`, unless it is late. */
 export function findDueBell(
-  settings: TimerSettings,
+  bells: ScheduledBell[],
   previousOffsetMs: number,
   offsetMs: number,
 ): ScheduledBell | undefined {
-  return buildBellSchedule(settings)
+  return bells
     .filter(({ offsetSec }) => {
       const bellOffsetMs = offsetSec * millisecondsInSecond;
       const delayMs = offsetMs - bellOffsetMs;

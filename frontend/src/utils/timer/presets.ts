@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import type { TimerPreset, TimerSettings } from '@/constants/timer';
+import { BUILT_IN_PRESETS, type TimerPreset, type TimerSettings } from '@/constants/timer';
 
 import { createRequiredTextSchema } from '../fieldSchemas';
 import { normalizeText } from '../text';
@@ -22,13 +22,43 @@ export function findMatchingPreset(
   return matches.find(({ id }) => id === preferredId) ?? matches[0];
 }
 
+export function isBuiltInPreset(preset: TimerPreset): boolean {
+  return BUILT_IN_PRESETS.includes(preset);
+}
+
+function findOtherPresetByName(
+  preset: TimerPreset,
+  name: string,
+  allPresets: TimerPreset[],
+): TimerPreset | undefined {
+  const normalizedName = normalizeText(name.trim());
+  return allPresets.find(
+    (other) => other.id !== preset.id && normalizeText(other.name) === normalizedName,
+  );
+}
+
+/** Returns the user's preset that a new `preset` updates if saved as `name`. A rename updates none. */
+export function findReplacedPreset(
+  preset: TimerPreset,
+  name: string,
+  allPresets: TimerPreset[],
+): TimerPreset | undefined {
+  const otherPreset = findOtherPresetByName(preset, name, allPresets);
+  return preset.name === '' && otherPreset && !isBuiltInPreset(otherPreset)
+    ? otherPreset
+    : undefined;
+}
+
 export function createPresetFormSchema(
-  otherPresets: TimerPreset[],
+  preset: TimerPreset,
+  allPresets: TimerPreset[],
 ): z.ZodMiniObject<{ name: z.ZodMiniString<string> }> {
-  const usedNames = new Set(otherPresets.map(({ name }) => normalizeText(name)));
+  const isNameAllowed = (name: string): boolean =>
+    !findOtherPresetByName(preset, name, allPresets) ||
+    Boolean(findReplacedPreset(preset, name, allPresets));
   return z.object({
     name: createRequiredTextSchema(MAX_NAME_LENGTH, 'Name the preset').check(
-      z.refine((name) => !usedNames.has(normalizeText(name)), 'Another preset has this name'),
+      z.refine(isNameAllowed, 'Another preset has this name'),
     ),
   });
 }

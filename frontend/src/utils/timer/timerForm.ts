@@ -1,8 +1,10 @@
 import { secondsInMinute } from 'date-fns/constants';
 import * as z from 'zod/mini';
 
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { TIMER_LIMITS, type TimerSettings } from '@/constants/timer';
 
+import { createRequiredTextSchema } from '../fieldSchemas';
 import { formatSeconds } from '../numberFormat';
 
 export type SettingName = keyof TimerSettings;
@@ -93,6 +95,14 @@ export const timerFormSchema = z
       when: ({ issues }) => issues.length === 0,
     }),
   );
+
+export const blockFormSchema = z.intersection(
+  timerFormSchema,
+  z.object({
+    title: createRequiredTextSchema(MAX_NAME_LENGTH, 'Name the block'),
+    startsManually: z.boolean(),
+  }),
+);
 
 export function convertSettingsToFormValues(settings: TimerSettings): TimerFormValues {
   return {

@@ -1,11 +1,19 @@
-import { PHASE_LABELS, type TimerPhase, type TimerSettings } from '@/constants/timer';
+import { PHASE_LABELS, type TimerBlock, type TimerSettings } from '@/constants/timer';
 
 import { formatCount, formatSeconds } from '../numberFormat';
+import { calculateTotalMin } from './blocks';
 import type { TimerPosition } from './timerPosition';
+import { isRunPaused, isRunWaiting, type TimerRun } from './timerRun';
 
-/** "Work", "Rest · Paused". */
-export function formatPhase(phase: TimerPhase, isPaused: boolean): string {
-  return isPaused ? `${PHASE_LABELS[phase]} · Paused` : PHASE_LABELS[phase];
+/** "Work", "Rest · Paused", "Waiting to start". */
+export function formatPhase(run: TimerRun, { phase }: TimerPosition): string {
+  if (isRunWaiting(run)) return 'Waiting to start';
+  return isRunPaused(run) ? `${PHASE_LABELS[phase]} · Paused` : PHASE_LABELS[phase];
+}
+
+/** "2/5". */
+export function formatRound({ round, block }: TimerPosition): string {
+  return `${round}/${block.rounds}`;
 }
 
 /** "5 rounds of 5:00, 1:00 rest". */
@@ -14,9 +22,45 @@ export function formatSettings({ rounds, workSec, restSec }: TimerSettings): str
   return rounds > 1 && restSec > 0 ? `${roundsText}, ${formatSeconds(restSec)} rest` : roundsText;
 }
 
+/** "5 × 5:00", or "10:00" for one round. */
+function formatBlockRounds({ rounds, workSec }: TimerSettings): string {
+  return rounds > 1 ? `${rounds} × ${formatSeconds(workSec)}` : formatSeconds(workSec);
+}
+
+/** "4 × 2:30 · 0:30 rest · Waits for a tap". */
+export function formatBlockDetails(block: TimerBlock): string {
+  const details = [formatBlockRounds(block)];
+  if (block.restSec > 0) details.push(`${formatSeconds(block.restSec)} rest`);
+  if (block.startsManually) details.push('Waits for a tap');
+  return details.join(' · ');
+}
+
+/** "4 blocks · 60 min". */
+export function formatBlocks(blocks: TimerBlock[]): string {
+  return `${formatCount(blocks.length, 'block')} · ${calculateTotalMin(blocks)} min`;
+}
+
+/** Compares the total of `blocks` with `classDurationMin`: "5 min over the 60 min class". */
+export function formatClassFit(blocks: TimerBlock[], classDurationMin: number): string {
+  const excessMin = calculateTotalMin(blocks) - classDurationMin;
+  const classText = `the ${classDurationMin} min class`;
+  if (excessMin === 0) return `Fills ${classText}`;
+  return excessMin > 0
+    ? `${excessMin} min over ${classText}`
+    : `${-excessMin} min left in ${classText}`;
+}
+
 /** "Next: rest 1:00", "Next: round 3", "Last round". */
-export function formatNextPeriod(settings: TimerSettings, { phase, round }: TimerPosition): string {
-  if (round === settings.rounds) return 'Last round';
-  if (phase === 'rest' || settings.restSec === 0) return `Next: round ${round + 1}`;
-  return `Next: rest ${formatSeconds(settings.restSec)}`;
+function formatNextPeriod({ block, phase, round }: TimerPosition): string {
+  if (phase === 'leadIn') return 'Next: round 1';
+  if (round === block.rounds) return 'Last round';
+  if (phase === 'rest' || block.restSec === 0) return `Next: round ${round + 1}`;
+  return `Next: rest ${formatSeconds(block.restSec)}`;
+}
+
+/** Names the next block, "Next: Sparring, 5 × 5:00", or the next period of a single block. */
+export function formatNextStep(blocks: TimerBlock[], position: TimerPosition): string {
+  if (blocks.length === 1) return formatNextPeriod(position);
+  const nextBlock = blocks[position.blockIndex + 1];
+  return nextBlock ? `Next: ${nextBlock.title}, ${formatBlockRounds(nextBlock)}` : 'Last block';
 }

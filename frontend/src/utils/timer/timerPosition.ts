@@ -1,49 +1,77 @@
-import type { TimerPhase, TimerSettings } from '@/constants/timer';
+import { clamp } from 'es-toolkit/math/clamp';
 
-/** A point of a run. A period is one round or one rest. */
-export interface TimerPosition {
+import { LEAD_IN_SEC, type TimerBlock, type TimerPhase } from '@/constants/timer';
+
+import { listBlockIntervals } from './blocks';
+
+interface PeriodPosition {
   phase: TimerPhase;
-  /** Counts from 1. A rest belongs to the round before it. */
-  round: number;
   periodSec: number;
   periodRemainingSec: number;
+}
+
+export interface TimerPosition extends PeriodPosition {
+  block: TimerBlock;
+  blockIndex: number;
+  /** The completed part of `block`, from 0 to 1. */
+  blockProgress: number;
+  /** Counts from 1 within `block`. A rest belongs to the round before it. */
+  round: number;
+  roundStartSec: number;
   totalRemainingSec: number;
   isFinished: boolean;
 }
 
-/** Returns the length of a run, which has no rest after its last round. */
-export function calculateTotalSec({ rounds, workSec, restSec }: TimerSettings): number {
-  return rounds * workSec + (rounds - 1) * restSec;
+/** `roundOffsetSec` counts from the start of the round, and is negative during the lead-in. */
+function getPeriodPosition(block: TimerBlock, roundOffsetSec: number): PeriodPosition {
+  const { workSec, restSec, warnSec } = block;
+  if (roundOffsetSec < 0) {
+    return { phase: 'leadIn', periodSec: LEAD_IN_SEC, periodRemainingSec: -roundOffsetSec };
+  }
+  const workRemainingSec = workSec - roundOffsetSec;
+  if (workRemainingSec <= 0) {
+    return { phase: 'rest', periodSec: restSec, periodRemainingSec: restSec + workRemainingSec };
+  }
+  const phase = workRemainingSec <= warnSec ? 'warning' : 'work';
+  return { phase, periodSec: workSec, periodRemainingSec: workRemainingSec };
 }
 
-/** Returns the position `offsetSec` whole seconds into a run, or its end for a later offset. */
-export function getTimerPosition(settings: TimerSettings, offsetSec: number): TimerPosition {
-  const { rounds, workSec, restSec, warnSec } = settings;
-  const totalRemainingSec = Math.max(0, calculateTotalSec(settings) - offsetSec);
-  const totals = { totalRemainingSec, isFinished: totalRemainingSec === 0 };
-  if (totals.isFinished) {
-    return { ...totals, phase: 'work', round: rounds, periodSec: workSec, periodRemainingSec: 0 };
-  }
+/** Returns the position `offsetSec` whole seconds into `blocks`, or their end for a later offset. */
+export function getTimerPosition(blocks: TimerBlock[], offsetSec: number): TimerPosition {
+  const intervals = listBlockIntervals(blocks);
+  const totalSec = intervals.at(-1)?.endSec ?? 0;
+  const clampedOffsetSec = clamp(offsetSec, 0, totalSec - 1);
+  const blockIndex = intervals.findIndex(({ endSec }) => clampedOffsetSec < endSec);
+  const interval = intervals[blockIndex];
+  if (!interval) throw new Error('getTimerPosition requires at least one block');
 
-  const cycleSec = workSec + restSec;
-  const round = Math.floor(offsetSec / cycleSec) + 1;
-  const cycleOffsetSec = offsetSec % cycleSec;
-  if (cycleOffsetSec >= workSec) {
-    const periodRemainingSec = cycleSec - cycleOffsetSec;
-    return { ...totals, phase: 'rest', round, periodSec: restSec, periodRemainingSec };
-  }
-
-  const periodRemainingSec = workSec - cycleOffsetSec;
-  const phase = periodRemainingSec <= warnSec ? 'warning' : 'work';
-  return { ...totals, phase, round, periodSec: workSec, periodRemainingSec };
+  const { block, startSec, endSec } = interval;
+  const cycleSec = block.workSec + block.restSec;
+  const roundIndex = Math.floor((clampedOffsetSec - startSec) / cycleSec);
+  const roundStartSec = startSec + roundIndex * cycleSec;
+  const isFinished = offsetSec >= totalSec;
+  const periodPosition: PeriodPosition = isFinished
+    ? { phase: 'work', periodSec: block.workSec, periodRemainingSec: 0 }
+    : getPeriodPosition(block, offsetSec - roundStartSec);
+  return {
+    ...periodPosition,
+    block,
+    blockIndex,
+    blockProgress: (clampedOffsetSec - startSec) / (endSec - startSec),
+    round: roundIndex + 1,
+    roundStartSec,
+    totalRemainingSec: isFinished ? 0 : totalSec - clampedOffsetSec,
+    isFinished,
+  };
 }
 
-/** Returns the remaining part of the current round or rest, from 1 to 0. */
+/** Returns the remaining part of the current period, from 1 to 0. */
 export function getRemainingFraction({ periodRemainingSec, periodSec }: TimerPosition): number {
   return periodRemainingSec / periodSec;
 }
 
 /** Returns the completed part of the current round, from 0 to 1. */
 export function getRoundProgress(position: TimerPosition): number {
+  if (position.phase === 'leadIn') return 0;
   return position.phase === 'rest' ? 1 : 1 - getRemainingFraction(position);
 }

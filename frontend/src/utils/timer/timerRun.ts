@@ -1,94 +1,95 @@
-import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
-import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
+import { millisecondsInSecond } from 'date-fns/constants';
 import * as z from 'zod/mini';
 
-import { TIMER_LIMITS, type TimerSettings } from '@/constants/timer';
+import { LEAD_IN_SEC } from '@/constants/timer';
 
-import { getTimerPosition } from './timerPosition';
-
-function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodMiniType<number> {
-  return z.int().check(z.gte(min), z.lte(max));
-}
-
-export const timerSettingsSchema = z.object({
-  rounds: createRangeSchema(TIMER_LIMITS.rounds),
-  workSec: createRangeSchema(TIMER_LIMITS.workSec),
-  restSec: createRangeSchema(TIMER_LIMITS.restSec),
-  warnSec: createRangeSchema(TIMER_LIMITS.warnSec),
-});
+import { blocksSchema, calculateTotalSec, listBlockIntervals } from './blocks';
 
 export const timerRunSchema = z.object({
   name: z.string(),
-  settings: timerSettingsSchema,
+  blocks: blocksSchema.check(z.minLength(1)),
+  /** Null for the plain timer. `classId` is null for a lesson plan that runs outside the schedule. */
+  lesson: z.nullable(z.object({ text: z.string(), classId: z.nullable(z.string()) })),
+  /** The id that the run's journal entry gets. */
+  entryId: z.string(),
   startedAtMs: z.number(),
-  /** The start of the current pause. */
-  pausedAtMs: z.nullable(z.number()),
-  /** The total length of the pauses that have ended. */
-  pausedMs: z.number(),
-  skippedWorkMs: z.number(),
-  skippedRestMs: z.number(),
+  /** The offset into the schedule at `anchoredAtMs`. It is negative during the lead-in. */
+  anchorOffsetMs: z.number(),
+  /** The system time from which the offset advances, or null while the run is paused. */
+  anchoredAtMs: z.nullable(z.number()),
+  /** Every skip (forwards) and restart (backwards) in order, as offsets. */
+  seeks: z.array(z.object({ fromMs: z.number(), toMs: z.number() })),
 });
 
-/** Only the user's actions change a run. Its position follows from these timestamps. */
+/** A tick does not change a run. Its position follows from the anchor and the system time. */
 export type TimerRun = z.output<typeof timerRunSchema>;
 
-export type RunStatus = 'idle' | 'running' | 'paused' | 'finished';
+export type Seek = TimerRun['seeks'][number];
 
-export function createRun(name: string, settings: TimerSettings, nowMs: number): TimerRun {
+export interface RunRequest extends Pick<TimerRun, 'name' | 'blocks' | 'lesson'> {
+  hasLeadIn: boolean;
+}
+
+/** `waiting` is a pause at the start of a block with `startsManually`. */
+export type RunStatus = 'idle' | 'running' | 'paused' | 'waiting' | 'finished';
+
+/** The timer and the coach screens log a class under this id, so that it has at most one entry. */
+export function getClassEntryId(classId: string): string {
+  return `class:${classId}`;
+}
+
+export function createRun({ hasLeadIn, ...request }: RunRequest, nowMs: number): TimerRun {
+  const startsManually = request.blocks[0]?.startsManually;
+  const classId = request.lesson?.classId;
   return {
-    name,
-    settings,
+    ...request,
+    entryId: classId ? getClassEntryId(classId) : `timer:${nowMs}`,
     startedAtMs: nowMs,
-    pausedAtMs: null,
-    pausedMs: 0,
-    skippedWorkMs: 0,
-    skippedRestMs: 0,
+    anchorOffsetMs: hasLeadIn && !startsManually ? -LEAD_IN_SEC * millisecondsInSecond : 0,
+    anchoredAtMs: startsManually ? null : nowMs,
+    seeks: [],
   };
 }
 
+/** Rounds down, also for the negative `offsetMs` of a lead-in. */
+export function floorToSeconds(offsetMs: number): number {
+  return Math.floor(offsetMs / millisecondsInSecond);
+}
+
+function listManualStartOffsetsMs({ blocks }: TimerRun): number[] {
+  return listBlockIntervals(blocks)
+    .filter(({ block }) => block.startsManually)
+    .map(({ startSec }) => startSec * millisecondsInSecond);
+}
+
+/** Returns the offset at which `run` next waits for a manual start, or Infinity. */
+export function findNextWaitOffsetMs(run: TimerRun): number {
+  return (
+    listManualStartOffsetsMs(run).find((offsetMs) => offsetMs > run.anchorOffsetMs) ?? Infinity
+  );
+}
+
 export function isRunPaused(run: TimerRun): boolean {
-  return run.pausedAtMs !== null;
+  return run.anchoredAtMs === null;
+}
+
+export function isRunWaiting(run: TimerRun): boolean {
+  return isRunPaused(run) && listManualStartOffsetsMs(run).includes(run.anchorOffsetMs);
 }
 
 /** Returns the offset into the schedule. It keeps growing after the end of the run. */
 export function getRunOffsetMs(run: TimerRun, nowMs: number): number {
-  const elapsedMs = (run.pausedAtMs ?? nowMs) - run.startedAtMs - run.pausedMs;
-  // The system clock can be set back.
-  return Math.max(0, elapsedMs + run.skippedWorkMs + run.skippedRestMs);
-}
-
-export function isRunFinished(run: TimerRun, nowMs: number): boolean {
-  const offsetSec = millisecondsToSeconds(getRunOffsetMs(run, nowMs));
-  return getTimerPosition(run.settings, offsetSec).isFinished;
+  const elapsedMs = Math.max(0, nowMs - (run.anchoredAtMs ?? nowMs));
+  return Math.min(run.anchorOffsetMs + elapsedMs, findNextWaitOffsetMs(run));
 }
 
 export function getRunStatus(run: TimerRun | null, offsetSec: number): RunStatus {
   if (!run) return 'idle';
-  if (getTimerPosition(run.settings, offsetSec).isFinished) return 'finished';
+  if (offsetSec >= calculateTotalSec(run.blocks)) return 'finished';
+  if (isRunWaiting(run)) return 'waiting';
   return isRunPaused(run) ? 'paused' : 'running';
 }
 
-export function applyPause(run: TimerRun, nowMs: number): TimerRun {
-  return isRunPaused(run) || isRunFinished(run, nowMs) ? run : { ...run, pausedAtMs: nowMs };
-}
-
-export function applyResume(run: TimerRun, nowMs: number): TimerRun {
-  if (run.pausedAtMs === null) return run;
-  return { ...run, pausedAtMs: null, pausedMs: run.pausedMs + nowMs - run.pausedAtMs };
-}
-
-/** Moves to the start of the next round or rest, or to the end of the run. */
-export function applySkip(run: TimerRun, nowMs: number): TimerRun {
-  const offsetMs = getRunOffsetMs(run, nowMs);
-  const offsetSec = millisecondsToSeconds(offsetMs);
-  const { phase, periodRemainingSec, isFinished } = getTimerPosition(run.settings, offsetSec);
-  if (isFinished) return run;
-
-  const skippedMs = secondsToMilliseconds(offsetSec + periodRemainingSec) - offsetMs;
-  const nextRun =
-    phase === 'rest'
-      ? { ...run, skippedRestMs: run.skippedRestMs + skippedMs }
-      : { ...run, skippedWorkMs: run.skippedWorkMs + skippedMs };
-  // A finished run is never paused.
-  return isRunFinished(nextRun, nowMs) ? applyResume(nextRun, nowMs) : nextRun;
+export function isRunFinished(run: TimerRun, nowMs: number): boolean {
+  return getRunStatus(run, floorToSeconds(getRunOffsetMs(run, nowMs))) === 'finished';
 }

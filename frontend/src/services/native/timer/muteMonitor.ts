@@ -3,6 +3,8 @@ import { AppState, type EmitterSubscription } from 'react-native';
 // Its patch in patches/ makes sure that the category is one that keeps music playing.
 import { addVolumeListener, getVolume, type VolumeResult } from 'react-native-volume-manager';
 
+import { logError } from '@/utils/errorLog';
+
 import type { TimerAudio } from '../../types/timerAudio';
 
 /** Bells ignore the silent switch and the ringer mode, so only the media volume can mute them. */
@@ -17,7 +19,7 @@ export function createMuteMonitor(): TimerAudio['subscribeToMuteState'] {
 
   function readVolume(): void {
     // The warning is optional, so an unreadable volume keeps the last state.
-    getVolume().then(reportVolume, () => undefined);
+    getVolume().then(reportVolume, (error: unknown) => logError('getVolume', error));
   }
 
   return (listener) => {

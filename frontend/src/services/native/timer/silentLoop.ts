@@ -1,6 +1,7 @@
 import { type AudioPlayer, type AudioStatus, createAudioPlayer } from 'expo-audio';
 import { Platform } from 'react-native';
 
+import { logError } from '@/utils/errorLog';
 import silenceSound from '@assets/sounds/silence.wav';
 
 import type { AudioSessionListeners } from '../../types/timerAudio';
@@ -34,6 +35,7 @@ export function createSilentLoop(
 ): SilentLoop {
   let requestedState: 'paused' | 'playing' | 'stopped' = 'paused';
   let isStalled = false;
+  let hasLoggedStall = false;
   let hasSourceFailed = false;
   let restartCount = 0;
 
@@ -42,8 +44,10 @@ export function createSilentLoop(
       if (hasSourceFailed) player.replace(silenceSound);
       hasSourceFailed = false;
       player.play();
-    } catch {
-      // iOS cannot activate the audio session during a call.
+    } catch (error) {
+      // iOS cannot activate the audio session during a call, and `setPlaying` retries each second.
+      if (!hasLoggedStall) logError('startPlayback', error);
+      hasLoggedStall = true;
       isStalled = true;
     }
   }
@@ -64,6 +68,7 @@ export function createSilentLoop(
   function handleStatus(status: AudioStatus): void {
     if (status.playing && status.isLoaded) {
       isStalled = false;
+      hasLoggedStall = false;
       restartCount = 0;
     }
     if (status.error) {

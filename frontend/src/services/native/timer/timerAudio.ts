@@ -2,6 +2,7 @@ import { type AudioMode, type AudioPlayer, setAudioModeAsync } from 'expo-audio'
 
 import { BELL_SOUNDS } from '@/constants/bellSounds';
 import type { BellType } from '@/constants/timer';
+import { logError } from '@/utils/errorLog';
 
 import { type BellPlayer, createBellPlayer } from './bellPlayer';
 import { createLockScreenControls } from './lockScreenControls';
@@ -54,8 +55,8 @@ export function createTimerAudio(): TimerAudio {
           lockScreenControls.show(text);
           applyAudioModeOnce().then(
             () => silentLoop.setPlaying(!isPaused),
-            // The next update retries, and playBell reports the failure.
-            () => undefined,
+            // The next update retries.
+            (error: unknown) => logError('setAudioModeAsync', error),
           );
         },
         stop() {

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
-import { COLORS } from '@/constants/theme';
-import type { TimerFormControl } from '@/hooks/timer/useTimerSetup';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import {
   findAdjacentSteps,
@@ -11,28 +9,31 @@ import {
   maskTimeText,
   normalizeSettingText,
   type SettingName,
+  type TimerFormValues,
 } from '@/utils/timer/timerForm';
 
+import { Card } from '../ui/Card';
 import { FieldError } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
+import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
 
 // Typing "7:00" passes through "0:07", which should not flash an error.
 const ERROR_DELAY_MS = 400;
 const MAX_TEXT_LENGTH = 6;
+const INPUT_STYLE = { textAlign: 'center', paddingLeft: 0, paddingRight: 0 } as const;
 
 interface SettingStepperProps {
-  control: TimerFormControl;
   name: SettingName;
   label: string;
 }
 
 /** Minus and plus buttons around a value that can also be typed. */
-export function SettingStepper({ control, name, label }: SettingStepperProps): ReactElement {
+function SettingStepper({ name, label }: SettingStepperProps): ReactElement {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
-  } = useController({ control, name, rules: { deps: 'warnSec' } });
+  } = useController<TimerFormValues>({ name, rules: { deps: 'warnSec' } });
   const delayedMessage = useDebouncedValue(error?.message, ERROR_DELAY_MS);
   const errorMessage = error && delayedMessage;
   const { lowerStep, higherStep } = findAdjacentSteps(name, value);
@@ -53,22 +54,20 @@ export function SettingStepper({ control, name, label }: SettingStepperProps): R
           disabled={lowerStep === undefined}
           onPress={() => selectStep(lowerStep)}
         />
-        <TextInput
+        <Input
           ref={ref}
-          aria-label={label}
+          label={label}
           value={value}
           onChangeText={(text) => onChange(name === 'rounds' ? text : maskTimeText(text))}
           onBlur={() => onChange(normalizeSettingText(name, value))}
           inputMode="numeric"
           enterKeyHint="done"
           maxLength={MAX_TEXT_LENGTH}
-          selectTextOnFocus
-          selectionColor={COLORS.brandBorder}
-          cursorColor={COLORS.brand}
-          keyboardAppearance="dark"
           maxFontSizeMultiplier={1}
-          className={`h-11 w-[72px] rounded-control border-2 p-0 font-mono text-[21px] text-foreground outline-none ${errorMessage ? 'border-destructive' : 'border-transparent focus:border-brand-border'}`}
-          style={{ textAlign: 'center' }}
+          isMonospaced
+          isInvalid={Boolean(errorMessage)}
+          className="w-[72px]"
+          style={INPUT_STYLE}
         />
         <IconButton
           icon="add"
@@ -79,5 +78,17 @@ export function SettingStepper({ control, name, label }: SettingStepperProps): R
       </View>
       <FieldError message={errorMessage} />
     </View>
+  );
+}
+
+/** Edits the `TimerFormValues` of the nearest `FormProvider`. */
+export function SettingFields(): ReactElement {
+  return (
+    <Card className="gap-3 p-4">
+      <SettingStepper name="rounds" label="Rounds" />
+      <SettingStepper name="workSec" label="Round length" />
+      <SettingStepper name="restSec" label="Rest" />
+      <SettingStepper name="warnSec" label="Warning" />
+    </Card>
   );
 }
