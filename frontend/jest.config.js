@@ -30,9 +30,11 @@ function createPlatformProject(displayName, { watchPlugins, ...preset }, testMat
       `/node_modules/(?!${TRANSPILED_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
+    globalSetup: '<rootDir>/test/setup/compileNativeStyles.js',
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/expoMocks.ts',
       '<rootDir>/test/setup/nativeMocks.ts',
+      '<rootDir>/test/setup/nativeStyles.ts',
       '<rootDir>/test/setup/failOnConsoleError.ts',
     ],
   };
