@@ -2,6 +2,7 @@
 // Run it with `npm run check:native-config`.
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
@@ -15,7 +16,7 @@ interface ModResults {
     manifest: {
       manifest: {
         'uses-permission': ManifestElement[];
-        application: [{ service?: ManifestElement[] }];
+        application: [ManifestElement & { service?: ManifestElement[] }];
       };
     };
   };
@@ -111,4 +112,38 @@ test('Android requests exactly the permissions that the app uses', () => {
 
 test('Android blocks the unused permissions of its libraries', () => {
   assert.deepEqual(listAndroidPermissions({ isBlocked: true }), UNUSED_LIBRARY_PERMISSIONS);
+});
+
+/** Returns the XML resource that `attributeName` of the manifest's application element names. */
+function readBackupRules(attributeName: string): string {
+  const resourcePath = String(manifest.application[0].$[attributeName]).replace('@', '');
+  return readFileSync(path.join(__dirname, `../plugins/res/${resourcePath}.xml`), 'utf8');
+}
+
+function listBackupRules(attributeName: string, tagName: string): string[] {
+  const section = readBackupRules(attributeName).split(new RegExp(`</?${tagName}>`))[1];
+  return section?.match(/<(include|exclude) [^>]*>/g) ?? [];
+}
+
+const EXCLUDE_PHOTOS = '<exclude domain="file" path="images" />';
+const EXCLUDE_TOKEN = '<exclude domain="sharedpref" path="SecureStore.xml" />';
+
+test('Android 11 and older back up everything but photos and the token', () => {
+  assert.deepEqual(listBackupRules('android:fullBackupContent', 'full-backup-content'), [
+    EXCLUDE_PHOTOS,
+    EXCLUDE_TOKEN,
+  ]);
+});
+
+test('Android 12 and newer back up everything but photos and the token', () => {
+  assert.deepEqual(listBackupRules('android:dataExtractionRules', 'cloud-backup'), [
+    EXCLUDE_PHOTOS,
+    EXCLUDE_TOKEN,
+  ]);
+});
+
+test('Android 12 and newer transfer photos to a new device', () => {
+  assert.deepEqual(listBackupRules('android:dataExtractionRules', 'device-transfer'), [
+    EXCLUDE_TOKEN,
+  ]);
 });
