@@ -1,4 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { MAX_MULTILINE_LENGTH } from '@/constants/limits';
 import { TECHNIQUE_CATALOGUE } from '@/constants/techniques';
@@ -37,6 +39,10 @@ export function useDictation(target: DictationTarget): Dictation {
   const [isListening, setIsListening] = useState(false);
   const [notice, setNotice] = useState<DictationNotice | null>(null);
   const sessionRef = useRef<SpeechSession | null>(null);
+  const isFocused = useIsFocused();
+
+  // A screen that another one covers stays mounted.
+  if (isListening && !isFocused) setIsListening(false);
 
   function endListening(nextNotice: DictationNotice | null): void {
     setIsListening(false);
@@ -64,7 +70,14 @@ export function useDictation(target: DictationTarget): Dictation {
   useEffect(() => {
     if (!isListening) return;
     sessionRef.current = startSession();
-    return () => sessionRef.current?.abort();
+    // The timer's background audio mode would keep the microphone open on a locked device.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') setIsListening(false);
+    });
+    return () => {
+      subscription.remove();
+      sessionRef.current?.abort();
+    };
   }, [isListening]);
 
   async function toggleListening(): Promise<void> {

@@ -114,6 +114,18 @@ it('delivers the last result after stop', async () => {
   expect(onEnd.mock.calls).toEqual([[null]]);
 });
 
+it.each([
+  ['client', null],
+  ['no-speech', null],
+  ['network', 'network'],
+])('reports the error %s after stop as %s', async (error, expectedReason) => {
+  session.stop();
+  nativeEvents.emit('error', { error });
+  await flushNativeEvents();
+
+  expect(onEnd.mock.calls).toEqual([[expectedReason]]);
+});
+
 it('calls no callback after abort', async () => {
   session.abort();
   emitResult('knee cut', true);

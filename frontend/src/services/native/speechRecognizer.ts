@@ -37,6 +37,13 @@ const ERROR_REASONS: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechErrorR
   'language-not-supported': 'unavailable',
 };
 
+// Android's recognizer reports one of these for a `stop` after its last result.
+const STOP_ERROR_CODES: ExpoSpeechRecognitionErrorCode[] = [
+  'client',
+  'no-speech',
+  'speech-timeout',
+];
+
 function startSession({ contextualStrings, onResult, onEnd }: SpeechSessionOptions): SpeechSession {
   let status: 'listening' | 'stopped' | 'aborted' = 'listening';
   let languageTag = getLocales()[0].languageTag;
@@ -84,7 +91,7 @@ function startSession({ contextualStrings, onResult, onEnd }: SpeechSessionOptio
       if (status !== 'aborted') onResult({ transcript: results[0]?.transcript ?? '', isFinal });
     }),
     recognitionModule.addListener('error', ({ error }) => {
-      errorCode = error;
+      if (status !== 'stopped' || !STOP_ERROR_CODES.includes(error)) errorCode = error;
     }),
     recognitionModule.addListener('end', handleEnd),
   ];
