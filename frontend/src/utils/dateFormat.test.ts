@@ -8,9 +8,20 @@ import {
   formatDay,
   formatDayRange,
   formatRelativeDay,
+  resetClockFormatter,
 } from './dateFormat';
 
 const TODAY = '2027-01-08';
+
+beforeEach(resetClockFormatter);
+
+it('reads the clock setting once for many times', () => {
+  getCalendars.mockClear();
+
+  ['07:00', '18:30'].forEach(formatClockTime);
+
+  expect(getCalendars).toHaveBeenCalledTimes(1);
+});
 
 it.each(TIME_ZONES)('formats a day without shifting it in %s', (timeZone) => {
   setTimeZone(timeZone);

@@ -1,8 +1,10 @@
 import { minutesInDay, minutesInHour, minutesInMonth, minutesInYear } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { memoize } from 'es-toolkit/function/memoize';
 import { getCalendars } from 'expo-localization';
 
 import { type ClockTime, type Day, type DayRange, DAYS_PER_WEEK, addDaysToDay } from './dates';
+import { getFormatLocale } from './formatLocale';
 import { formatCount } from './numberFormat';
 
 const DAY_STYLES = {
@@ -18,17 +20,9 @@ const DAY_STYLES = {
 
 export type DayStyle = keyof typeof DAY_STYLES;
 
-// Constructing a formatter costs far more than using one.
-const formatterCache = new Map<string, Intl.DateTimeFormat>();
-
-/** Reads and formats `localTimestamp` as UTC, so the device's time zone cannot shift it. */
-function formatLocalTimestamp(localTimestamp: string, options: Intl.DateTimeFormatOptions): string {
-  const cacheKey = JSON.stringify(options);
-  const formatter =
-    formatterCache.get(cacheKey) ??
-    new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
-  formatterCache.set(cacheKey, formatter);
-  return formatter.format(new Date(`${localTimestamp}:00Z`));
+/** Formats in UTC, so that the device's time zone cannot shift a day or a wall-clock time. */
+function createFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(getFormatLocale(), { ...options, timeZone: 'UTC' });
 }
 
 /** Returns undefined, which selects the locale's default, if the device has no such setting. */
@@ -38,17 +32,27 @@ function getHourCycle(): 'h23' | 'h12' | undefined {
   return uses24hourClock ? 'h23' : 'h12';
 }
 
+// Constructing a formatter and reading the clock setting cost far more than formatting.
+const getFormatter = memoize((style: DayStyle | 'clockTime') =>
+  createFormatter(
+    style === 'clockTime'
+      ? { hour: 'numeric', minute: '2-digit', hourCycle: getHourCycle() }
+      : DAY_STYLES[style],
+  ),
+);
+
+/** Makes `formatClockTime` read the device's clock setting again. */
+export function resetClockFormatter(): void {
+  getFormatter.cache.delete('clockTime');
+}
+
 export function formatDay(day: Day, style: DayStyle): string {
-  return formatLocalTimestamp(`${day}T00:00`, DAY_STYLES[style]);
+  return getFormatter(style).format(new Date(`${day}T00:00:00Z`));
 }
 
 /** "18:30" or "6:30 PM", following the device's clock setting. */
 export function formatClockTime(time: ClockTime): string {
-  return formatLocalTimestamp(`2000-01-01T${time}`, {
-    hour: 'numeric',
-    minute: '2-digit',
-    hourCycle: getHourCycle(),
-  });
+  return getFormatter('clockTime').format(new Date(`2000-01-01T${time}:00Z`));
 }
 
 /** "4 Jan", with the year when it differs from that of `referenceDay`. */

@@ -1,6 +1,11 @@
 import { minutesInHour, secondsInHour, secondsInMinute } from 'date-fns/constants';
+import { once } from 'es-toolkit/function/once';
 
-const numberFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
+import { getFormatLocale } from './formatLocale';
+
+const getNumberFormatter = once(
+  () => new Intl.NumberFormat(getFormatLocale(), { maximumFractionDigits: 1 }),
+);
 
 function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -8,7 +13,9 @@ function padToTwoDigits(value: number): string {
 
 /** Formats `value` for the device locale with at most one decimal: "1,204", "3.2". */
 export function formatNumber(value: number): string {
-  return numberFormat.format(value);
+  // Such a value has no separators, and on Hermes each `format` is a call into the platform.
+  if (Number.isInteger(value) && value >= 0 && value < 1000) return String(value);
+  return getNumberFormatter().format(value);
 }
 
 export function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {

@@ -1,4 +1,11 @@
-import { getInitials, matchesSearch, normalizeText, sanitizeText } from './text';
+import {
+  compareNames,
+  getInitials,
+  matchesSearch,
+  normalizeDigits,
+  normalizeText,
+  sanitizeText,
+} from './text';
 
 it('removes U+0000', () => {
   expect(sanitizeText('arm\u0000bar')).toBe('armbar');
@@ -33,4 +40,20 @@ it.each([
   ['🥋 (Club)', '🥋C'],
 ])('abbreviates "%s" to "%s"', (name, expectedInitials) => {
   expect(getInitials(name)).toBe(expectedInitials);
+});
+
+it.each(['٠١٢٣٤٥٦٧٨٩', '۰۱۲۳۴۵۶۷۸۹', '０１２３４５６７８９'])(
+  'converts %s to Latin digits',
+  (digits) => {
+    expect(normalizeDigits(`a:${digits}`)).toBe('a:0123456789');
+  },
+);
+
+it('sorts names alphabetically with numbers by value', () => {
+  expect(['Week 10', 'Zoe', 'week 2', 'Érica'].sort(compareNames)).toEqual([
+    'Érica',
+    'week 2',
+    'Week 10',
+    'Zoe',
+  ]);
 });

@@ -1,10 +1,12 @@
 import { DarkTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { COLORS } from '@/constants/theme';
+import { resetClockFormatter } from '@/utils/dateFormat';
 
 import { AccountProvider } from './AccountProvider';
 import { QueryProvider } from './QueryProvider';
@@ -17,6 +19,12 @@ const NAVIGATION_THEME = {
 };
 
 export function AppProviders({ children }: PropsWithChildren): ReactElement {
+  // The user leaves the app to change the device's clock setting.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', resetClockFormatter);
+    return () => subscription.remove();
+  }, []);
+
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLORS.background }}>
       <KeyboardProvider>

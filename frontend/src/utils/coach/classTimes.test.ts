@@ -1,6 +1,9 @@
 import { getCalendars } from 'expo-localization';
 
 import { formatHour, formatTimeRange, moveToWeekday } from './classTimes';
+import { resetClockFormatter } from '../dateFormat';
+
+beforeEach(resetClockFormatter);
 
 describe('moveToWeekday', () => {
   it('puts Sunday last in a week that starts on Monday', () => {
