@@ -1,11 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useFocusEffect } from 'expo-router';
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { type ReactElement, use, useState } from 'react';
+import { type ReactElement, use, useCallback, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
 import { useToastClearance } from '@/hooks/useToastClearance';
 import { playHaptic } from '@/services/haptics';
+import { saveLastTab } from '@/services/lastTab';
 
 import { CompactTimerBar } from '../timer/CompactTimerBar';
 import { Icon, type IconName } from '../ui/Icon';
@@ -28,6 +30,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const activeRouteName = state.routes[state.index]?.name;
   const [height, setHeight] = useState(0);
   useToastClearance(height);
+
+  // A link to another screen mounts the tabs without focus, which does not count as a use.
+  useFocusEffect(
+    useCallback(() => {
+      if (activeRouteName) saveLastTab(activeRouteName);
+    }, [activeRouteName]),
+  );
 
   function selectTab(routeName: string): void {
     playHaptic('press');
