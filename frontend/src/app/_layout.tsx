@@ -1,15 +1,18 @@
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { ChallengeCompletionNotifier } from '@/components/challenges/ChallengeCompletionNotifier';
 import { AppProviders } from '@/components/providers/AppProviders';
 import { FatalErrorScreen } from '@/components/providers/FatalErrorScreen';
 import { TimerLifecycle } from '@/components/timer/TimerLifecycle';
+import { logError } from '@/utils/errorLog';
 
 // A link to any other screen opens it on top of the tabs, so that Back has a destination.
 export const unstable_settings = { anchor: '(tabs)' };
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  useEffect(() => logError('render', error), [error]);
+
   return <FatalErrorScreen title="Something went wrong" onRetry={retry} />;
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AccountSettings } from '@/components/account/AccountSettings';
 import { CsvSettings } from '@/components/csv/CsvSettings';
+import { AboutSettings } from '@/components/settings/AboutSettings';
 import { TrainingSettings } from '@/components/settings/TrainingSettings';
 import { StackScreen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -13,6 +14,7 @@ export default function SettingsRoute(): ReactElement {
         <AccountSettings />
         <TrainingSettings />
         <CsvSettings />
+        <AboutSettings />
       </ScrollBody>
     </StackScreen>
   );

@@ -52,6 +52,7 @@ const ROUTES = [
   ['photo/[imageKey]', '/photo/missing', 'This photo isn’t on this phone yet'],
   ['playlists/index', '/playlists', 'Guard'],
   ['playlists/[id]', '/playlists/guard', 'Knee cut basics'],
+  ['privacy', '/privacy', 'Deleting your data'],
   ['sessions', '/sessions?partnerName=Sam', 'January 2027'],
   ['settings', '/settings', 'Weekly goal'],
   ['sign-in', '/sign-in', 'Sign in'],

@@ -48,7 +48,6 @@ export function DurationField<Values extends FieldValues, Output>(
             isInvalid={invalid}
             isMonospaced
             inputMode="numeric"
-            selectTextOnFocus
             trailing={
               <Text
                 variant="caption"

@@ -1,9 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import Modal from 'react-native-modal';
 
 import { flushAsyncWork } from '@test/interactions';
 
+import { Input } from './Input';
 import { Sheet } from './Sheet';
 
 jest.mock(
@@ -44,4 +45,25 @@ it.each([
   emitModalEvent(eventName);
 
   expect(onHidden).toHaveBeenCalledTimes(1);
+});
+
+describe('a field with autoFocus on Android', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    TextInput.prototype.focus.mockClear();
+    render(
+      <Sheet isVisible title="New playlist" onClose={jest.fn()}>
+        <Input label="Name" autoFocus />
+      </Sheet>,
+    );
+    return flushAsyncWork();
+  });
+
+  it('does not take focus natively when it mounts', () => {
+    expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', false);
+  });
+
+  it('takes focus once the sheet has opened', () => {
+    expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,0 +1,98 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Icon } from '@/components/ui/Icon';
+import { showToast } from '@/store/toastStore';
+import { advanceTimers, flushAsyncWork, pressButton, pressElement } from '@test/interactions';
+import { renderApp } from '@test/testDevice';
+
+const getToastArea = () => screen.getByTestId('toast-area');
+
+async function showUndoToast() {
+  const onPress = jest.fn();
+  await act(async () => showToast('Session deleted', { label: 'Undo', onPress }));
+  await flushAsyncWork();
+  return onPress;
+}
+
+/** Reports `height` to the nearest ancestor of `element` that observes its layout. */
+function emitLayout(element, height) {
+  fireEvent(element, 'layout', { nativeEvent: { layout: { height } } });
+}
+
+function setKeyboardHeight(height) {
+  useKeyboardState.mockImplementation((selector) => selector({ height, isVisible: height > 0 }));
+}
+
+beforeEach(() => setKeyboardHeight(0));
+
+it.each([
+  ['the tab bar', '/more', 140],
+  ['the add button', '/journal', 216],
+])('places a toast above %s', async (_control, url, expectedBottom) => {
+  await renderApp(url);
+  emitLayout(screen.getByRole('tab', { name: 'Journal' }), 140);
+
+  await showUndoToast();
+
+  expect(getToastArea()).toHaveStyle({ bottom: expectedBottom });
+});
+
+describe('on a form with a footer of 110 px', () => {
+  beforeEach(async () => {
+    await renderApp('/entry/new');
+    emitLayout(screen.getByRole('button', { name: 'Save session' }), 110);
+  });
+
+  it.each([
+    [0, 110],
+    [300, 410],
+  ])('places a toast above the footer and a keyboard of %d px', async (height, expectedBottom) => {
+    setKeyboardHeight(height);
+
+    await showUndoToast();
+
+    expect(getToastArea()).toHaveStyle({ bottom: expectedBottom });
+  });
+
+  it('ignores the footer once another screen covers it', async () => {
+    act(() => router.push('/privacy'));
+
+    await showUndoToast();
+
+    expect(getToastArea()).toHaveStyle({ bottom: 72 });
+  });
+
+  it('marks a success with a check mark only', async () => {
+    await showUndoToast();
+
+    expect(within(getToastArea()).UNSAFE_getByType(Icon).props.name).toBe('checkmark-circle');
+  });
+
+  it('hides an Undo after 8 seconds', async () => {
+    await showUndoToast();
+
+    await advanceTimers(8000);
+
+    expect(screen.queryByText('Session deleted')).toBeNull();
+  });
+
+  it('keeps an Undo after its sheet has closed', async () => {
+    await pressButton(/Add technique/);
+    const onUndo = await showUndoToast();
+    await pressElement(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+
+    await pressButton('Undo');
+
+    expect(onUndo).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves the Close button of a tall sheet uncovered', async () => {
+    await pressButton(/Add technique/);
+
+    await showUndoToast();
+
+    expect(getToastArea()).toHaveStyle({ right: 52 });
+  });
+});
