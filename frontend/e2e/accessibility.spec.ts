@@ -14,6 +14,7 @@ const SCREENS = [
   ['/coach/trainer/new', 'Save trainer'],
   ['/entry/new', 'Save session'],
   ['/playlists', 'No playlists yet'],
+  ['/privacy', 'On your phone'],
   ['/settings', 'Backup is off'],
   ['/stats', 'Log a session to see stats'],
   ['/timer-run', 'No timer is running'],

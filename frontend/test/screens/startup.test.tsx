@@ -29,7 +29,7 @@ it('keeps a database that it cannot migrate', async () => {
   expect(await connection.executeStatement('SELECT count(*) FROM journal_entry')).toEqual([[1]]);
 });
 
-it('shows the error boundary when a screen throws', async () => {
+async function renderFailingScreen() {
   const device = await createTestDevice();
   device.services.DateTimePicker = () => {
     throw new Error('simulated render failure');
@@ -39,8 +39,23 @@ it('shows the error boundary when a screen throws', async () => {
   console.error = jest.fn();
 
   await pressButton(/^Date:/);
+  return device;
+}
+
+it('shows the error boundary when a screen throws', async () => {
+  await renderFailingScreen();
 
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+});
+
+it('includes the error of a failed screen in the diagnostics', async () => {
+  const { services } = await renderFailingScreen();
+
+  await pressButton('Share diagnostics');
+
+  expect(services.documentAccess.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/ render: Error$/),
+  );
 });
 
 it('leads from an unknown link to the journal', async () => {

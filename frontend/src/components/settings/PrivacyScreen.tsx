@@ -18,7 +18,7 @@ const SECTIONS = [
   {
     title: 'If you sign in',
     paragraphs: [
-      'The Underhook server stores your email address and a backup of your journal, photos, technique notes, promotions, breaks, challenges, playlists, timer presets, coach records, curricula and preferences, including the channels you follow. Drafts stay on your phone.',
+      'The Underhook server stores your email address and a backup of your journal, photos, technique notes, promotions, breaks, challenges, playlists, timer presets, coach records, curricula and preferences. Drafts and the channels you follow stay on your phone.',
       'The backup is not end-to-end encrypted, so whoever runs the server can read it. Their mail service receives your address to send your sign-in code.',
     ],
   },
