@@ -5,10 +5,10 @@ import pytest
 
 from tests.builders import build_records
 from tests.device import get_error
-from tests.waiting import wait_for_blocked_queries, wait_until
+from tests.waiting import wait_for_blocked_queries
 from underhook.database import POOL_SIZE
 
-READ_PATHS = ["/feed?section=bjj", "/channels"]
+READ_PATHS = ["/health", "/feed?section=bjj", "/channels"]
 
 
 def terminate_connections(database, excluded_pid=0):
@@ -25,24 +25,24 @@ class TestUnreachableDatabase:
     def database_url(self, unreachable_database_url):
         return unreachable_database_url
 
-    @pytest.mark.parametrize("path", ["/health", *READ_PATHS])
+    @pytest.mark.parametrize("path", READ_PATHS)
     def test_request_returns_503(self, client, path):
         assert client.get(path).status_code == 503
 
 
 @pytest.mark.parametrize("path", READ_PATHS)
-def test_server_reconnects_after_postgresql_closes_its_connections(client, database, path):
+def test_first_read_succeeds_after_idle_connections_close(client, database, path):
     client.get(path)
     terminate_connections(database)
 
-    assert [client.get(path).status_code for _ in range(2)] == [503, 200]
+    assert client.get(path).status_code == 200
 
 
-def test_health_does_not_report_a_closed_connection_as_an_outage(client, database):
-    client.get("/health")
+def test_first_sync_succeeds_after_idle_connections_close(device, database):
+    device.sync_records()
     terminate_connections(database)
 
-    assert client.get("/health").status_code == 200
+    assert device.request_sync().status_code == 200
 
 
 class TestConnectionsClosedUnderLoad:
@@ -67,6 +67,6 @@ class TestConnectionsClosedUnderLoad:
         assert set(map(get_error, responses)) == {(503, "database_unavailable")}
 
     def test_no_record_is_lost_after_a_retry(self, device):
-        wait_until(lambda: device.request_sync(*self.INTERRUPTED_RECORDS).is_success)
+        device.sync_records(*self.INTERRUPTED_RECORDS)
 
         assert device.restore_records() == self.ACKNOWLEDGED_RECORDS + self.INTERRUPTED_RECORDS

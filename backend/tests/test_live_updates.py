@@ -155,7 +155,7 @@ def test_client_that_sends_no_token_is_disconnected(client, monkeypatch):
 def test_database_failure_is_not_reported_as_an_invalid_token(
     app, client, device, unreachable_database_url
 ):
-    app.state.read_engine = create_database_engine(unreachable_database_url)
+    app.state.engine = create_database_engine(unreachable_database_url)
 
     with client.websocket_connect("/ws") as websocket:
         websocket.send_json({"token": device.token})

@@ -35,7 +35,6 @@ def create_app(
     quota: Quota = DEFAULT_QUOTA,
 ) -> FastAPI:
     engine = create_database_engine(settings.database_url)
-    read_engine = create_database_engine(settings.database_url, autocommit=True)
     event_listener = EventListener(settings.database_url)
     media_storage = MediaStorage(settings.media_directory)
 
@@ -44,7 +43,6 @@ def create_app(
         media_storage.prepare_root_directory()
         async with AsyncExitStack() as stack:
             stack.push_async_callback(engine.dispose)
-            stack.push_async_callback(read_engine.dispose)
             await stack.enter_async_context(event_listener.run_in_background())
             await stack.enter_async_context(schedule_cleanup(engine, media_storage))
             if settings.feed_refresh_enabled:
@@ -61,7 +59,6 @@ def create_app(
         ),
     )
     app.state.engine = engine
-    app.state.read_engine = read_engine
     app.state.settings = settings
     app.state.mailer = mailer
     app.state.rate_limits = rate_limits
@@ -72,12 +69,11 @@ def create_app(
     # Higher levels take up to three times as long to make a feed page a tenth smaller.
     app.add_middleware(GZipMiddleware, compresslevel=1)
     add_exception_handlers(app)
-    # Routers are matched in order, so the most requested one comes first.
+    app.include_router(account_router)
+    app.include_router(auth_router)
     app.include_router(feed_router)
     app.include_router(health_router)
-    app.include_router(sync_router)
-    app.include_router(media_router)
     app.include_router(live_router)
-    app.include_router(auth_router)
-    app.include_router(account_router)
+    app.include_router(media_router)
+    app.include_router(sync_router)
     return app

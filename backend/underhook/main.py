@@ -1,6 +1,5 @@
 """Production entry point: `uvicorn underhook.main:app`."""
 
-import gc
 import logging
 
 from underhook.app import create_app
@@ -11,5 +10,3 @@ from underhook.settings import ProductionSettings, load_settings_or_exit
 logging.basicConfig(format="%(levelname)s: %(name)s: %(message)s")
 settings = load_settings_or_exit(ProductionSettings)
 app = create_app(settings, create_youtube_source(settings.youtube_api_key), SmtpMailer(settings))
-# A large sync triggers full garbage collections, which would otherwise rescan every import.
-gc.freeze()

@@ -1,15 +1,24 @@
 import re
+from concurrent.futures import ThreadPoolExecutor
 from threading import Thread
 
 import pytest
 
 from tests.auth.smtp_server import CERTIFICATE_PATH, HOST, PASSWORD, USERNAME, SmtpServer
-from tests.device import EMAIL, get_error, request_code, verify_code
+from tests.builders import PHOTO_KEY, build_image
+from tests.device import EMAIL, Device, get_error, request_code, verify_code
+from tests.waiting import wait_until
 from underhook.auth.mailer import SmtpMailer
 from underhook.settings import SmtpSettings
 
 SENDER = "Underhook <codes@example.org>"
 TLS_MODES = ["starttls", "tls"]
+
+
+def read_code(smtp_server):
+    [message] = smtp_server.messages
+    [code] = re.findall(r"\d{6}", message.get_content())
+    return code
 
 
 @pytest.fixture
@@ -54,9 +63,7 @@ def mailer(smtp_server, security, is_certificate_trusted, overrides, monkeypatch
 def test_mailed_code_signs_in(client, smtp_server):
     request_code(client)
 
-    [message] = smtp_server.messages
-    [code] = re.findall(r"\d{6}", message.get_content())
-    assert verify_code(client, code).status_code == 200
+    assert verify_code(client, read_code(smtp_server)).status_code == 200
 
 
 def test_mail_goes_only_to_the_normalized_address(client, smtp_server):
@@ -112,6 +119,22 @@ def test_unresponsive_server_is_a_503(client, smtp_server, monkeypatch):
     smtp_server.shutdown()
 
     assert get_error(request_code(client)) == (503, "mail_failed")
+
+
+def test_upload_does_not_wait_for_an_unresponsive_server(client, smtp_server, database):
+    request_code(client)
+    device = Device(client, verify_code(client, read_code(smtp_server)).json()["token"])
+    smtp_server.shutdown()
+    # Starlette has 40 shared threads, and uses them for an upload of more than 1 MB.
+    emails = [f"user{index}@example.com" for index in range(45)]
+
+    with ThreadPoolExecutor(len(emails)) as executor, smtp_server.socket:
+        requests = [executor.submit(request_code, client, email) for email in emails]
+        wait_until(lambda: database.execute("SELECT FROM code_request").rowcount > len(emails))
+
+        device.upload_photo(PHOTO_KEY, build_image().ljust(1_500_000)).raise_for_status()
+
+        assert not any(request.done() for request in requests)
 
 
 def test_refused_recipient_is_logged_without_the_address(client, smtp_server, caplog):

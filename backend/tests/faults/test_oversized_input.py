@@ -1,4 +1,5 @@
 import socket
+from concurrent.futures import ThreadPoolExecutor, wait
 
 import pytest
 
@@ -45,3 +46,18 @@ def test_json_past_the_limits_of_the_parser_is_refused(client, path, body):
     response = client.post(path, content=body, headers=JSON_HEADERS)
 
     assert get_error(response) == (400, "invalid_request")
+
+
+def test_24_concurrent_bodies_of_empty_records_are_refused_within_400_mb(device, start_server):
+    server, client = start_server()
+    body = b'{"cursor":0,"records":[' + b"{}," * 1_333_000 + b"{}]}"
+    options = {"content": body, "headers": device.headers | JSON_HEADERS, "timeout": 120}
+    memory_samples_mb = []
+
+    with ThreadPoolExecutor(24) as executor:
+        requests = [executor.submit(client.post, "/sync", **options) for _ in range(24)]
+        while wait(requests, timeout=0.05).not_done:
+            memory_samples_mb.append(server.measure_memory_mb())
+
+    assert {get_error(request.result()) for request in requests} == {(422, "invalid_request")}
+    assert max(memory_samples_mb) < 400

@@ -1,6 +1,8 @@
 import pytest
+from pydantic import ValidationError
 
 from tests.builders import EARLIER, LATER, SAMPLE_DATA, build_record
+from underhook.sync.records import SyncRecord
 
 MAX_SAFE_INTEGER = 2**53 - 1
 TECHNIQUE = {"name": "x" * 200, "landedCount": 99, "concededCount": 0}
@@ -106,3 +108,12 @@ def test_reasons_do_not_echo_input(device):
     rejections = device.sync_records(*records)["rejectedRecords"]
 
     assert [SECRET in rejection["reason"] for rejection in rejections] == [False] * len(records)
+
+
+def test_validation_of_a_list_stops_at_its_first_invalid_item():
+    record = build_record(rounds=[{"partner": None, "result": None, "techniques": [{}] * 50}] * 50)
+
+    with pytest.raises(ValidationError) as error_info:
+        SyncRecord.model_validate(record)
+
+    assert error_info.value.error_count() == len(TECHNIQUE)

@@ -6,7 +6,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from underhook.auth.mailer import Mailer
 from underhook.auth.rate_limit import RateLimits
 from underhook.auth.sessions import InvalidTokenError, Session, load_session
-from underhook.database import ReadEngineDependency
+from underhook.database import EngineDependency
 from underhook.settings import SettingsDependency
 
 CredentialsDependency = Annotated[
@@ -15,7 +15,7 @@ CredentialsDependency = Annotated[
 
 
 async def authenticate_request(
-    credentials: CredentialsDependency, engine: ReadEngineDependency, settings: SettingsDependency
+    credentials: CredentialsDependency, engine: EngineDependency, settings: SettingsDependency
 ) -> Session:
     if credentials is None:
         raise InvalidTokenError("The Authorization header has no bearer token")

@@ -1,14 +1,14 @@
+import asyncio
 import logging
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing, suppress
 from datetime import timedelta
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 from http import HTTPStatus
 from typing import Protocol
-
-from fastapi.concurrency import run_in_threadpool
 
 from underhook.auth.codes import CODE_TTL
 from underhook.errors import DomainError
@@ -18,6 +18,7 @@ from underhook.settings import SmtpSettings
 logger = logging.getLogger(__name__)
 
 SMTP_TIMEOUT_SEC = 10
+MAX_CONNECTION_COUNT = 40
 DEFAULT_PORTS = {"starttls": 587, "tls": 465, "none": 25}
 
 
@@ -53,11 +54,15 @@ class SmtpMailer:
         self._settings = settings
         # smtplib's own default context verifies neither the certificate nor the host name.
         self._tls_context = ssl.create_default_context()
+        # An unresponsive SMTP server must not occupy the shared threads that uploads use.
+        self._executor = ThreadPoolExecutor(MAX_CONNECTION_COUNT)
 
     async def send_code(self, email: str, code: str) -> None:
         message = build_message(self._settings.mail_from, email, code)
         try:
-            await run_in_threadpool(self._send_message, message, email)
+            await asyncio.get_running_loop().run_in_executor(
+                self._executor, self._send_message, message, email
+            )
         except OSError as error:
             # A server's reply can quote the recipient.
             cause = repr(error).replace(email, "<recipient>")

@@ -11,10 +11,11 @@ from underhook.auth.schemas import CodeRequest, VerifyRequest, VerifyResponse
 from underhook.auth.sessions import create_session, delete_session
 from underhook.database import EngineDependency, TransactionDependency
 from underhook.errors import BODY_ERROR_STATUSES, build_error_responses
+from underhook.json_route import ValidatedJsonRoute
 from underhook.live.events import publish_event
 from underhook.settings import SettingsDependency
 
-router = APIRouter(prefix="/auth", tags=["auth"])
+router = APIRouter(prefix="/auth", tags=["auth"], route_class=ValidatedJsonRoute)
 
 
 @router.post(

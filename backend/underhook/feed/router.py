@@ -4,7 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query, Response
 from pydantic import StringConstraints
 
-from underhook.database import ReadEngineDependency
+from underhook.database import EngineDependency
 from underhook.errors import build_error_responses
 from underhook.feed import service
 from underhook.feed.cursor import CURSOR_PATTERN
@@ -41,7 +41,7 @@ router = APIRouter(tags=["feed"])
 
 @router.get("/feed")
 async def get_feed(
-    engine: ReadEngineDependency,
+    engine: EngineDependency,
     response: Response,
     section: Section,
     cursor: CursorParameter = "",
@@ -64,7 +64,7 @@ async def get_feed(
 
 @router.get("/channels")
 async def list_channels(
-    engine: ReadEngineDependency, response: Response, section: Section | None = None
+    engine: EngineDependency, response: Response, section: Section | None = None
 ) -> list[Channel]:
     """List the active channels by name."""
     response.headers["Cache-Control"] = CACHE_CONTROL
@@ -74,7 +74,7 @@ async def list_channels(
 
 @router.get("/videos/{id}", responses=build_error_responses(HTTPStatus.NOT_FOUND))
 async def get_video(
-    engine: ReadEngineDependency,
+    engine: EngineDependency,
     response: Response,
     video_id: Annotated[str, Path(alias="id", pattern=f"^{ID_PATTERN}$")],
 ) -> Video:

@@ -25,7 +25,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from underhook.auth.sessions import InvalidTokenError, load_session
-from underhook.database import ReadEngineDependency
+from underhook.database import EngineDependency
 from underhook.live.listener import EventListener, EventListenerDependency
 from underhook.schemas import ApiModel
 from underhook.settings import SettingsDependency
@@ -80,7 +80,7 @@ async def send_updates(
 async def serve_websocket(
     websocket: WebSocket,
     listener: EventListenerDependency,
-    engine: ReadEngineDependency,
+    engine: EngineDependency,
     settings: SettingsDependency,
 ) -> None:
     await websocket.accept()

@@ -11,12 +11,13 @@ from sqlalchemy import update
 
 from underhook.account.models import AccountRow
 from underhook.database import create_database_engine, exit_on_database_error
+from underhook.database_timeout import allow_bulk_statements
 from underhook.settings import DatabaseSettings, load_settings_or_exit
 
 
 async def invalidate_cursors(database_url: str) -> int:
     """Make every issued cursor a conflict, and return the number of accounts."""
-    # Microseconds pass faster than revisions, so this offset exceeds every cursor issued so far.
+    # An account gets under one revision per microsecond, so this exceeds every issued cursor.
     # It is a safe JavaScript integer until the year 2255.
     cursor_offset = time.time_ns() // 1000
     engine = create_database_engine(database_url)
@@ -32,6 +33,6 @@ async def invalidate_cursors(database_url: str) -> int:
 
 def main() -> None:
     settings = load_settings_or_exit(DatabaseSettings)
-    with exit_on_database_error():
+    with exit_on_database_error(), allow_bulk_statements():
         account_count = asyncio.run(invalidate_cursors(settings.database_url))
     print(f"Accounts whose devices will upload their data again: {account_count}")

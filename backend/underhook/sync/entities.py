@@ -1,6 +1,7 @@
 """The `data` of each entity: the app's columns, without sync metadata and derived columns.
 
 A field that is added to a released entity needs a default, because earlier apps omit it.
+A list needs `fail_fast`, or one request can make pydantic build millions of errors.
 """
 
 from typing import Annotated, Literal
@@ -33,7 +34,7 @@ class EntryTechnique(StrictModel):
     conceded_count: SubmissionCount
 
 
-EntryTechniques = Annotated[list[EntryTechnique], Field(max_length=50)]
+EntryTechniques = Annotated[list[EntryTechnique], Field(max_length=50, fail_fast=True)]
 
 
 class EntryRound(StrictModel):
@@ -51,7 +52,7 @@ class JournalEntryData(StrictModel):
     image_key: RecordId | None = None
     techniques: EntryTechniques
     notes: LongText
-    rounds: list[EntryRound] = Field(default=[], max_length=50)
+    rounds: list[EntryRound] = Field(default=[], max_length=50, fail_fast=True)
     event_name: ShortText | None = None
     medal: Literal["gold", "silver", "bronze"] | None = None
 
@@ -126,7 +127,7 @@ class ChallengeData(StrictModel):
     days: PositiveInteger
     start_date: Day
     abandoned_at: Instant | None = None
-    excluded_entry_ids: list[RecordId] = Field(default=[], max_length=200)
+    excluded_entry_ids: list[RecordId] = Field(default=[], max_length=200, fail_fast=True)
 
 
 class ChallengeLogData(StrictModel):
@@ -146,7 +147,7 @@ class LessonPlanData(StrictModel):
     focus: ShortText
     planned_for: Day | None = None
     body: LongText
-    blocks: list[TimerBlock] = Field(default=[], max_length=20)
+    blocks: list[TimerBlock] = Field(default=[], max_length=20, fail_fast=True)
 
 
 class ClassSlotData(StrictModel):
@@ -172,8 +173,8 @@ class ClassOverrideData(StrictModel):
 
 class CurriculumData(StrictModel):
     name: ShortText
-    lesson_plan_ids: Annotated[list[RecordId], Field(max_length=500)]
-    slot_ids: Annotated[list[RecordId], Field(max_length=500)]
+    lesson_plan_ids: Annotated[list[RecordId], Field(max_length=500, fail_fast=True)]
+    slot_ids: Annotated[list[RecordId], Field(max_length=500, fail_fast=True)]
     start_date: Day
     repeats: bool
 

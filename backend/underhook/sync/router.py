@@ -6,10 +6,11 @@ from underhook.account.quota import QuotaDependency
 from underhook.auth.dependencies import SessionDependency
 from underhook.database import TransactionDependency
 from underhook.errors import BODY_ERROR_STATUSES, build_error_responses
+from underhook.json_route import ValidatedJsonRoute
 from underhook.sync import service
 from underhook.sync.schemas import SyncRequest, SyncResponse
 
-router = APIRouter(tags=["sync"])
+router = APIRouter(tags=["sync"], route_class=ValidatedJsonRoute)
 
 
 @router.post(
