@@ -17,3 +17,10 @@ def run_refresh(database_url, youtube):
 
         yield run_refresh
         runner.run(engine.dispose())
+
+
+@pytest.fixture
+def video_per_channel(youtube):
+    """Gives each channel a video, because a channel without any is always due."""
+    for channel_id in youtube.channels:
+        youtube.add_video(f"{channel_id}-video", channel_id)

@@ -24,6 +24,8 @@ class MockVideo:
     link_path: str = "/watch?v="
     view_count: int = 100
     duration: str = "PT9M"
+    is_vertical: bool = False
+    made_for_kids: bool = False
 
 
 @dataclass
@@ -60,6 +62,21 @@ def build_atom_feed(*videos, channel_name="Guard Lab"):
     </feed>""".encode()
 
 
+def build_video_item(video):
+    return {
+        "id": video.id,
+        "snippet": {
+            "title": video.title,
+            "description": video.description,
+            "publishedAt": (BASE_TIME - timedelta(hours=video.age_hours)).isoformat(),
+            "thumbnails": {"high": {"url": f"https://images.example/{video.id}.jpg"}},
+        },
+        "contentDetails": {"duration": video.duration},
+        "status": {"madeForKids": video.made_for_kids},
+        "player": {"embedWidth": "405" if video.is_vertical else "1280", "embedHeight": "720"},
+    }
+
+
 def build_api_error(status_code, reason):
     error = {"message": f"Consumer 'api_key:{API_KEY}' failed.", "errors": [{"reason": reason}]}
     return httpx2.Response(status_code, json={"error": error})
@@ -83,6 +100,10 @@ class MockYouTube:
         self.remaining_quota = 10_000
         # A response or an exception that replaces every Data API response.
         self.api_override = None
+        # Responses or exceptions that each replace one page of uploads once, by page token.
+        self.page_failures = {}
+        # None lists every video in the Atom feed.
+        self.atom_entry_count = None
 
     def add_video(self, video_id, channel_id="guard", **fields):
         video = MockVideo(video_id, **fields)
@@ -107,12 +128,15 @@ class MockYouTube:
         channel = self.channels[request.url.params["channel_id"]]
         if channel.feed_override:
             return resolve_override(channel.feed_override)
-        content = build_atom_feed(*channel.videos, channel_name=channel.name)
+        content = build_atom_feed(
+            *channel.videos[: self.atom_entry_count], channel_name=channel.name
+        )
         return httpx2.Response(200, content=content)
 
     def handle_api_request(self, request):
         self.api_requests.append(request)
-        ids = request.url.params["id"].split(",")
+        parameters = request.url.params
+        ids = parameters.get("id", "").split(",")
         if self.api_override:
             return resolve_override(self.api_override)
         if request.headers.get("X-Goog-Api-Key") != API_KEY:
@@ -122,12 +146,32 @@ class MockYouTube:
         if self.remaining_quota == 0:
             return build_api_error(403, "quotaExceeded")
         self.remaining_quota -= 1
+        if request.url.path == "/youtube/v3/playlistItems":
+            return self.handle_uploads_request(parameters)
         build_items = {
             "/youtube/v3/channels": self.build_channel_items,
             "/youtube/v3/videos": self.build_video_items,
         }[request.url.path]
-        items = [item for item in build_items() if item["id"] in ids]
+        parts = {"id", *parameters["part"].split(",")}
+        if "maxHeight" not in parameters:
+            parts.discard("player")
+        items = [
+            {part: item[part] for part in parts} for item in build_items() if item["id"] in ids
+        ]
         return httpx2.Response(200, json={"items": items} if items else {})
+
+    def handle_uploads_request(self, parameters):
+        if failure := self.page_failures.pop(parameters.get("pageToken"), None):
+            return resolve_override(failure)
+        channel = self.channels[parameters["playlistId"].removeprefix("UU")]
+        videos = sorted(channel.videos, key=lambda video: video.age_hours)
+        start_index = int(parameters.get("pageToken", 0))
+        end_index = start_index + int(parameters.get("maxResults", 5))
+        page = videos[start_index:end_index]
+        body = {"items": [{"contentDetails": {"videoId": video.id}} for video in page]}
+        if end_index < len(videos):
+            body["nextPageToken"] = str(end_index)
+        return httpx2.Response(200, json=body)
 
     def build_channel_items(self):
         return [
@@ -142,7 +186,7 @@ class MockYouTube:
 
     def build_video_items(self):
         return [
-            {"id": video.id, "contentDetails": {"duration": video.duration}}
+            build_video_item(video)
             for channel in self.channels.values()
             for video in channel.videos
         ]

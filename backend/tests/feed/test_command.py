@@ -4,6 +4,7 @@ import pytest
 from underhook.feed.command import run_command
 
 
+@pytest.mark.usefixtures("video_per_channel")
 def test_command_refreshes_channels_that_are_not_due(database_url, youtube, run_refresh, capsys):
     run_refresh()
 

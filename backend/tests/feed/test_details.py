@@ -64,6 +64,13 @@ def test_details_are_not_requested_twice_in_one_day(youtube, run_refresh, advanc
     assert youtube.api_requests == []
 
 
+def test_video_made_for_kids_is_hidden(client, video, run_refresh):
+    video.made_for_kids = True
+    run_refresh(api_key=API_KEY)
+
+    assert fetch_video_ids(client) == []
+
+
 class TestRemovedVideo:
     @pytest.fixture(autouse=True)
     def remove_video(self, youtube, video, run_refresh, advance_clock):

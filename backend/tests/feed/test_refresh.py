@@ -27,6 +27,7 @@ def test_video_listed_by_two_channels_is_stored_once(client, youtube, run_refres
     assert fetch_video_ids(client) == ["a"]
 
 
+@pytest.mark.usefixtures("video_per_channel")
 @pytest.mark.parametrize(("elapsed_hours", "expected_count"), [(23, 0), (24, 3)])
 def test_channels_are_due_after_one_day(run_refresh, advance_clock, elapsed_hours, expected_count):
     run_refresh()
@@ -35,12 +36,14 @@ def test_channels_are_due_after_one_day(run_refresh, advance_clock, elapsed_hour
     assert run_refresh().refreshed_channel_count == expected_count
 
 
+@pytest.mark.usefixtures("video_per_channel")
 @pytest.mark.parametrize(("elapsed_hours", "expected_count"), [(2, 0), (3, 1)])
 def test_failed_channel_is_due_after_three_hours(
     youtube, run_refresh, advance_clock, elapsed_hours, expected_count
 ):
-    youtube.channels["guard"].feed_override = httpx2.Response(500)
     run_refresh()
+    youtube.channels["guard"].feed_override = httpx2.Response(500)
+    run_refresh(force=True)
     youtube.channels["guard"].feed_override = None
     advance_clock(timedelta(hours=elapsed_hours))
 
@@ -73,6 +76,19 @@ class TestFailedChannel:
         run_refresh()
 
         assert fetch_video_ids(client) == ["a"]
+
+
+@pytest.mark.parametrize("first_response", [None, httpx2.Response(500)], ids=["empty", "failed"])
+def test_channel_without_videos_is_due_at_the_next_check(
+    client, youtube, run_refresh, first_response
+):
+    youtube.channels["guard"].feed_override = first_response
+    run_refresh()
+    youtube.channels["guard"].feed_override = None
+    youtube.add_video("a")
+    run_refresh()
+
+    assert fetch_video_ids(client) == ["a"]
 
 
 def test_different_reported_name_logs_a_warning(youtube, run_refresh, caplog):

@@ -1,6 +1,5 @@
 import asyncio
 import threading
-from datetime import timedelta
 
 import pytest
 from fastapi.testclient import TestClient
@@ -23,16 +22,17 @@ def test_due_channels_are_refreshed_at_startup(app, youtube):
         assert wait_until(lambda: fetch_video_ids(client)) == ["a"]
 
 
-def test_running_server_refreshes_channels_that_become_due(
-    app, youtube, run_refresh, advance_clock, monkeypatch
-):
+@pytest.mark.usefixtures("video_per_channel")
+def test_running_server_refreshes_channels_that_become_due(app, youtube, database, monkeypatch):
     monkeypatch.setattr(scheduler, "POLL_INTERVAL_SEC", 0.1)
-    run_refresh()
-    youtube.add_video("a")
-    advance_clock(timedelta(days=1) - timedelta(seconds=1))
+    select_refreshed = "SELECT FROM channel WHERE next_refresh_at > now()"
 
     with TestClient(app) as client:
-        assert wait_until(lambda: fetch_video_ids(client)) == ["a"]
+        wait_until(lambda: database.execute(select_refreshed).rowcount == len(youtube.channels))
+        youtube.add_video("a", title="Kimura")
+        database.execute("UPDATE channel SET next_refresh_at = now() WHERE id = 'guard'")
+
+        assert wait_until(lambda: fetch_video_ids(client, q="kimura")) == ["a"]
 
 
 def test_shutdown_cancels_a_running_refresh_without_error(app, monkeypatch, caplog):

@@ -1,4 +1,5 @@
 from datetime import datetime
+from uuid import UUID, uuid4
 
 from sqlalchemy import Computed, ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column
@@ -16,6 +17,9 @@ class ChannelRow(Base):
     next_refresh_at: Mapped[datetime | None]
     avatar_url: Mapped[str | None]
     details_refreshed_at: Mapped[datetime | None]
+    # The page at which an unfinished load of the back catalogue resumes.
+    catalogue_page_token: Mapped[str | None]
+    next_catalogue_load_at: Mapped[datetime | None]
 
 
 class VideoRow(Base):
@@ -50,3 +54,14 @@ class VideoRow(Base):
     duration_sec: Mapped[int | None]
     unavailable: Mapped[bool] = mapped_column(server_default=false())
     details_refreshed_at: Mapped[datetime | None]
+    # When the details source last supplied the listing. Null if the channel's feed supplied it.
+    api_listed_at: Mapped[datetime | None]
+
+
+class ApiRequestRow(Base):
+    """A Data API request, counted against the daily budget."""
+
+    __tablename__ = "api_request"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    requested_at: Mapped[datetime]

@@ -5,18 +5,20 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import func, or_, select, update
+from sqlalchemy import exists, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
-from underhook.feed.details import delete_expired_details, refresh_avatars, refresh_durations
+from underhook.database_timeout import allow_bulk_statements
+from underhook.feed.api_budget import RequestLimit
+from underhook.feed.catalogue import load_back_catalogues, load_upload_page
+from underhook.feed.details import delete_expired_details, refresh_avatars, refresh_videos
+from underhook.feed.listings import build_channel_values, store_feed_videos
 from underhook.feed.models import ChannelRow, VideoRow
-from underhook.feed.search import normalize_text
 from underhook.feed.source import (
     CuratedChannel,
     DetailsSource,
     SourceError,
-    SourceVideo,
     VideoSource,
 )
 
@@ -41,12 +43,13 @@ class RefreshResult:
 async def refresh_feed(
     engine: AsyncEngine, source: VideoSource, *, force: bool = False
 ) -> RefreshResult:
-    """Refresh the channels and details that are due, or all of them if `force` is true."""
+    """Run the work that is due. `force` makes all daily work due."""
     # The lock ends with this transaction, so a process that crashes releases it.
     async with engine.begin() as connection:
         if not await connection.scalar(select(func.pg_try_advisory_xact_lock(REFRESH_LOCK_KEY))):
             raise RefreshInProgressError("Another process is refreshing the feed")
-        return await refresh_tables(engine, source, force=force)
+        with allow_bulk_statements():
+            return await refresh_tables(engine, source, force=force)
 
 
 async def refresh_tables(engine: AsyncEngine, source: VideoSource, *, force: bool) -> RefreshResult:
@@ -68,7 +71,10 @@ async def refresh_tables(engine: AsyncEngine, source: VideoSource, *, force: boo
 
     if source.details_source:
         cutoff = now if force else now - REFRESH_INTERVAL
-        result.details_failed = not await refresh_details(engine, source.details_source, cutoff)
+        result.details_failed = not (
+            await refresh_details(engine, source.details_source, cutoff)
+            and await load_back_catalogues(engine, source.details_source, source.channels)
+        )
     await delete_expired_details(engine)
     return result
 
@@ -77,12 +83,30 @@ async def refresh_channel(
     engine: AsyncEngine, source: VideoSource, channel: CuratedChannel
 ) -> bool:
     """Store the newest videos of `channel` and return whether the source supplied them."""
+    has_succeeded = await load_channel_feed(engine, source, channel)
+    if not has_succeeded and source.details_source:
+        has_succeeded = await load_newest_uploads(engine, source.details_source, channel)
+
+    delay = REFRESH_INTERVAL if has_succeeded else RETRY_INTERVAL
+    async with engine.begin() as connection:
+        has_videos = await connection.scalar(
+            select(exists().where(VideoRow.channel_id == channel.id))
+        )
+        await connection.execute(
+            update(ChannelRow)
+            .where(ChannelRow.id == channel.id)
+            .values(next_refresh_at=datetime.now(UTC) + delay if has_videos else None)
+        )
+    return has_succeeded
+
+
+async def load_channel_feed(
+    engine: AsyncEngine, source: VideoSource, channel: CuratedChannel
+) -> bool:
     try:
         feed = await source.fetch_channel_feed(channel.id)
     except SourceError as error:
         logger.warning("Cannot refresh channel %s (%s): %s", channel.id, channel.name, error)
-        async with engine.begin() as connection:
-            await set_next_refresh(connection, channel.id, RETRY_INTERVAL)
         return False
 
     if feed.channel_name != channel.name:
@@ -93,9 +117,18 @@ async def refresh_channel(
             feed.channel_name,
         )
     async with engine.begin() as connection:
-        for video in feed.videos:
-            await store_video(connection, channel, video)
-        await set_next_refresh(connection, channel.id, REFRESH_INTERVAL)
+        await store_feed_videos(connection, channel, feed.videos)
+    return True
+
+
+async def load_newest_uploads(
+    engine: AsyncEngine, source: DetailsSource, channel: CuratedChannel
+) -> bool:
+    try:
+        await load_upload_page(engine, source, channel, None, RequestLimit.NEWEST_UPLOADS)
+    except SourceError as error:
+        logger.warning("Cannot list the uploads of channel %s: %s", channel.id, error)
+        return False
     return True
 
 
@@ -103,19 +136,11 @@ async def refresh_details(engine: AsyncEngine, source: DetailsSource, cutoff: da
     """Refresh the details not fetched since `cutoff` and return whether all were supplied."""
     try:
         await refresh_avatars(engine, source, cutoff)
-        await refresh_durations(engine, source, cutoff)
+        await refresh_videos(engine, source, cutoff)
     except SourceError as error:
         logger.warning("Cannot refresh avatars and durations: %s", error)
         return False
     return True
-
-
-async def set_next_refresh(connection: AsyncConnection, channel_id: str, delay: timedelta) -> None:
-    await connection.execute(
-        update(ChannelRow)
-        .where(ChannelRow.id == channel_id)
-        .values(next_refresh_at=datetime.now(UTC) + delay)
-    )
 
 
 async def store_channels(connection: AsyncConnection, channels: Sequence[CuratedChannel]) -> None:
@@ -138,21 +163,5 @@ async def store_channels(connection: AsyncConnection, channels: Sequence[Curated
             await connection.execute(
                 update(VideoRow)
                 .where(VideoRow.channel_id == channel.id)
-                .values(build_denormalized_values(channel))
+                .values(build_channel_values(channel))
             )
-
-
-async def store_video(
-    connection: AsyncConnection, channel: CuratedChannel, video: SourceVideo
-) -> None:
-    values = {**video.model_dump(exclude={"id"}), "search_title": normalize_text(video.title)}
-    await connection.execute(
-        insert(VideoRow)
-        .values(id=video.id, channel_id=channel.id, **values, **build_denormalized_values(channel))
-        .on_conflict_do_update(index_elements=[VideoRow.id], set_=values)
-    )
-
-
-def build_denormalized_values(channel: CuratedChannel) -> dict[str, str]:
-    """Return the values that each video row copies from `channel`."""
-    return {"section": channel.section.value, "search_channel_name": normalize_text(channel.name)}
