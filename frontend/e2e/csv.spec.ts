@@ -12,6 +12,12 @@ const LOG_TEXT = [
   'Total;;2,5;;',
 ].join('\r\n');
 
+const TRACKER_TEXT = [
+  'Date,Time,Sport,Minutes,Heart rate,Techniques',
+  '2025-06-01,6:30,Jiu Jitsu,75,140,Armbar x2',
+  '2025-06-02,9:00,Golf,240,95,',
+].join('\n');
+
 async function exportJournal(page) {
   await page.goto('/settings');
   const download = page.waitForEvent('download');
@@ -72,5 +78,23 @@ test('every import step is accessible on a small phone', async ({ page }) => {
 
   await pressButton(page, /Undo import/);
   await page.getByRole('button', { name: 'Remove 2 sessions' }).click({ trial: true });
+  await expectAccessibleScreen(page);
+});
+
+test('the corrections of an import are accessible on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/import');
+  await chooseCsvFile(page, TRACKER_TEXT);
+  await selectOption(page, 'Landed');
+  await expect(page.getByRole('button', { name: 'Import 1 session' })).toBeEnabled();
+  await expectAccessibleScreen(page);
+
+  await pressButton(page, 'Column Heart rate: Ignore');
+  await page.getByRole('radio', { name: 'Extra note' }).click({ trial: true });
+  await expectAccessibleScreen(page);
+
+  await page.getByRole('radio', { name: 'Extra note' }).click();
+  await pressButton(page, /75 minutes.*Heart rate: 140/);
+  await page.getByText('Armbar (landed 2, caught 0)').click({ trial: true });
   await expectAccessibleScreen(page);
 });

@@ -16,3 +16,9 @@ export function buildDocument(content, overrides = {}) {
     ...overrides,
   };
 }
+
+/** Returns `entry` as a session of which the file states every value. */
+export function buildCsvSession(entry) {
+  const { startedAt, durationMin, category, sessionType } = entry;
+  return { entry, statedTimes: [startedAt.slice(11, 16)], durationMin, category, sessionType };
+}

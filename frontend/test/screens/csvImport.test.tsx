@@ -3,21 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listEntries } from '@/db/journal/journalQueries';
 import { buildDocument } from '@test/builders/csv';
 import { buildEntry } from '@test/builders/journal';
+import { chooseFile, renderPreview } from '@test/csvInteractions';
 import { flushAsyncWork, pressButton, selectOption } from '@test/interactions';
 import { renderApp } from '@test/testDevice';
 
 const LOG_TEXT = 'Date,Category,Minutes\n2025-11-10,Gi,60\n2026-02-03,Judo,90\nTotal,,150';
-
-function chooseFile({ services }, content, buttonName = 'Choose a file') {
-  services.documentAccess.pickDocument.mockResolvedValueOnce(buildDocument(content));
-  return pressButton(buttonName);
-}
-
-async function renderPreview(content, savedEntries = []) {
-  const device = await renderApp('/import', { records: { journal_entry: savedEntries } });
-  await chooseFile(device, content);
-  return device;
-}
 
 it('imports a log from the empty journal', async () => {
   const device = await renderApp('/journal');

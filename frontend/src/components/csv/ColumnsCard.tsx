@@ -1,57 +1,116 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { type ReactElement, useState } from 'react';
 
 import type { Column, ColumnRole } from '@/utils/csv/columns';
+import { quoteCell } from '@/utils/csv/csvErrors';
+import { buildOptions } from '@/utils/options';
 
-import { Card } from '../ui/Card';
+import { ExpandableRows, ReviewCard } from './ReviewCard';
+import { ChoiceChips } from '../ui/ChoiceChips';
 import { Icon } from '../ui/Icon';
-import { SectionHeader } from '../ui/SectionHeader';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
+// In the order of the choices.
 const ROLE_LABELS: Record<ColumnRole, string> = {
+  ignored: 'Ignore',
+  notes: 'Notes',
+  unknown: 'Extra note',
   date: 'Date',
   startTime: 'Start time',
-  meridiem: 'AM or PM',
   endTime: 'End time',
-  utcOffset: 'Time zone',
   duration: 'Duration',
   category: 'Category',
   sessionType: 'Type',
-  title: 'Category and type',
-  checkbox: 'Category or type',
-  categoryDuration: 'Session and its duration',
-  status: 'Attendance',
-  partner: 'Partner',
+  title: 'Class name',
+  partner: 'Partners',
   techniques: 'Techniques',
   landed: 'Landed',
   conceded: 'Caught in',
-  notes: 'Notes',
-  unknown: 'Added to notes',
+  roundNumber: 'Round number',
+  result: 'Win or loss',
+  rounds: 'Round details',
+  eventName: 'Competition',
+  medal: 'Medal',
+  belt: 'Belt',
+  stripes: 'Stripes',
+  promotionDate: 'Promotion date',
+  status: 'Attendance',
+  month: 'Month',
+  year: 'Year',
+  meridiem: 'AM or PM',
+  utcOffset: 'Time zone',
+  checkbox: 'Category tick',
+  categoryDuration: 'Category time',
 };
+const ROLE_OPTIONS = buildOptions(Object.keys(ROLE_LABELS) as ColumnRole[], ROLE_LABELS);
 
-export function ColumnsCard({ columns }: { columns: Column[] }): ReactElement {
+interface ColumnsCardProps {
+  columns: Column[];
+  onChangeRole(columnIndex: number, role: ColumnRole): void;
+}
+
+export function ColumnsCard({ columns, onChangeRole }: ColumnsCardProps): ReactElement {
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const namedColumns = columns.map((column, index) => ({
+    ...column,
+    index,
+    name: column.header || `Column ${index + 1}`,
+  }));
+  const filledColumns = namedColumns.filter(({ sampleText }) => sampleText);
+  const selectedColumn = namedColumns[selectedIndex];
+
+  function openSheet(columnIndex: number): void {
+    setSelectedIndex(columnIndex);
+    setIsSheetVisible(true);
+  }
+
+  function changeRole(role: ColumnRole): void {
+    setIsSheetVisible(false);
+    onChangeRole(selectedIndex, role);
+  }
+
   return (
-    <Card className="gap-1.5 p-4">
-      <SectionHeader title="How your columns are read" />
-      {columns
-        .filter(({ header }) => header !== '')
-        .map(({ header, role }, index) => (
-          <View
-            key={index}
-            accessible
-            role="group"
-            aria-label={`Column ${header}: ${ROLE_LABELS[role]}`}
-            className="flex-row items-center gap-2"
-          >
-            <Text variant="caption" color="secondary" numberOfLines={2} className="flex-1">
-              {header}
-            </Text>
-            <Icon name="arrow-forward" size={14} color="placeholder" />
-            <Text variant="captionBold" className="flex-1">
-              {ROLE_LABELS[role]}
-            </Text>
-          </View>
-        ))}
-    </Card>
+    <>
+      <ReviewCard title="How your columns are read" description="Tap one to change or ignore it.">
+        <ExpandableRows
+          items={sortBy(filledColumns, [({ role }) => role === 'ignored'])}
+          renderRow={({ index, name, role, sampleText = '' }) => (
+            <ListRow
+              key={index}
+              aria-label={`Column ${name}: ${ROLE_LABELS[role]}`}
+              title={name}
+              subtitle={quoteCell(sampleText)}
+              trailing={
+                <>
+                  <Text variant="captionBold" color={role === 'ignored' ? 'secondary' : 'brand'}>
+                    {ROLE_LABELS[role]}
+                  </Text>
+                  <Icon name="chevron-forward" size={18} color="secondary" />
+                </>
+              }
+              onPress={() => openSheet(index)}
+            />
+          )}
+        />
+      </ReviewCard>
+      {selectedColumn && (
+        <Sheet
+          title={`Read ${quoteCell(selectedColumn.name)} as`}
+          isVisible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+        >
+          <ChoiceChips
+            label="Read as"
+            options={ROLE_OPTIONS}
+            value={selectedColumn.role}
+            onChange={changeRole}
+            layout="wrap"
+          />
+        </Sheet>
+      )}
+    </>
   );
 }

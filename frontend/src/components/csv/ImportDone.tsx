@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { formatCount } from '@/utils/numberFormat';
+import { formatRecordCounts, type RecordCounts } from '@/utils/csv/importSummary';
 
 import { UndoImportRow } from './UndoImportRow';
 import { Card } from '../ui/Card';
@@ -10,16 +10,16 @@ import { ScrollBody } from '../ui/ScrollBody';
 import { Text } from '../ui/Text';
 
 interface ImportDoneProps {
-  addedCount: number;
+  addedCounts: RecordCounts;
   onUndone(): void;
 }
 
-export function ImportDone({ addedCount, onUndone }: ImportDoneProps): ReactElement {
+export function ImportDone({ addedCounts, onUndone }: ImportDoneProps): ReactElement {
   return (
     <ScrollBody>
       <EmptyState
         icon="checkmark-circle"
-        title={`${formatCount(addedCount, 'session')} imported`}
+        title={`${formatRecordCounts(addedCounts)} imported`}
         description="Your journal and stats are up to date."
         action={{ label: 'View journal', onPress: () => router.dismissTo('/journal') }}
       />

@@ -1,13 +1,22 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BELT_LABELS } from '@/constants/coach';
 import type { ImportPreview } from '@/hooks/csv/useImportPreview';
+import type { SkippedRow } from '@/utils/csv/convertTable';
 import type { CsvOptions } from '@/utils/csv/csvOptions';
-import type { SkippedRow } from '@/utils/csv/parseJournalCsv';
+import { summarizeEntries } from '@/utils/csv/importSummary';
+import { selectEntries } from '@/utils/csv/matchSessions';
+import type { CsvPromotion } from '@/utils/csv/promotions';
+import { formatDay } from '@/utils/dateFormat';
 import { formatCount } from '@/utils/numberFormat';
 
 import { ColumnsCard } from './ColumnsCard';
+import { DuplicatesCard } from './DuplicatesCard';
+import { FirstSessions } from './FirstSessions';
 import { QuestionCard } from './QuestionCard';
+import { ReviewCard } from './ReviewCard';
+import { SportsCard } from './SportsCard';
 import { SummaryCard } from './SummaryCard';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
@@ -15,8 +24,13 @@ import { List } from '../ui/List';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 
-interface ImportPreviewListProps {
+interface OutcomeProps {
   preview: ImportPreview;
+  includedIds: ReadonlySet<string>;
+  onChangeIncludedIds(includedIds: ReadonlySet<string>): void;
+}
+
+interface ImportPreviewListProps extends OutcomeProps {
   options: CsvOptions;
   onChangeOptions(options: CsvOptions): void;
 }
@@ -35,11 +49,31 @@ function renderSkippedRow({ item }: { item: SkippedRow }): ReactElement {
   );
 }
 
-function Outcome({ entries, skippedRows, summary, columns }: ImportPreview): ReactElement {
-  const duplicateCount = entries.length - summary.sessionCount;
+function PromotionsCard({ promotions }: { promotions: CsvPromotion[] }): ReactElement {
+  return (
+    <ReviewCard
+      title={formatCount(promotions.length, 'promotion')}
+      description="For your Belt page."
+    >
+      {promotions.map(({ belt, stripeCount, date }) => (
+        <View key={belt + stripeCount} className="flex-row flex-wrap justify-between gap-x-3">
+          <Text>
+            {BELT_LABELS[belt]} belt{stripeCount > 0 && `, ${formatCount(stripeCount, 'stripe')}`}
+          </Text>
+          <Text color="secondary">{formatDay(date, 'dayMonthYear')}</Text>
+        </View>
+      ))}
+    </ReviewCard>
+  );
+}
+
+function Outcome({ preview, ...selectionProps }: OutcomeProps): ReactElement {
+  const { sessions, newEntries, possibleDuplicates, newPromotions, skippedRows } = preview;
+  const entries = selectEntries(preview, selectionProps.includedIds);
+  const duplicateCount = sessions.length - newEntries.length - possibleDuplicates.length;
   return (
     <>
-      {summary.sessionCount > 0 && <SummaryCard {...summary} />}
+      {entries.length > 0 && <SummaryCard {...summarizeEntries(entries)} />}
       {duplicateCount > 0 && (
         <Banner
           icon="checkmark-done"
@@ -53,8 +87,11 @@ function Outcome({ entries, skippedRows, summary, columns }: ImportPreview): Rea
           message={`${formatCount(skippedRows.length, 'row')} will be skipped. See why below.`}
         />
       )}
-      <ColumnsCard columns={columns} />
-      {skippedRows.length > 0 && <SectionHeader title="Skipped rows" />}
+      {possibleDuplicates.length > 0 && (
+        <DuplicatesCard duplicates={possibleDuplicates} {...selectionProps} />
+      )}
+      {entries.length > 0 && <FirstSessions entries={entries} />}
+      {newPromotions.length > 0 && <PromotionsCard promotions={newPromotions} />}
     </>
   );
 }
@@ -64,15 +101,25 @@ export const ImportPreviewList = memo(function ImportPreviewList({
   preview,
   options,
   onChangeOptions,
+  ...selectionProps
 }: ImportPreviewListProps): ReactElement {
+  const skippedRows = preview.hasOpenQuestion ? [] : preview.skippedRows;
   return (
     <List
-      data={preview.hasOpenQuestion ? [] : preview.skippedRows}
+      data={skippedRows}
       renderItem={renderSkippedRow}
       keyExtractor={({ rowNumber }) => String(rowNumber)}
       ListHeaderComponent={
         <View className="gap-2.5 pb-2.5">
-          {preview.questions.map((question) => (
+          {preview.sports.length > 0 && (
+            <SportsCard
+              sports={preview.sports}
+              onChangeSport={(name, isIncluded) =>
+                onChangeOptions({ ...options, sports: { ...options.sports, [name]: isIncluded } })
+              }
+            />
+          )}
+          {[...preview.questions, ...preview.promotionQuestions].map((question) => (
             <QuestionCard
               key={question.option}
               question={question}
@@ -80,7 +127,17 @@ export const ImportPreviewList = memo(function ImportPreviewList({
               onChangeOptions={onChangeOptions}
             />
           ))}
-          {!preview.hasOpenQuestion && <Outcome {...preview} />}
+          {!preview.hasOpenQuestion && <Outcome preview={preview} {...selectionProps} />}
+          <ColumnsCard
+            columns={preview.columns}
+            onChangeRole={(index, role) =>
+              onChangeOptions({
+                ...options,
+                columnRoles: { ...options.columnRoles, [index]: role },
+              })
+            }
+          />
+          {skippedRows.length > 0 && <SectionHeader title="Skipped rows" />}
         </View>
       }
     />

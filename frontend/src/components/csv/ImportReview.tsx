@@ -6,7 +6,8 @@ import type { PickedCsvFile } from '@/hooks/csv/usePickCsvFile';
 import { useSaveImport } from '@/hooks/csv/useSaveImport';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { type CsvOptions, DEFAULT_CATEGORY } from '@/utils/csv/csvOptions';
-import { formatCount } from '@/utils/numberFormat';
+import { formatMainCount, type RecordCounts } from '@/utils/csv/importSummary';
+import { selectEntries } from '@/utils/csv/matchSessions';
 
 import { ImportPreviewList } from './ImportPreviewList';
 import { ImportStart } from './ImportStart';
@@ -22,14 +23,22 @@ interface ImportReviewProps {
   file: PickedCsvFile;
   isPicking: boolean;
   onChooseFile(): void;
-  onImported(addedCount: number): void;
+  onImported(addedCounts: RecordCounts): void;
 }
 
-function getButtonLabel({ hasOpenQuestion, summary: { sessionCount } }: ImportPreview): string {
-  if (hasOpenQuestion) return 'Answer to continue';
-  return sessionCount === 0
-    ? 'Nothing to import'
-    : `Import ${formatCount(sessionCount, 'session')}`;
+// The questions with a default answer, which therefore do not hold up the import.
+const INITIAL_OPTIONS: CsvOptions = { defaultCategory: DEFAULT_CATEGORY, meridiems: {} };
+
+function getButtonProps(
+  preview: ImportPreview,
+  includedIds: ReadonlySet<string>,
+): { label: string; disabled: boolean } {
+  if (preview.hasOpenQuestion) return { label: 'Answer to continue', disabled: true };
+  const entryCount = selectEntries(preview, includedIds).length;
+  const promotionCount = preview.newPromotions.length;
+  return entryCount + promotionCount === 0
+    ? { label: 'Nothing to import', disabled: true }
+    : { label: `Import ${formatMainCount({ entryCount, promotionCount })}`, disabled: false };
 }
 
 export function ImportReview({
@@ -39,7 +48,8 @@ export function ImportReview({
   onImported,
 }: ImportReviewProps): ReactElement {
   const bottomInset = useBottomInset();
-  const [options, setOptions] = useState<CsvOptions>({ defaultCategory: DEFAULT_CATEGORY });
+  const [options, setOptions] = useState(INITIAL_OPTIONS);
+  const [includedIds, setIncludedIds] = useState<ReadonlySet<string>>(new Set());
   const { query, progress } = useImportPreview(file, options);
   const saveMutation = useSaveImport(file.name, { onImported, onNothingNew: query.refetch });
 
@@ -71,16 +81,21 @@ export function ImportReview({
       <QueryView query={query} errorTitle="Couldn’t check this file">
         {(preview) => (
           <>
-            <ImportPreviewList preview={preview} options={options} onChangeOptions={setOptions} />
+            <ImportPreviewList
+              preview={preview}
+              options={options}
+              includedIds={includedIds}
+              onChangeOptions={setOptions}
+              onChangeIncludedIds={setIncludedIds}
+            />
             <View className="gap-2.5" style={{ paddingBottom: bottomInset }}>
               {saveMutation.isError && (
                 <FieldError message="Nothing was imported, and your journal is unchanged. Check your phone’s free space and try again." />
               )}
               <Button
-                label={getButtonLabel(preview)}
-                disabled={preview.hasOpenQuestion || preview.summary.sessionCount === 0}
+                {...getButtonProps(preview, includedIds)}
                 isLoading={query.isFetching || saveMutation.isPending}
-                onPress={() => saveMutation.mutate(preview.entries)}
+                onPress={() => saveMutation.mutate({ ...preview, includedIds })}
               />
             </View>
           </>

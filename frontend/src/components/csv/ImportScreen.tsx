@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { usePickCsvFile } from '@/hooks/csv/usePickCsvFile';
+import type { RecordCounts } from '@/utils/csv/importSummary';
 
 import { ImportDone } from './ImportDone';
 import { ImportReview } from './ImportReview';
@@ -9,15 +10,15 @@ import { StackScreen } from '../ui/Screen';
 
 function ImportStep(): ReactElement {
   const { file, errorMessage, isPicking, pickFile, clearFile } = usePickCsvFile();
-  const [addedCount, setAddedCount] = useState<number | null>(null);
+  const [addedCounts, setAddedCounts] = useState<RecordCounts | null>(null);
 
-  function finishImport(count: number): void {
-    setAddedCount(count);
+  function finishImport(counts: RecordCounts): void {
+    setAddedCounts(counts);
     clearFile();
   }
 
-  if (addedCount !== null) {
-    return <ImportDone addedCount={addedCount} onUndone={() => setAddedCount(null)} />;
+  if (addedCounts) {
+    return <ImportDone addedCounts={addedCounts} onUndone={() => setAddedCounts(null)} />;
   }
   if (file) {
     return (

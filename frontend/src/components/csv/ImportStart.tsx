@@ -60,9 +60,9 @@ export function ImportStart({
           ))}
         </View>
         <Text variant="caption" color="secondary">
-          Only the date is required. Time, type, category, partner, techniques and notes are read
-          too, in any order, and other columns go into the notes. Sessions that you already have
-          aren’t added twice.
+          Only the date is required. Times, partners, techniques, rounds, notes and promotions are
+          read too, and you can change how any column is read. Sessions that you already have aren’t
+          added twice.
         </Text>
       </Card>
     </ScrollBody>

@@ -1,17 +1,18 @@
+import { minutesInHour } from 'date-fns/constants';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { CATEGORIES, CATEGORY_LABELS } from '@/constants/journal';
 import { quoteCell } from '@/utils/csv/csvErrors';
-import type { CsvOptions, DateOrder } from '@/utils/csv/csvOptions';
+import type { CsvOptions, DateOrder, Meridiem } from '@/utils/csv/csvOptions';
 import type { CountedQuestion } from '@/utils/csv/parseJournalCsv';
+import { getMeridiem } from '@/utils/csv/timeCell';
 import { formatDay } from '@/utils/dateFormat';
+import { formatMinuteOfDay } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
 import { buildOptions, type Option } from '@/utils/options';
 
-import { Card } from '../ui/Card';
+import { ReviewCard } from './ReviewCard';
 import { ChoiceChips } from '../ui/ChoiceChips';
-import { Text } from '../ui/Text';
 
 const DEFAULT_DURATIONS_MINUTES = [45, 60, 75, 90, 120];
 
@@ -27,8 +28,11 @@ interface QuestionContent {
   answers: Option<CsvOptions[keyof CsvOptions]>[];
 }
 
-function getQuestionContent(question: CountedQuestion): QuestionContent {
+function getQuestionContent(
+  question: Exclude<CountedQuestion, { option: 'meridiems' }>,
+): QuestionContent {
   const rowsHave = formatCount(question.rowCount, 'row has', 'rows have');
+  const sessionsHave = formatCount(question.rowCount, 'session has', 'sessions have');
   switch (question.option) {
     case 'missingDate':
       return {
@@ -57,10 +61,20 @@ function getQuestionContent(question: CountedQuestion): QuestionContent {
           { value: 'minutes', label: 'Minutes' },
         ],
       };
+    case 'techniqueCounts':
+      return {
+        title: 'What do the counts mean?',
+        description: `${rowsHave} a count, like ${quoteCell(question.cellText)}.`,
+        answers: [
+          { value: 'landed', label: 'Landed' },
+          { value: 'conceded', label: 'Caught in' },
+          { value: 'drilled', label: 'Drilled' },
+        ],
+      };
     case 'defaultDurationMin':
       return {
         title: 'How long is a usual session?',
-        description: `${rowsHave} no duration.`,
+        description: `${sessionsHave} no duration.`,
         answers: [
           ...DEFAULT_DURATIONS_MINUTES.map((value) => ({ value, label: `${value} min` })),
           { value: null, label: 'Skip rows' },
@@ -69,7 +83,7 @@ function getQuestionContent(question: CountedQuestion): QuestionContent {
     case 'defaultCategory':
       return {
         title: 'Which category fits?',
-        description: `${rowsHave} no clear category.`,
+        description: `${sessionsHave} no clear category.`,
         answers: buildOptions(CATEGORIES, CATEGORY_LABELS),
       };
   }
@@ -81,22 +95,56 @@ interface QuestionCardProps {
   onChangeOptions(options: CsvOptions): void;
 }
 
+/** Asks for each hour, because one log can hold 6:30 in the evening and 10:00 in the morning. */
+function MeridiemsCard({
+  writtenMins,
+  options,
+  onChangeOptions,
+}: Omit<QuestionCardProps, 'question'> & { writtenMins: number[] }): ReactElement {
+  return (
+    <ReviewCard
+      title="Morning or evening?"
+      description="These times have no AM or PM. Each answer covers its whole hour."
+    >
+      {writtenMins.map((writtenMin) => {
+        const hour = Math.floor(writtenMin / minutesInHour);
+        const timeText = formatMinuteOfDay(writtenMin).replace(/^0/, '');
+        return (
+          <ChoiceChips
+            key={hour}
+            label={timeText}
+            options={buildOptions<Meridiem>(['am', 'pm'], {
+              am: `${timeText} AM`,
+              pm: `${timeText} PM`,
+            })}
+            value={getMeridiem(writtenMin, options)}
+            onChange={(meridiem) =>
+              onChangeOptions({ ...options, meridiems: { ...options.meridiems, [hour]: meridiem } })
+            }
+          />
+        );
+      })}
+    </ReviewCard>
+  );
+}
+
 export function QuestionCard({
   question,
   options,
   onChangeOptions,
 }: QuestionCardProps): ReactElement {
+  if (question.option === 'meridiems') {
+    return (
+      <MeridiemsCard
+        writtenMins={question.writtenMins}
+        options={options}
+        onChangeOptions={onChangeOptions}
+      />
+    );
+  }
   const { title, description, answers } = getQuestionContent(question);
   return (
-    <Card>
-      <View className="gap-0.5">
-        <Text role="heading" aria-level={2} variant="heading">
-          {title}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {description}
-        </Text>
-      </View>
+    <ReviewCard title={title} description={description}>
       <ChoiceChips
         label={title}
         layout="threeColumns"
@@ -104,6 +152,6 @@ export function QuestionCard({
         value={options[question.option]}
         onChange={(answer) => onChangeOptions({ ...options, [question.option]: answer })}
       />
-    </Card>
+    </ReviewCard>
   );
 }

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
 import { useUndoImport } from '@/hooks/csv/useUndoImport';
+import { formatMainCount, formatRecordCounts } from '@/utils/csv/importSummary';
 import { formatCount } from '@/utils/numberFormat';
 
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -15,8 +16,12 @@ export function UndoImportRow({ onUndone }: { onUndone?(): void }): ReactElement
   const [isConfirming, setIsConfirming] = useState(false);
   if (!undoableImport) return null;
 
-  const { fileName, entryCount, isUndoing, undoImport } = undoableImport;
-  const description = `${formatCount(entryCount, 'session')} from ${fileName}`;
+  const { fileName, counts, isUndoing, undoImport } = undoableImport;
+  const description = `${formatRecordCounts(counts)} from ${fileName}`;
+  const keptText =
+    counts.editedEntryCount === 0
+      ? 'Your other sessions stay.'
+      : `It keeps the ${formatCount(counts.editedEntryCount, 'session')} you have edited since.`;
   return (
     <>
       <ListRow
@@ -30,8 +35,8 @@ export function UndoImportRow({ onUndone }: { onUndone?(): void }): ReactElement
       <ConfirmSheet
         isVisible={isConfirming}
         title="Undo this import?"
-        message={`This removes ${description}, with any edits and photos you added. Your other sessions stay.`}
-        confirmLabel={`Remove ${formatCount(entryCount, 'session')}`}
+        message={`This removes ${description}. ${keptText}`}
+        confirmLabel={`Remove ${formatMainCount(counts)}`}
         onConfirm={undoImport}
         onClose={() => setIsConfirming(false)}
       />

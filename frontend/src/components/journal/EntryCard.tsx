@@ -19,6 +19,8 @@ const MAX_EXCERPT_LENGTH = 120;
 
 interface EntryCardProps {
   entry: JournalEntry;
+  /** Replaces the navigation, for an entry that is not saved. */
+  onPress?(): void;
 }
 
 function getExcerpt({ notes, techniques }: JournalEntry): string {
@@ -27,7 +29,7 @@ function getExcerpt({ notes, techniques }: JournalEntry): string {
 }
 
 // Compares props by value, because a refetch replaces every entry whose index has changed.
-export const EntryCard = memo(function EntryCard({ entry }: EntryCardProps): ReactElement {
+export const EntryCard = memo(function EntryCard({ entry, onPress }: EntryCardProps): ReactElement {
   const day = getTimestampDay(entry.startedAt);
   const timeText = formatClockTime(getTimestampTime(entry.startedAt));
   const typeLabel = SESSION_TYPE_LABELS[entry.sessionType];
@@ -45,7 +47,9 @@ export const EntryCard = memo(function EntryCard({ entry }: EntryCardProps): Rea
     <View className="justify-center">
       <PressableCard
         aria-label={labelParts.filter(Boolean).join(', ')}
-        onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id: entry.id } })}
+        onPress={
+          onPress ?? (() => router.navigate({ pathname: '/entry/[id]', params: { id: entry.id } }))
+        }
         className="min-h-[88px]"
         contentClassName={`flex-row items-center gap-3 py-2.5 pl-3 ${entry.imageKey ? 'pr-20' : 'pr-3'}`}
       >

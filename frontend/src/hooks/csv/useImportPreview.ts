@@ -1,9 +1,8 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { listNewEntries } from '@/db/csv/importQueries';
+import { type ImportMatches, matchSavedRecords } from '@/db/csv/importQueries';
 import type { CsvOptions } from '@/utils/csv/csvOptions';
-import { type ImportSummary, summarizeEntries } from '@/utils/csv/importSummary';
 import { type ParsedJournalCsv, parseJournalCsvInSteps } from '@/utils/csv/parseJournalCsv';
 
 import type { PickedCsvFile } from './usePickCsvFile';
@@ -11,9 +10,7 @@ import { getDatabaseQueryDefaults, useDatabase } from '../useDatabase';
 
 const MAX_BLOCKING_MS = 80;
 
-export interface ImportPreview extends ParsedJournalCsv {
-  /** Covers the entries that the journal does not have yet. */
-  summary: ImportSummary;
+export interface ImportPreview extends ParsedJournalCsv, ImportMatches {
   hasOpenQuestion: boolean;
 }
 
@@ -56,7 +53,7 @@ export function useImportPreview(
       );
       return {
         ...parsed,
-        summary: summarizeEntries(await listNewEntries(database, parsed.entries)),
+        ...(await matchSavedRecords(database, parsed)),
         hasOpenQuestion: parsed.questions.some(({ option }) => options[option] === undefined),
       };
     },

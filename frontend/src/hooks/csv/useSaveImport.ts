@@ -1,28 +1,27 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
-import { importEntries, type ImportResult } from '@/db/csv/importQueries';
+import { importRecords, type ImportRequest, type ImportResult } from '@/db/csv/importQueries';
 import { playHaptic } from '@/services/haptics';
 import { saveLastImport } from '@/store/lastImportStore';
-import type { JournalEntry } from '@/utils/journal/journalEntry';
 
 import { useDatabaseMutation } from '../useDatabase';
 
 interface SaveImportCallbacks {
-  onImported(addedCount: number): void;
-  /** The journal received every entry after the preview, by a sync or a double tap. */
+  onImported(result: ImportResult): void;
+  /** The journal received every record after the preview, by a sync or a double tap. */
   onNothingNew(): void;
 }
 
 export function useSaveImport(
   fileName: string,
   { onImported, onNothingNew }: SaveImportCallbacks,
-): UseMutationResult<ImportResult, Error, JournalEntry[]> {
-  return useDatabaseMutation(importEntries, {
-    onSuccess({ idPrefix, addedCount }) {
-      if (addedCount === 0) return onNothingNew();
-      saveLastImport({ idPrefix, fileName });
+): UseMutationResult<ImportResult, Error, ImportRequest> {
+  return useDatabaseMutation(importRecords, {
+    onSuccess(result) {
+      if (result.entryCount + result.promotionCount === 0) return onNothingNew();
+      saveLastImport({ idPrefix: result.idPrefix, fileName });
       playHaptic('success');
-      onImported(addedCount);
+      onImported(result);
     },
     // The screen shows the failure beside its button, instead of the default toast.
     onError: undefined,

@@ -45,11 +45,16 @@ it('does not take a count of classes for a duration', () => {
   expect(parseRows('Gi,No-Gi', '2,').questions).toMatchObject([{ option: 'defaultDurationMin' }]);
 });
 
-it.each([
-  ['Gi hours,No-Gi (min)', '1,90'],
-  ['Gi,No-Gi', '1,1.5'],
-])('reads one session from each of the columns %s', (headers, durations) => {
-  expect(parseRows(headers, durations).entries).toMatchObject([
+it('reads durations under headers without a unit once the user says so', () => {
+  const columnRoles = { 1: 'categoryDuration', 2: 'categoryDuration' };
+
+  const { entries } = parseJournalCsv('Date,Gi,No-Gi\n2025-09-23,1,1.5', { columnRoles });
+
+  expect(entries).toMatchObject([{ durationMin: 60 }, { durationMin: 90 }]);
+});
+
+it('reads one session from each column whose header has a unit', () => {
+  expect(parseRows('Time,Gi hours,No-Gi (min)', '18:00,1,90').entries).toMatchObject([
     { category: 'gi', durationMin: 60, notes: '' },
     { category: 'nogi', durationMin: 90, notes: '' },
   ]);

@@ -4,7 +4,7 @@ import { buildTitleCell, type Cell, type Column, filterCells } from './columns';
 
 const CHECK_MARK_PATTERN = /^(?:x|y|yes|true|1|[✓✔✅☑]\ufe0f?)$/i;
 const UNCHECKED_PATTERN = /^(?:n|no|false|0[0.,:]*|[☐❌])$/i;
-const HEADER_SUFFIX_PATTERN = /[\s_(]*(?:\?|(?:time|hours?|hrs?|min|h\)).*)$/i;
+const HEADER_SUFFIX_PATTERN = /[?(]|(?:time|hours?|hrs?|min(?:ute)?s?)\b/i;
 
 function hasValue({ text }: Cell): boolean {
   return !UNCHECKED_PATTERN.test(text) && !isPlaceholder(text);
@@ -12,7 +12,7 @@ function hasValue({ text }: Cell): boolean {
 
 /** "Gi (hours)" and "Gi?" give "Gi". */
 function getHeaderLabel({ header }: Column): string {
-  return header.replace(HEADER_SUFFIX_PATTERN, '');
+  return header.slice(0, HEADER_SUFFIX_PATTERN.exec(header)?.index).trim();
 }
 
 function isChecked(cell: Cell): boolean {
@@ -52,7 +52,8 @@ export function splitIntoSessions(cells: Cell[]): Cell[][] {
     .map(({ column, text }): Cell[] => [
       buildTitleCell(getHeaderLabel(column)),
       { column: { ...column, role: 'duration' }, text },
-      ...sharedCells,
+      // Another duration column is the total of the row.
+      ...sharedCells.filter((cell) => cell.column.role !== 'duration'),
     ]);
   return sessions.length > 0 ? sessions : [sharedCells];
 }

@@ -24,6 +24,13 @@ export function normalizeCell(text: string): string {
     .trim();
 }
 
+/** Returns the normalised words of `text`, separated by single spaces. */
+export function normalizeWords(text: string): string {
+  return normalizeCell(text)
+    .replace(/[ !-/:-@[-`{-~]+/g, ' ')
+    .trim();
+}
+
 /** Returns whether `text` is a mark that people and databases write for "no value". */
 export function isPlaceholder(text: string): boolean {
   return /^(?:[-–—?]+|#?n\/?a|none|null|nan)$/i.test(text);

@@ -1,108 +1,131 @@
-import { chunk } from 'es-toolkit/array/chunk';
-
-import { type Column, findColumnIndex } from './columns';
-import type { RowContext } from './csvOptions';
-import { type CsvTable, hasDate } from './csvTable';
+import { isPlaceholder, normalizeCell } from './cellText';
+import { type Column, type ColumnRole, findColumnIndex } from './columns';
+import type { CsvOptions, RowContext } from './csvOptions';
+import { type CsvTable, getDateText, hasDate } from './csvTable';
 import { type DateCell, inferDateOrders, splitDateCell } from './dateCell';
 import { inferDurationUnit, isLikelyDuration } from './durationCell';
-import { splitTimeCell } from './timeCell';
+import { mapInSteps } from './steps';
+import { splitTimeCell, type TimeCell } from './timeCell';
 
-export const ROWS_PER_STEP = 100;
 const SAMPLE_SIZE = 200;
 const TIME_HEADER_PATTERN = /^(?:(?:session|training|class|workout).?)?time(?: \(h?h:mm\))?$/i;
+const FLAG_PATTERN = /^(?:[xyn]|yes|no|true|false|[✓✔✅☑☐❌]\ufe0f?)$/;
+// Includes coordinates, timestamps and measurements.
+const NUMBER_PATTERN = /^(?:utc)?[-+\d.,:;%°'"()[\]/$€£ etz]+(?:bpm|k?cal|kj|k?m|mi|kg|lbs?)?$/;
+const DURATION_ROLES: ColumnRole[] = ['duration', 'categoryDuration'];
+const MULTI_COLUMN_ROLES: ColumnRole[] = [
+  'title',
+  'checkbox',
+  'categoryDuration',
+  'status',
+  'partner',
+  'techniques',
+  'landed',
+  'conceded',
+  'notes',
+  'unknown',
+];
 
-type ColumnFormats = Pick<RowContext, 'dateOrders' | 'hasOnlyMidnightTimes' | 'inferredUnit'>;
+type ColumnFormats = Pick<
+  RowContext,
+  'dateOrders' | 'promotionDateOrders' | 'uses24HourClock' | 'hasOnlyMidnightTimes' | 'inferredUnit'
+>;
 
-function listColumnTexts({ rows }: CsvTable, columnIndex: number): string[] {
-  return rows.map(({ cellTexts }) => cellTexts[columnIndex] ?? '').filter(Boolean);
+function listTexts({ columns, rows }: CsvTable, predicate: (column: Column) => boolean): string[] {
+  return columns.flatMap((column, index) =>
+    predicate(column) ? rows.map(({ cellTexts }) => cellTexts[index] ?? '').filter(Boolean) : [],
+  );
 }
 
-function isAtMidnight(dateCell: DateCell): boolean {
-  const { startMin, endMin, remainder } = splitTimeCell(dateCell.remainder);
-  return startMin === 0 && endMin === null && remainder === '';
+/** Returns the first values of a column. It leaves out a row of totals, whose date is a word. */
+function listSampleTexts({ columns, rows }: CsvTable, columnIndex: number): string[] {
+  return rows
+    .filter(({ cellTexts }) => cellTexts[columnIndex])
+    .slice(0, SAMPLE_SIZE)
+    .filter(({ cellTexts }) => hasDate(cellTexts, columns))
+    .map(({ cellTexts }) => cellTexts[columnIndex] ?? '')
+    .filter((text) => !isPlaceholder(text));
 }
 
-function hasTimeOfDay(dateText: string): boolean {
-  return Boolean(splitTimeCell(splitDateCell(dateText)?.remainder ?? '').startMin);
-}
-
-function isDurationRatherThanCount(text: string): boolean {
-  return text.length > 1 && isLikelyDuration(text);
-}
-
-function isTrueOfMostCells(
-  table: CsvTable,
-  columnIndex: number,
-  predicate: (text: string) => boolean,
-): boolean {
-  const texts = listColumnTexts(table, columnIndex).slice(0, SAMPLE_SIZE);
+function isTrueOfMost(texts: string[], predicate: (text: string) => boolean): boolean {
   return texts.filter(predicate).length > texts.length / 2;
 }
 
-/** A column named "Time" may say how long a session was instead of when it started. */
-function resolveTimeColumn(table: CsvTable): Column[] {
+function isNumberOrFlag(cellText: string): boolean {
+  const text = normalizeCell(cellText);
+  return FLAG_PATTERN.test(text) || (/\d/.test(text) && NUMBER_PATTERN.test(text));
+}
+
+function readTime(text: string): TimeCell {
+  return splitTimeCell(splitDateCell(text)?.remainder ?? normalizeCell(text));
+}
+
+/** Corrects the role from the header of `column` where the column's values contradict it. */
+function inferRole({ header, role, unit }: Column, index: number, table: CsvTable): ColumnRole {
   const { columns } = table;
-  const hasOtherDuration = columns.some(({ role }) => role === 'duration' || role === 'endTime');
-  return columns.map((column, index) => {
-    const holdsDurations =
-      TIME_HEADER_PATTERN.test(column.header) && isTrueOfMostCells(table, index, isLikelyDuration);
-    if (!holdsDurations) return column;
-    if (!hasOtherDuration) return { ...column, role: 'duration' };
-    const hasOtherStart = isTrueOfMostCells(table, findColumnIndex(columns, 'date'), hasTimeOfDay);
-    return hasOtherStart ? { ...column, role: 'unknown' } : column;
-  });
-}
-
-/** Without another duration, columns such as "Gi hours" or a "Gi" with 1.5 in it hold durations. */
-function resolveCategoryColumns(table: CsvTable): Column[] {
-  const { columns } = table;
-  const hasOtherDuration = columns.some(
-    ({ role, header }) => role === 'endTime' || (role === 'duration' && !/^total/i.test(header)),
-  );
-  if (hasOtherDuration || findColumnIndex(columns, 'checkbox') === -1) return columns;
-
-  // The total below a column of check marks is a number, but no duration.
-  const datedRows = table.rows.filter(({ cellTexts }) => hasDate(cellTexts, columns));
-  const listTexts = (index: number): string[] =>
-    listColumnTexts({ ...table, rows: datedRows }, index);
-  const hasUnitHeader = columns.some(({ role, unit }) => role === 'checkbox' && unit);
-  const hasDurationCell = columns.some(
-    ({ role }, index) => role === 'checkbox' && listTexts(index).some(isDurationRatherThanCount),
-  );
-  if (!hasUnitHeader && !hasDurationCell) return columns;
-
-  const holdsDurations = ({ unit }: Column, index: number): boolean =>
-    hasUnitHeader ? unit !== undefined : listTexts(index).some(isLikelyDuration);
-  return columns.map((column, index) => {
-    if (column.role === 'checkbox' && holdsDurations(column, index)) {
-      return { ...column, role: 'categoryDuration' };
-    }
-    return column.role === 'duration' ? { ...column, role: 'unknown' } : column;
-  });
-}
-
-/** Corrects the roles that a header alone does not decide. */
-export function resolveColumns(table: CsvTable): Column[] {
-  return resolveCategoryColumns({ ...table, columns: resolveTimeColumn(table) });
-}
-
-/** Infers what no single cell shows. Yields a progress of 0 after every few rows. */
-export function* inferColumnFormats(table: CsvTable): Generator<number, ColumnFormats> {
-  const dateTexts = new Set(listColumnTexts(table, findColumnIndex(table.columns, 'date')));
-  const dateCells: DateCell[] = [];
-  for (const texts of chunk([...dateTexts], ROWS_PER_STEP)) {
-    dateCells.push(...texts.map(splitDateCell).filter((dateCell) => dateCell !== null));
-    yield 0;
+  if (role === 'unknown' || role === 'eventName') {
+    return isTrueOfMost(listSampleTexts(table, index), isNumberOrFlag) ? 'ignored' : role;
   }
+  if (role === 'checkbox' && unit) return 'categoryDuration';
+
+  // A column named "Time" may say how long a session was instead of when it started.
+  if (!TIME_HEADER_PATTERN.test(header)) return role;
+  if (!isTrueOfMost(listSampleTexts(table, index), isLikelyDuration)) return role;
+  if (!columns.some((other) => other.role === 'duration' || other.role === 'endTime')) {
+    return 'duration';
+  }
+  const dateTexts = listSampleTexts(table, findColumnIndex(columns, 'date'));
+  return isTrueOfMost(dateTexts, (text) => Boolean(readTime(text).startMin)) ? 'ignored' : role;
+}
+
+/** Returns the final columns. A role in `columnRoles` is taken from the column that had it. */
+export function resolveColumns(table: CsvTable, { columnRoles = {} }: CsvOptions): Column[] {
+  const takenRoles = Object.values(columnRoles).filter(
+    (role) => !MULTI_COLUMN_ROLES.includes(role),
+  );
+  return table.columns.map((column, index) => {
+    const inferredRole = inferRole(column, index, table);
+    return {
+      ...column,
+      role: columnRoles[index] ?? (takenRoles.includes(inferredRole) ? 'ignored' : inferredRole),
+      sampleText: table.rows.find(({ cellTexts }) => cellTexts[index])?.cellTexts[index],
+    };
+  });
+}
+
+function* splitDistinctDates(texts: string[]): Generator<number, DateCell[]> {
+  const dateCells = yield* mapInSteps([...new Set(texts)], splitDateCell);
+  return dateCells.filter((dateCell) => dateCell !== null);
+}
+
+/** Infers the date, clock and duration formats from every row of `table`. */
+export function* inferColumnFormats(table: CsvTable): Generator<number, ColumnFormats> {
+  const { columns, rows } = table;
+  const dateCells = yield* splitDistinctDates(
+    rows.map((row) => getDateText(row.cellTexts, columns)),
+  );
+  const promotionCells = yield* splitDistinctDates(
+    listTexts(table, ({ role }) => role === 'promotionDate'),
+  );
+  const dateTimes = yield* mapInSteps(
+    [...new Set(dateCells.map(({ remainder }) => remainder))],
+    splitTimeCell,
+  );
+  const startTexts = listTexts(table, ({ role }) => role === 'startTime');
+  const startTimes = yield* mapInSteps([...new Set(startTexts)], readTime);
+  const dateOrders = inferDateOrders(dateCells);
   return {
-    dateOrders: inferDateOrders(dateCells),
-    hasOnlyMidnightTimes: dateCells.every(isAtMidnight),
+    dateOrders,
+    promotionDateOrders:
+      promotionCells.length > 0 ? inferDateOrders([...dateCells, ...promotionCells]) : dateOrders,
+    uses24HourClock: (startTimes.length > 0 ? startTimes : dateTimes).some(
+      ({ isStart24Hour }) => isStart24Hour,
+    ),
+    hasOnlyMidnightTimes: dateTimes.every(
+      ({ startMin, endMin, remainder }) => startMin === 0 && endMin === null && remainder === '',
+    ),
     inferredUnit: inferDurationUnit(
-      table.columns.flatMap(({ role, unit }, index) =>
-        (role === 'duration' || role === 'categoryDuration') && !unit
-          ? listColumnTexts(table, index)
-          : [],
-      ),
+      listTexts(table, ({ role, unit }) => DURATION_ROLES.includes(role) && !unit),
     ),
   };
 }

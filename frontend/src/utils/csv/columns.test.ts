@@ -19,6 +19,8 @@ it.each([
   ['status', ['Record Type', 'Booking status', 'Attended?']],
   ['partner', ['Partner(s)', 'Training partners', 'Rolled with']],
   ['techniques', ['Technique', 'Techniques learned']],
+  ['roundNumber', ['Round', 'Round #', 'Match no.']],
+  ['promotionDate', ['Awarded on', 'Date awarded', 'Promotion date']],
   ['notes', ['Note', 'Comments', 'Description']],
   [
     'unknown',

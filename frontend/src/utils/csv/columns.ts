@@ -3,6 +3,8 @@ import type { DurationUnit } from './csvOptions';
 
 export type ColumnRole =
   | 'date'
+  | 'month'
+  | 'year'
   | 'startTime'
   | 'meridiem'
   | 'endTime'
@@ -18,14 +20,25 @@ export type ColumnRole =
   | 'techniques'
   | 'landed'
   | 'conceded'
+  | 'roundNumber'
+  | 'result'
+  | 'rounds'
+  | 'eventName'
+  | 'medal'
+  | 'belt'
+  | 'stripes'
+  | 'promotionDate'
   | 'notes'
-  | 'unknown';
+  | 'unknown'
+  | 'ignored';
 
 export interface Column {
   header: string;
   role: ColumnRole;
   /** The unit that the header names, as in "Duration (min)". */
   unit?: DurationUnit;
+  /** One of the column's first cells. */
+  sampleText?: string;
 }
 
 /** A cell that is not empty. */
@@ -58,12 +71,15 @@ const HEADER_RULES: HeaderRule[] = [
   {
     role: 'date',
     pattern:
-      /^(?!.*\b(end|birth|creat|updat|modif|book|join|expir|export|promot|added|logged|entered|submi)).*\bdate(time)?\b/,
+      /^(?!.*\b(end|birth|creat|updat|modif|book|join|expir|export|promot|award|rank|belt|added|logged|entered|submi)).*\bdate(time)?\b/,
   },
   { role: 'date', pattern: /^((when|what day)( (did|was) .+)?|datum|data|fecha)$/ },
   { role: 'date', pattern: /^(time ?stamp|date (added|logged|entered|submitted))$/ },
-  { role: 'date', pattern: /^day$/ },
+  { role: 'date', pattern: /^(day( of (the )?month)?|dd|dia|jour)$/ },
   { role: 'date', pattern: START_PATTERN },
+  { role: 'date', pattern: /^tag$/ },
+  { role: 'month', pattern: /^(month|mm|mes|mois|monat)$/ },
+  { role: 'year', pattern: /^(year|yr|yy(yy)?|ano|annee|jahr)$/ },
   { role: 'startTime', pattern: START_PATTERN },
   {
     role: 'startTime',
@@ -89,12 +105,16 @@ const HEADER_RULES: HeaderRule[] = [
   // Beside another duration column, this is a running total.
   { role: 'duration', pattern: /^total (time|duration|hrs|hours|mins?|minutes)\b/ },
   { role: 'category', pattern: /^(category|[ck]ategori[ae]|modalidade?|gi (or )?no ?gi)$/ },
-  { role: 'category', pattern: /^(style|discipline|sport|(martial )?art|uniform|attire)$/ },
+  {
+    role: 'category',
+    pattern:
+      /^(style|discipline|(sport|exercise|activity) type|sport|(martial )?art|uniform|attire)$/,
+  },
   { role: 'sessionType', pattern: /^((what )?(type|kind)( of \w+)?|format|tipo)$/ },
   {
     role: 'title',
     pattern:
-      /^(class|session|training|workout|activity|event|lesson|program(me)?|course|title|subject|tags?|style|discipline|aula|treino|clase|cours|kurs)$/,
+      /^(class|session|training|workout|activity|exercise|event|lesson|program(me)?|course|title|subject|tags?|style|discipline|aula|treino|clase|cours|kurs)$/,
     isRepeatable: true,
   },
   {
@@ -120,6 +140,17 @@ const HEADER_RULES: HeaderRule[] = [
     role: 'conceded',
     pattern:
       /^(caught (in|by|with)|(tapped|submitted) (to|by)|sub(mission)?s (conceded|received|against))$/,
+  },
+  { role: 'roundNumber', pattern: /^(round|match|(round|match|roll) (no|nr|num(ber)?))$/ },
+  { role: 'result', pattern: /^((round|match) )?(result|outcome)$/ },
+  { role: 'rounds', pattern: /^round details$/ },
+  { role: 'eventName', pattern: /^(competition|tournament)$/ },
+  { role: 'medal', pattern: /^medal$/ },
+  { role: 'belt', pattern: /^(new )?(belt( rank| colou?r)?|rank)$/ },
+  { role: 'stripes', pattern: /^(stripes?|degrees?)$/ },
+  {
+    role: 'promotionDate',
+    pattern: /^((date )?(awarded|promoted)( on| at| date)?|(promotion|award|rank|belt) date)$/,
   },
   {
     role: 'notes',

@@ -7,15 +7,22 @@ const parseRecord = (record) =>
   parseJournalCsv(buildCsv({ Date: '2025-09-23', Category: 'Gi', Minutes: 60, ...record }));
 const parseEntry = (record) => parseRecord(record).entries[0];
 
-it('appends unknown columns to the notes', () => {
-  const entry = parseEntry({ Coach: 'Ana', Notes: 'Frames', Weight: '', Rounds: 6 });
+it('appends unknown columns of text to the notes', () => {
+  const entry = parseEntry({ Coach: 'Ana', Notes: 'Frames', Weight: '' });
 
-  expect(entry.notes).toBe('Frames\nCoach: Ana\nRounds: 6');
+  expect(entry.notes).toBe('Frames\nCoach: Ana');
 });
 
 it('joins several partner columns', () => {
   expect(parseEntry({ 'Partner 1': 'Ana', 'Partner 2': 'Bo' }).partner).toBe('Ana, Bo');
 });
+
+it.each(['Kim & Andé', 'Kim and Andé', 'Kim; Andé', 'Kim/Andé', 'w/ Kim + Andé', 'Kim, and Andé'])(
+  'reads two partners from %s',
+  (text) => {
+    expect(parseEntry({ Partner: text }).partner).toBe('Kim, Andé');
+  },
+);
 
 it.each(['N/A', '-'])('reads %s as no partner', (text) => {
   expect(parseEntry({ Partner: text }).partner).toBeNull();
@@ -37,7 +44,12 @@ it.each(['=1+1', '- frames', "'tis the season"])('keeps the note %s as typed', (
 it('splits techniques at commas, semicolons and line breaks', () => {
   const { techniques } = parseEntry({ Techniques: 'Armbar, Knee cut;  Kimura\r\nLasso;' });
 
-  expect(techniques.map(({ name }) => name)).toEqual(['Armbar', 'Knee cut', 'Kimura', 'Lasso']);
+  expect(techniques.map(({ name }) => name)).toEqual([
+    'Armbar',
+    'Knee cut',
+    'Kimura',
+    'Lasso guard',
+  ]);
 });
 
 it('counts the submissions in Landed and Caught in columns', () => {
@@ -45,7 +57,7 @@ it('counts the submissions in Landed and Caught in columns', () => {
 
   expect(entry.techniques).toEqual([
     buildTechnique('Armbar', { landedCount: 2, concededCount: 1 }),
-    buildTechnique('RNC', { landedCount: 3 }),
+    buildTechnique('Rear naked choke', { landedCount: 3 }),
   ]);
 });
 
@@ -65,7 +77,9 @@ it('merges two spellings of one technique', () => {
     Techniques: 'RNC (landed 1, caught 0); mata leão (landed 1, caught 3)',
   });
 
-  expect(entry.techniques).toEqual([buildTechnique('RNC', { landedCount: 2, concededCount: 3 })]);
+  expect(entry.techniques).toEqual([
+    buildTechnique('Rear naked choke', { landedCount: 2, concededCount: 3 }),
+  ]);
 });
 
 it.each([

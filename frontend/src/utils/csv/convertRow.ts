@@ -1,32 +1,49 @@
+import { type MatchResult, type Medal, MEDALS } from '@/constants/journal';
+
 import { convertCheckboxCells, splitIntoSessions } from './categoryColumns';
-import { isPlaceholder } from './cellText';
+import { isPlaceholder, normalizeWords } from './cellText';
 import { type Cell, type Column, type ColumnRole, filterCells, findCell } from './columns';
 import { CsvRowError } from './csvErrors';
-import { DEFAULT_CATEGORY, type RowContext } from './csvOptions';
-import { countKnownColumns, type CsvRow, type CsvTable } from './csvTable';
+import type { RowContext } from './csvOptions';
+import { countKnownColumns, type CsvRow, type CsvTable, getDateText } from './csvTable';
 import { splitDateCell } from './dateCell';
-import { readSessionLabels } from './sessionLabels';
-import { readSessionTiming } from './sessionTiming';
-import { readTechniques } from './techniquesCell';
-import {
-  convertFormValuesToEntry,
-  entryFormSchema,
-  type EntryFormValues,
-  type ValidEntryFormValues,
-} from '../journal/entryForm';
-import type { JournalEntry } from '../journal/journalEntry';
+import { parseRoundsCell } from './roundsCell';
+import { readSessionLabels, type SessionLabels } from './sessionLabels';
+import { readSessionTiming, type SessionTiming } from './sessionTiming';
+import { mergeRepeatedTechniques, readTechniques } from './techniquesCell';
+import type { EntryRound, EntryTechnique } from '../journal/journalEntry';
+
+/** What one row states about a session, before merging, defaults and validation. */
+export interface SessionPart extends Omit<SessionLabels & SessionTiming, 'unusedCells'> {
+  row: CsvRow;
+  /** The header of the duration's column. Sessions of different columns are never merged. */
+  durationHeader: string | null;
+  /** As written, such as "2" or "Final". Null if the row is no round. */
+  roundNumber: string | null;
+  partners: string[];
+  techniques: EntryTechnique[];
+  rounds: EntryRound[];
+  eventName: string | null;
+  medal: Medal | null;
+  noteLines: string[];
+}
 
 // Excel's own limit, which is above that of every field.
 const MAX_CELL_LENGTH = 32_767;
+const PARTNER_SEPARATOR_PATTERN = /^w\/|[,;&/+\n]|\sand\s/i;
+const RESULT_PATTERNS: [MatchResult, RegExp][] = [
+  ['win', /^(w|win|won)\b/i],
+  ['loss', /^(l|loss|lose|lost)\b/i],
+  ['draw', /^(d|draw|tied?)\b/i],
+];
 
-// The form shows these fields' messages beside the field, so they do not name it.
-const MESSAGE_PREFIXES: Record<string, string> = {
-  partner: 'Partner: ',
-  notes: 'Notes: ',
-  techniques: 'Techniques: ',
-};
-
-const SESSION_ROLES: ColumnRole[] = ['startTime', 'category', 'sessionType', 'title'];
+const SESSION_ROLES: ColumnRole[] = [
+  'startTime',
+  'category',
+  'sessionType',
+  'title',
+  'roundNumber',
+];
 const FREE_TEXT_ROLES: ColumnRole[] = ['title', 'partner', 'techniques', 'notes', 'unknown'];
 
 /** Surplus cells can only continue the notes if those are last and the only free text. */
@@ -46,7 +63,8 @@ function hasShiftedCells(cellTexts: string[], columns: Column[]): boolean {
   return hasSplitDuration || (hasSurplusText && !canNotesOverflow(columns));
 }
 
-function listCells(
+/** Returns the filled cells of a row that are not ignored, or throws a `CsvRowError`. */
+export function listCells(
   { rowNumber, cellTexts }: CsvRow,
   { columns, delimiter, headerRowNumber }: CsvTable,
 ): Cell[] {
@@ -59,28 +77,17 @@ function listCells(
   }
   const lastIndex = columns.length - 1;
   const lastText = cellTexts.slice(lastIndex).filter(Boolean).join(`${delimiter} `);
+  const getText = ({ role }: Column, index: number): string => {
+    if (role === 'date') return getDateText(cellTexts, columns);
+    return index === lastIndex ? lastText : (cellTexts[index] ?? '');
+  };
   return columns
-    .map((column, index) => ({
-      column,
-      text: index === lastIndex ? lastText : (cellTexts[index] ?? ''),
-    }))
-    .filter(({ text }) => text !== '');
-}
-
-function askForDuration(context: RowContext): number {
-  context.onQuestion({ option: 'defaultDurationMin' });
-  const { defaultDurationMin = null } = context.options;
-  if (defaultDurationMin === null) throw new CsvRowError('The duration is missing');
-  return defaultDurationMin;
-}
-
-function askForCategory(context: RowContext): JournalEntry['category'] {
-  context.onQuestion({ option: 'defaultCategory' });
-  return context.options.defaultCategory ?? DEFAULT_CATEGORY;
+    .map((column, index) => ({ column, text: getText(column, index) }))
+    .filter(({ column, text }) => text !== '' && column.role !== 'ignored');
 }
 
 /** The second session of a day often has no date, as when its date cells were merged. */
-function fillMissingDate(cells: Cell[], { dateTextAbove }: CsvRow, context: RowContext): Cell[] {
+function fillMissingDate(cells: Cell[], dateTextAbove: string, context: RowContext): Cell[] {
   if (findCell(cells, 'date') || !splitDateCell(dateTextAbove)) return cells;
   // A row of totals has no date either.
   const describesSession = cells.some(
@@ -93,74 +100,87 @@ function fillMissingDate(cells: Cell[], { dateTextAbove }: CsvRow, context: RowC
   return [{ column: { header: '', role: 'date' }, text: dateTextAbove }, ...cells];
 }
 
-/** "N/A" is no partner, except in an export, which has a UTC offset and is restored as typed. */
-function readPartner(cells: Cell[]): string {
-  const isExported = findCell(cells, 'utcOffset') !== undefined;
-  return filterCells(cells, 'partner')
-    .map(({ text }) => text)
-    .filter((text) => isExported || !isPlaceholder(text))
-    .join(', ');
-}
-
-/** Appends each cell that has no field of its own as "Header: text", so that none is lost. */
-function buildNotes(cells: Cell[], unusedCells: Cell[]): string {
+/** Adds each cell that has no field of its own as "Header: text", so that none is lost. */
+function listNoteLines(cells: Cell[], unusedCells: (Cell | undefined)[]): string[] {
   const extraLines = cells
     .filter((cell) => cell.column.role === 'unknown' || unusedCells.includes(cell))
     .map(({ column, text }) => (column.header ? `${column.header}: ${text}` : text));
-  return [...filterCells(cells, 'notes').map(({ text }) => text), ...extraLines].join('\n');
+  return [...filterCells(cells, 'notes').map(({ text }) => text), ...extraLines];
 }
 
-function validateFormValues(values: EntryFormValues): ValidEntryFormValues {
-  const result = entryFormSchema.safeParse(values);
-  if (result.success) return result.data;
-  const messages = result.error.issues.map(
-    ({ path, message }) => (MESSAGE_PREFIXES[String(path[0])] ?? '') + message,
-  );
-  throw new CsvRowError([...new Set(messages)].join('. '));
+/** Moves the first partner and the techniques of `part` into a round. */
+function convertToRound(part: SessionPart, result: MatchResult | null): SessionPart {
+  const [partner = null, ...partners] = part.partners;
+  const round = { partner, techniques: mergeRepeatedTechniques(part.techniques), result };
+  return { ...part, partners, techniques: [], rounds: [round] };
 }
 
-function convertSession(
-  id: string,
+function readSessionPart(
+  row: CsvRow,
   cells: Cell[],
   columns: Column[],
   context: RowContext,
-): JournalEntry {
-  const labels = readSessionLabels(cells);
-  const { day, time, utcOffset, ...timing } = readSessionTiming(cells, context);
+): SessionPart {
+  const { unusedCells: labelCells, category, sessionType } = readSessionLabels(cells);
+  const { unusedCells: timingCells, ...timing } = readSessionTiming(cells, context);
 
   // A calendar-style log has a row for every day, trained or not. One empty cell proves nothing.
   const hasOnlyDate =
-    !timing.hasTime &&
+    timing.statedTimes.length === 0 &&
     timing.durationMin === null &&
     countKnownColumns(cells.map(({ column }) => column)) === 1;
   if (hasOnlyDate && countKnownColumns(columns) > 2) {
     throw new CsvRowError('It has a date but no session');
   }
 
-  const { techniques, unusedCells } = readTechniques(cells);
-  const values = validateFormValues({
-    day,
-    time,
-    durationMin: String(timing.durationMin ?? askForDuration(context)),
-    sessionType: labels.sessionType,
-    category: labels.category ?? askForCategory(context),
-    partner: readPartner(cells),
-    notes: buildNotes(cells, [...labels.unusedCells, ...timing.unusedCells, ...unusedCells]),
-    imageKey: null,
-    rounds: [],
-    eventName: '',
-    medal: null,
+  const { techniques, unusedCells: techniqueCells } = readTechniques(cells, context);
+  const valueCells = cells.filter(({ text }) => context.isExport || !isPlaceholder(text));
+  const getText = (role: ColumnRole): string => findCell(valueCells, role)?.text ?? '';
+  const roundNumber = getText('roundNumber') || null;
+  const rounds = parseRoundsCell(getText('rounds'));
+  const eventName = getText('eventName') || null;
+  const medal = MEDALS.find((name) => normalizeWords(getText('medal')).includes(name)) ?? null;
+  const result = RESULT_PATTERNS.find(([, pattern]) => pattern.test(getText('result')))?.[0];
+  const isResultUsed = roundNumber && result && !getText('result').includes(' ');
+  const hasCategoryDurations = columns.some(({ role }) => role === 'categoryDuration');
+
+  const part: SessionPart = {
+    ...timing,
+    row,
+    category,
+    sessionType: sessionType ?? (eventName || medal ? 'competition' : null),
+    durationHeader: (hasCategoryDurations && findCell(cells, 'duration')?.column.header) || null,
+    roundNumber,
+    partners: filterCells(valueCells, 'partner')
+      .flatMap(({ text }) => (context.isExport ? text : text.split(PARTNER_SEPARATOR_PATTERN)))
+      .map((name) => name.trim())
+      .filter(Boolean),
     techniques,
-  });
-  const writtenStartedAt = utcOffset ? `${day}T${time}:00${utcOffset}` : undefined;
-  return convertFormValuesToEntry(id, values, writtenStartedAt);
+    rounds: rounds ?? [],
+    eventName,
+    medal,
+    noteLines: listNoteLines(cells, [
+      ...labelCells,
+      ...timingCells,
+      ...techniqueCells,
+      findCell(valueCells, 'belt'),
+      findCell(valueCells, 'promotionDate'),
+      rounds ? undefined : findCell(valueCells, 'rounds'),
+      medal ? undefined : findCell(valueCells, 'medal'),
+      isResultUsed ? undefined : findCell(valueCells, 'result'),
+    ]),
+  };
+  return roundNumber ? convertToRound(part, result ?? null) : part;
 }
 
-/** Converts a row under the rules of the entry form, or throws a `CsvRowError`. */
-export function convertRow(row: CsvRow, table: CsvTable, context: RowContext): JournalEntry[] {
-  const writtenCells = convertCheckboxCells(listCells(row, table), table.columns);
-  const cells = fillMissingDate(writtenCells, row, context);
-  return splitIntoSessions(cells).map((sessionCells, index) =>
-    convertSession(`row-${row.rowNumber}-${index}`, sessionCells, table.columns, context),
+/** Reads the sessions that a row describes, or throws a `CsvRowError`. */
+export function convertRow(
+  { row, cells, dateTextAbove }: { row: CsvRow; cells: Cell[]; dateTextAbove: string },
+  columns: Column[],
+  context: RowContext,
+): SessionPart[] {
+  const datedCells = fillMissingDate(convertCheckboxCells(cells, columns), dateTextAbove, context);
+  return splitIntoSessions(datedCells).map((sessionCells) =>
+    readSessionPart(row, sessionCells, columns, context),
   );
 }

@@ -2,17 +2,23 @@ import Papa from 'papaparse';
 
 import { formatNumber } from '../numberFormat';
 import { unescapeFormula } from './cellText';
-import { type Column, findColumnIndex, identifyColumns } from './columns';
+import { type Column, type ColumnRole, findColumnIndex, identifyColumns } from './columns';
 import { CsvFileError } from './csvErrors';
-import { splitDateCell } from './dateCell';
+import { joinDateParts, splitDateCell } from './dateCell';
 import { ENCODING_MESSAGE } from './readCsvText';
 
-const MAX_ROW_COUNT = 50_000;
+const MAX_ROW_COUNT = 250_000;
 // A spreadsheet can write every row of its sheet, used or not.
 const MAX_ROW_NUMBER = 1_048_576;
 const MAX_COLUMN_COUNT = 500;
+const MAX_CELL_COUNT = 5_000_000;
+const MAX_HEADER_LENGTH = 500;
+// The parser reads this many characters at a time, so that one row cannot fill the memory.
+const CHUNK_LENGTH = 250_000;
 const HEADER_SEARCH_ROW_COUNT = 50;
 const DELIMITERS = [',', ';', '\t', '|'];
+// These roles say nothing about a session beyond its date.
+const UNCOUNTED_ROLES: ColumnRole[] = ['unknown', 'ignored', 'month', 'year', 'belt', 'stripes'];
 // Fast mode splits the whole text into lines before a row limit can stop it.
 const PARSER_CONFIG = { fastMode: false };
 
@@ -20,8 +26,6 @@ export interface CsvRow {
   /** As a spreadsheet numbers it: from 1, counting title and empty rows. */
   rowNumber: number;
   cellTexts: string[];
-  /** The nearest filled date cell above. Empty if an empty row lies in between. */
-  dateTextAbove: string;
 }
 
 export interface CsvTable {
@@ -48,12 +52,18 @@ function cleanCell(rawText: string): string {
   return rawText === ' ""' ? '' : unescapeFormula(rawText.trim());
 }
 
+/** Returns the date cell of a row, joined with its month and year cells. */
+export function getDateText(cellTexts: string[], columns: Column[]): string {
+  const getText = (role: ColumnRole): string => cellTexts[findColumnIndex(columns, role)] ?? '';
+  return joinDateParts(getText('date'), getText('month'), getText('year'));
+}
+
 export function hasDate(cellTexts: string[], columns: Column[]): boolean {
-  return splitDateCell(cellTexts[findColumnIndex(columns, 'date')] ?? '') !== null;
+  return splitDateCell(getDateText(cellTexts, columns)) !== null;
 }
 
 export function countKnownColumns(columns: Column[]): number {
-  return columns.filter(({ role }) => role !== 'unknown').length;
+  return columns.filter(({ role }) => !UNCOUNTED_ROLES.includes(role)).length;
 }
 
 /** Returns the columns if `cellTexts` is a header: it names a date column and holds no date. */
@@ -64,7 +74,7 @@ export function readHeaderRow(cellTexts: string[]): Column[] | null {
 }
 
 function listHeaderCandidates(text: string, delimiter: string): Header[] {
-  const { data, meta } = Papa.parse<string[]>(text, {
+  const { data, meta } = Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), {
     ...PARSER_CONFIG,
     delimiter,
     preview: HEADER_SEARCH_ROW_COUNT,
@@ -96,6 +106,16 @@ function findHeader(text: string): Header {
   return header;
 }
 
+export function createSizeError(limit: number, noun: string): CsvFileError {
+  return new CsvFileError(
+    `This file has more than ${formatNumber(limit)} ${noun}. Split it and import each part.`,
+  );
+}
+
+function createRowError(rowNumber: number, problem: string): CsvFileError {
+  return new CsvFileError(`Row ${rowNumber} ${problem}. Correct it and choose the file again.`);
+}
+
 /** Splits `text` into its columns and rows, or throws a `CsvFileError`. */
 export function readCsvTable(text: string): CsvTable {
   if (text.trim() === '') throw new CsvFileError('This file is empty.');
@@ -104,34 +124,51 @@ export function readCsvTable(text: string): CsvTable {
 
   const { delimiter, newline, columns, rowNumber: headerRowNumber } = findHeader(text);
   const rows: CsvRow[] = [];
-  const dateIndex = findColumnIndex(columns, 'date');
   let rowNumber = 0;
-  let dateTextAbove = '';
+  let cellCount = 0;
 
-  Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
+  function addRow(rawTexts: string[]): void {
+    rowNumber += 1;
+    if (rawTexts.slice(MAX_COLUMN_COUNT).some(cleanCell)) {
+      throw createRowError(rowNumber, `has more than ${MAX_COLUMN_COUNT} columns`);
+    }
+    if (
+      rowNumber === headerRowNumber &&
+      rawTexts.some(({ length }) => length > MAX_HEADER_LENGTH)
+    ) {
+      throw createRowError(rowNumber, `has a column name of over ${MAX_HEADER_LENGTH} characters`);
+    }
+    const cellTexts = rawTexts.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
+    const isTitleOrHeader = rowNumber <= headerRowNumber && !hasDate(cellTexts, columns);
+    if (cellTexts.some(Boolean) && !isTitleOrHeader) {
+      rows.push({ rowNumber, cellTexts });
+      cellCount += cellTexts.length;
+    }
+    if (cellCount > MAX_CELL_COUNT) throw createSizeError(MAX_CELL_COUNT, 'cells');
+    if (rows.length > MAX_ROW_COUNT || rowNumber > MAX_ROW_NUMBER) {
+      throw createSizeError(MAX_ROW_COUNT, 'rows');
+    }
+  }
+
+  const config = {
     ...PARSER_CONFIG,
     delimiter,
     newline,
-    step({ data, errors }) {
-      rowNumber += 1;
-      // An unmatched quotation mark joins the following rows into one cell.
-      if (errors.length > 0) {
-        throw new CsvFileError(
-          `Row ${rowNumber} has a stray quotation mark ("). Remove it and choose the file again.`,
-        );
+    chunkSize: CHUNK_LENGTH,
+    chunk({ data, errors }: Papa.ParseResult<string[]>): void {
+      if (data.length === 0) {
+        throw createRowError(rowNumber + 1, 'is too long, or has a stray quotation mark (")');
       }
-      const cellTexts = data.map(cleanCell);
-      const isTitleOrHeader = rowNumber <= headerRowNumber && !hasDate(cellTexts, columns);
-      const isEmpty = !cellTexts.some(Boolean);
-      if (!isEmpty && !isTitleOrHeader) rows.push({ rowNumber, cellTexts, dateTextAbove });
-      dateTextAbove = isEmpty ? '' : cellTexts[dateIndex] || dateTextAbove;
-      if (rows.length > MAX_ROW_COUNT || rowNumber > MAX_ROW_NUMBER) {
-        throw new CsvFileError(
-          `This file has more than ${formatNumber(MAX_ROW_COUNT)} rows. Split it and import each part.`,
-        );
+      for (const [index, rawTexts] of data.entries()) {
+        // An unmatched quotation mark joins the following rows into one cell.
+        if (errors[0]?.row === index) {
+          throw createRowError(rowNumber + 1, 'has a stray quotation mark (")');
+        }
+        addRow(rawTexts);
       }
     },
-  });
+  };
+  Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), config);
 
   if (rows.length === 0) throw new CsvFileError('This file has column names but no sessions.');
   return { columns, delimiter, headerRowNumber, rows };

@@ -117,3 +117,15 @@ it.each([
 ])('skips the date "%s" with a reason', (date, expectedReason) => {
   expect(parseDates([date]).skippedRows[0].reason).toContain(expectedReason);
 });
+
+it.each([
+  { Day: 4, Month: 3, Year: 2025 },
+  { Year: 25, Month: 3, Day: '04' },
+  { Day: 'Tue', Date: '4th', Month: 'March', Year: 2025 },
+  { Date: '4 Mar', Year: 2025 },
+  { Date: '2025-03-04', Month: 'March', Year: 2025 },
+])('reads a date that is split into %j', (record) => {
+  const { entries } = parseJournalCsv(buildCsv({ ...record, Minutes: 60 }));
+
+  expect(entries[0].startedAt).toMatch(/^2025-03-04T12:00/);
+});

@@ -70,6 +70,14 @@ function parseYear(text: string): number {
   return Number(`19${digits}` >= EARLIEST_DAY.slice(0, 4) ? `19${digits}` : `20${digits}`);
 }
 
+/** Joins a date that is split over columns. `dayText` may include the month, as "3 Feb" does. */
+export function joinDateParts(dayText: string, monthText: string, yearText: string): string {
+  if (dayText === '' || !/^(\d\d){1,2}$/.test(yearText) || splitDateCell(dayText)) return dayText;
+  const year = parseYear(yearText);
+  const isDayOfMonth = /^\d\d?(?:st|nd|rd|th|\.)?$/.test(dayText);
+  return isDayOfMonth ? `${year}-${monthText}-${dayText}` : `${dayText} ${year}`;
+}
+
 function parseMonthIndex(text: string): number {
   return MONTH_INDEX_BY_NAME.get(text) ?? Number(text) - 1;
 }

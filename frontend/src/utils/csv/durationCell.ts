@@ -60,6 +60,10 @@ export function isLikelyDuration(cellText: string): boolean {
   return [NUMBER_PATTERN, COLON_PATTERN, WITH_UNITS_PATTERN].some((pattern) => pattern.test(text));
 }
 
+export function hasDurationUnit(cellText: string): boolean {
+  return WITH_UNITS_PATTERN.test(normalizeCell(cellText));
+}
+
 /** Numbers such as 3600 are seconds, and 1 or 2 beside 1.5 are hours. */
 export function inferDurationUnit(columnTexts: string[]): DurationUnit | null {
   const numberTexts = columnTexts.filter((text) => NUMBER_PATTERN.test(text));
@@ -69,7 +73,7 @@ export function inferDurationUnit(columnTexts: string[]): DurationUnit | null {
   return !areMostAbove(MAX_DURATION_HOURS) && numberTexts.some(isDecimalHours) ? 'hours' : null;
 }
 
-function askForUnit(cellText: string, context: RowContext): DurationUnit {
+function resolveUnit(cellText: string, context: RowContext): DurationUnit {
   context.onQuestion({ option: 'durationUnit', cellText });
   const { durationUnit } = context.options;
   if (!durationUnit) throw new CsvRowError(`${quoteCell(cellText)} could be hours or minutes`);
@@ -84,7 +88,7 @@ function inferNumberUnit(text: string, context: RowContext): DurationUnit {
     throw new CsvRowError(`${quoteCell(text)} could be hours or days. Write it in minutes`);
   }
   if (isDecimalHours(text) && value < LONG_SESSION_HOURS) return 'hours';
-  return context.inferredUnit ?? askForUnit(text, context);
+  return context.inferredUnit ?? resolveUnit(text, context);
 }
 
 function convertNumber(text: string, unit: DurationUnit): number {
@@ -112,7 +116,7 @@ function parseDuration({ column, text: cellText }: Cell, context: RowContext): n
       Boolean(third ?? hourSuffix) ||
       column.unit === 'hours' ||
       Number(first) < LONG_SESSION_HOURS ||
-      (Number(first) <= MAX_DURATION_HOURS && askForUnit(cellText, context) === 'hours');
+      (Number(first) <= MAX_DURATION_HOURS && resolveUnit(cellText, context) === 'hours');
     return startsWithHours ? sumMinutes(first, second, third) : sumMinutes('0', first, second);
   }
 
@@ -136,10 +140,10 @@ export function readDurationMin(cells: Cell[], context: RowContext): number | nu
     return firstMin;
   }
   // Hours 1 and Minutes 30 are two parts of one duration.
-  const [hoursMin] = hourValuesMin;
+  const [hourPartMin] = hourValuesMin;
   const isSplit = cells.length === 2 && exactValuesMin.length === 1 && firstMin < minutesInHour;
-  if (isSplit && hoursMin !== undefined && hoursMin % minutesInHour === 0) {
-    return hoursMin + firstMin;
+  if (isSplit && hourPartMin !== undefined && hourPartMin % minutesInHour === 0) {
+    return hourPartMin + firstMin;
   }
   const quotedCells = cells.map(({ text }) => quoteCell(text));
   throw new CsvRowError(`The durations ${quotedCells.join(' and ')} disagree`);

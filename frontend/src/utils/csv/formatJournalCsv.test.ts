@@ -1,8 +1,11 @@
 import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import Papa from 'papaparse';
 
-import { CATEGORIES, SESSION_TYPES } from '@/constants/journal';
+import { CATEGORIES, MATCH_RESULTS, MEDALS, SESSION_TYPES } from '@/constants/journal';
 import { buildEntry, buildTechnique } from '@test/builders/journal';
+import expectedImport from '@test/dumps/1.0.0/expectedImport.json';
 
 import { formatJournalCsv } from './formatJournalCsv';
 import { parseJournalCsv } from './parseJournalCsv';
@@ -15,6 +18,12 @@ const SPECIAL_TEXTS = [
   '\r\n',
   'Date',
   'n/a',
+  ' & ',
+  ' x2',
+  ' (win)',
+  ': ',
+  '\n#2',
+  'RNC',
   ' (landed 1, caught 2)',
 ];
 
@@ -27,6 +36,15 @@ const techniqueArbitrary = fc.record({
   name: textArbitrary.filter((name) => name.trim() !== ''),
   landedCount: countArbitrary,
   concededCount: countArbitrary,
+});
+const techniquesArbitrary = fc.uniqueArray(techniqueArbitrary, {
+  selector: ({ name }) => getTechniqueKey(name),
+  maxLength: 4,
+});
+const roundArbitrary = fc.record({
+  partner: fc.option(textArbitrary),
+  techniques: techniquesArbitrary,
+  result: fc.constantFrom(null, ...MATCH_RESULTS),
 });
 
 /** Any entry that the form can save. */
@@ -44,21 +62,14 @@ const entryArbitrary = fc
     partner: textArbitrary,
     notes: textArbitrary,
     imageKey: fc.option(fc.uuid()),
-    techniques: fc.uniqueArray(techniqueArbitrary, {
-      selector: ({ name }) => getTechniqueKey(name),
-      maxLength: 4,
-    }),
+    techniques: techniquesArbitrary,
+    rounds: fc.array(roundArbitrary, { maxLength: 3 }),
+    eventName: textArbitrary,
+    medal: fc.constantFrom(null, ...MEDALS),
   })
   .map(({ start, utcOffset, ...fields }) => {
     const [day, time] = start.toISOString().slice(0, 16).split('T');
-    const values = entryFormSchema.parse({
-      ...fields,
-      day,
-      time,
-      rounds: [],
-      eventName: '',
-      medal: null,
-    });
+    const values = entryFormSchema.parse({ ...fields, day, time });
     return convertFormValuesToEntry('id', values, `${day}T${time}:00${utcOffset}`);
   });
 const journalArbitrary = fc.array(entryArbitrary, { minLength: 1, maxLength: 5 });
@@ -74,10 +85,31 @@ it('writes a file that a spreadsheet opens: byte order mark, labels and CRLF', (
   });
 
   expect(formatJournalCsv([entry]).split('\r\n')).toEqual([
-    '\ufeffDate,Time,Type,Category,Duration (min),Partner,Techniques,Notes,UTC offset',
-    '2025-09-23,07:00,Open mat,No-Gi,60,"Inês, Bo","Armbar (landed 2, caught 0); Knee cut",Frames,UTC+09:00',
+    '\ufeffDate,Time,Type,Category,Duration (min),Partner,Techniques,Notes,UTC offset,Round details,Competition name,Medal',
+    '2025-09-23,07:00,Open mat,No-Gi,60,"Inês, Bo","Armbar (landed 2, caught 0); Knee cut",Frames,UTC+09:00,,,',
     '',
   ]);
+});
+
+it('writes one readable line for each match of a competition', () => {
+  const rounds = [
+    { partner: 'Kim', techniques: [buildTechnique('Armbar', { landedCount: 1 })], result: 'win' },
+    { partner: null, techniques: [], result: 'loss' },
+  ];
+
+  const text = formatJournalCsv([buildEntry({ rounds, eventName: 'City Open', medal: 'silver' })]);
+
+  expect(text).toContain('"#1 Kim (win): Armbar (landed 1, caught 0)\n#2 (loss)",City Open,Silver');
+});
+
+it('imports an export of release 1.0.0 as that release did', () => {
+  const text = readFileSync(path.join(__dirname, '../../../test/dumps/1.0.0/export.csv'), 'utf8');
+
+  expect(parseJournalCsv(text)).toMatchObject({
+    entries: expectedImport,
+    promotions: [],
+    questions: [],
+  });
 });
 
 it('restores every field except the photo on import, in another time zone', () => {

@@ -4,11 +4,17 @@ import { CATEGORIES } from '@/constants/journal';
 
 import { type DayRange, getTimestampDay } from '../dates';
 import type { JournalEntry } from '../journal/journalEntry';
+import { formatCount } from '../numberFormat';
 import type { CategoryTotal, SessionTotal } from '../stats/totals';
 
 export interface ImportSummary extends SessionTotal {
   dayRange: DayRange | null;
   categoryTotals: CategoryTotal[];
+}
+
+export interface RecordCounts {
+  entryCount: number;
+  promotionCount: number;
 }
 
 /** Returns the first and last day of `entries`, which may be in any order. */
@@ -31,4 +37,19 @@ export function summarizeEntries(entries: JournalEntry[]): ImportSummary {
       sessionCount: entries.filter((entry) => entry.category === category).length,
     })).filter(({ sessionCount }) => sessionCount > 0),
   };
+}
+
+/** "2 sessions", "1 promotion" or "2 sessions and 1 promotion". */
+export function formatRecordCounts({ entryCount, promotionCount }: RecordCounts): string {
+  return [
+    entryCount > 0 && formatCount(entryCount, 'session'),
+    promotionCount > 0 && formatCount(promotionCount, 'promotion'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+/** A short `formatRecordCounts` for a button: it names promotions only if there is no session. */
+export function formatMainCount(counts: RecordCounts): string {
+  return formatRecordCounts(counts.entryCount > 0 ? { ...counts, promotionCount: 0 } : counts);
 }

@@ -76,7 +76,7 @@ it('reads a gym’s attendance export, without a question about its promotion ro
     ['2025-10-07T06:05', 'class', 'nogi', 50],
     ['2025-10-11T13:30', 'open_mat', 'gi', 105],
   ]);
-  expect(result.skippedRows).toMatchObject([{ reason: expect.stringContaining('“promotion”') }]);
+  expect(result.skippedRows).toMatchObject([{ reason: expect.stringContaining('Promoted”') }]);
   expect(result.questions).toEqual([]);
 });
 
@@ -132,4 +132,23 @@ it('reports rising progress between the steps of a long file', () => {
   const text = buildCsv(...Array(400).fill({ Date: '2025-10-01', Minutes: 60 }));
 
   expect([...parseJournalCsvInSteps(text, {})].filter(Boolean)).toEqual([0.25, 0.5, 0.75, 1]);
+});
+
+it('refuses more than 50,000 sessions', () => {
+  const text = `Date,Gi hours,Judo hours\n${'2025-10-01,1,1\n'.repeat(25_001)}`;
+
+  expect(parseJournalCsv(text).fileError).toContain('more than 50,000 sessions');
+});
+
+it('accepts more than 50,000 rows that make fewer sessions', () => {
+  const text = `Date,Minutes\n${'2025-10-01 18:00,60\n'.repeat(50_001)}`;
+
+  expect(parseJournalCsv(text).entries).toHaveLength(1);
+});
+
+it('refuses a file whose headers would multiply in the notes', () => {
+  const header = `Date${`,${'h'.repeat(500)}`.repeat(100)}`;
+  const text = header + `\n2025-10-01${',a'.repeat(100)}`.repeat(1000);
+
+  expect(parseJournalCsv(text).fileError).toContain('characters of notes');
 });

@@ -20,6 +20,12 @@ it.each([
   ['Gi 1-2-1', 'gi', 'private'],
   ['Sin gi', 'nogi', 'class'],
   ['Gi seminar', 'gi', 'other'],
+  ['Competition', 'other', 'competition'],
+  ['No-Gi tournament', 'nogi', 'competition'],
+  ['Gi comp training', 'gi', 'class'],
+  ['Competition team', 'other', 'class'],
+  ['Competition sparring', 'other', 'roll'],
+  ['Competition camp', 'other', 'other'],
 ])('reads the title %s as %s, %s', (title, category, sessionType) => {
   expect(parseEntry({ Class: title })).toMatchObject({ category, sessionType });
 });

@@ -5,14 +5,16 @@ import {
   type SessionType,
 } from '@/constants/journal';
 
-import { normalizeCell } from './cellText';
+import { normalizeWords } from './cellText';
 import { buildTitleCell, type Cell, filterCells } from './columns';
 import { CsvRowError, quoteCell } from './csvErrors';
+import { DEFAULT_SESSION_TYPE } from './csvOptions';
 
 export interface SessionLabels {
   /** Null if the row names no category, or several in one cell. */
   category: Category | null;
-  sessionType: SessionType;
+  /** Null if the row names no type. */
+  sessionType: SessionType | null;
   /** The cells that say more than the category and type, such as "Beginners No-Gi". */
   unusedCells: Cell[];
 }
@@ -35,10 +37,11 @@ const CATEGORY_PATTERNS: [Category, RegExp][] = [
 const SESSION_TYPE_PATTERNS: [SessionType, RegExp][] = [
   ['open_mat', /\bopen ?mats?\b/],
   ['private', /\b(privates?|(1|one) (on|to|2) (1|one))\b/],
-  ['competition', /^competition$/],
   ['class', /\b(class|lesson)\b/],
   ['roll', /\b(rolls?|rolling|spar|sparring|randori)\b/],
-  ['other', /\b(seminar|competition|tournament|camp)\b/],
+  ['other', /\b(seminar|camp)\b/],
+  ['class', /\b(comp|competition|tournament) (training|team|squad|prep|practice|drill|session)/],
+  ['competition', /\b(comp|competitions?|tournaments?|championships?)\b/],
 ];
 
 const NO_GI_PATTERN =
@@ -48,11 +51,10 @@ const ATTENDED_PATTERN =
 const NOT_ATTENDED_PATTERN =
   /^(n|0|false)$|\b(no(?! injur| issue| pain)|not|didn t|noshow|absent|missed|skipped|cancel(l?ed)?|wait ?list(ed)?|booked|reserved|registered|planned|promot(ed|ion)|payment)\b/;
 const NOT_A_SESSION_PATTERN =
-  /^(rest( day)?|(day )?off|sick|injured|missed|skipped|no (class|training)|promotion)$|\bcancell?ed\b/;
+  /^(rest( day)?|(day )?off|sick|injured|missed|skipped|no (class|training)|promotion|rank)$|\bcancell?ed\b/;
 
 function readLabel(cell: Cell): Label {
-  const words = normalizeCell(cell.text).replace(/[ !-/:-@[-`{-~]+/g, ' ');
-  return { cell, words: words.replace(NO_GI_PATTERN, 'nogi').trim() };
+  return { cell, words: normalizeWords(cell.text).replace(NO_GI_PATTERN, 'nogi') };
 }
 
 function findCategory(labels: Label[]): Category | null {
@@ -69,13 +71,13 @@ export function findTitleCategory(title: string): Category | null {
   return findCategory([readLabel(buildTitleCell(title))]);
 }
 
-function findSessionType(labels: Label[]): SessionType {
+function findSessionType(labels: Label[]): SessionType | null {
   for (const { cell, words } of labels) {
     if (words === 'other' && cell.column.role === 'sessionType') return 'other';
     const match = SESSION_TYPE_PATTERNS.find(([, pattern]) => pattern.test(words));
     if (match) return match[0];
   }
-  return 'class';
+  return null;
 }
 
 function removeSeparators(text: string): string {
@@ -103,7 +105,8 @@ export function readSessionLabels(cells: Cell[]): SessionLabels {
   const hasOtherWords = ({ words }: Label): boolean =>
     removeSeparators(words)
       .replace(category ? removeSeparators(CATEGORY_LABELS[category]) : '', '')
-      .replace(removeSeparators(SESSION_TYPE_LABELS[sessionType]), '') !== '';
+      .replace(removeSeparators(SESSION_TYPE_LABELS[sessionType ?? DEFAULT_SESSION_TYPE]), '') !==
+    '';
   const unusedLabels = [
     ...labels.filter(hasOtherWords),
     ...statusLabels.filter(({ words }) => !ATTENDED_PATTERN.test(words)),

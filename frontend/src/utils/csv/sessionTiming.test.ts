@@ -2,9 +2,10 @@ import { buildCsv } from '@test/builders/csv';
 
 import { parseJournalCsv } from './parseJournalCsv';
 
-const parseRecord = (record) =>
+const parseRecord = (record, options?) =>
   parseJournalCsv(buildCsv({ Date: '2025-09-23', Category: 'Gi', ...record }), {
     defaultDurationMin: 60,
+    ...options,
   });
 const parseEntry = (record) => parseRecord(record).entries[0];
 
@@ -13,7 +14,8 @@ beforeEach(() => setTimeZone('America/Los_Angeles'));
 it.each([
   ['18:30', '18:30'],
   ['18:30:59', '18:30'],
-  ['7:05', '07:05'],
+  ['07:05', '07:05'],
+  ['6pm class', '18:00'],
   ['18.30', '18:30'],
   ['1830', '18:30'],
   ['18h30', '18:30'],
@@ -65,6 +67,7 @@ it.each(['9/23/2025 0:00', '2025-09-23T00:00:00Z'])(
 
 it.each([
   [{ Start: '18:30', End: '20:00' }, '18:30', 90],
+  [{ Start: '18', End: '20' }, '18:00', 120],
   [{ Start: '11:40 PM', End: '12:25 AM' }, '23:40', 45],
   [{ Start: '23:00', End: '24:00' }, '23:00', 60],
   [{ Start: '11:30', End: '1:00' }, '11:30', 90],
@@ -108,18 +111,55 @@ it('notes AM or PM without a time', () => {
   expect(parseEntry({ 'AM/PM': 'PM' }).notes).toBe('AM/PM: PM');
 });
 
-it('notes a time in words', () => {
-  expect(parseEntry({ Time: 'Evening' })).toMatchObject({
+it.each(['Evening', '25:00', 'after 2nd class'])('notes the unreadable time %s', (time) => {
+  expect(parseEntry({ Time: time })).toMatchObject({
     startedAt: '2025-09-23T12:00:00-07:00',
-    notes: 'Time: Evening',
+    notes: `Time: ${time}`,
   });
 });
 
 it.each([
-  [{ Time: '25:00' }, '“25:00” has no time like'],
-  [{ Start: '7' }, '“7” has no time like'],
+  [{ Date: '2025-09-23 Total' }, 'isn’t the date of one session'],
+  [{ Date: '2025-09-22 to 2025-09-28' }, 'isn’t the date of one session'],
   [{ Date: '2025-09-23 18:00', End: '2025-09-24 19:00' }, 'Duration must be 1–600 minutes'],
   [{ 'UTC offset': 'Lisbon' }, '“Lisbon” isn’t an offset'],
 ])('skips %j with a reason', (record, expectedReason) => {
   expect(parseRecord(record).skippedRows[0].reason).toContain(expectedReason);
+});
+
+describe('a time without AM or PM', () => {
+  const parseTimes = (times, options?) =>
+    parseJournalCsv(
+      buildCsv(
+        ...times.map((time) => ({ Date: '2025-09-23', Time: time, Style: 'Gi', Minutes: 30 })),
+      ),
+      options,
+    );
+  const listTimes = ({ entries }) => entries.map(({ startedAt }) => startedAt.slice(11, 16));
+
+  it('raises a question with one time for each hour', () => {
+    expect(parseTimes(['6:30', '1:00', '6:00', '8pm']).questions).toEqual([
+      { option: 'meridiems', writtenMins: [60, 390], rowCount: 3 },
+    ]);
+  });
+
+  it('is between 9 AM and 9 PM without an answer', () => {
+    expect(listTimes(parseTimes(['1:00', '8', '9:00']))).toEqual(['13:00', '20:00', '09:00']);
+  });
+
+  it('follows the answer for its hour', () => {
+    const result = parseTimes(['6:30', '7:00'], { meridiems: { 6: 'am' } });
+
+    expect(listTimes(result)).toEqual(['06:30', '19:00']);
+  });
+
+  it.each(['18:30', '07:00'])('is as written in a column with %s', (otherTime) => {
+    expect(listTimes(parseTimes(['6:30', otherTime]))).toEqual(['06:30', otherTime]);
+  });
+
+  it.each(['am', 'pm'])('keeps the length of a range with the answer %s', (meridiem) => {
+    const { entries } = parseRecord({ Time: '6:30-8:00' }, { meridiems: { 6: meridiem } });
+
+    expect(entries).toMatchObject([{ durationMin: 90 }]);
+  });
 });

@@ -16,8 +16,14 @@ import { type Cell, filterCells, findCell } from './columns';
 import { CsvRowError, quoteCell } from './csvErrors';
 import type { RowContext } from './csvOptions';
 import { createDateError, resolveDay, splitDateCell } from './dateCell';
-import { readDurationMin } from './durationCell';
-import { NOON_MINUTES, parseUtcOffset, splitTimeCell, type TimeCell } from './timeCell';
+import { hasDurationUnit, readDurationMin } from './durationCell';
+import {
+  getMeridiem,
+  NOON_MINUTES,
+  parseUtcOffset,
+  splitTimeCell,
+  type TimeCell,
+} from './timeCell';
 
 interface SessionStart {
   day: Day;
@@ -27,10 +33,16 @@ interface SessionStart {
 }
 
 export interface SessionTiming extends SessionStart {
-  hasTime: boolean;
+  /** Every start that the row can mean: none without a time, and two without AM or PM. */
+  statedTimes: ClockTime[];
   durationMin: number | null;
   /** The cells whose content the other fields do not hold, such as the time "Evening". */
   unusedCells: Cell[];
+}
+
+interface SessionEnd {
+  minuteOfDay: number;
+  isAmbiguous: boolean;
 }
 
 interface DateTimeCell extends TimeCell {
@@ -45,9 +57,8 @@ function readDateTimeCell(cell: Cell, context: RowContext): DateTimeCell {
   if (isDateColumn && !dateCell) throw createDateError(cell.text);
   const timeText = dateCell?.remainder ?? normalizeCell(cell.text);
   const timeCell = splitTimeCell(isDateColumn && context.hasOnlyMidnightTimes ? '' : timeText);
-  // A duration needs its unit here, because a bare number could be an hour of the day.
-  if (timeCell.remainder !== '' && !/^[\d.,]+ ?[hm]/.test(timeCell.remainder)) {
-    throw new CsvRowError(`${quoteCell(cell.text)} has no time like 18:30 or 6:30 PM`);
+  if (isDateColumn && (timeText.includes('total') || splitDateCell(timeText.replace(/^to /, '')))) {
+    throw new CsvRowError(`${quoteCell(cell.text)} isn’t the date of one session`);
   }
   return { ...timeCell, cell, day: dateCell && resolveDay(dateCell, cell.text, context) };
 }
@@ -62,33 +73,39 @@ function readUtcOffset(start: DateTimeCell, cell: Cell | undefined): string | nu
   return utcOffset;
 }
 
+/** Returns the possible starts, the chosen one first. An AM/PM cell or the end can leave one. */
+function listStartMins(
+  start: TimeCell,
+  end: SessionEnd | null,
+  meridiemText: string,
+  context: RowContext,
+): number[] {
+  const { startMin, isStartAmbiguous } = start;
+  if (startMin === null) return [];
+  const afternoonMin = (startMin % NOON_MINUTES) + NOON_MINUTES;
+  if (/^p/i.test(meridiemText)) return [afternoonMin];
+  if (!isStartAmbiguous || /^a/i.test(meridiemText)) return [startMin];
+  if (end && !end.isAmbiguous) return [afternoonMin < end.minuteOfDay ? afternoonMin : startMin];
+  if (context.uses24HourClock || context.isExport) return [startMin];
+
+  context.onQuestion({ option: 'meridiems', writtenMins: [startMin] });
+  const isAfternoon = getMeridiem(startMin, context.options) === 'pm';
+  return isAfternoon ? [afternoonMin, startMin] : [startMin, afternoonMin];
+}
+
+/** Reads the end from its own cell, or from a range in the start's. */
+function readEnd(start: TimeCell, endCell: TimeCell | null): SessionEnd | null {
+  const minuteOfDay = endCell?.startMin ?? start.endMin;
+  const isAmbiguous = endCell?.isStartAmbiguous ?? start.isEndAmbiguous;
+  return minuteOfDay === null ? null : { minuteOfDay, isAmbiguous };
+}
+
 /** An end of "1:00" is in the afternoon if only that follows the start, as in "11:30-1:00". */
-function getEndMin(start: TimeCell, end: TimeCell | null): number | null {
-  const endMin = end?.startMin ?? start.endMin;
-  const isAmbiguous = end?.isStartAmbiguous ?? start.isEndAmbiguous;
-  if (start.startMin === null || endMin === null || !isAmbiguous) return endMin;
-  return endMin < start.startMin && start.startMin < endMin + NOON_MINUTES
-    ? endMin + NOON_MINUTES
-    : endMin;
-}
-
-/** Moves the start to the afternoon if a separate AM/PM column says "PM". */
-function applyMeridiem(start: DateTimeCell, meridiemCell: Cell | undefined): DateTimeCell {
-  if (start.startMin === null || !/^p/i.test(meridiemCell?.text ?? '')) return start;
-  return {
-    ...start,
-    startMin: (start.startMin % NOON_MINUTES) + NOON_MINUTES,
-    isStartAmbiguous: false,
-  };
-}
-
-/** A start of "6:30" is in the evening if the end is, as in "6:30-8:00 PM". */
-function getStartMin(
-  { startMin, isStartAmbiguous }: TimeCell,
-  endMin: number | null,
-): number | null {
-  if (startMin === null || endMin === null) return startMin;
-  return isStartAmbiguous && startMin + NOON_MINUTES < endMin ? startMin + NOON_MINUTES : startMin;
+function getEndMin(startMin: number, { minuteOfDay, isAmbiguous }: SessionEnd): number {
+  const afternoonMin = minuteOfDay + NOON_MINUTES;
+  return isAmbiguous && minuteOfDay < startMin && startMin < afternoonMin
+    ? afternoonMin
+    : minuteOfDay;
 }
 
 /** Without both days, an end before the start is on the next day. */
@@ -111,45 +128,49 @@ export function readSessionTiming(rowCells: Cell[], context: RowContext): Sessio
   const date = dateCell && readDateTimeCell(dateCell, context);
   if (!date?.day) throw new CsvRowError('The date is missing');
 
-  const unusedCells: Cell[] = [];
-  function readTimeColumn(role: 'startTime' | 'endTime'): DateTimeCell | null {
+  const readTimeColumn = (role: 'startTime' | 'endTime'): DateTimeCell | null => {
     const cell = findCell(cells, role);
-    if (cell && /\d/.test(cell.text)) return readDateTimeCell(cell, context);
-    if (cell) unusedCells.push(cell);
-    return null;
-  }
-
+    return cell ? readDateTimeCell(cell, context) : null;
+  };
+  const startCell = readTimeColumn('startTime');
+  const endCell = readTimeColumn('endTime');
+  const start = startCell && startCell.startMin !== null ? startCell : date;
+  const end = readEnd(start, endCell);
   const meridiemCell = findCell(cells, 'meridiem');
-  const writtenStart = readTimeColumn('startTime') ?? date;
-  const start = applyMeridiem(writtenStart, meridiemCell);
-  const end = readTimeColumn('endTime');
-  const endMin = getEndMin(start, end);
-  const startMin = getStartMin(start, endMin);
+  const startMins = listStartMins(start, end, meridiemCell?.text ?? '', context);
+  const [startMin] = startMins;
   const elapsedMin =
-    startMin === null || endMin === null
+    startMin === undefined || !end
       ? null
-      : calculateElapsedMin(endMin - startMin, start.day, end?.day);
+      : calculateElapsedMin(getEndMin(startMin, end) - startMin, start.day, endCell?.day);
 
-  const inlineDuration = start.remainder || date.remainder;
-  const durationCells = filterCells(cells, 'duration');
-  if (inlineDuration) durationCells.push({ ...start.cell, text: inlineDuration });
+  const timeCells = [date, startCell, endCell].filter((timeCell) => timeCell !== null);
+  // A duration needs its unit here, because a bare number could be an hour of the day.
+  const inlineDurationCells = timeCells
+    .filter(({ remainder }) => hasDurationUnit(remainder))
+    .map(({ cell, remainder }) => ({ ...cell, text: remainder }));
+  const durationCells = [...filterCells(cells, 'duration'), ...inlineDurationCells];
   const durationMin = readDurationMin(durationCells, context) ?? elapsedMin;
 
-  const hasEnd = endMin !== null || (end !== null && end.day !== date.day);
-  const isEndUsed = elapsedMin !== null && elapsedMin === durationMin;
-  if (hasEnd && !isEndUsed) unusedCells.push((end ?? start).cell);
-  if (date.startMin !== null && date.startMin !== writtenStart.startMin)
-    unusedCells.push(date.cell);
+  const unusedCells = timeCells
+    .filter(({ remainder }) => remainder !== '' && !hasDurationUnit(remainder))
+    .map(({ cell }) => cell);
+  if (end && (elapsedMin === null || elapsedMin !== durationMin)) {
+    unusedCells.push((endCell ?? start).cell);
+  }
+  if (date.startMin !== null && date.startMin !== start.startMin) unusedCells.push(date.cell);
   // A spreadsheet writes a time without a day as a time in 1899.
   if (start.day && start.day >= EARLIEST_DAY && start.day !== date.day)
     unusedCells.push(start.cell);
-  const isMeridiemUsed = startMin !== null && /^[ap][.m]*$/i.test(meridiemCell?.text ?? '');
-  if (meridiemCell && !isMeridiemUsed) unusedCells.push(meridiemCell);
+  if (meridiemCell && startMin === undefined) unusedCells.push(meridiemCell);
 
+  const { day } = date;
   const utcOffset = readUtcOffset(start, findCell(cells, 'utcOffset'));
+  const buildStart = (minuteOfDay: number): SessionStart =>
+    buildSessionStart(day, formatMinuteOfDay(minuteOfDay), utcOffset);
   return {
-    ...buildSessionStart(date.day, formatMinuteOfDay(startMin ?? NOON_MINUTES), utcOffset),
-    hasTime: startMin !== null,
+    ...buildStart(startMin ?? NOON_MINUTES),
+    statedTimes: startMins.map((minuteOfDay) => buildStart(minuteOfDay).time),
     durationMin,
     unusedCells,
   };

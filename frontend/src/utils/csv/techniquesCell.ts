@@ -5,17 +5,41 @@ import { MAX_SINGLE_LINE_LENGTH } from '@/constants/limits';
 
 import { isPlaceholder } from './cellText';
 import type { Cell } from './columns';
+import type { RowContext } from './csvOptions';
 import type { EntryTechnique } from '../journal/journalEntry';
-import { findCatalogueTechnique, getTechniqueKey } from '../techniques/names';
+import {
+  findCatalogueTechnique,
+  getCanonicalTechniqueName,
+  getTechniqueKey,
+} from '../techniques/names';
 
 const TECHNIQUE_PATTERN =
   / ?(?:"((?:[^"]|"")+)"|([^,;\n]+?))(?: \(landed (\d+), caught (\d+)\))?(?:[,;\n]|$)/g;
 
-const COUNT_PATTERN = /^(\d\d?) ?[x×]? | \(?[x×]? ?(\d\d?)[x×]?\)?$/i;
+// "2x kimura", "Armbar x2", "Armbar 2x" and "Triangle (3)".
+const MARKED_COUNT_PATTERN =
+  /^\d{1,3} ?[x×] |(?: x| ?×) ?\d{1,3}$| \d{1,3} ?[x×]$| ?\([x×]?\d{1,3}[x×]?\)$/i;
+// "3 RNC" has a count and "2 on 1" has none, so this counts only beside a catalogue name.
+const BARE_COUNT_PATTERN = /^\d\d? | \d\d?$/;
+
+interface CountedTechnique extends EntryTechnique {
+  /** The count written beside the name. */
+  writtenCount: number | null;
+}
+
+interface RowTechniques {
+  techniques: EntryTechnique[];
+  /** The cells that say more than `techniques` holds, such as a description or repetitions. */
+  unusedCells: Cell[];
+}
+
+export function quoteName(name: string): string {
+  return `"${name.replaceAll('"', '""')}"`;
+}
 
 function formatTechnique({ name, landedCount, concededCount }: EntryTechnique): string {
   const needsQuotes = /[,;\n"]|\(landed/.test(name) || isPlaceholder(name);
-  const quotedName = needsQuotes ? `"${name.replaceAll('"', '""')}"` : name;
+  const quotedName = needsQuotes ? quoteName(name) : name;
   return landedCount + concededCount === 0
     ? quotedName
     : `${quotedName} (landed ${landedCount}, caught ${concededCount})`;
@@ -27,7 +51,7 @@ export function formatTechniquesCell(techniques: EntryTechnique[]): string {
 }
 
 /** An entry lists each technique once, under whichever spelling or alias came first. */
-function mergeRepeatedTechniques(techniques: EntryTechnique[]): EntryTechnique[] {
+export function mergeRepeatedTechniques(techniques: EntryTechnique[]): EntryTechnique[] {
   return Object.values(groupBy(techniques, ({ name }) => getTechniqueKey(name))).flatMap((group) =>
     group.slice(0, 1).map(({ name }) => ({
       name,
@@ -38,7 +62,7 @@ function mergeRepeatedTechniques(techniques: EntryTechnique[]): EntryTechnique[]
 }
 
 /** Reverses `formatTechniquesCell`, and also reads names separated by commas or line breaks. */
-function parseTechniquesCell(text: string): EntryTechnique[] {
+export function parseTechniquesCell(text: string): EntryTechnique[] {
   if (isPlaceholder(text)) return [];
   const techniques = Array.from(
     text.matchAll(TECHNIQUE_PATTERN),
@@ -51,39 +75,66 @@ function parseTechniquesCell(text: string): EntryTechnique[] {
   return techniques.filter(({ name }) => name !== '');
 }
 
-/** Reads "Armbar x2, 3 RNC, kimura". Null if an item is no known technique, such as a person. */
-function parseSubmissionsCell({ column, text }: Cell): EntryTechnique[] | null {
-  const techniques = parseTechniquesCell(text).map(({ name }) => {
-    const [, leadingCount, trailingCount] = COUNT_PATTERN.exec(name) ?? [];
-    const count = Number(leadingCount ?? trailingCount ?? 1);
-    return {
-      name: name.replace(COUNT_PATTERN, ''),
-      landedCount: column.role === 'landed' ? count : 0,
-      concededCount: column.role === 'conceded' ? count : 0,
-    };
-  });
-  return techniques.every(({ name }) => findCatalogueTechnique(name)) ? techniques : null;
+function splitCount(technique: EntryTechnique): CountedTechnique {
+  const { name } = technique;
+  const hasBareCount =
+    BARE_COUNT_PATTERN.test(name) && findCatalogueTechnique(name.replace(BARE_COUNT_PATTERN, ''));
+  const pattern = hasBareCount ? BARE_COUNT_PATTERN : MARKED_COUNT_PATTERN;
+  const countText = pattern.exec(name)?.[0];
+  return {
+    ...technique,
+    name: getCanonicalTechniqueName(name.replace(pattern, '').trim() || name),
+    writtenCount: countText ? Number(countText.replace(/\D/g, '')) : null,
+  };
 }
 
-/** Null if `cell` belongs to a technique column but holds something else, such as a description. */
-function parseCell(cell: Cell): EntryTechnique[] | null {
-  const { role } = cell.column;
-  if (role === 'landed' || role === 'conceded') return parseSubmissionsCell(cell);
-  if (role !== 'techniques') return [];
-  const techniques = parseTechniquesCell(cell.text);
-  return techniques.every(({ name }) => name.length <= MAX_SINGLE_LINE_LENGTH) ? techniques : null;
+function addCount(
+  { name, landedCount, concededCount }: EntryTechnique,
+  outcome: string,
+  count: number,
+): EntryTechnique {
+  return {
+    name,
+    landedCount: landedCount + (outcome === 'landed' ? count : 0),
+    concededCount: concededCount + (outcome === 'conceded' ? count : 0),
+  };
 }
 
-export function readTechniques(cells: Cell[]): {
-  techniques: EntryTechnique[];
-  unusedCells: Cell[];
-} {
-  const techniques: EntryTechnique[] = [];
-  const unusedCells: Cell[] = [];
-  for (const cell of cells) {
-    const cellTechniques = parseCell(cell);
-    if (cellTechniques) techniques.push(...cellTechniques);
-    else unusedCells.push(cell);
+/** Reads "Armbar x2, 3 RNC, kimura", unless an item is no known technique, such as a person. */
+function readSubmissionsCell(cell: Cell): RowTechniques {
+  const items = parseTechniquesCell(cell.text).map(splitCount);
+  if (!items.every(({ name }) => findCatalogueTechnique(name))) {
+    return { techniques: [], unusedCells: [cell] };
   }
-  return { techniques: mergeRepeatedTechniques(techniques), unusedCells };
+  const techniques = items.map((item) => addCount(item, cell.column.role, item.writtenCount ?? 1));
+  return { techniques, unusedCells: [] };
+}
+
+function readTechniquesCell(cell: Cell, context: RowContext): RowTechniques {
+  const writtenTechniques = parseTechniquesCell(cell.text);
+  if (writtenTechniques.some(({ name }) => name.length > MAX_SINGLE_LINE_LENGTH)) {
+    return { techniques: [], unusedCells: [cell] };
+  }
+  if (context.isExport) return { techniques: writtenTechniques, unusedCells: [] };
+
+  const items = writtenTechniques.map(splitCount);
+  const hasCount = items.some(({ writtenCount }) => writtenCount !== null);
+  if (hasCount) context.onQuestion({ option: 'techniqueCounts', cellText: cell.text });
+  const { techniqueCounts = 'drilled' } = context.options;
+  return {
+    techniques: items.map((item) => addCount(item, techniqueCounts, item.writtenCount ?? 0)),
+    unusedCells: hasCount && techniqueCounts === 'drilled' ? [cell] : [],
+  };
+}
+
+export function readTechniques(cells: Cell[], context: RowContext): RowTechniques {
+  const results = cells.flatMap((cell) => {
+    const { role } = cell.column;
+    if (role === 'techniques') return readTechniquesCell(cell, context);
+    return role === 'landed' || role === 'conceded' ? readSubmissionsCell(cell) : [];
+  });
+  return {
+    techniques: results.flatMap(({ techniques }) => techniques),
+    unusedCells: results.flatMap(({ unusedCells }) => unusedCells),
+  };
 }

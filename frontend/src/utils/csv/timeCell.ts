@@ -1,10 +1,14 @@
 import { minutesInHour } from 'date-fns/constants';
 
+import type { CsvOptions, Meridiem } from './csvOptions';
+
 /** Times count minutes from midnight. */
 export interface TimeCell {
   startMin: number | null;
   /** The start has no AM, PM or leading zero, so "6:30" may mean the evening. */
   isStartAmbiguous: boolean;
+  /** The start can only be on the 24-hour clock, as 18:30 and 07:00 are. */
+  isStart24Hour: boolean;
   /** The end of a range such as "6:30-8pm". */
   endMin: number | null;
   isEndAmbiguous: boolean;
@@ -17,10 +21,12 @@ export interface TimeCell {
 interface ClockTimeMatch {
   minuteOfDay: number;
   isAmbiguous: boolean;
+  is24Hour: boolean;
   remainder: string;
 }
 
 export const NOON_MINUTES = 12 * minutesInHour;
+const FIRST_MORNING_HOUR = 9;
 
 const TWELVE_HOUR_PATTERN =
   /^(1[0-2]|0?[1-9])(?:[:.]?([0-5]\d)(?::\d\d)?)? ?([ap])(?:\.? ?m)?\b\.?/;
@@ -30,8 +36,8 @@ const TWENTY_FOUR_HOUR_PATTERNS = [
   /^(2[0-3]|[01]\d)([0-5]\d)(?!\d)/,
   // "18h30" is a time of day, but "1h30" is a duration.
   /^(2[0-3]|1\d|0?[5-9])h([0-5]\d)?\b/,
-  // A bare hour counts only at the start of a range such as "6-7:30pm".
-  /^(1[0-2]|[1-9])(?= ?(?:-|to) ?[\d:.]+ ?[ap])/,
+  // A bare hour counts only alone, or at the start of a range such as "6-7:30pm".
+  /^(2[0-3]|1\d|0?[1-9])(?=$| ?(?:-|to) ?[\d:.]+(?:$| ?[ap]))/,
 ];
 const RANGE_SEPARATOR_PATTERN = /^(?:-|to|until|→) ?/;
 
@@ -45,10 +51,17 @@ function splitClockTime(text: string): ClockTimeMatch | null {
         ? (writtenMin % NOON_MINUTES) + (meridiem === 'p' ? NOON_MINUTES : 0)
         : writtenMin,
       isAmbiguous: !meridiem && /^(?:[1-9]|1[01])\b/.test(timeText),
+      is24Hour: !meridiem && (timeText.startsWith('0') || Number(hourText) > 12),
       remainder: text.slice(timeText.length).trim(),
     };
   }
   return null;
+}
+
+/** Returns the answer for the hour of `writtenMin`. Without one, 9–11 are AM and 1–8 are PM. */
+export function getMeridiem(writtenMin: number, { meridiems }: CsvOptions): Meridiem {
+  const hour = Math.floor(writtenMin / minutesInHour);
+  return meridiems?.[hour] ?? (hour >= FIRST_MORNING_HOUR ? 'am' : 'pm');
 }
 
 /** Parses normalised text such as "utc+9" or "-0330" into `±HH:mm`. */
@@ -84,6 +97,7 @@ export function splitTimeCell(text: string): TimeCell {
     return {
       startMin: null,
       isStartAmbiguous: false,
+      isStart24Hour: false,
       endMin: null,
       isEndAmbiguous: false,
       utcOffset: null,
@@ -94,9 +108,11 @@ export function splitTimeCell(text: string): TimeCell {
   const end = RANGE_SEPARATOR_PATTERN.test(start.remainder)
     ? splitClockTime(start.remainder.replace(RANGE_SEPARATOR_PATTERN, ''))
     : null;
+  const isTimestamp = utcOffset !== null || /^t|^\d\d:\d\d:/.test(text);
   return {
     startMin: start.minuteOfDay,
-    isStartAmbiguous: start.isAmbiguous,
+    isStartAmbiguous: start.isAmbiguous && !isTimestamp,
+    isStart24Hour: start.is24Hour,
     endMin: end?.minuteOfDay ?? null,
     isEndAmbiguous: end?.isAmbiguous ?? false,
     utcOffset,

@@ -1,0 +1,116 @@
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+import { groupBy } from 'es-toolkit/array/groupBy';
+
+import { getTimestampTime } from '../dates';
+import type { CsvSession } from './mergeSessions';
+import type { JournalEntry } from '../journal/journalEntry';
+
+export type SavedEntry = Pick<
+  JournalEntry,
+  'startedAt' | 'sessionType' | 'category' | 'durationMin' | 'partner' | 'notes'
+>;
+
+export interface PossibleDuplicate {
+  entry: JournalEntry;
+  /** The saved entry that `entry` may describe. */
+  savedEntry: SavedEntry;
+}
+
+/** The sessions that are in neither list are already in the journal. */
+export interface SessionMatches {
+  newEntries: JournalEntry[];
+  possibleDuplicates: PossibleDuplicate[];
+}
+
+/** Counts wall-clock minutes from 1970, because most files state no time zone. */
+function getStartMin({ startedAt }: SavedEntry): number {
+  return Date.parse(`${startedAt.slice(0, 16)}:00Z`) / millisecondsInMinute;
+}
+
+function getDayIndex(entry: SavedEntry): number {
+  return Math.floor(getStartMin(entry) / minutesInDay);
+}
+
+function calculateOverlapMin(first: SavedEntry, second: SavedEntry): number {
+  const offsetMin = getStartMin(second) - getStartMin(first);
+  return Math.min(first.durationMin, offsetMin + second.durationMin) - Math.max(0, offsetMin);
+}
+
+function hasStatedValues(session: CsvSession, saved: SavedEntry): boolean {
+  const { statedTimes } = session;
+  return (
+    (statedTimes.length === 0 || statedTimes.includes(getTimestampTime(saved.startedAt))) &&
+    (['durationMin', 'category', 'sessionType'] as const).every(
+      (field) => session[field] === null || session[field] === saved[field],
+    )
+  );
+}
+
+function hasStatedValuesAndText(session: CsvSession, saved: SavedEntry): boolean {
+  const { partner, notes } = session.entry;
+  return partner === saved.partner && notes === saved.notes && hasStatedValues(session, saved);
+}
+
+function countStatedValues({
+  statedTimes,
+  durationMin,
+  category,
+  sessionType,
+}: CsvSession): number {
+  return [statedTimes[0], durationMin, category, sessionType].filter(Boolean).length;
+}
+
+/** Pairs `sessions` with `savedEntries` one to one: on equal stated values, then on overlap. */
+export function matchSessions(sessions: CsvSession[], savedEntries: SavedEntry[]): SessionMatches {
+  const savedByDayIndex = groupBy(savedEntries, getDayIndex);
+  const listSaved = ({ entry }: CsvSession, dayOffset = 0): SavedEntry[] =>
+    savedByDayIndex[getDayIndex(entry) + dayOffset] ?? [];
+  const paired = new Set<CsvSession | SavedEntry>();
+  const isUnpaired = (item: CsvSession | SavedEntry): boolean => !paired.has(item);
+
+  // A session that states less fits more saved entries, so it chooses last.
+  const sortedSessions = sessions
+    .filter((session) => listSaved(session).length > 0)
+    .sort((first, second) => countStatedValues(second) - countStatedValues(first));
+  for (const isMatch of [hasStatedValuesAndText, hasStatedValues]) {
+    for (const session of sortedSessions.filter(isUnpaired)) {
+      const match = listSaved(session).find(
+        (saved) => isUnpaired(saved) && isMatch(session, saved),
+      );
+      if (match) paired.add(session).add(match);
+    }
+  }
+
+  const overlaps = sessions
+    .filter((session) => isUnpaired(session) && session.statedTimes.length > 0)
+    .flatMap((session) =>
+      [-1, 0, 1]
+        .flatMap((dayOffset) => listSaved(session, dayOffset).filter(isUnpaired))
+        .map((saved) => ({ session, saved, overlapMin: calculateOverlapMin(session.entry, saved) }))
+        .filter(({ overlapMin }) => overlapMin > 0),
+    )
+    .sort((first, second) => second.overlapMin - first.overlapMin);
+  // One long saved entry can cover two classes of the file.
+  const coveringEntries = new Map<CsvSession, SavedEntry>();
+  for (const { session, saved, overlapMin } of overlaps) {
+    if (isUnpaired(session) && isUnpaired(saved)) paired.add(session).add(saved);
+    else if (overlapMin > session.entry.durationMin / 2) coveringEntries.set(session, saved);
+  }
+
+  const matches: SessionMatches = { newEntries: [], possibleDuplicates: [] };
+  for (const session of sessions.filter(isUnpaired)) {
+    const savedEntry = coveringEntries.get(session) ?? listSaved(session).find(isUnpaired);
+    if (savedEntry) matches.possibleDuplicates.push({ entry: session.entry, savedEntry });
+    else matches.newEntries.push(session.entry);
+  }
+  return matches;
+}
+
+/** Returns the entries to save: the new ones, and the possible duplicates in `includedIds`. */
+export function selectEntries(
+  { newEntries, possibleDuplicates }: SessionMatches,
+  includedIds: ReadonlySet<string>,
+): JournalEntry[] {
+  const entries = possibleDuplicates.map(({ entry }) => entry);
+  return [...newEntries, ...entries.filter(({ id }) => includedIds.has(id))];
+}
