@@ -1,7 +1,7 @@
 import { ApiError } from '@/services/api/apiError';
 import type { FeedApi } from '@/services/api/feedApi';
 import type { Channel, Video } from '@/types/api';
-import { matchesSearch } from '@/utils/text';
+import { createVideoMatcher } from '@/utils/feed/searchMatcher';
 
 export interface FakeFeedApi extends FeedApi {
   channels: Channel[];
@@ -23,11 +23,12 @@ export function createFakeFeedApi(): FakeFeedApi {
 
     async getFeedPage({ section, cursor, limit = 20, q, channelId }) {
       assertReachable(this);
+      const matchesVideo = createVideoMatcher(q ?? []);
       const matches = this.videos.filter(
         (video) =>
           video.section === section &&
           (!channelId?.length || channelId.includes(video.channelId)) &&
-          matchesSearch(`${video.title} ${video.channelName}`, q ?? ''),
+          matchesVideo(video),
       );
       const startIndex = Number(cursor ?? 0);
       const endIndex = startIndex + limit;

@@ -77,7 +77,7 @@ it('opens the feed searched for the technique', async () => {
 
   await pressButton('Find Armbar videos');
 
-  expect(routerScreen).toHavePathnameWithParams('/?q=Armbar');
+  expect(routerScreen).toHavePathnameWithParams('/videos?technique=Armbar');
 });
 
 it('shares the progress as text', async () => {

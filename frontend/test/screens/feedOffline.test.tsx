@@ -18,7 +18,7 @@ import {
   SEARCH_LABEL,
   toggleFollow,
 } from '@test/feedDevice';
-import { advanceTimers, enterText, pressButton, pressTab, selectOption } from '@test/interactions';
+import { advanceTimers, enterText, pressTab, selectOption } from '@test/interactions';
 
 const ALL_TITLES = ['Knee cut basics', 'Armbar defence'];
 
@@ -74,13 +74,19 @@ it('hides the cached videos of a channel that has become inactive', async () => 
   expect(listVideoTitles()).toEqual(['Knee cut basics']);
 });
 
-it('searches the newest 200 videos, whether or not they were scrolled to', async () => {
-  await restartOffline(await renderFeedApp('/', { videos: buildVideos(205) }));
+it.each([
+  ['200', ['Video 200']],
+  ['201', []],
+])(
+  'searches only the newest 200 videos for %j, without a scroll to them',
+  async (text, expectedTitles) => {
+    await restartOffline(await renderFeedApp('/', { videos: buildVideos(205) }));
 
-  await enterText(SEARCH_LABEL, '20');
+    await enterText(SEARCH_LABEL, text);
 
-  expect(listVideoTitles().sort()).toEqual(['Video 120', 'Video 20', 'Video 200']);
-});
+    expect(listVideoTitles()).toEqual(expectedTitles);
+  },
+);
 
 it('does not download the cache again while the feed is unchanged', async () => {
   const { feedApi, launchApp } = await renderFeedApp();
@@ -138,9 +144,15 @@ it.each([
 
 it('opens the journal while the cache is still being read', async () => {
   const { launchApp } = await createFeedDevice();
-  AsyncStorage.getItem.mockClear().mockReturnValueOnce(new Promise(() => undefined));
+  const getItem = AsyncStorage.getItem.getMockImplementation();
+  AsyncStorage.getItem
+    .mockClear()
+    .mockImplementation((key) =>
+      key === FEED_CACHE_STORAGE_KEY ? new Promise(() => undefined) : getItem(key),
+    );
   await launchApp('/');
-  expect(AsyncStorage.getItem).toHaveBeenNthCalledWith(1, FEED_CACHE_STORAGE_KEY);
+  AsyncStorage.getItem.mockImplementation(getItem);
+  expect(AsyncStorage.getItem).toHaveBeenCalledWith(FEED_CACHE_STORAGE_KEY);
 
   await pressTab('Journal');
 

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { isChallengeOpen } from '@/utils/challenges/challenge';
 import { getChallengeStatus } from '@/utils/challenges/progress';
-import { getVideoSearchText } from '@/utils/techniques/names';
 
 import { CountButtons } from './CountButtons';
 import { LogRow } from './LogRow';
@@ -23,9 +22,7 @@ function FindVideosCard({ technique }: { technique: string }): ReactElement {
   return (
     <PressableCard
       aria-label={label}
-      onPress={() =>
-        router.dismissTo({ pathname: '/', params: { q: getVideoSearchText(technique) } })
-      }
+      onPress={() => router.navigate({ pathname: '/videos', params: { technique } })}
       contentClassName="flex-row items-center gap-3 p-4"
     >
       <Icon name="play-circle" size={22} color="brand" />

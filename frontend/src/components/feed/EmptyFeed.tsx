@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import type { Feed } from '@/hooks/feed/useFeed';
 import type { FeedSelection } from '@/hooks/feed/useFeedSelection';
-import { isUnfiltered, selectsNoChannel } from '@/utils/feed/feedFilter';
+import { selectsNoChannel } from '@/utils/feed/feedFilter';
 
-import { Button } from '../ui/Button';
+import { EmptySearch } from './EmptySearch';
 import { EmptyState } from '../ui/EmptyState';
-import { ErrorState } from '../ui/ErrorState';
-import { Skeleton } from '../ui/Skeleton';
+
+const WEB_LINK = /https?:\/\//i;
 
 interface EmptyFeedProps {
   feed: Feed;
@@ -15,70 +15,71 @@ interface EmptyFeedProps {
   onOpenChannels(): void;
 }
 
-function getFollowingDescription({ feed, selection: { filter } }: EmptyFeedProps): string {
+function getFollowingDescription({ filter, status }: Feed): string {
   if (selectsNoChannel(filter)) return 'Their newest videos will show up here.';
-  if (filter.searchQuery) return 'Nothing from your channels matches this search.';
-  if (feed.status === 'offline') return 'No videos from your channels are saved on this phone.';
+  if (status === 'offline') return 'No videos from your channels are saved on this phone.';
   return 'There are no videos from your channels yet.';
 }
 
-function EmptyFollowing(props: EmptyFeedProps): ReactElement {
-  const { filter, updateSelection } = props.selection;
-  return (
-    <EmptyState
-      icon="people"
-      title="Follow channels to fill this feed"
-      description={getFollowingDescription(props)}
-      action={{ label: 'Browse channels', onPress: props.onOpenChannels }}
-    >
-      {filter.searchQuery !== '' && (
-        <Button
-          isCompact
-          variant="secondary"
-          label="Search all channels"
-          onPress={() => updateSelection({ view: 'discover', channelId: null })}
-        />
-      )}
-    </EmptyState>
-  );
-}
+/** Explains why `selection` has no videos, and offers the next action. */
+export function EmptyFeed({ feed, selection, onOpenChannels }: EmptyFeedProps): ReactElement {
+  const { view, filter, updateSelection } = selection;
+  const showAllAction = {
+    label: 'Show all videos',
+    onPress: () => updateSelection({ searchText: '', channelId: null }),
+  };
 
-/** Takes the place of the cards while there are none to show. */
-export function EmptyFeed(props: EmptyFeedProps): ReactElement {
-  const { status, refreshFeed } = props.feed;
-  const { view, filter, updateSelection } = props.selection;
-
-  if (selectsNoChannel(filter)) return <EmptyFollowing {...props} />;
-  if (status === 'loading') return <Skeleton rowCount={2} rowHeight={280} />;
-  if (status === 'failed') {
-    return (
-      <ErrorState
-        title="Couldn’t load videos"
-        description="Check your connection. Your journal and timer work without one."
-        onRetry={refreshFeed}
-      />
-    );
-  }
-  if (view === 'following') return <EmptyFollowing {...props} />;
-  if (isUnfiltered(filter)) {
+  if (WEB_LINK.test(filter.searchQuery)) {
     return (
       <EmptyState
-        icon="film"
-        title="No videos yet"
-        description="New videos arrive every day."
-        action={{ label: 'Refresh', onPress: refreshFeed }}
+        icon="link"
+        title="That link isn’t a YouTube video"
+        description="Use Share on the video in YouTube, and paste that link."
+        action={showAllAction}
+      />
+    );
+  }
+  if (filter.searchQuery && view === 'following') {
+    return (
+      <EmptySearch
+        feed={feed}
+        description="Nothing from your channels matches this search."
+        action={{
+          label: 'Search all channels',
+          onPress: () => updateSelection({ view: 'discover', channelId: null }),
+        }}
+      />
+    );
+  }
+  if (filter.searchQuery) return <EmptySearch feed={feed} action={showAllAction} />;
+  if (view === 'following') {
+    return (
+      <EmptyState
+        icon="people"
+        title="Follow channels to fill this feed"
+        description={getFollowingDescription(feed)}
+        action={{ label: 'Browse channels', onPress: onOpenChannels }}
+      />
+    );
+  }
+  if (filter.channelIds) {
+    return (
+      <EmptyState
+        icon="search"
+        title="No videos from this channel"
+        description={
+          feed.status === 'offline' ? 'Only saved videos show while offline.' : undefined
+        }
+        action={showAllAction}
       />
     );
   }
   return (
     <EmptyState
-      icon="search"
-      title={filter.searchQuery ? 'No videos match' : 'No videos from this channel'}
-      description={status === 'offline' ? 'Only saved videos show while offline.' : undefined}
-      action={{
-        label: 'Show all videos',
-        onPress: () => updateSelection({ searchText: '', channelId: null }),
-      }}
+      icon="film"
+      title="No videos yet"
+      description="New videos arrive every day."
+      action={{ label: 'Refresh', onPress: feed.refreshFeed }}
     />
   );
 }

@@ -6,12 +6,15 @@ import type { FeedSelection } from '@/hooks/feed/useFeedSelection';
 import type { Section } from '@/types/api';
 import { buildOptions, prependAllOption } from '@/utils/options';
 
+import { PastedLinkCard } from './PastedLinkCard';
 import { SearchSuggestions } from './SearchSuggestions';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
 const VIEW_OPTIONS = buildOptions(FEED_VIEWS, FEED_VIEW_LABELS);
+// A pasted message can have its link at the end.
+const MAX_SEARCH_TEXT_LENGTH = 5000;
 
 interface FeedControlsProps {
   section: Section;
@@ -36,7 +39,7 @@ const ChannelChips = memo(function ChannelChips({
 });
 
 export function FeedControls({ section, selection }: FeedControlsProps): ReactElement {
-  const { view, searchText, channels, channelId, updateSelection } = selection;
+  const { view, searchText, videoLink, channels, channelId, updateSelection } = selection;
   const [isEditingSearch, setIsEditingSearch] = useState(false);
 
   function selectSuggestion(text: string): void {
@@ -46,7 +49,7 @@ export function FeedControls({ section, selection }: FeedControlsProps): ReactEl
   }
 
   return (
-    <View className="gap-2.5 pb-2.5">
+    <View className="gap-2.5">
       <SegmentedControl
         label="Feed"
         options={VIEW_OPTIONS}
@@ -56,10 +59,12 @@ export function FeedControls({ section, selection }: FeedControlsProps): ReactEl
       <SearchField
         label="Search videos or channels"
         value={searchText}
+        maxLength={MAX_SEARCH_TEXT_LENGTH}
         onChangeText={(text) => updateSelection({ searchText: text })}
         onFocus={() => setIsEditingSearch(true)}
         onEndEditing={() => setIsEditingSearch(false)}
       />
+      {videoLink && <PastedLinkCard {...videoLink} />}
       {isEditingSearch && searchText === '' && (
         <SearchSuggestions section={section} onSelect={selectSuggestion} />
       )}

@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { COLORS } from '@/constants/theme';
 import type { Feed } from '@/hooks/feed/useFeed';
 
+import { SearchYouTubeButton } from './SearchYouTubeButton';
 import { YouTubeAttribution } from './YouTubeAttribution';
 import { Text } from '../ui/Text';
 
@@ -13,9 +14,12 @@ export function FeedFooter({ feed }: { feed: Feed }): ReactElement {
       {feed.hasNextPage || feed.status === 'loading' ? (
         <ActivityIndicator aria-label="Loading more videos" color={COLORS.brand} />
       ) : (
-        <Text variant="captionBold">
-          {feed.status === 'offline' ? 'That’s every saved video' : 'That’s every video'}
-        </Text>
+        <View className="w-full max-w-64 gap-2.5">
+          <Text variant="captionBold" className="text-center">
+            {feed.status === 'offline' ? 'That’s every saved video' : 'That’s every video'}
+          </Text>
+          {feed.filter.searchQuery !== '' && <SearchYouTubeButton feed={feed} />}
+        </View>
       )}
       <YouTubeAttribution />
     </View>

@@ -25,7 +25,7 @@ export function SearchSuggestions({ section, onSelect }: SearchSuggestionsProps)
           <Chip
             key={text}
             label={text}
-            accessibleLabel={`Search for ${text}${isConceded ? ', which caught you recently' : ''}`}
+            accessibleLabel={`Search for ${text}`}
             icon={isConceded ? 'shield-half' : 'search'}
             onPress={() => onSelect(text)}
           />

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
+
+import { YOUTUBE_TERMS_URL } from '@/constants/about';
+import { openLink } from '@/services/openLink';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -36,5 +39,23 @@ export function YouTubeAttribution(): ReactElement {
         Videos from YouTube
       </Text>
     </View>
+  );
+}
+
+/** Belongs above the videos, because a user rarely reaches the end of a feed. */
+export function YouTubeTermsNotice(): ReactElement {
+  return (
+    <Pressable
+      role="link"
+      onPress={() => openLink(YOUTUBE_TERMS_URL)}
+      className="min-h-11 justify-center active:opacity-50"
+    >
+      <Text variant="caption" color="secondary" className="text-center">
+        By using this feed you accept{' '}
+        <Text variant="caption" color="secondary" className="underline">
+          YouTube’s terms
+        </Text>
+      </Text>
+    </Pressable>
   );
 }

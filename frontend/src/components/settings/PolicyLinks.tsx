@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { GOOGLE_PRIVACY_URL, YOUTUBE_TERMS_URL } from '@/constants/about';
-import { showErrorToast } from '@/store/toastStore';
-import { logError } from '@/utils/errorLog';
+import { openLink } from '@/services/openLink';
 
 import { Icon, type IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
@@ -13,13 +11,6 @@ const LINKS: { title: string; icon: IconName; url: string }[] = [
   { title: 'YouTube’s terms', icon: 'logo-youtube', url: YOUTUBE_TERMS_URL },
   { title: 'Google’s privacy policy', icon: 'logo-google', url: GOOGLE_PRIVACY_URL },
 ];
-
-function openLink(url: string): void {
-  Linking.openURL(url).catch((error: unknown) => {
-    logError('Linking.openURL', error);
-    showErrorToast('Couldn’t open a browser on this phone.');
-  });
-}
 
 /** The links that YouTube's developer policies require, as rows of a card. */
 export function PolicyLinks(): ReactElement[] {

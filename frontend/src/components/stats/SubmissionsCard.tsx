@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { formatCount } from '@/utils/numberFormat';
 import type { SubmissionTotal } from '@/utils/stats/rankings';
-import { getVideoSearchText } from '@/utils/techniques/names';
 
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -97,9 +96,9 @@ export const SubmissionsCard = memo(function SubmissionsCard({
           <TextButton
             label="Find videos"
             onPress={() =>
-              router.dismissTo({
-                pathname: '/',
-                params: { q: getVideoSearchText(mostConceded.name) },
+              router.navigate({
+                pathname: '/videos',
+                params: { technique: mostConceded.name, intent: 'defences' },
               })
             }
           />

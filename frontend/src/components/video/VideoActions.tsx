@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useShareText } from '@/hooks/useShareText';
-import { showErrorToast } from '@/store/toastStore';
+import { openLink } from '@/services/openLink';
 
 import { Chip } from '../ui/Chip';
 
@@ -14,10 +14,6 @@ interface VideoActionsProps {
 export function VideoActions({ url, title }: VideoActionsProps): ReactElement {
   const shareText = useShareText();
 
-  function openInYouTube(): void {
-    Linking.openURL(url).catch(() => showErrorToast('Couldn’t open YouTube on this phone.'));
-  }
-
   return (
     <View className="flex-row flex-wrap gap-2">
       <Chip
@@ -26,7 +22,12 @@ export function VideoActions({ url, title }: VideoActionsProps): ReactElement {
         className="grow"
         onPress={() => shareText(title ? `${title}\n${url}` : url)}
       />
-      <Chip icon="logo-youtube" label="Open in YouTube" className="grow" onPress={openInYouTube} />
+      <Chip
+        icon="logo-youtube"
+        label="Open in YouTube"
+        className="grow"
+        onPress={() => openLink(url)}
+      />
     </View>
   );
 }

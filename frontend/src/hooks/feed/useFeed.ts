@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
-import type { Section, Video } from '@/types/api';
+import type { Channel, Section, Video } from '@/types/api';
 import { type FeedFilter, filterVideos, isUnfiltered } from '@/utils/feed/feedFilter';
 import { mergeFeedVideos } from '@/utils/feed/feedVideos';
 
@@ -13,7 +13,10 @@ import { useFeedPages } from './useFeedPages';
 type FeedStatus = 'loading' | 'online' | 'offline' | 'failed';
 
 export interface Feed {
+  section: Section;
+  filter: FeedFilter;
   status: FeedStatus;
+  channels: Channel[] | undefined;
   videos: Video[];
   hasNextPage: boolean;
   isRefreshing: boolean;
@@ -61,7 +64,10 @@ export function useFeed(section: Section, filter: FeedFilter): Feed {
   }
 
   return {
+    section,
+    filter,
     status: getStatus(),
+    channels,
     videos,
     hasNextPage,
     isRefreshing,

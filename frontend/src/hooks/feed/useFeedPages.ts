@@ -13,6 +13,7 @@ import { cacheFeedPage } from '@/services/feedCache';
 import { useServices } from '@/services/servicesContext';
 import type { FeedPage, Section, Video } from '@/types/api';
 import { type FeedFilter, selectsNoChannel } from '@/utils/feed/feedFilter';
+import { buildSearchQueries } from '@/utils/feed/searchQueries';
 
 import { FEED_QUERY_DEFAULTS } from './feedQueryDefaults';
 import { useAutomaticRetry } from './useAutomaticRetry';
@@ -56,7 +57,7 @@ export function useFeedPages(section: Section, filter: FeedFilter): FeedPages {
     { cursor, previousVideo }: PagePosition,
     options: FeedRequestOptions,
   ): Promise<FeedPage> {
-    const q = searchQuery || undefined;
+    const q = buildSearchQueries(searchQuery);
     const channelId = channelIds ?? undefined;
     const feedQuery = { section, cursor, limit: FEED_PAGE_SIZE, q, channelId };
     const page = await api.feed.getFeedPage(feedQuery, options);

@@ -1,11 +1,11 @@
-import { useRoute } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 
 import type { FeedView } from '@/constants/feed';
 import { useFollows } from '@/store/followStore';
 import type { Channel, Section } from '@/types/api';
 import { resolveChannelSelection } from '@/utils/feed/channelSelection';
-import { buildSearchQuery, type FeedFilter } from '@/utils/feed/feedFilter';
+import { sanitizeSearchText, type FeedFilter } from '@/utils/feed/feedFilter';
+import { parseYouTubeUrl, type VideoLink } from '@/utils/feed/videoUrl';
 
 import { useChannels } from './useFeedCache';
 
@@ -19,26 +19,18 @@ export interface FeedSelection extends ControlValues {
   /** The channels that the current view offers. */
   channels: Channel[];
   filter: FeedFilter;
+  /** The YouTube link in `searchText`. Text with a link is not searched. */
+  videoLink: VideoLink | null;
   updateSelection(changes: Partial<ControlValues>): void;
 }
 
 const INITIAL_VALUES: ControlValues = { view: 'discover', searchText: '', channelId: null };
 
-/** Holds the feed's controls and derives the filter. The route parameter `q` starts a new search. */
+/** Holds the feed's controls and derives the filter. */
 export function useFeedSelection(section: Section): FeedSelection {
   const [values, setValues] = useState(INITIAL_VALUES);
   const sectionChannels = useChannels(section).data;
   const follows = useFollows();
-
-  // Each navigation creates a new `params` object, so a repeated search is noticed too.
-  const { params } = useRoute();
-  const [appliedParams, setAppliedParams] = useState<object>();
-  if (params !== appliedParams) {
-    setAppliedParams(params);
-    if (params && 'q' in params && typeof params.q === 'string') {
-      setValues({ ...INITIAL_VALUES, searchText: params.q });
-    }
-  }
 
   const { channels, channelId, channelIds } = useMemo(() => {
     const followedIds =
@@ -46,7 +38,8 @@ export function useFeedSelection(section: Section): FeedSelection {
     return resolveChannelSelection(sectionChannels, followedIds, values.channelId);
   }, [sectionChannels, follows, values.view, values.channelId]);
 
-  const searchQuery = buildSearchQuery(values.searchText);
+  const videoLink = parseYouTubeUrl(values.searchText);
+  const searchQuery = videoLink ? '' : sanitizeSearchText(values.searchText);
   const filter = useMemo(() => ({ searchQuery, channelIds }), [searchQuery, channelIds]);
 
   const updateSelection = useCallback(
@@ -54,5 +47,5 @@ export function useFeedSelection(section: Section): FeedSelection {
     [],
   );
 
-  return { ...values, channelId, channels, filter, updateSelection };
+  return { ...values, channelId, channels, filter, videoLink, updateSelection };
 }

@@ -1,13 +1,13 @@
 import { buildVideo } from '@test/builders/feed';
 
-import { buildSearchQuery, filterVideos } from './feedFilter';
+import { sanitizeSearchText, filterVideos } from './feedFilter';
 
 it.each([
   ['surrounding spaces', ' knee cut ', 'knee cut'],
   ['NUL', 'arm\u0000bar', 'armbar'],
   ['text beyond 200 characters', 'a'.repeat(201), 'a'.repeat(200)],
 ])('removes %s from the search query', (_name, text, expectedQuery) => {
-  expect(buildSearchQuery(text)).toBe(expectedQuery);
+  expect(sanitizeSearchText(text)).toBe(expectedQuery);
 });
 
 it('matches words across the title and the channel name, ignoring accents', () => {

@@ -1,8 +1,9 @@
 import type { Video } from '@/types/api';
 
-import { matchesSearch, sanitizeText } from '../text';
+import { createVideoMatcher } from './searchMatcher';
+import { buildSearchQueries } from './searchQueries';
+import { sanitizeText } from '../text';
 
-// The server's limit for `q`.
 const MAX_QUERY_LENGTH = 200;
 
 export interface FeedFilter {
@@ -13,8 +14,8 @@ export interface FeedFilter {
 
 export const EMPTY_FILTER: FeedFilter = { searchQuery: '', channelIds: null };
 
-/** Returns `searchText` in a form that the server accepts. */
-export function buildSearchQuery(searchText: string): string {
+/** Returns the part of `searchText` that is searched. */
+export function sanitizeSearchText(searchText: string): string {
   return sanitizeText(searchText.slice(0, MAX_QUERY_LENGTH)).trim();
 }
 
@@ -32,9 +33,8 @@ export function selectsNoChannel({ channelIds }: FeedFilter): boolean {
 
 /** Applies `filter` on the device, with the same rules as the server. */
 export function filterVideos(videos: Video[], { searchQuery, channelIds }: FeedFilter): Video[] {
+  const matchesVideo = createVideoMatcher(buildSearchQueries(searchQuery));
   return videos.filter(
-    ({ channelId, title, channelName }) =>
-      (channelIds === null || channelIds.includes(channelId)) &&
-      (searchQuery === '' || matchesSearch(`${title} ${channelName}`, searchQuery)),
+    (video) => (channelIds === null || channelIds.includes(video.channelId)) && matchesVideo(video),
   );
 }

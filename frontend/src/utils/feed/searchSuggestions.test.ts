@@ -10,8 +10,12 @@ const TOTALS = [
 
 const listTexts = (section) => listSearchSuggestions(section, TOTALS).map(({ text }) => text);
 
-it('starts with the conceded submissions, the most frequent first', () => {
-  expect(listTexts('bjj').slice(0, 3)).toEqual(['Toe hold', 'Armbar', 'Half guard']);
+it('starts with defences of the conceded submissions, the most frequent first', () => {
+  expect(listTexts('bjj').slice(0, 3)).toEqual([
+    'Toe hold defence',
+    'Armbar defence',
+    'Half guard',
+  ]);
 });
 
 it('suggests a technique once', () => {
@@ -19,5 +23,5 @@ it('suggests a technique once', () => {
 });
 
 it('suggests no submissions for mobility', () => {
-  expect(listTexts('mobility')).not.toContain('Toe hold');
+  expect(listTexts('mobility')).not.toContain('Toe hold defence');
 });

@@ -1,9 +1,7 @@
-import { uniqBy } from 'es-toolkit/array/uniqBy';
-
 import type { Section } from '@/types/api';
 
+import { buildDefenceSearchText } from './searchQueries';
 import type { SubmissionTotal } from '../stats/rankings';
-import { getTechniqueKey } from '../techniques/names';
 
 const MAX_CONCEDED_SUGGESTION_COUNT = 4;
 
@@ -25,11 +23,11 @@ const DEFAULT_SEARCH_TEXTS: Record<Section, string[]> = {
 
 export interface SearchSuggestion {
   text: string;
-  /** The journal says that the user was caught in this technique. */
+  /** `text` finds defences of a submission that the user conceded. */
   isConceded: boolean;
 }
 
-/** Returns the section's usual searches. For grappling, the most conceded submissions come first. */
+/** Returns the default searches of `section`, after defences of the most conceded submissions. */
 export function listSearchSuggestions(
   section: Section,
   submissionTotals: SubmissionTotal[],
@@ -41,6 +39,6 @@ export function listSearchSuggestions(
     .filter(({ concededCount }) => concededCount > 0)
     .sort((a, b) => b.concededCount - a.concededCount)
     .slice(0, MAX_CONCEDED_SUGGESTION_COUNT)
-    .map(({ name }) => ({ text: name, isConceded: true }));
-  return uniqBy([...conceded, ...defaults], ({ text }) => getTechniqueKey(text));
+    .map(({ name }) => ({ text: buildDefenceSearchText(name), isConceded: true }));
+  return [...conceded, ...defaults];
 }

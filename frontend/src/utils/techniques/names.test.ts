@@ -3,7 +3,6 @@ import {
   getCanonicalTechniqueName,
   getTechniqueId,
   getTechniqueKind,
-  getVideoSearchText,
   searchTechniqueNames,
 } from './names';
 
@@ -43,14 +42,6 @@ it('lists an exact match before a recent partial match', () => {
 
 it('finds a technique by part of an alias', () => {
   expect(searchTechniqueNames('leão')).toEqual(['Rear naked choke']);
-});
-
-it.each([
-  ['D’Arce choke', 'D’Arce'],
-  ['Rear naked choke', 'Rear naked choke'],
-  ['Sam’s special', 'Sam’s special'],
-])('searches videos of "%s" as "%s"', (name, expectedText) => {
-  expect(getVideoSearchText(name)).toBe(expectedText);
 });
 
 it.each([

@@ -65,11 +65,6 @@ export function isCountableKind(kind: TechniqueKind): boolean {
   return COUNTABLE_KINDS.includes(kind);
 }
 
-/** Shortens "D’Arce choke" to its alias "D’Arce", because a video title must have every word. */
-export function getVideoSearchText(name: string): string {
-  return findCatalogueTechnique(name)?.aliases.find((alias) => name.startsWith(alias)) ?? name;
-}
-
 /** A custom technique has no known kind, so it may be a submission. */
 export function canBeSubmission(name: string): boolean {
   return getTechniqueKind(name) === 'submission';
