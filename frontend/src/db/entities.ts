@@ -4,10 +4,10 @@ import { GAMEPLAN_CATEGORIES } from '@/constants/playlists';
 import { TECHNIQUE_KINDS } from '@/constants/techniques';
 import type { EntityName, EntityRecord } from '@/types/api';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
-import { splitPartnerNames } from '@/utils/journal/partners';
-import { getSpellingKey } from '@/utils/techniques/spellings';
+import { listSearchableTexts } from '@/utils/journal/searchText';
 import { normalizeText } from '@/utils/text';
 
+import { refreshCustomNames, replaceIndexRows } from './journal/journalIndex';
 import { promotions, trainingBreaks } from './schema/belt';
 import { challengeLogs, challenges } from './schema/challenges';
 import {
@@ -33,14 +33,11 @@ function buildSearchText(...texts: (string | null)[]): string {
 const journalEntry: SyncedEntity<JournalEntry> = {
   table: journalEntries,
   enumValues: { category: CATEGORIES, sessionType: SESSION_TYPES, medal: MEDALS },
-  deriveColumns({ notes, partner, techniques }) {
-    const techniqueNames = techniques.map(({ name }) => name);
-    return {
-      partnerKeys: splitPartnerNames(partner).map(normalizeText),
-      techniqueKeys: techniqueNames.map(getSpellingKey),
-      searchText: buildSearchText(notes, partner, ...techniqueNames),
-    };
-  },
+  deriveColumns: (entry) => ({
+    roundCount: entry.rounds.length,
+    searchText: buildSearchText(...listSearchableTexts(entry)),
+  }),
+  replaceDerivedRows: replaceIndexRows,
 };
 
 const lessonPlan: SyncedEntity<EntityRecord<'lesson_plan'>> = {
@@ -65,7 +62,13 @@ const taughtClass: SyncedEntity<EntityRecord<'taught_class'>> = {
 /** Every synced entity, keyed by its name in the sync protocol. */
 export const ENTITIES: { [Name in EntityName]: SyncedEntity<EntityRecord<Name>> } = {
   preference: { table: preferences },
-  technique_note: { table: techniqueNotes, enumValues: { kind: TECHNIQUE_KINDS } },
+  technique_note: {
+    table: techniqueNotes,
+    enumValues: { kind: TECHNIQUE_KINDS },
+    async replaceDerivedRows(transaction) {
+      await refreshCustomNames(transaction);
+    },
+  },
   journal_entry: journalEntry,
   promotion: { table: promotions, enumValues: { belt: BELTS } },
   training_break: { table: trainingBreaks },

@@ -10,8 +10,7 @@ const LOCAL_PROPERTIES = [
   'fieldUpdatedAt',
   'deleted',
   'dirty',
-  'partnerKeys',
-  'techniqueKeys',
+  'roundCount',
   'searchText',
 ] as const;
 

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { type Database, openDatabase } from '@/db/database';
+import { startJournalIndexing } from '@/db/journal/journalIndex';
 import { reconcileImages } from '@/services/reconcileImages';
 import { useServices } from '@/services/servicesContext';
 import { hydratePersistedStores } from '@/store/persistedStore';
@@ -24,6 +25,7 @@ export function useStartup(): UseQueryResult<Database> {
       const database = await openDatabase(connection);
       await connectPreferencesStore(database);
       database.subscribeToCommits((tableNames) => refetchTableQueries(queryClient, tableNames));
+      startJournalIndexing(database);
       reconcileImages(database, imageStore).catch((error: unknown) =>
         logError('reconcileImages', error),
       );

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
-import type { JournalFilter } from '@/db/journal/journalQueries';
+import type { JournalFilter } from '@/db/journal/journalFilter';
 import { useJournalPages } from '@/hooks/journal/useJournalPages';
 import { formatDay } from '@/utils/dateFormat';
 import {

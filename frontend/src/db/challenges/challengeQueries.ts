@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, inArray, not, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, not, type SQL, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { type Challenge, getCountedRange } from '@/utils/challenges/challenge';
@@ -10,14 +10,14 @@ import {
   type LandedSession,
 } from '@/utils/challenges/progress';
 import type { Day } from '@/utils/dates';
-import { listSpellingKeys } from '@/utils/techniques/names';
 
 import { isLive } from '../conditions';
 import type { Reader } from '../database';
-import { isLiveEntryInRange } from '../journal/journalQueries';
+import { matchesTechniqueRow } from '../journal/journalFilter';
 import { getRecordColumns } from '../recordColumns';
 import { challengeLogs, challenges } from '../schema/challenges';
 import { journalEntries } from '../schema/journal';
+import { entryTechniques } from '../schema/journalIndex';
 
 export const CHALLENGE_PAGE_SIZE = 10;
 
@@ -31,26 +31,24 @@ function isOpenOn(today: Day): SQL {
 }
 
 async function listLandedSessions(reader: Reader, challenge: Challenge): Promise<LandedSession[]> {
-  // `techniqueKeys` holds the spelling key of each item of `techniques`, at the same index.
-  const landedCount = sql<number>`sum(${journalEntries.techniques} -> spelling.key ->> 'landedCount')`;
   return reader
     .select({
       id: journalEntries.id,
       startedAt: journalEntries.startedAt,
       category: journalEntries.category,
       sessionType: journalEntries.sessionType,
-      landedCount,
+      landedCount: sql<number>`sum(${entryTechniques.landedCount})`,
     })
-    .from(journalEntries)
-    .crossJoin(sql`json_each(${journalEntries.techniqueKeys}) as spelling`)
+    .from(entryTechniques)
+    .innerJoin(journalEntries, eq(journalEntries.id, entryTechniques.entryId))
     .where(
-      and(
-        isLiveEntryInRange(getCountedRange(challenge)),
-        inArray(sql`spelling.value`, listSpellingKeys(challenge.technique)),
-      ),
+      matchesTechniqueRow({
+        range: getCountedRange(challenge),
+        techniqueName: challenge.technique,
+        outcome: 'landed',
+      }),
     )
-    .groupBy(journalEntries.startedAt, journalEntries.id)
-    .having(gt(landedCount, 0));
+    .groupBy(entryTechniques.startedAt, entryTechniques.entryId);
 }
 
 export async function listManualLogs(reader: Reader, challengeIds: string[]): Promise<ManualLog[]> {

@@ -1,10 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
-import { and, count, desc, eq, gte, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, count, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 
-import type { Category } from '@/constants/journal';
 import { PAGE_SIZE } from '@/constants/limits';
-import { type Day, type DayRange, addDaysToDay } from '@/utils/dates';
+import { type Day, type DayRange } from '@/utils/dates';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
 import {
   getEntryMonth,
@@ -13,22 +11,15 @@ import {
   type MonthTotal,
 } from '@/utils/journal/journalList';
 import { applyChanges } from '@/utils/objects';
-import { listSpellingKeys } from '@/utils/techniques/names';
-import { normalizeText } from '@/utils/text';
+import type { SessionTotal } from '@/utils/stats/totals';
 
-import { containsEveryWord, isLive } from '../conditions';
+import { isLive } from '../conditions';
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
 import { getRecordColumns } from '../recordColumns';
 import { journalEntries } from '../schema/journal';
 import { deleteRecords, saveRecords } from '../syncedRecords';
-
-export interface JournalFilter {
-  searchQuery?: string;
-  category?: Category | null;
-  partnerName?: string;
-  techniqueName?: string;
-}
+import { isInDayRange, type JournalFilter, matchesFilter } from './journalFilter';
 
 /** The session's own day. SQLite's `date()` would convert `startedAt` to UTC. */
 export const entryDay = sql<Day>`substr(${journalEntries.startedAt}, 1, 10)`;
@@ -39,37 +30,8 @@ export const sessionTotalColumns = {
 };
 
 /** Matches the live entries whose day is in the range. */
-export function isLiveEntryInRange({ startDay, endDay }: DayRange): SQL | undefined {
-  return and(
-    isLive(journalEntries),
-    gte(journalEntries.startedAt, startDay),
-    lt(journalEntries.startedAt, addDaysToDay(endDay, 1)),
-  );
-}
-
-function containsAnyKey(jsonArrayColumn: SQLiteColumn, keys: string[]): SQL {
-  return sql`exists (select 1 from json_each(${jsonArrayColumn}) where value in ${keys})`;
-}
-
-/** Matches the entries that list `techniqueName` under any spelling or alias. */
-function hasTechnique(techniqueName: string): SQL {
-  return containsAnyKey(journalEntries.techniqueKeys, listSpellingKeys(techniqueName));
-}
-
-function hasPartner(partnerName: string): SQL {
-  return containsAnyKey(journalEntries.partnerKeys, [normalizeText(partnerName)]);
-}
-
-function matchesFilter(filter: JournalFilter): SQL | undefined {
-  const { searchQuery, category, partnerName, techniqueName } = filter;
-  return and(
-    category ? eq(journalEntries.category, category) : undefined,
-    partnerName ? hasPartner(partnerName) : undefined,
-    techniqueName ? hasTechnique(techniqueName) : undefined,
-    searchQuery?.trim()
-      ? or(containsEveryWord(journalEntries.searchText, searchQuery), hasTechnique(searchQuery))
-      : undefined,
-  );
+export function isLiveEntryInRange(range: DayRange): SQL | undefined {
+  return and(isLive(journalEntries), isInDayRange(journalEntries.startedAt, range));
 }
 
 /** Returns the live entries that match `condition`, newest first. */
@@ -106,8 +68,20 @@ async function listMonthTotals(
   return reader
     .select({ month, ...sessionTotalColumns })
     .from(journalEntries)
-    .where(and(isLiveEntryInRange(range), matchesFilter(filter)))
+    .where(and(isLiveEntryInRange(range), matchesFilter({ range, ...filter })))
     .groupBy(month);
+}
+
+/** Returns the count and duration of all the entries that match `filter`. */
+export async function getJournalTotal(
+  reader: Reader,
+  filter: JournalFilter,
+): Promise<SessionTotal> {
+  const [total] = await reader
+    .select(sessionTotalColumns)
+    .from(journalEntries)
+    .where(and(isLive(journalEntries), matchesFilter(filter)));
+  return total ?? { sessionCount: 0, totalMin: 0 };
 }
 
 /** Returns one page of the entries that match `filter`, starting at `offset`. */

@@ -22,9 +22,8 @@ export const journalEntries = sqliteTable(
     rounds: text('rounds', { mode: 'json' }).$type<EntryRound[]>().notNull().default([]),
     eventName: text('event_name'),
     medal: text('medal').$type<Medal>(),
-    // Derived on this device, because SQLite folds the case of ASCII only.
-    partnerKeys: text('partner_keys', { mode: 'json' }).$type<string[]>().notNull(),
-    techniqueKeys: text('technique_keys', { mode: 'json' }).$type<string[]>().notNull(),
+    // Derived on this device. SQLite folds the case of ASCII only.
+    roundCount: integer('round_count').notNull().default(0),
     searchText: text('search_text').notNull(),
   },
   (table) => [
@@ -35,8 +34,8 @@ export const journalEntries = sqliteTable(
       table.id,
       table.category,
       table.durationMin,
-      table.partner,
-      table.techniques,
+      table.sessionType,
+      table.roundCount,
     ),
     index('journal_entry_image_key').on(table.imageKey),
     index('journal_entry_dirty').on(table.dirty, table.id),

@@ -1,20 +1,22 @@
-import { and, asc, count, desc, isNotNull, max, sql } from 'drizzle-orm';
+import { asc, count, desc, max, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Day, DayRange, WeekdayIndex } from '@/utils/dates';
 import { getPreviousRange, resolveStatsRange, type StatsPeriod } from '@/utils/stats/ranges';
-import {
-  mergePartnerTotals,
-  mergeSubmissionTotals,
-  type PartnerTotal,
-  type SubmissionTotal,
-} from '@/utils/stats/rankings';
+import type { PartnerTotal, SubmissionTotal } from '@/utils/stats/rankings';
 import type { CategoryTotal, DayTotal, SessionTotal, WeekTotal } from '@/utils/stats/totals';
 
 import { isLive } from '../conditions';
 import type { Reader } from '../database';
-import { entryDay, isLiveEntryInRange, sessionTotalColumns } from '../journal/journalQueries';
+import { isInDayRange, matchesTechniqueRow } from '../journal/journalFilter';
+import {
+  entryDay,
+  getJournalTotal,
+  isLiveEntryInRange,
+  sessionTotalColumns,
+} from '../journal/journalQueries';
 import { journalEntries } from '../schema/journal';
+import { entryPartners, entryTechniques } from '../schema/journalIndex';
 
 export interface RangeStats {
   range: DayRange;
@@ -40,14 +42,6 @@ async function findJournalSpan(reader: Reader): Promise<DayRange | null> {
     .orderBy(asc(journalEntries.startedAt))
     .limit(1);
   return span ?? null;
-}
-
-async function getSessionTotal(reader: Reader, range: DayRange): Promise<SessionTotal> {
-  const [total] = await reader
-    .select(sessionTotalColumns)
-    .from(journalEntries)
-    .where(isLiveEntryInRange(range));
-  return total ?? { sessionCount: 0, totalMin: 0 };
 }
 
 async function listCategoryTotals(reader: Reader, range: DayRange): Promise<CategoryTotal[]> {
@@ -91,29 +85,25 @@ export async function listSubmissionTotals(
   reader: Reader,
   range: DayRange,
 ): Promise<SubmissionTotal[]> {
-  const name = sql<string>`technique.value ->> 'name'`;
-  const totalsBySpelling = await reader
-    .select({
-      name,
-      landedCount: sql<number>`sum(technique.value ->> 'landedCount')`,
-      concededCount: sql<number>`sum(technique.value ->> 'concededCount')`,
-    })
-    .from(journalEntries)
-    .crossJoin(sql`json_each(${journalEntries.techniques}) as technique`)
-    .where(isLiveEntryInRange(range))
-    .groupBy(name);
-  return mergeSubmissionTotals(totalsBySpelling);
+  const landedCount = sql<number>`sum(${entryTechniques.landedCount})`;
+  const concededCount = sql<number>`sum(${entryTechniques.concededCount})`;
+  return reader
+    .select({ name: sql<string>`min(${entryTechniques.name})`, landedCount, concededCount })
+    .from(entryTechniques)
+    .where(matchesTechniqueRow({ range, kind: 'submission', outcome: 'either' }))
+    .groupBy(entryTechniques.techniqueId)
+    .orderBy(desc(sql`${landedCount} + ${concededCount}`), entryTechniques.techniqueId);
 }
 
 /** Returns the partners in `range`, the most frequent first. */
 export async function listPartnerTotals(reader: Reader, range: DayRange): Promise<PartnerTotal[]> {
-  const totalsByField = await reader
-    .select({ partner: journalEntries.partner, sessionCount: count() })
-    .from(journalEntries)
-    .where(and(isLiveEntryInRange(range), isNotNull(journalEntries.partner)))
-    .groupBy(journalEntries.partner)
-    .orderBy(desc(max(journalEntries.startedAt)));
-  return mergePartnerTotals(totalsByField);
+  // SQLite takes the bare column `name` from the row that has the group's `max`.
+  return reader
+    .select({ name: entryPartners.name, sessionCount: count() })
+    .from(entryPartners)
+    .where(isInDayRange(entryPartners.startedAt, range))
+    .groupBy(entryPartners.partnerKey)
+    .orderBy(desc(count()), desc(max(entryPartners.startedAt)));
 }
 
 /** Returns the figures for the tiles and charts, or null for an empty journal. */
@@ -136,7 +126,7 @@ export async function getRangeStats(
       totalMin: sumBy(weekTotals, ({ totalMin }) => totalMin),
     },
     previousTotal: hasEarlierEntries
-      ? await getSessionTotal(reader, getPreviousRange(range))
+      ? await getJournalTotal(reader, { range: getPreviousRange(range) })
       : null,
     weekTotals,
     categoryTotals: await listCategoryTotals(reader, range),

@@ -12,6 +12,7 @@ import {
 } from '@/db/challenges/challengeQueries';
 import { challengeLogs, challenges } from '@/db/schema/challenges';
 import { journalEntries } from '@/db/schema/journal';
+import { entryTechniques } from '@/db/schema/journalIndex';
 import {
   buildChallengeListItems,
   type ChallengeListItem,
@@ -24,7 +25,7 @@ import { useDatabaseQuery } from '../useDatabase';
 import { type PagedRows, usePagedRows } from '../usePagedRows';
 import { useToday } from '../useToday';
 
-const PROGRESS_TABLES = [challenges, challengeLogs, journalEntries];
+const PROGRESS_TABLES = [challenges, challengeLogs, journalEntries, entryTechniques];
 
 interface ChallengeListQuery {
   data: ChallengeListItem[] | undefined;

@@ -1,4 +1,4 @@
-import { journalEntries } from '@/db/schema/journal';
+import { JOURNAL_TABLES } from '@/db/journal/journalFilter';
 import { listSubmissionTotals } from '@/db/stats/statsQueries';
 import type { Section } from '@/types/api';
 import { addDaysToDay } from '@/utils/dates';
@@ -18,7 +18,7 @@ export function useSearchSuggestions(section: Section): SearchSuggestion[] {
   };
   const { data: submissionTotals = [] } = useDatabaseQuery({
     queryKey: ['recentSubmissionTotals', range],
-    tables: [journalEntries],
+    tables: JOURNAL_TABLES,
     queryFn: (reader) => listSubmissionTotals(reader, range),
   });
   return listSearchSuggestions(section, submissionTotals);

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
+import { JOURNAL_TABLES } from '@/db/journal/journalFilter';
 import { journalEntries } from '@/db/schema/journal';
 import {
   getRangeStats,
@@ -43,7 +44,7 @@ export function useRangeStats(period: StatsPeriod): UseQueryResult<RangeStats | 
 export function useRankings(range: DayRange): UseQueryResult<Rankings> {
   return useDatabaseQuery({
     queryKey: ['rankings', range],
-    tables: [journalEntries],
+    tables: JOURNAL_TABLES,
     queryFn: async (reader) => ({
       submissions: await listSubmissionTotals(reader, range),
       partners: await listPartnerTotals(reader, range),

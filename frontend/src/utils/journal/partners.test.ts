@@ -21,3 +21,15 @@ it('replaces the name being typed with a suggestion', () => {
 it('appends a suggestion after a complete name', () => {
   expect(addPartnerName('Sam', 'João', KNOWN_NAMES)).toBe('Sam, João');
 });
+
+it('keeps a new name that occurs inside the suggestion', () => {
+  expect(addPartnerName('Ana', 'Diana', ['Diana'])).toBe('Ana, Diana');
+});
+
+it('suggests every known name after a new one', () => {
+  expect(suggestPartnerNames('Ana', KNOWN_NAMES)).toEqual(KNOWN_NAMES);
+});
+
+it('completes a name from its second word', () => {
+  expect(addPartnerName('le', 'Sam Lee', ['Sam Lee'])).toBe('Sam Lee');
+});

@@ -1,13 +1,50 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
-import { matchesSearch, normalizeText } from '../text';
+import { normalizeText } from '../text';
+import type { JournalEntry } from './journalEntry';
 
 const MAX_SUGGESTION_COUNT = 8;
 
+export interface EntryPartner {
+  partnerKey: string;
+  name: string;
+  roundCount: number;
+}
+
+function trimName(name: string): string {
+  return name.trim().replace(/\s+/g, ' ');
+}
+
+/** Returns a key that is equal for names that differ only in case, accents or spacing. */
+export function getPartnerKey(name: string): string {
+  return normalizeText(trimName(name));
+}
+
 /** Splits a comma-separated partner field into distinct, trimmed names. */
 export function splitPartnerNames(partner: string | null): string[] {
-  const names = (partner ?? '').split(',').map((name) => name.trim().replace(/\s+/g, ' '));
-  return uniqBy(names.filter(Boolean), normalizeText);
+  return uniqBy((partner ?? '').split(',').map(trimName).filter(Boolean), normalizeText);
+}
+
+/** Returns the training partners in `partner` and in `rounds`. A competition has only opponents. */
+export function listEntryPartners(
+  entry: Pick<JournalEntry, 'sessionType' | 'partner' | 'rounds'>,
+): EntryPartner[] {
+  if (entry.sessionType === 'competition') return [];
+  const partners = new Map<string, EntryPartner>();
+  function addPartner(name: string, roundCount: number): void {
+    const partnerKey = getPartnerKey(name);
+    const partner = partners.get(partnerKey);
+    if (partner) partner.roundCount += roundCount;
+    else if (partnerKey) partners.set(partnerKey, { partnerKey, name: trimName(name), roundCount });
+  }
+  for (const name of entry.partner?.split(',') ?? []) addPartner(name, 0);
+  for (const round of entry.rounds) addPartner(round.partner ?? '', 1);
+  return [...partners.values()];
+}
+
+/** Returns whether a word of `name` starts with `partialName`. */
+function completesName(name: string, partialName: string): boolean {
+  return ` ${getPartnerKey(name)}`.includes(` ${getPartnerKey(partialName)}`);
 }
 
 /** The text after the last comma is partial unless it is one of `knownNames`. */
@@ -22,16 +59,18 @@ function parsePartnerInput(
     : { completeNames: splitPartnerNames(text.slice(0, lastNameIndex)), partialName: lastName };
 }
 
-/** Returns the `knownNames` that `text` lacks and that match the name being typed. */
+/** Returns the `knownNames` that `text` lacks: those that complete its last name, else all. */
 export function suggestPartnerNames(text: string, knownNames: string[]): string[] {
   const { completeNames, partialName } = parsePartnerInput(text, knownNames);
   const usedKeys = completeNames.map(normalizeText);
-  return knownNames
-    .filter((name) => !usedKeys.includes(normalizeText(name)) && matchesSearch(name, partialName))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const unusedNames = knownNames.filter((name) => !usedKeys.includes(normalizeText(name)));
+  const completions = unusedNames.filter((name) => completesName(name, partialName));
+  return (completions.length > 0 ? completions : unusedNames).slice(0, MAX_SUGGESTION_COUNT);
 }
 
-/** Returns `text` with `name` in place of the name being typed. */
+/** Appends `name` to `text`. It replaces the name being typed only if it completes that name. */
 export function addPartnerName(text: string, name: string, knownNames: string[]): string {
-  return [...parsePartnerInput(text, knownNames).completeNames, name].join(', ');
+  const { completeNames, partialName } = parsePartnerInput(text, knownNames);
+  const keptNames = completesName(name, partialName) ? completeNames : splitPartnerNames(text);
+  return [...keptNames, name].join(', ');
 }

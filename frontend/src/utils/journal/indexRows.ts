@@ -1,0 +1,108 @@
+import { memoize } from 'es-toolkit/function/memoize';
+
+import type { TechniqueKind } from '@/constants/techniques';
+
+import type { EntryTechnique, JournalEntry } from './journalEntry';
+import { getPartnerKey, listEntryPartners } from './partners';
+import { listMentionedNames } from '../techniques/mentions';
+import { findCatalogueTechnique, getTechniqueId } from '../techniques/names';
+
+export interface TechniqueIdentity {
+  techniqueId: string;
+  name: string;
+  catalogueKind: TechniqueKind | null;
+}
+
+export interface TechniqueRow extends TechniqueIdentity, EntryTechnique {
+  entryId: string;
+  startedAt: string;
+  partnerKey: string;
+  isLogged: boolean;
+  roundLandedCount: number;
+  roundConcededCount: number;
+}
+
+const NO_PARTNER_KEY = '';
+const ZERO_COUNTS = {
+  landedCount: 0,
+  concededCount: 0,
+  roundLandedCount: 0,
+  roundConcededCount: 0,
+};
+
+/** An entry's own counts belong to a partner only if it has one partner and no unnamed round. */
+function getSolePartnerKey(entry: JournalEntry): string {
+  const [partner, secondPartner] = listEntryPartners(entry);
+  return !secondPartner && partner?.roundCount === entry.rounds.length
+    ? partner.partnerKey
+    : NO_PARTNER_KEY;
+}
+
+function identifyTechnique(name: string): TechniqueIdentity {
+  const technique = findCatalogueTechnique(name);
+  return {
+    techniqueId: getTechniqueId(name),
+    name: technique?.name ?? name,
+    catalogueKind: technique?.kind ?? null,
+  };
+}
+
+function buildEntryRows(
+  entry: JournalEntry,
+  customNames: readonly string[],
+  getIdentity: (name: string) => TechniqueIdentity,
+): TechniqueRow[] {
+  const { id: entryId, startedAt } = entry;
+  const rows = new Map<string, TechniqueRow>();
+
+  function getOrAddRow(name: string, partnerKey: string): TechniqueRow {
+    const identity = getIdentity(name);
+    const rowKey = `${identity.techniqueId}:${partnerKey}`;
+    const row = rows.get(rowKey) ?? {
+      entryId,
+      startedAt,
+      partnerKey,
+      isLogged: false,
+      ...identity,
+      ...ZERO_COUNTS,
+    };
+    rows.set(rowKey, row);
+    return row;
+  }
+
+  function addCounts(technique: EntryTechnique, partnerKey: string): TechniqueRow {
+    const row = getOrAddRow(technique.name, partnerKey);
+    row.isLogged = true;
+    row.landedCount += technique.landedCount;
+    row.concededCount += technique.concededCount;
+    return row;
+  }
+
+  const solePartnerKey = getSolePartnerKey(entry);
+  for (const technique of entry.techniques) addCounts(technique, solePartnerKey);
+
+  for (const { partner, techniques } of entry.rounds) {
+    const partnerKey =
+      partner && entry.sessionType !== 'competition' ? getPartnerKey(partner) : NO_PARTNER_KEY;
+    for (const technique of techniques) {
+      const row = addCounts(technique, partnerKey);
+      row.roundLandedCount += technique.landedCount;
+      row.roundConcededCount += technique.concededCount;
+    }
+  }
+
+  const loggedIds = new Set([...rows.values()].map(({ techniqueId }) => techniqueId));
+  for (const name of listMentionedNames(entry.notes, customNames)) {
+    if (!loggedIds.has(getIdentity(name).techniqueId)) getOrAddRow(name, NO_PARTNER_KEY);
+  }
+  return [...rows.values()];
+}
+
+/** Returns a row for each entry, technique and partner that `entries` log or mention. */
+export function buildTechniqueRows(
+  entries: JournalEntry[],
+  customNames: readonly string[],
+): TechniqueRow[] {
+  const getIdentity = memoize(identifyTechnique);
+  return entries.flatMap((entry) => buildEntryRows(entry, customNames, getIdentity));
+}
