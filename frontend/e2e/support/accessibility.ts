@@ -25,6 +25,8 @@ function listSmallTargets(page) {
     .evaluateAll(
       (elements, minSize) =>
         elements
+          // WCAG exempts a link within a sentence from the target size.
+          .filter((element) => !(element.role === 'link' && getComputedStyle(element).display === 'inline'))
           .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
           .map((element) => element.ariaLabel ?? element.textContent),
       MIN_TARGET_SIZE_PX,

@@ -1,7 +1,7 @@
 export const SWEEPS: Record<string, string[]> = {
   Sweep: ['Raspagem'],
   'Scissor sweep': [],
-  'Hip bump sweep': ['Hip bump', 'Sit-up sweep'],
+  'Hip bump sweep': ['Hip bump', 'Sit-up sweep', 'Hip sweep'],
   'Flower sweep': ['Pendulum sweep'],
   'Butterfly sweep': ['Hook sweep', 'Butterfly guard sweep'],
   'Tripod sweep': [],
@@ -113,6 +113,8 @@ export const ESCAPES: Record<string, string[]> = {
   Bridge: [],
   'Guard recovery': ['Reguard'],
   'Kipping escape': [],
+  'Heel drag': [],
+  'Stiff arm escape': [],
   'Ghost escape': [],
   'Running man escape': ['Running escape'],
   'Back door escape': [],

@@ -12,7 +12,7 @@ const RECOVER = 'recover|recovered|recovering|regain|regained|replace|replaced';
 export const PATTERNS_BY_NAME: Record<string, string[]> = {
   Armbar: ['armbarr|ambar|juji'],
   Triangle: ['triange|traingle|trianlge|triangel'],
-  'Rear naked choke': ['rear naked', 'rear neck|necked choke', 'real naked choke'],
+  'Rear naked choke': ['rear naked', 'rear choke', 'rear neck|necked choke', 'real naked choke'],
   Kimura: ['kimora|kamura|kumura|kimmura|kimure'],
   Guillotine: ['guilotine|guillotin|gillotine|guillitine|guiotine|guilliotine|guillatine'],
   Americana: ['amerikana|americanna', 'american lock'],
@@ -80,14 +80,14 @@ export const CONTEXT_PATTERNS = [
   'entries|escape|defend|defence|defense|attack|counter|submit|submission|sub|choke|tap|finish',
   'guard|grip|hook|hip|knee|elbow|leg|arm|forearm|shin|neck|collar|sleeve|lapel|pressure|position',
   'control|transition|opponent|bjj|jitsu|grappling|gi|nogi|worked|attempt|passing|framing',
-  'bridging|shrimping',
+  'bridging|shrimping|body|head|shoulder|chest|partner',
 ];
 
 /** Phrases that contain a spelling and name no technique. They win as the longer match. */
 export const EXCLUDED_PATTERNS = [
   `${PASS} out|away|by|along`,
   `${PASS} ${OWNER}|a test|exam|grading|time`,
-  'day|week|month|guest|free|trial|gym|bus|boarding|time|weeks|months|years pass',
+  'day|week|month|guest|coaching|free|trial|gym|bus|boarding|time|weeks|months|years pass',
   'sweep|sweeps|swept|sweeping the mat|floor|gym|room|house|garage',
   'swept away',
   'clean sweep',
