@@ -27,6 +27,9 @@ export interface Database extends Reader {
     task: (transaction: Transaction) => Promise<Result>,
     origin?: WriteOrigin,
   ): Promise<Result>;
+  /** Like `runTransaction`, for one of many batches. Call `notifyListeners` after the last. */
+  runSilentTransaction<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  notifyListeners: CommitListener;
   /** Returns a reader that calls `onTableRead` for each table that a statement reads. */
   createObservedReader(onTableRead: (tableName: string) => void): Reader;
   /** Calls `listener` after each transaction that wrote to a table. Returns the unsubscribe. */
@@ -49,6 +52,7 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   const executeRead: SqliteConnection['executeStatement'] = (sql, parameters) =>
     runExclusive(() => connection.executeStatement(sql, parameters));
   const reader = createOrm(executeRead);
+  const notifyListeners: CommitListener = (tableNames, origin) => listeners.forEach((listener) => listener(tableNames, origin));
 
   return {
     select: reader.select.bind(reader),
@@ -69,10 +73,16 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
       const result = await runExclusive(() =>
         runInTransaction(connection, () => task(transaction)),
       );
-      if (changedTableNames.size > 0)
-        listeners.forEach((listener) => listener(changedTableNames, origin));
+      if (changedTableNames.size > 0) notifyListeners(changedTableNames, origin);
       return result;
     },
+
+    runSilentTransaction(task) {
+      const transaction = createOrm((sql, parameters) => connection.executeStatement(sql, parameters));
+      return runExclusive(() => runInTransaction(connection, () => task(transaction)));
+    },
+
+    notifyListeners,
 
     subscribeToCommits(listener) {
       listeners.add(listener);

@@ -53,7 +53,7 @@ export const PASSES: Record<string, string[]> = {
   'High step pass': [],
   'Windshield wiper pass': [],
   'Standing pass': ['Standing guard pass'],
-  'Single under pass': [],
+  'Single under pass': ['Single leg pass'],
   'Crazy dog pass': [],
 };
 

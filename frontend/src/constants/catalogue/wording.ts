@@ -6,7 +6,7 @@ const TAKE = 'take|takes|took|taken|taking';
 const PASS = 'pass|passes|passed|passing';
 const ESCAPE = 'escape|escaped|escaping';
 const BREAK = 'break|broke|breaking';
-const RECOVER = 'recover|recovered|recovering|regain|regained|replace|replaced';
+const RECOVER = 'recover|recovered|recovering|regain|regained|regaining|replace|replaced|replacing';
 
 /** Misspellings, short forms and verb phrases by catalogue name. Unlike aliases, none is shown. */
 export const PATTERNS_BY_NAME: Record<string, string[]> = {
@@ -55,6 +55,7 @@ export const PATTERNS_BY_NAME: Record<string, string[]> = {
   'Side control escape': [`${ESCAPE} side control`, `${ESCAPE} from|${OWNER} side control`],
   'Back escape': [`${ESCAPE} the back`, `${ESCAPE} back control|mount`],
   'Bridge and roll': ['umpa|oompa', 'buck|bump and roll'],
+  'Hip escape': ['hipped|hipping out'],
   'Guard recovery': [`${RECOVER} guard`, `${RECOVER} ${OWNER} guard`],
   Overhook: ['wizzer|whizer'],
   Straitjacket: ['straight jacket'],
@@ -64,7 +65,6 @@ export const PATTERNS_BY_NAME: Record<string, string[]> = {
   'Grip break': [`${BREAK} grip`, `${BREAK} ${OWNER} grip`],
   'Off-balancing': ['off balance'],
   Pummelling: ['pummel'],
-  Inversion: ['inverting'],
 };
 
 /** Spellings that are also ordinary words or names. Each needs grappling context in its sentence. */
@@ -72,6 +72,7 @@ export const AMBIGUOUS_PATTERNS = [
   'pass|bridge|frame|frames|shrimp|truck|matrix|saddle|cradle|tripod|pendulum|butterfly|spider',
   'lockdown|headquarters|hq|seatbelt|sitout|peekout|slideby|throwby|canopener|giftwrap|hitchhiker',
   'darcy|411|bottomhalf|tophalf|fromtheback|offbalance|2on1|twoonone|100kilos|smother|overunder',
+  'crossbody',
 ];
 
 /** The words that give a sentence grappling context, in any inflection. */

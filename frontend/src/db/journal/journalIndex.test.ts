@@ -97,15 +97,15 @@ describe('after a change of CATALOGUE_VERSION', () => {
     await rebuildOutdatedIndex(database);
 
     expect(listener.mock.calls).toEqual([
-      [new Set(['entry_technique', 'entry_partner', 'journal_index_state'])],
+      [new Set(['entry_technique', 'entry_partner', 'journal_index_state']), 'local'],
     ]);
   });
 
   it('resumes after the last committed batch', async () => {
-    const { runTransaction } = database;
+    const { runSilentTransaction } = database;
     jest
-      .spyOn(database, 'runTransaction')
-      .mockImplementationOnce(runTransaction)
+      .spyOn(database, 'runSilentTransaction')
+      .mockImplementationOnce(runSilentTransaction)
       .mockRejectedValueOnce(new Error('interrupted'));
     await expect(rebuildOutdatedIndex(database)).rejects.toThrow('interrupted');
     await connection.executeStatement('delete from entry_technique');

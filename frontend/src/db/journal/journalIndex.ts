@@ -153,10 +153,10 @@ export async function rebuildOutdatedIndex(database: Database): Promise<void> {
   let hasMoreBatches = needsRebuild(await findIndexState(database));
   if (!hasMoreBatches) return;
   while (hasMoreBatches) {
-    hasMoreBatches = await database.runTransaction(indexNextBatch, { notifiesListeners: false });
+    hasMoreBatches = await database.runSilentTransaction(indexNextBatch);
   }
   database.notifyListeners(
-    new Set([entryTechniques, entryPartners, journalIndexState].map(getTableName)),
+    new Set([entryTechniques, entryPartners, journalIndexState].map(getTableName)), 'local',
   );
 }
 

@@ -45,6 +45,44 @@ CREATE TABLE `gym_closure` (
 	`reason` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `entry_partner` (
+	`entry_id` text NOT NULL,
+	`started_at` text NOT NULL,
+	`partner_key` text NOT NULL,
+	`name` text NOT NULL,
+	`round_count` integer NOT NULL,
+	PRIMARY KEY(`entry_id`, `partner_key`)
+);
+--> statement-breakpoint
+CREATE INDEX `entry_partner_by_partner` ON `entry_partner` (`partner_key`,`started_at`,`entry_id`);--> statement-breakpoint
+CREATE INDEX `entry_partner_timeline` ON `entry_partner` (`started_at`,`partner_key`,`name`,`round_count`);--> statement-breakpoint
+CREATE TABLE `entry_technique` (
+	`entry_id` text NOT NULL,
+	`started_at` text NOT NULL,
+	`technique_id` text NOT NULL,
+	`partner_key` text NOT NULL,
+	`name` text NOT NULL,
+	`catalogue_kind` text,
+	`is_logged` integer NOT NULL,
+	`landed_count` integer NOT NULL,
+	`conceded_count` integer NOT NULL,
+	`round_landed_count` integer NOT NULL,
+	`round_conceded_count` integer NOT NULL,
+	PRIMARY KEY(`entry_id`, `technique_id`, `partner_key`)
+);
+--> statement-breakpoint
+CREATE INDEX `entry_technique_by_technique` ON `entry_technique` (`technique_id`,`started_at`,`entry_id`);--> statement-breakpoint
+CREATE INDEX `entry_technique_by_partner` ON `entry_technique` (`partner_key`,`started_at`);--> statement-breakpoint
+CREATE INDEX `entry_technique_timeline` ON `entry_technique` (`started_at`);--> statement-breakpoint
+CREATE INDEX `entry_technique_custom` ON `entry_technique` (`technique_id`,`name`) WHERE catalogue_kind is null and is_logged = 1;--> statement-breakpoint
+CREATE TABLE `journal_index_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`catalogue_version` integer NOT NULL,
+	`custom_names` text NOT NULL,
+	`is_stale` integer NOT NULL,
+	`cursor` text
+);
+--> statement-breakpoint
 CREATE TABLE `preference` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,
@@ -74,23 +112,34 @@ CREATE TABLE `technique_note` (
 );
 --> statement-breakpoint
 DROP TABLE `sync_clock`;--> statement-breakpoint
+DROP INDEX `taught_class_coverage`;--> statement-breakpoint
+DROP INDEX `taught_class_trainer_id`;--> statement-breakpoint
+ALTER TABLE `taught_class` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
+CREATE INDEX `taught_class_coverage` ON `taught_class` (`deleted`,`lesson_focus`,`lesson_title`,`date`,`start_time`,`trainer_id`,`trainer_name`);--> statement-breakpoint
+CREATE INDEX `taught_class_trainer_id` ON `taught_class` (`trainer_id`,`deleted`,`trainer_name`);--> statement-breakpoint
+DROP INDEX `journal_entry_timeline`;--> statement-breakpoint
+ALTER TABLE `journal_entry` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE `journal_entry` ADD `rounds` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE `journal_entry` ADD `event_name` text;--> statement-breakpoint
+ALTER TABLE `journal_entry` ADD `medal` text;--> statement-breakpoint
+ALTER TABLE `journal_entry` ADD `round_count` integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+CREATE INDEX `journal_entry_timeline` ON `journal_entry` (`deleted`,`started_at`,`id`,`category`,`duration_min`,`session_type`,`round_count`);--> statement-breakpoint
+ALTER TABLE `journal_entry` DROP COLUMN `partner_keys`;--> statement-breakpoint
+ALTER TABLE `journal_entry` DROP COLUMN `technique_keys`;--> statement-breakpoint
 ALTER TABLE `challenge_log` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `challenge` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `challenge` ADD `excluded_entry_ids` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `class_override` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `class_override` ADD `has_no_lesson` integer DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX `class_override_cancelled` ON `class_override` (`cancelled`,`date`);--> statement-breakpoint
+CREATE INDEX `class_override_lesson_plan_id` ON `class_override` (`lesson_plan_id`,`date`);--> statement-breakpoint
 ALTER TABLE `class_slot` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `class_slot` ADD `start_date` text;--> statement-breakpoint
 ALTER TABLE `class_slot` ADD `end_date` text;--> statement-breakpoint
 ALTER TABLE `class_slot` ADD `requires_lesson` integer DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE `lesson_plan` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `lesson_plan` ADD `blocks` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
-ALTER TABLE `taught_class` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `trainer` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
-ALTER TABLE `journal_entry` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
-ALTER TABLE `journal_entry` ADD `rounds` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
-ALTER TABLE `journal_entry` ADD `event_name` text;--> statement-breakpoint
-ALTER TABLE `journal_entry` ADD `medal` text;--> statement-breakpoint
 ALTER TABLE `playlist_item` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `playlist_item` ADD `end_sec` integer;--> statement-breakpoint
 ALTER TABLE `playlist` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
@@ -98,4 +147,8 @@ ALTER TABLE `playlist` ADD `notes` text DEFAULT '' NOT NULL;--> statement-breakp
 ALTER TABLE `sync_state` ADD `has_more` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `sync_state` ADD `merge_started_at` text;--> statement-breakpoint
 ALTER TABLE `sync_state` ADD `is_account_deleted` integer DEFAULT false NOT NULL;--> statement-breakpoint
-ALTER TABLE `timer_preset` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;
+ALTER TABLE `timer_preset` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
+-- Data migration
+-- Catalogue version 0 makes the app index the existing entries after launch.
+INSERT INTO `journal_index_state` (`id`, `catalogue_version`, `custom_names`, `is_stale`)
+SELECT 1, 0, '[]', 0 WHERE EXISTS (SELECT 1 FROM `journal_entry`);

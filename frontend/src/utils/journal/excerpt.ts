@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array/partition';
 import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
 import type { JournalEntry } from './journalEntry';
