@@ -20,17 +20,17 @@ async function listAxeViolations(page) {
 }
 
 function listSmallTargets(page) {
-  return page
-    .locator(TARGET_SELECTOR)
-    .evaluateAll(
-      (elements, minSize) =>
-        elements
-          // WCAG exempts a link within a sentence from the target size.
-          .filter((element) => !(element.role === 'link' && getComputedStyle(element).display === 'inline'))
-          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
-          .map((element) => element.ariaLabel ?? element.textContent),
-      MIN_TARGET_SIZE_PX,
-    );
+  return page.locator(TARGET_SELECTOR).evaluateAll(
+    (elements, minSize) =>
+      elements
+        // WCAG exempts a link within a sentence from the target size.
+        .filter(
+          (element) => !(element.role === 'link' && getComputedStyle(element).display === 'inline'),
+        )
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+        .map((element) => element.ariaLabel ?? element.textContent),
+    MIN_TARGET_SIZE_PX,
+  );
 }
 
 /** Checks the current screen against WCAG 2.1 AA and the minimum touch target size. */

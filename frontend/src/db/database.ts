@@ -28,7 +28,9 @@ export interface Database extends Reader {
     origin?: WriteOrigin,
   ): Promise<Result>;
   /** Like `runTransaction`, for one of many batches. Call `notifyListeners` after the last. */
-  runSilentTransaction<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  runSilentTransaction<Result>(
+    task: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result>;
   notifyListeners: CommitListener;
   /** Returns a reader that calls `onTableRead` for each table that a statement reads. */
   createObservedReader(onTableRead: (tableName: string) => void): Reader;
@@ -52,7 +54,8 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   const executeRead: SqliteConnection['executeStatement'] = (sql, parameters) =>
     runExclusive(() => connection.executeStatement(sql, parameters));
   const reader = createOrm(executeRead);
-  const notifyListeners: CommitListener = (tableNames, origin) => listeners.forEach((listener) => listener(tableNames, origin));
+  const notifyListeners: CommitListener = (tableNames, origin) =>
+    listeners.forEach((listener) => listener(tableNames, origin));
 
   return {
     select: reader.select.bind(reader),
@@ -78,7 +81,9 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
     },
 
     runSilentTransaction(task) {
-      const transaction = createOrm((sql, parameters) => connection.executeStatement(sql, parameters));
+      const transaction = createOrm((sql, parameters) =>
+        connection.executeStatement(sql, parameters),
+      );
       return runExclusive(() => runInTransaction(connection, () => task(transaction)));
     },
 

@@ -57,6 +57,7 @@ const ROUTES = [
   ['settings', '/settings', 'Weekly goal'],
   ['sign-in', '/sign-in', 'Sign in'],
   ['stats', '/stats', 'Training partners'],
+  ['technique', '/technique?name=arm-bar', 'January 2027'],
   ['timer-run', '/timer-run', 'Timer'],
   ['video/[id]', '/video/knee-cut', 'Three details that stop the underhook.'],
 ];

@@ -156,7 +156,8 @@ export async function rebuildOutdatedIndex(database: Database): Promise<void> {
     hasMoreBatches = await database.runSilentTransaction(indexNextBatch);
   }
   database.notifyListeners(
-    new Set([entryTechniques, entryPartners, journalIndexState].map(getTableName)), 'local',
+    new Set([entryTechniques, entryPartners, journalIndexState].map(getTableName)),
+    'local',
   );
 }
 
