@@ -3,7 +3,7 @@ import { EMAIL } from './syncDevice';
 
 /** Starts on the Settings screen and ends on the code step. */
 export async function requestCode(email = EMAIL) {
-  await pressButton(/^Sign in( again)?$/);
+  await pressButton(/^(Sign in( again)?|Start a new backup)$/);
   await enterText('Email', email);
   await pressButton('Send code');
 }

@@ -87,7 +87,7 @@ export async function createSyncDevice({ api = createFakeApiClient(), entries = 
     deleteEntry: ({ id }) => database.runTransaction((transaction) => deleteEntry(transaction, id)),
     listEntries: () => listEntries(database),
     getState: () => device.service.store.getState(),
-    getSummary: () => findBackupSummary(database),
+    getSummary: () => findBackupSummary(database, imageStore),
   };
 
   await saveTestRecords(database, { journal_entry: entries });

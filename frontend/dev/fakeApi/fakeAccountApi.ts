@@ -50,7 +50,9 @@ export function createFakeAccountApi(server: FakeServer): AccountApi {
       const account = authenticateRequest(server, { token });
       server.accountsByEmail.delete(account.email);
       for (const [sessionToken, owner] of server.accountsByToken) {
-        if (owner === account) deleteSession(sessionToken);
+        if (owner !== account) continue;
+        server.tokensOfDeletedAccounts.add(sessionToken);
+        deleteSession(sessionToken);
       }
     },
   };

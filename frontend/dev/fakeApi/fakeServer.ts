@@ -16,6 +16,7 @@ export interface FakeServer {
   isReachable: boolean;
   accountsByEmail: Map<string, FakeAccount>;
   accountsByToken: Map<string, FakeAccount>;
+  tokensOfDeletedAccounts: Set<string>;
   codesByEmail: Map<string, string>;
   /** The open sockets. */
   tokensBySocket: Map<SocketListener, string>;
@@ -26,6 +27,7 @@ export function createFakeServer(): FakeServer {
     isReachable: true,
     accountsByEmail: new Map(),
     accountsByToken: new Map(),
+    tokensOfDeletedAccounts: new Set(),
     codesByEmail: new Map(),
     tokensBySocket: new Map(),
   };
@@ -40,6 +42,7 @@ export function authenticateRequest(
   { token, signal }: { token: string; signal?: AbortSignal },
 ): FakeAccount {
   checkConnection(server, signal);
+  if (server.tokensOfDeletedAccounts.has(token)) throw new ApiError('account_deleted');
   const account = server.accountsByToken.get(token);
   if (!account) throw new ApiError('invalid_token');
   return account;

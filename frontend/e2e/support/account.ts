@@ -7,7 +7,7 @@ import { addPhoto, getTextbox, pressButton, selectOption } from './interactions'
 const SYNC_TIMEOUT_MS = 60_000;
 
 export const test = baseTest.extend({
-  /** A second phone: a browser context of its own, open at Settings. */
+  /** A second device: a browser context of its own, open at Settings. */
   async otherPage({ browser, storageState }, runTest) {
     const context = await browser.newContext({ storageState });
     const page = await context.newPage();
@@ -29,7 +29,7 @@ export async function fetchDevCode(email) {
 
 /** Starts on the Settings screen and ends on the code step. */
 export async function requestCode(page, email) {
-  await page.getByRole('button', { name: /^Sign in( again)?$/ }).click();
+  await page.getByRole('button', { name: /^(Sign in( again)?|Start a new backup)$/ }).click();
   await getTextbox(page, 'Email').fill(email);
   await pressButton(page, 'Send code');
   await getTextbox(page, 'Six-digit code').waitFor();
@@ -47,7 +47,7 @@ export function waitForBackup(page) {
 export async function deleteAccount(page) {
   await pressButton(page, 'Delete account and cloud data');
   await pressButton(page, 'Delete account');
-  await page.getByRole('button', { name: 'Sign in', exact: true }).waitFor();
+  await page.getByRole('button', { name: 'Start a new backup' }).waitFor();
 }
 
 export async function logSessionWithPhoto(page) {

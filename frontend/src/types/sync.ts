@@ -3,7 +3,8 @@ import type { SyncRecord } from './api';
 /** The result of the last attempt to upload or download a photo. */
 export type TransferStatus = 'complete' | 'failed' | 'not_on_server' | 'rejected' | 'account_full';
 
-export type SyncFailure = 'unreachable' | 'server_error' | 'device_storage';
+export type SyncFailure =
+  'unreachable' | 'unexpected_response' | 'server_error' | 'device_storage' | 'app_error';
 
 export type SyncProgress =
   | { phase: 'records'; restoredCount: number }
@@ -18,6 +19,10 @@ export interface SyncActivity {
 
 export interface BackupSummary {
   lastSyncAt: string | null;
+  /** The server holds records that this device has not received. */
+  hasMore: boolean;
+  /** The photos that are waiting to be downloaded. `imageCounts` omits them. */
+  pendingDownloadCount: number;
   /** The changes that the server has not stored, rejected ones included. */
   dirtyRecordCount: number;
   invalidRecordCount: number;

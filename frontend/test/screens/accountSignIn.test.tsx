@@ -109,6 +109,50 @@ it('offers a new code after 30 seconds', async () => {
   expect(api.server.codesByEmail.get(EMAIL)).not.toBe(firstCode);
 });
 
+it('offers a new code at once when the attempts are used up', async () => {
+  const { api } = await renderSettings();
+  jest.spyOn(api.account, 'verifyCode').mockRejectedValue(new ApiError('code_attempts_exhausted'));
+  await requestCode();
+
+  await enterText('Six-digit code', '999999');
+
+  expect(screen.getByText(/^Too many wrong tries/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Resend code' })).toBeOnTheScreen();
+});
+
+it('accepts a code after the screen was closed', async () => {
+  const { api } = await renderSettings();
+  await requestCode();
+  await pressButton('Close');
+
+  await pressButton('Sign in');
+  await enterLastCode(api);
+
+  expectBackedUp();
+});
+
+it('asks for the address again once the code has expired', async () => {
+  await renderSettings();
+  await requestCode();
+  await pressButton('Close');
+  jest.setSystemTime(Date.now() + 600_000);
+
+  await pressButton('Sign in');
+
+  expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+});
+
+it('warns that a merge leaves out the photos that have not downloaded', async () => {
+  const { api } = await renderSettings([buildEntry({ imageKey: 'photo' })]);
+  jest.spyOn(api.media, 'downloadImage').mockRejectedValue(new ApiError('unreachable'));
+  await signIn(api);
+  await signOut();
+
+  await signIn(api, OTHER_EMAIL);
+
+  expect(screen.getByText(/^Merging leaves out 1 photo/)).toBeOnTheScreen();
+});
+
 it('keeps the address when the user goes back to correct it', async () => {
   await renderSettings();
   await requestCode('ana@exampel.com');
@@ -119,7 +163,7 @@ it('keeps the address when the user goes back to correct it', async () => {
 });
 
 describe('signing in to a different account', () => {
-  /** The previous account refused the phone's only entry, so that entry has no backup. */
+  /** The previous account refused the device's only entry, so that entry has no backup. */
   async function reachAccountChoice() {
     const device = await renderSettings([buildEntry()]);
     jest.spyOn(device.api.sync, 'getRejectionCode').mockReturnValueOnce('account_full');
@@ -144,7 +188,7 @@ describe('signing in to a different account', () => {
     expect(listServerRecords(api, OTHER_EMAIL)).toEqual([]);
   });
 
-  it('merges the phone’s data', async () => {
+  it('merges the device’s data', async () => {
     const { api } = await reachAccountChoice();
 
     await pressButton('Merge');
@@ -152,7 +196,7 @@ describe('signing in to a different account', () => {
     expect(listServerRecords(api, OTHER_EMAIL)).toHaveLength(1);
   });
 
-  it('removes the phone’s data only after a confirmation', async () => {
+  it('removes the device’s data only after a confirmation', async () => {
     const { database } = await reachAccountChoice();
 
     await pressButton('Remove');

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { type AccountSwitch, useSignIn } from '@/hooks/account/useSignIn';
+import type { PreviousAccount } from '@/services/sync/localData';
+import { describePendingDownloads } from '@/utils/account/backupStatus';
 import { formatCount } from '@/utils/numberFormat';
 
 import { AccountErrorMessage } from './AccountErrorMessage';
@@ -12,13 +14,32 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Text } from '../ui/Text';
 
+function getMergeWarning(account: PreviousAccount): string | null {
+  const downloads = describePendingDownloads(account);
+  if (!downloads || account.isDeleted) return null;
+  return `Merging leaves out ${downloads} that this phone hasn’t downloaded. To keep everything, first sign in as ${account.email} and let the restore finish.`;
+}
+
+function getRemovalWarning({ isDeleted, unsyncedChangeCount }: PreviousAccount): string | null {
+  if (isDeleted) return 'The old account was deleted, so this training has no backup.';
+  if (unsyncedChangeCount === 0) return null;
+  return `${formatCount(unsyncedChangeCount, 'change')} on this phone never got backed up.`;
+}
+
+function describeRemoval({ email, isDeleted, unsyncedChangeCount }: PreviousAccount): string {
+  if (isDeleted)
+    return `It will be lost for good, because the backup of ${email} no longer exists.`;
+  const changes = formatCount(unsyncedChangeCount, 'change');
+  const lossWarning = unsyncedChangeCount > 0 ? `${changes} will be lost for good. ` : '';
+  return `${lossWarning}You can get back only what is in the backup of ${email}, and nothing if that account was deleted.`;
+}
+
 /** Asks what to do with the data of the account that was signed in before. */
 export function AccountSwitchStep({ credentials, previousAccount }: AccountSwitch): ReactElement {
   const [isConfirmationVisible, setIsConfirmationVisible] = useState(false);
   const signIn = useSignIn();
-  const hasUnsyncedChanges = previousAccount.unsyncedChangeCount > 0;
-  const unsyncedChanges = formatCount(previousAccount.unsyncedChangeCount, 'change');
-  const lossWarning = hasUnsyncedChanges ? `${unsyncedChanges} will be lost for good. ` : '';
+  const mergeWarning = getMergeWarning(previousAccount);
+  const removalWarning = getRemovalWarning(previousAccount);
 
   return (
     <ScrollBody>
@@ -33,6 +54,7 @@ export function AccountSwitchStep({ credentials, previousAccount }: AccountSwitc
           title="Keep it"
           detail={`It becomes part of the ${credentials.email} backup.`}
         />
+        {mergeWarning && <Banner icon="warning" message={mergeWarning} />}
         <Button
           label="Merge"
           isCompact
@@ -47,12 +69,7 @@ export function AccountSwitchStep({ credentials, previousAccount }: AccountSwitc
           title="Remove it first"
           detail="This phone then shows only the new account’s training."
         />
-        {hasUnsyncedChanges && (
-          <Banner
-            icon="warning"
-            message={`${unsyncedChanges} on this phone never got backed up.`}
-          />
-        )}
+        {removalWarning && <Banner icon="warning" message={removalWarning} />}
         <Button
           label="Remove"
           variant="secondary"
@@ -65,7 +82,7 @@ export function AccountSwitchStep({ credentials, previousAccount }: AccountSwitc
         isVisible={isConfirmationVisible}
         onClose={() => setIsConfirmationVisible(false)}
         title="Remove this phone’s training?"
-        message={`${lossWarning}You can get back only what is in the backup of ${previousAccount.email}, and nothing if that account was deleted.`}
+        message={describeRemoval(previousAccount)}
         confirmLabel="Remove and sign in"
         onConfirm={() => signIn.mutate({ credentials, localDataChoice: 'remove' })}
       />

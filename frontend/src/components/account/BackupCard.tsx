@@ -6,7 +6,7 @@ import {
   useBackupSummary,
   useSyncActivity,
 } from '@/hooks/account/useBackupStatus';
-import { listBackupProblems } from '@/utils/account/backupProblems';
+import { isRestoreIncomplete, listBackupProblems } from '@/utils/account/backupProblems';
 import type { BackupStatus } from '@/utils/account/backupStatus';
 import { formatCount } from '@/utils/numberFormat';
 
@@ -17,6 +17,7 @@ import { Card } from '../ui/Card';
 import { ErrorState } from '../ui/ErrorState';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
 
 const CARD_HEIGHT = 144;
 
@@ -59,12 +60,15 @@ export function BackupCard(): ReactElement {
         />
       )}
       <Button
-        label="Back up now"
+        label={!progress && isRestoreIncomplete(summary) ? 'Continue restoring' : 'Back up now'}
         variant="secondary"
         isCompact
-        isLoading={progress !== null}
+        isLoading={progress?.phase === 'records'}
         onPress={accountService.backUpNow}
       />
+      <Text variant="caption" color="secondary">
+        The channels you follow aren’t backed up. They stay on this phone.
+      </Text>
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { useCountdown } from '@/hooks/account/useCountdown';
 import { type AccountSwitch, useRequestCode, useVerifyCode } from '@/hooks/account/useSignIn';
 import { hasErrorCode } from '@/services/api/apiError';
 import { showToast } from '@/store/toastStore';
-import { CODE_LENGTH, extractCodeDigits } from '@/utils/account/signInForm';
+import { CODE_LENGTH, CODE_TTL_MINUTES, extractCodeDigits } from '@/utils/account/signInForm';
 import { formatSeconds } from '@/utils/numberFormat';
 
 import { AccountErrorMessage } from './AccountErrorMessage';
@@ -27,18 +27,23 @@ interface CodeStepProps {
   onAccountSwitch(accountSwitch: AccountSwitch): void;
 }
 
+function isCodeRefused(error: Error | null): boolean {
+  return hasErrorCode(error, 'invalid_code') || hasErrorCode(error, 'code_attempts_exhausted');
+}
+
 export function CodeStep({ email, onChangeEmail, onAccountSwitch }: CodeStepProps): ReactElement {
   const [code, setCode] = useState('');
   const { remainingSec, restartCountdown } = useCountdown(RESEND_DELAY_SEC);
   const verification = useVerifyCode(email);
   const request = useRequestCode();
+  const areAttemptsExhausted = hasErrorCode(verification.error, 'code_attempts_exhausted');
 
   function submitCode(submittedCode: string): void {
     request.reset();
     verification.mutate(submittedCode, {
       onSuccess: (accountSwitch) => accountSwitch && onAccountSwitch(accountSwitch),
       // Autofill and paste need an empty field.
-      onError: (error) => hasErrorCode(error, 'invalid_code') && setCode(''),
+      onError: (error) => isCodeRefused(error) && setCode(''),
     });
   }
 
@@ -77,7 +82,7 @@ export function CodeStep({ email, onChangeEmail, onAccountSwitch }: CodeStepProp
           icon="mail-unread"
           color="brand"
           title="Check your email"
-          detail={`We sent a code to ${email}. It works for 10 minutes.`}
+          detail={`We sent a code to ${email}. It works for ${CODE_TTL_MINUTES} minutes.`}
         />
       </Card>
       <Field label="Six-digit code">
@@ -90,13 +95,13 @@ export function CodeStep({ email, onChangeEmail, onAccountSwitch }: CodeStepProp
           autoComplete="one-time-code"
           autoFocus
           isMonospaced
-          isInvalid={hasErrorCode(verification.error, 'invalid_code')}
+          isInvalid={isCodeRefused(verification.error)}
           style={CODE_TEXT_STYLE}
         />
         <AccountErrorMessage error={verification.error ?? request.error} />
       </Field>
       <View className="flex-row flex-wrap items-center justify-between">
-        {remainingSec > 0 ? (
+        {remainingSec > 0 && !areAttemptsExhausted ? (
           <Text variant="caption" color="secondary" className="px-2">
             Resend in {formatSeconds(remainingSec)}
           </Text>

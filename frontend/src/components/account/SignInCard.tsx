@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useAccountService } from '@/hooks/account/useAccount';
 import { useAccountActions } from '@/hooks/account/useAccountActions';
 
 import { IconHeading, type IconHeadingProps } from './IconHeading';
@@ -19,26 +20,50 @@ export const SIGNED_OUT_HEADINGS = {
     icon: 'cloud-offline',
     color: 'gray',
     title: 'Backup has stopped',
-    detail: 'You signed out. Everything is still on this phone.',
+    detail: 'You signed out. Nothing was removed from this phone.',
   },
   expired: {
     icon: 'cloud-offline',
     color: 'warning',
     title: 'Backup has stopped',
-    detail: 'Your sign-in has ended. Everything is still on this phone.',
+    detail: 'Your sign-in has ended. Nothing was removed from this phone.',
+  },
+  deleted: {
+    icon: 'cloud-offline',
+    color: 'warning',
+    title: 'Your backup no longer exists',
+    detail: 'The account was deleted. Nothing was removed from this phone.',
+  },
+  unavailable: {
+    icon: 'warning',
+    color: 'warning',
+    title: 'Backup couldn’t start',
+    detail: 'Underhook couldn’t read your sign-in from this phone. It keeps trying by itself.',
   },
 } satisfies Record<string, IconHeadingProps>;
 
+const SIGN_IN_LABELS = {
+  unlinked: 'Sign in',
+  signed_out: 'Sign in again',
+  expired: 'Sign in again',
+  deleted: 'Start a new backup',
+};
+
 export function SignInCard({ status }: { status: keyof typeof SIGNED_OUT_HEADINGS }): ReactElement {
   const { signOut } = useAccountActions();
+  const { backUpNow } = useAccountService();
   return (
     <Card>
       <IconHeading {...SIGNED_OUT_HEADINGS[status]} />
-      <Button
-        label={status === 'unlinked' ? 'Sign in' : 'Sign in again'}
-        isCompact
-        onPress={() => router.navigate('/sign-in')}
-      />
+      {status === 'unavailable' ? (
+        <Button label="Retry" isCompact onPress={backUpNow} />
+      ) : (
+        <Button
+          label={SIGN_IN_LABELS[status]}
+          isCompact
+          onPress={() => router.navigate('/sign-in')}
+        />
+      )}
       {status === 'expired' && (
         <TextButton label="Stay signed out" color="secondary" onPress={signOut} />
       )}

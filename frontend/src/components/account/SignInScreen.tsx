@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { useAccount } from '@/hooks/account/useAccount';
 import type { AccountSwitch } from '@/hooks/account/useSignIn';
+import { findPendingCodeEmail } from '@/store/codeRequestStore';
 
 import { AccountSwitchStep } from './AccountSwitchStep';
 import { CodeStep } from './CodeStep';
@@ -14,9 +15,14 @@ type Step =
   | { name: 'code'; email: string }
   | { name: 'switch'; accountSwitch: AccountSwitch };
 
+function getInitialStep(): Step {
+  const email = findPendingCodeEmail();
+  return email ? { name: 'code', email } : { name: 'email' };
+}
+
 export function SignInScreen(): ReactElement {
   const account = useAccount();
-  const [step, setStep] = useState<Step>({ name: 'email' });
+  const [step, setStep] = useState(getInitialStep);
 
   useEffect(() => {
     if (account.status === 'signed_in') router.dismissTo('/settings');

@@ -13,17 +13,18 @@ export function AccountProvider({ children }: PropsWithChildren): ReactElement {
   const { api, imageStore, tokenStore } = useServices();
   const database = useDatabase();
   const [service] = useState(() => createAccountService({ database, api, imageStore, tokenStore }));
-  const isExpired = useStore(service.store, ({ account }) => account.status === 'expired');
+  const status = useStore(service.store, ({ account }) => account.status);
 
   useEffect(() => service.startService(), [service]);
 
   useEffect(() => {
-    if (!isExpired) return;
+    if (status === 'unavailable') showErrorToast('Backup couldn’t start. Trying again soon.');
+    if (status !== 'expired') return;
     showErrorToast('You’re signed out, so backup has stopped', {
       label: 'Sign in',
       onPress: () => router.navigate('/sign-in'),
     });
-  }, [isExpired]);
+  }, [status]);
 
   return <AccountContext value={service}>{children}</AccountContext>;
 }

@@ -12,7 +12,8 @@ export function SettingsMenuCard(): ReactElement {
   const backupStatus = useBackupStatus();
   const isSignedOut = status !== 'signed_in' && status !== 'loading';
   const summary = isSignedOut ? SIGNED_OUT_HEADINGS[status].title : backupStatus?.title;
-  const needsAttention = status === 'expired' || backupStatus?.kind === 'incomplete';
+  const needsAttention =
+    status === 'expired' || status === 'unavailable' || backupStatus?.kind === 'incomplete';
   return (
     <MenuCard
       icon="settings"

@@ -33,12 +33,16 @@ function countRejectedRows(buildCondition: EntityCondition): SQL<number> {
 }
 
 /** Returns null if this device's data belongs to no account. */
-export async function findBackupSummary(reader: Reader): Promise<BackupSummary | null> {
+export async function findBackupSummary(
+  reader: Reader,
+  imageStore: { listImageKeys(): Promise<string[]> },
+): Promise<BackupSummary | null> {
   const isInvalid: EntityCondition = (entity) => isRejected(reader, entity, 'invalid_record');
   const isOverQuota: EntityCondition = (entity) => isRejected(reader, entity, 'account_full');
   const [row] = await reader
     .select({
       lastSyncAt: syncState.lastSyncAt,
+      hasMore: syncState.hasMore,
       dirtyRecordCount: countDirtyRows(),
       invalidRecordCount: countRejectedRows(isInvalid),
       overQuotaRecordCount: countRejectedRows(isOverQuota),
@@ -47,9 +51,14 @@ export async function findBackupSummary(reader: Reader): Promise<BackupSummary |
     .from(syncState);
   if (!row) return null;
 
+  const pendingImages = await listPendingImages(reader);
+  const storedKeys = new Set(pendingImages.length > 0 ? await imageStore.listImageKeys() : []);
   const imageCounts: BackupSummary['imageCounts'] = {};
-  for (const { status } of await listPendingImages(reader)) {
-    imageCounts[status] = (imageCounts[status] ?? 0) + 1;
+  let pendingDownloadCount = 0;
+  for (const { imageKey, status } of pendingImages) {
+    const isDownload = !storedKeys.has(imageKey) && (status === 'queued' || status === 'failed');
+    if (isDownload) pendingDownloadCount += 1;
+    else imageCounts[status] = (imageCounts[status] ?? 0) + 1;
   }
   const { overQuotaRecordCount, ...summary } = row;
   const sampleCount = Math.min(row.invalidRecordCount, INVALID_SAMPLE_COUNT);
@@ -57,6 +66,7 @@ export async function findBackupSummary(reader: Reader): Promise<BackupSummary |
     ...summary,
     invalidRecordSamples: await listDirtyRecords(reader, isInvalid, sampleCount),
     imageCounts,
+    pendingDownloadCount,
     isAccountFull: overQuotaRecordCount > 0 || 'account_full' in imageCounts,
   };
 }

@@ -45,10 +45,6 @@ export async function resetSyncHistory(transaction: Transaction): Promise<void> 
   await updateSyncState(transaction, { cursor: INITIAL_CURSOR, lastSyncAt: null });
 }
 
-export async function unlinkAccount(transaction: Transaction): Promise<void> {
-  await transaction.delete(syncState);
-}
-
 /** Marks the account as signed in. If it is not the previous one, it receives all local data. */
 export async function linkAccount(
   transaction: Transaction,
@@ -58,7 +54,7 @@ export async function linkAccount(
     await updateSyncState(transaction, { email, isSignedIn: true });
     return;
   }
-  await unlinkAccount(transaction);
+  await transaction.delete(syncState);
   const mergeStartedAt = new Date().toISOString();
   await transaction
     .insert(syncState)

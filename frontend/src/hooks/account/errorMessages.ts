@@ -1,13 +1,17 @@
 import { minutesInHour, secondsInMinute } from 'date-fns/constants';
 
 import { ApiError, type ApiErrorCode } from '@/services/api/apiError';
+import { isStorageFullError } from '@/utils/account/storageErrors';
 import { formatCount } from '@/utils/numberFormat';
 
 const MESSAGE_BY_CODE: Partial<Record<ApiErrorCode, string>> = {
+  code_attempts_exhausted: 'Too many wrong tries, so this code no longer works. Send a new code.',
   invalid_code: 'That code is wrong or has expired. Check the newest email, or send a new code.',
   invalid_request: 'We can’t send a code to that address. Check it for typos.',
   invalid_token: 'You were signed out. Sign in and try again.',
   mail_failed: 'We couldn’t send the email. Check the address, or try again in a few minutes.',
+  unexpected_response:
+    'The answer didn’t come from our server. If this Wi-Fi has a sign-in page, open it and try again.',
   unreachable: 'Can’t reach the server. Check your connection and try again.',
 };
 
@@ -21,7 +25,9 @@ function formatRetryDelay(retryAfterSec: number | undefined): string {
 /** Says why a sign-in, a sign-out or an account deletion failed. */
 export function describeAccountError(error: Error): string {
   if (!(error instanceof ApiError)) {
-    return 'Couldn’t save to this phone. Check its free space and try again.';
+    return isStorageFullError(error)
+      ? 'Couldn’t save to this phone. Free up some space and try again.'
+      : 'Something went wrong in the app. Try again.';
   }
   if (error.code === 'rate_limited') {
     return `Too many attempts. Try again ${formatRetryDelay(error.retryAfterSec)}.`;

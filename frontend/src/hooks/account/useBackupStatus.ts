@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { BACKUP_SUMMARY_TABLES, findBackupSummary } from '@/db/sync/backupSummaryQueries';
+import { useServices } from '@/services/servicesContext';
 import type { BackupSummary, SyncActivity } from '@/types/sync';
 import { type BackupStatus, describeBackupStatus } from '@/utils/account/backupStatus';
 import { formatAge } from '@/utils/dateFormat';
@@ -18,10 +19,11 @@ export function useSyncActivity(): SyncActivity {
 /** Runs only while the user is signed in. */
 export function useBackupSummary(): UseQueryResult<BackupSummary | null> {
   const account = useAccount();
+  const { imageStore } = useServices();
   return useDatabaseQuery({
     queryKey: ['backupSummary', account],
     tables: BACKUP_SUMMARY_TABLES,
-    queryFn: findBackupSummary,
+    queryFn: (reader) => findBackupSummary(reader, imageStore),
     enabled: account.status === 'signed_in',
   });
 }

@@ -4,6 +4,7 @@ import { playHaptic } from '@/services/haptics';
 import { useServices } from '@/services/servicesContext';
 import type { Credentials, LocalDataChoice } from '@/services/sync/accountService';
 import { findPreviousAccount, type PreviousAccount } from '@/services/sync/localData';
+import { clearCodeRequest, saveCodeRequest } from '@/store/codeRequestStore';
 import { showToast } from '@/store/toastStore';
 
 import { useAccountService } from './useAccount';
@@ -25,6 +26,7 @@ export function useRequestCode(): UseMutationResult<void, Error, string> {
   return useMutation({
     networkMode: 'always',
     mutationFn: (email) => api.account.requestCode(email),
+    onSuccess: (_result, email) => saveCodeRequest(email),
   });
 }
 
@@ -52,6 +54,7 @@ export function useVerifyCode(
     networkMode: 'always',
     async mutationFn(code) {
       const credentials = { ...(await api.account.verifyCode(email, code)), email };
+      clearCodeRequest();
       const previousAccount = await findPreviousAccount({ database, api, imageStore }, credentials);
       if (previousAccount) return { credentials, previousAccount };
       await signInMutation.mutateAsync({ credentials, localDataChoice: 'merge' });

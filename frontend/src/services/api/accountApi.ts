@@ -1,8 +1,8 @@
-import type { AxiosInstance } from 'axios';
+import { type AxiosInstance, type AxiosResponse, HttpStatusCode } from 'axios';
 
 import type { VerifyResponse } from '@/types/api';
 
-import { throwApiError } from './apiError';
+import { ApiError, throwApiError } from './apiError';
 import { buildAuthorizationHeader } from './authorization';
 
 // The server answers only after its SMTP exchange, or after it has deleted every photo.
@@ -16,26 +16,36 @@ export interface AccountApi {
   deleteAccount(token: string): Promise<void>;
 }
 
+/** A captive portal answers any request with status 200 and a web page. */
+async function requireStatus(
+  request: Promise<AxiosResponse>,
+  expectedStatus: HttpStatusCode,
+): Promise<void> {
+  const { status } = await request.catch(throwApiError);
+  if (status !== expectedStatus) throw new ApiError('unexpected_response');
+}
+
 export function createAccountApi(http: AxiosInstance): AccountApi {
   return {
-    async requestCode(email) {
-      await http
-        .post('/auth/request', { email }, { timeout: SLOW_REQUEST_TIMEOUT_MS })
-        .catch(throwApiError);
+    requestCode(email) {
+      const request = http.post('/auth/request', { email }, { timeout: SLOW_REQUEST_TIMEOUT_MS });
+      return requireStatus(request, HttpStatusCode.Accepted);
     },
     async verifyCode(email, code) {
-      const request = http.post<VerifyResponse>('/auth/verify', { email, code });
-      return (await request.catch(throwApiError)).data;
+      const request = http.post<VerifyResponse | null>('/auth/verify', { email, code });
+      const { data } = await request.catch(throwApiError);
+      if (!data?.token || !data.userId) throw new ApiError('unexpected_response');
+      return data;
     },
-    async revokeToken(token) {
+    revokeToken(token) {
       const headers = buildAuthorizationHeader(token);
-      await http.post('/auth/logout', undefined, { headers }).catch(throwApiError);
+      const request = http.post('/auth/logout', undefined, { headers });
+      return requireStatus(request, HttpStatusCode.NoContent);
     },
-    async deleteAccount(token) {
+    deleteAccount(token) {
       const headers = buildAuthorizationHeader(token);
-      await http
-        .delete('/account', { headers, timeout: SLOW_REQUEST_TIMEOUT_MS })
-        .catch(throwApiError);
+      const request = http.delete('/account', { headers, timeout: SLOW_REQUEST_TIMEOUT_MS });
+      return requireStatus(request, HttpStatusCode.NoContent);
     },
   };
 }

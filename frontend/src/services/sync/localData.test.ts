@@ -46,6 +46,9 @@ it('counts the records, photos and drafts that were never backed up', async () =
   expect(await findPreviousAccount(device, { email: OTHER_EMAIL })).toEqual({
     email: EMAIL,
     unsyncedChangeCount: 3,
+    pendingDownloadCount: 0,
+    hasMore: false,
+    isDeleted: false,
   });
 });
 

@@ -1,8 +1,9 @@
 import { findBackupSummary } from '@/db/sync/backupSummaryQueries';
-import { listPendingImages } from '@/db/sync/imageTransferQueries';
 import { findSyncState, type SyncState } from '@/db/sync/syncStateQueries';
 import { coachDraftStore, entryDraftStore } from '@/store/draftStore';
 import { useLastImportStore } from '@/store/lastImportStore';
+import { countPendingChanges } from '@/utils/account/backupStatus';
+import { logError } from '@/utils/errorLog';
 
 import { requeueFailedItems } from './requeueFailedItems';
 import type { SyncDependencies } from './syncContext';
@@ -14,6 +15,11 @@ export interface PreviousAccount {
   email: string;
   /** The records, photos and drafts that exist only on this device. */
   unsyncedChangeCount: number;
+  /** The photos that exist only in the account's backup. */
+  pendingDownloadCount: number;
+  /** The account's backup holds records that this device has not received. */
+  hasMore: boolean;
+  isDeleted: boolean;
 }
 
 /** Returns the account that this device's data belongs to, unless it is `nextAccount`. */
@@ -26,15 +32,19 @@ export async function findPreviousAccount(
   // The same address with another userId means a deleted account, so no other copy is left.
   if (state.email === nextAccount.email) return null;
 
-  const recordCount = (await findBackupSummary(database))?.dirtyRecordCount ?? 0;
-  const storedKeys = new Set(await imageStore.listImageKeys());
-  const pendingImages = await listPendingImages(database);
-  const imageCount = pendingImages.filter(({ imageKey }) => storedKeys.has(imageKey)).length;
+  const summary = await findBackupSummary(database, imageStore);
+  if (!summary) return null;
   const draftCount = Object.keys({
     ...entryDraftStore.getDrafts(),
     ...coachDraftStore.getDrafts(),
   }).length;
-  return { email: state.email, unsyncedChangeCount: recordCount + imageCount + draftCount };
+  return {
+    email: state.email,
+    unsyncedChangeCount: countPendingChanges(summary) + draftCount,
+    pendingDownloadCount: summary.pendingDownloadCount,
+    hasMore: summary.hasMore,
+    isDeleted: state.isAccountDeleted,
+  };
 }
 
 /** Removes what the purged records have left outside the database. */
@@ -46,7 +56,7 @@ export async function removeDraftsAndImages({
   coachDraftStore.discardAllDrafts();
   useLastImportStore.setState({ lastImport: null });
   await deleteUnreferencedImages(database, imageStore).catch((error: unknown) =>
-    console.warn('deleteUnreferencedImages failed and runs again at the next startup', error),
+    logError('deleteUnreferencedImages', error),
   );
 }
 

@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { listLoggedErrors } from '@/utils/errorLog';
 import { buildEntry } from '@test/builders/journal';
 import {
   createSignedInDevice,
@@ -107,4 +108,39 @@ it('reopens a socket that the server closed', async () => {
   await jest.advanceTimersByTimeAsync(2000);
 
   expect(tokensBySocket.size).toBe(1);
+});
+
+it('resets the socket’s backoff after a successful sync', async () => {
+  const device = await createSignedInDevice();
+  const { tokensBySocket } = device.api.server;
+  for (const delayMs of [2000, 4000, 8000, 0]) {
+    const [socket] = tokensBySocket.keys();
+    tokensBySocket.clear();
+    socket.onClose(false);
+    await jest.advanceTimersByTimeAsync(delayMs);
+  }
+
+  device.service.backUpNow();
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(tokensBySocket.size).toBe(1);
+});
+
+describe('a TypeError during a sync', () => {
+  const error = new TypeError('undefined is not a function');
+  let device;
+
+  beforeEach(async () => {
+    device = await createSyncDevice();
+    spyOnRequests(device).mockRejectedValue(error);
+    await device.signIn();
+  });
+
+  it('is not reported as a full disk', () => {
+    expect(device.getState().failure).toBe('app_error');
+  });
+
+  it('is logged', () => {
+    expect(listLoggedErrors().at(-1)).toMatchObject({ operation: 'syncRecords', error });
+  });
 });

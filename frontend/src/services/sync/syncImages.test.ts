@@ -148,15 +148,24 @@ it('uploads the photo of an edited entry again, in case the server has removed i
   expect(listServerImages(device.api)).toEqual(['photo']);
 });
 
-it('backs up a new change before the rest of the photo queue', async () => {
+it('backs up a new change while a photo is stalled', async () => {
   const device = await createSyncDevice({ entries: [entry, olderEntry] });
-  const releaseFirstUpload = holdNextResponse(device.api.media, 'uploadImage');
-  await device.signIn();
   holdNextResponse(device.api.media, 'uploadImage');
+  await device.signIn();
 
   await device.saveEntry(buildEntry());
   await waitForChangeSync();
-  await releaseFirstUpload();
 
   expect(listServerRecords(device.api)).toHaveLength(3);
+});
+
+it('does not count a failed download as an unsent photo', async () => {
+  const { api } = await createSignedInDevice({ entries: [entry, olderEntry] });
+  jest.spyOn(api.media, 'downloadImage').mockRejectedValue(new ApiError('unreachable'));
+
+  const { imageCounts, pendingDownloadCount } = await (
+    await createSignedInDevice({ api })
+  ).getSummary();
+
+  expect([imageCounts, pendingDownloadCount]).toEqual([{}, 2]);
 });

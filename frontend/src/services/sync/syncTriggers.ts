@@ -3,19 +3,19 @@ import { getTableName } from 'drizzle-orm';
 
 import { SYNCED_TABLES } from '@/db/entities';
 
-import { subscribeToLiveUpdates } from './liveUpdates';
+import { subscribeToLiveUpdates, type SyncSubscription } from './liveUpdates';
 import type { SyncContext } from './syncContext';
 
 /** Lets a burst of edits share one request. */
 export const CHANGE_DELAY_MS = 1500;
 
-/** Calls `requestSync` whenever a sync may have work to do. Returns the unsubscribe. */
+/** Calls `requestSync` whenever a sync may have work to do. */
 export function subscribeToSyncTriggers(
   { database, api, session }: SyncContext,
   requestSync: () => void,
-): () => void {
+): SyncSubscription {
   let changeTimer: ReturnType<typeof setTimeout> | undefined;
-  let stopLiveUpdates: (() => void) | undefined;
+  let liveUpdates: SyncSubscription | undefined;
 
   function flushChanges(): void {
     clearTimeout(changeTimer);
@@ -25,8 +25,8 @@ export function subscribeToSyncTriggers(
 
   // A socket can die silently in the background or on a change of network, so it is replaced.
   function restartLiveUpdates(): void {
-    stopLiveUpdates?.();
-    stopLiveUpdates = focusManager.isFocused()
+    liveUpdates?.unsubscribe();
+    liveUpdates = focusManager.isFocused()
       ? subscribeToLiveUpdates(api.sync, session.token, requestSync)
       : undefined;
   }
@@ -53,9 +53,12 @@ export function subscribeToSyncTriggers(
   ];
   restartLiveUpdates();
 
-  return () => {
-    clearTimeout(changeTimer);
-    stopLiveUpdates?.();
-    unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
+  return {
+    resetSocketBackoff: () => liveUpdates?.resetSocketBackoff(),
+    unsubscribe() {
+      clearTimeout(changeTimer);
+      liveUpdates?.unsubscribe();
+      unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
+    },
   };
 }

@@ -6,6 +6,8 @@ import { describeBackupStatus } from './backupStatus';
 
 function buildSummary(overrides = {}) {
   return {
+    hasMore: false,
+    pendingDownloadCount: 0,
     dirtyRecordCount: 0,
     invalidRecordCount: 0,
     invalidRecordSamples: [],
@@ -23,6 +25,7 @@ it.each([
   [{ imageCounts: { rejected: 1 } }, null, '1 change not synced'],
   [{ dirtyRecordCount: 2 }, 'unreachable', '2 changes not synced'],
   [{}, 'unreachable', 'Backup is offline'],
+  [{ hasMore: true }, 'unreachable', 'Restore incomplete'],
   [{ deferredRecordCount: 1 }, null, 'Backup needs attention'],
 ])('titles %j with failure %s as "%s"', (overrides, failure, expectedTitle) => {
   const status = describeBackupStatus(
@@ -55,4 +58,16 @@ it('names the refused records, even one whose date is invalid', () => {
   expect(listBackupProblems(summary, null)).toEqual([
     expect.stringContaining('the session of Jan 4, 2027, a session and 3 other items'),
   ]);
+});
+
+it('counts downloads apart from unsent changes', () => {
+  const summary = buildSummary({ pendingDownloadCount: 12, dirtyRecordCount: 1 });
+
+  const { detail } = describeBackupStatus(
+    summary,
+    { progress: null, failure: 'unreachable' },
+    null,
+  );
+
+  expect(detail).toBe('Still to download: 12 photos. Still to back up: 1 change');
 });

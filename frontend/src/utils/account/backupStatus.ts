@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { BackupSummary, SyncActivity, SyncFailure, SyncProgress } from '@/types/sync';
 
-import { listBackupProblems } from './backupProblems';
+import { isRestoreIncomplete, listBackupProblems } from './backupProblems';
 import { formatCount, formatNumber } from '../numberFormat';
 
 export interface BackupStatus {
@@ -11,10 +11,20 @@ export interface BackupStatus {
   detail: string;
 }
 
-/** Counts the records and photos that are waiting, except those that another device must upload. */
+/** Counts the records and photos that this device has not uploaded. */
 export function countPendingChanges({ dirtyRecordCount, imageCounts }: BackupSummary): number {
   const statuses = ['queued', 'failed', 'rejected', 'account_full'] as const;
   return dirtyRecordCount + sumBy(statuses, (status) => imageCounts[status] ?? 0);
+}
+
+/** Names what only the server holds, for use inside a sentence. Empty if there is nothing. */
+export function describePendingDownloads({
+  hasMore,
+  pendingDownloadCount,
+}: Pick<BackupSummary, 'hasMore' | 'pendingDownloadCount'>): string {
+  const parts = hasMore ? ['some of your training'] : [];
+  if (pendingDownloadCount > 0) parts.push(formatCount(pendingDownloadCount, 'photo'));
+  return parts.join(' and ');
 }
 
 function describeProgress(
@@ -51,8 +61,17 @@ export function describeBackupStatus(
 
   const pendingCount = countPendingChanges(summary);
   const pendingChanges = formatCount(pendingCount, 'change');
-  const detail = lastSyncAge ? `Last backup ${lastSyncAge}` : 'No backup yet';
-  if (listBackupProblems(summary, failure).length > 0) {
+  const hasProblem = listBackupProblems(summary, failure).length > 0;
+  if (isRestoreIncomplete(summary)) {
+    const uploads = pendingCount > 0 ? `. Still to back up: ${pendingChanges}` : '';
+    return {
+      kind: hasProblem ? 'incomplete' : 'waiting',
+      title: 'Restore incomplete',
+      detail: `Still to download: ${describePendingDownloads(summary)}${uploads}`,
+    };
+  }
+  const detail = lastSyncAge ? `Last backup ${lastSyncAge}` : 'The first sync hasn’t finished';
+  if (hasProblem) {
     return { kind: 'incomplete', title: getProblemTitle(pendingCount, failure), detail };
   }
   if (pendingCount > 0) return { kind: 'waiting', title: `${pendingChanges} waiting`, detail };

@@ -1,6 +1,9 @@
 import * as z from 'zod/mini';
 
+import { normalizeDigits } from '../text';
+
 export const CODE_LENGTH = 6;
+export const CODE_TTL_MINUTES = 10;
 const INVALID_EMAIL_MESSAGE = 'Enter an email address, like name@example.com';
 
 const MAX_EMAIL_LENGTH = 254;
@@ -20,5 +23,5 @@ export const emailFormSchema = z.object({
 
 /** Keeps the digits of typed or pasted text, such as "123 456". */
 export function extractCodeDigits(text: string): string {
-  return text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+  return normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
