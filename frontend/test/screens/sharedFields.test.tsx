@@ -63,7 +63,7 @@ describe('a rejected Save', () => {
   });
 
   it('scrolls to the error', () => {
-    expect(scrollTo.mock.calls).toEqual([[{ y: 780 }]]);
+    expect(scrollTo.mock.calls).toEqual([[{ y: 760 }]]);
   });
 
   it('scrolls to the topmost error on the next attempt', async () => {
@@ -71,7 +71,7 @@ describe('a rejected Save', () => {
 
     await pressButton('Save session');
 
-    expect(scrollTo).toHaveBeenLastCalledWith({ y: 380 });
+    expect(scrollTo).toHaveBeenLastCalledWith({ y: 360 });
   });
 
   it('does not scroll for an error that appears while typing', async () => {

@@ -11,7 +11,7 @@ const SECTIONS = [
   {
     title: 'On your phone',
     paragraphs: [
-      'Underhook works without an account. Your journal, photos and everything else you record are stored on this phone. There are no ads, analytics or crash reports.',
+      'Underhook works without an account. Your journal, photos and everything else you record are stored on this phone. The app has no ads, analytics or crash reports of its own.',
       'Your phone’s own backup to Apple or Google can include this data. Android’s cloud backup leaves out photos.',
     ],
   },

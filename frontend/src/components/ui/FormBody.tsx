@@ -15,7 +15,7 @@ import { ErrorViewsContext, ScrollToErrorContext } from './fieldContexts';
 // Leaves room for an error message or a row of suggestions under the focused field.
 const FOCUSED_FIELD_MARGIN = 64;
 // Leaves room for the label and the control above an error message.
-const ERROR_TOP_MARGIN = 120;
+const ERROR_TOP_MARGIN = 140;
 
 interface FormBodyProps {
   /** The submit button, which stays above the keyboard. */
