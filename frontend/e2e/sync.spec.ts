@@ -65,7 +65,8 @@ test('acceptance 12: device B restores every entity and a photo from device A', 
   await signInAndSync(pages, generateEmail());
 
   expect(new Set(sentRecords.map(({ entity }) => entity))).toEqual(new Set(ENTITY_NAMES));
-  expect(receivedRecords).toEqual(sentRecords);
+  // The server omits an empty `fieldUpdatedAt`.
+  expect(receivedRecords.map((record) => ({ fieldUpdatedAt: {}, ...record }))).toEqual(sentRecords);
   await Promise.all(pages.map((device) => device.unrouteAll({ behavior: 'wait' })));
   for (const screen of DATA_SCREENS) {
     await Promise.all(pages.map((device) => openScreen(device, screen)));
@@ -80,7 +81,7 @@ test('acceptance 12: device B restores every entity and a photo from device A', 
   await expectDecodedPhoto(otherPage);
 });
 
-test('a session and its photo appear on another open phone', async ({ page, otherPage }) => {
+test('a session and its photo appear on another open device', async ({ page, otherPage }) => {
   await page.goto('/settings');
   await signInAndSync([page, otherPage], generateEmail());
   await otherPage.goto('/journal');
@@ -92,13 +93,13 @@ test('a session and its photo appear on another open phone', async ({ page, othe
   await expectDecodedPhoto(otherPage);
 });
 
-test('deleting the account stops backup on another open phone', async ({ page, otherPage }) => {
+test('deleting the account is reported on another open device', async ({ page, otherPage }) => {
   await page.goto('/settings');
   await signInAndSync([page, otherPage], generateEmail());
 
   await deleteAccount(page);
 
-  await expect(otherPage.getByText('Backup has stopped', { exact: true })).toBeVisible();
+  await expect(otherPage.getByText('Your backup no longer exists', { exact: true })).toBeVisible();
 });
 
 test('the account screens are accessible on a small phone', async ({ page }) => {

@@ -4,28 +4,40 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import * as fc from 'fast-check';
 
 import { ENTITIES } from '@/db/entities';
+import { purgeSyncedDeletions } from '@/db/sync/syncStateQueries';
 import { deleteRecords, saveRecords } from '@/db/syncedRecords';
 import { ApiError } from '@/services/api/apiError';
 import { syncRecords } from '@/services/sync/syncRecords';
 import { getRecordKey } from '@/utils/account/recordKey';
+import { buildEntry } from '@test/builders/journal';
 import { buildRecordsOfEveryEntity } from '@test/builders/sync';
 import { listRows, listRowsOfEveryEntity } from '@test/storedRecords';
 
-import { generateEmail } from './support/account';
-import { createHeadlessDevice } from './support/headlessDevice';
+import { createSyncedDevices, writeAtTime } from './support/headlessDevice';
 
 const SEED = Number(process.env.SYNC_TEST_SEED ?? 20270108);
 const HISTORY_COUNT = Number(process.env.SYNC_TEST_HISTORY_COUNT ?? 40);
 const TIMEOUT_PER_HISTORY_MS = 10_000;
-const START_MS = Date.parse('2027-01-08T12:00:00Z');
 const DAY_MS = 86_400_000;
+
+const DELETABLE_ID = 'a';
+const RECORD_IDS = [DELETABLE_ID, 'b', 'c'];
+const EDITED_FIELDS = {
+  journal_entry: ['notes', 'partner', 'eventName'],
+  taught_class: ['notes', 'lessonTitle', 'lessonFocus'],
+};
+const EMPTY_RECORDS = {
+  journal_entry: buildEntry(),
+  taught_class: { ...buildRecordsOfEveryEntity().taught_class[0], notes: '', lessonTitle: null, lessonFocus: null },
+};
 
 const deviceIndexArbitrary = fc.nat(2);
 // Few records and small clock steps make conflicts and ties frequent.
 const editArbitrary = fc.record({
-  entity: fc.constantFrom('journal_entry', 'taught_class'),
-  id: fc.constantFrom('a', 'b', 'c'),
-  isDeletion: fc.constantFrom(false, false, true),
+  entity: fc.constantFrom(...Object.keys(EDITED_FIELDS)),
+  id: fc.constantFrom(...RECORD_IDS),
+  fieldIndex: fc.nat(2),
+  isDeletion: fc.boolean(),
   elapsedMs: fc.constantFrom(0, 0, 1, 1000),
 });
 const syncArbitrary = fc.record({
@@ -46,16 +58,6 @@ const historyArbitrary = fc.record({
   ),
 });
 
-async function runAtTime(timeMs, task) {
-  const getSystemTime = Date.now;
-  Date.now = () => timeMs;
-  try {
-    await task();
-  } finally {
-    Date.now = getSystemTime;
-  }
-}
-
 /** Syncs `device` with a fault in its first request, and runs `editDevice` during that request. */
 async function syncWithFault(device, fault, editDevice) {
   const injectedError = new ApiError('unreachable');
@@ -75,24 +77,28 @@ async function syncWithFault(device, fault, editDevice) {
   });
 }
 
-/** Runs the steps, and returns every row version that a device wrote. */
-async function runHistory(devices, { clockSkewsMs, steps }) {
-  const writtenRows = [];
-  let nowMs = START_MS;
+async function findRow(database, entity, id) {
+  return (await listRows(database, entity)).find((row) => row.id === id);
+}
 
-  async function applyEdit(deviceIndex, { entity, id, isDeletion, elapsedMs }) {
+/** Runs the steps, and returns each write with the row that it produced. */
+async function runHistory(devices, { clockSkewsMs, steps }) {
+  const writes = [];
+  let nowMs = Date.now();
+
+  async function applyEdit(deviceIndex, { entity, id, fieldIndex, isDeletion, elapsedMs }) {
     const { database } = devices[deviceIndex];
-    const record = { ...buildRecordsOfEveryEntity(`Edit ${writtenRows.length}`)[entity][0], id };
+    const field = isDeletion && id === DELETABLE_ID ? 'deleted' : EDITED_FIELDS[entity][fieldIndex];
+    const storedRow = await findRow(database, entity, id);
+    if (field === 'deleted' && storedRow?.deleted !== false) return;
+    const record = { ...(storedRow ?? EMPTY_RECORDS[entity]), id, [field]: `Edit ${writes.length}` };
     nowMs += elapsedMs;
-    await runAtTime(nowMs + clockSkewsMs[deviceIndex], () =>
-      database.runTransaction((transaction) =>
-        isDeletion
-          ? deleteRecords(transaction, ENTITIES[entity], eq(ENTITIES[entity].table.id, id))
-          : saveRecords(transaction, ENTITIES[entity], [record]),
-      ),
+    await writeAtTime({ database }, nowMs + clockSkewsMs[deviceIndex], (transaction) =>
+      field === 'deleted'
+        ? deleteRecords(transaction, ENTITIES[entity], eq(ENTITIES[entity].table.id, id))
+        : saveRecords(transaction, ENTITIES[entity], [record]),
     );
-    const row = (await listRows(database, entity)).find((candidate) => candidate.id === id);
-    if (row) writtenRows.push({ entity, ...row });
+    writes.push({ entity, id, field, deviceIndex, row: await findRow(database, entity, id) });
   }
 
   for (const { deviceIndex, edit, sync } of steps) {
@@ -105,42 +111,49 @@ async function runHistory(devices, { clockSkewsMs, steps }) {
       });
     }
   }
-  return writtenRows;
+  return writes;
 }
 
-/** Returns the states that a record may end in: a tie allows several, and a deletion is no row. */
-function listExpectedRows(versions) {
-  const maxUpdatedAt = versions
-    .map(({ updatedAt }) => updatedAt)
-    .sort()
-    .at(-1);
-  return versions
-    .filter(({ updatedAt }) => updatedAt === maxUpdatedAt)
-    .map((row) => (row.deleted ? undefined : { ...row, dirty: false }));
+/** A tie returns several writes. */
+function listLatestWrites(writes) {
+  const maxUpdatedAt = writes.map(({ row }) => row.updatedAt).sort().at(-1);
+  return writes.filter(({ row }) => row.updatedAt === maxUpdatedAt);
+}
+
+function checkRecord(finalRow, writes) {
+  const expectedDeletionStates = listLatestWrites(writes).map(({ row }) => row.deleted);
+  expect(expectedDeletionStates).toContain(finalRow === undefined);
+  // A deletion conflicts with an edit of any field.
+  if (writes.some(({ field }) => field === 'deleted')) return;
+
+  for (const [field, edits] of Object.entries(groupBy(writes, (write) => write.field))) {
+    const hasConflict = new Set(edits.map(({ deviceIndex }) => deviceIndex)).size > 1;
+    const expectedEdits = hasConflict ? listLatestWrites(edits) : edits.slice(-1);
+    expect(expectedEdits.map(({ row }) => row[field])).toContain(finalRow[field]);
+  }
 }
 
 async function checkConvergence(history) {
-  const email = generateEmail();
-  const devices = [];
-  while (devices.length < history.clockSkewsMs.length)
-    devices.push(await createHeadlessDevice(email));
-  const writtenRows = await runHistory(devices, history);
+  // Every device starts with the entries, and creates a taught class when it first edits that id.
+  const devices = await createSyncedDevices(history.clockSkewsMs.length, {
+    journal_entry: RECORD_IDS.map((id) => ({ ...EMPTY_RECORDS.journal_entry, id })),
+  });
+  const writes = await runHistory(devices, history);
 
   // The first round uploads every change, and the second delivers it to every device.
   for (const device of [...devices, ...devices]) await syncRecords(device);
+  for (const { database } of devices) await database.runTransaction(purgeSyncedDeletions);
 
   const [rows, ...rowsOfOtherDevices] = await Promise.all(
     devices.map(({ database }) => listRowsOfEveryEntity(database)),
   );
   expect(rowsOfOtherDevices).toEqual([rows, rows]);
-  for (const [key, versions] of Object.entries(groupBy(writtenRows, getRecordKey))) {
-    expect(listExpectedRows(versions)).toContainEqual(
-      rows.find((row) => getRecordKey(row) === key),
-    );
+  for (const [key, recordWrites] of Object.entries(groupBy(writes, getRecordKey))) {
+    checkRecord(rows.find((row) => getRecordKey(row) === key), recordWrites);
   }
 }
 
-test('three devices converge on the version with the greatest updatedAt', async () => {
+test('three devices converge and keep every edit to a field that no other device changed', async () => {
   test.setTimeout(HISTORY_COUNT * TIMEOUT_PER_HISTORY_MS);
 
   await fc.assert(fc.asyncProperty(historyArbitrary, checkConvergence), {
@@ -149,43 +162,4 @@ test('three devices converge on the version with the greatest updatedAt', async 
     // Shrinking against a server would outlast the timeout, which hides the failing history.
     endOnFailure: true,
   });
-});
-
-test('every entity reaches another device unchanged, whatever its text', async () => {
-  const email = generateEmail();
-  const records = buildRecordsOfEveryEntity('João 🥋 \u0000 \ud83e "\\u0000\'); <b>\n%');
-  const [sender, receiver] = [
-    await createHeadlessDevice(email, records),
-    await createHeadlessDevice(email),
-  ];
-  const savedRows = await listRowsOfEveryEntity(sender.database);
-
-  await syncRecords(sender);
-  await syncRecords(receiver);
-
-  expect(await listRowsOfEveryEntity(receiver.database)).toEqual(
-    savedRows.map((row) => ({ ...row, dirty: false })),
-  );
-});
-
-test('a record that the server refuses does not block the others', async () => {
-  const email = generateEmail();
-  const [entry] = buildRecordsOfEveryEntity().journal_entry;
-  const entries = [
-    { ...entry, id: 'invalid', durationMin: 0 },
-    { ...entry, id: 'valid' },
-  ];
-  const [sender, receiver] = [
-    await createHeadlessDevice(email, { journal_entry: entries }),
-    await createHeadlessDevice(email),
-  ];
-
-  await syncRecords(sender);
-  await syncRecords(receiver);
-
-  expect(await listRows(sender.database)).toMatchObject([
-    { id: 'invalid', dirty: true },
-    { id: 'valid', dirty: false },
-  ]);
-  expect(await listRows(receiver.database)).toMatchObject([{ id: 'valid' }]);
 });

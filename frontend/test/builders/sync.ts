@@ -2,6 +2,21 @@ import { buildEntry, buildRound, buildTechnique } from './journal';
 
 const TIMESTAMP = '2027-01-04T18:30:00.000Z';
 
+/** Each entity of release 1.0.0, with the fields that it has gained since. */
+export const FIELDS_ADDED_IN_1_1 = {
+  journal_entry: ['rounds', 'eventName', 'medal'],
+  playlist: ['notes'],
+  playlist_item: ['endSec'],
+  timer_preset: [],
+  challenge: ['excludedEntryIds'],
+  challenge_log: [],
+  trainer: [],
+  lesson_plan: ['blocks'],
+  class_slot: ['startDate', 'endDate', 'requiresLesson'],
+  class_override: ['hasNoLesson'],
+  taught_class: [],
+};
+
 /** The wire form of a journal entry, or of another entity's record through `overrides`. */
 export function buildSyncRecord({ id, ...data }, overrides = {}) {
   return { entity: 'journal_entry', id, updatedAt: TIMESTAMP, deleted: false, data, ...overrides };

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { buildEntry } from '@test/builders/journal';
@@ -41,6 +42,17 @@ async function renderFailingScreen() {
   await pressButton(/^Date:/);
   return device;
 }
+
+it('opens the journal although the stored timer run is invalid', async () => {
+  const device = await createTestDevice({
+    records: { journal_entry: [buildEntry({ notes: 'Still here' })] },
+  });
+  await AsyncStorage.setItem('store:timerRun', '{"state":{"run":{}},"version":0}');
+
+  await device.launchApp('/journal');
+
+  expect(screen.getByText('Still here')).toBeOnTheScreen();
+});
 
 it('shows the error boundary when a screen throws', async () => {
   await renderFailingScreen();
