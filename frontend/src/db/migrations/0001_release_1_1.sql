@@ -151,4 +151,13 @@ ALTER TABLE `timer_preset` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;-->
 -- Data migration
 -- Catalogue version 0 makes the app index the existing entries after launch.
 INSERT INTO `journal_index_state` (`id`, `catalogue_version`, `custom_names`, `is_stale`)
-SELECT 1, 0, '[]', 0 WHERE EXISTS (SELECT 1 FROM `journal_entry`);
+SELECT 1, 0, '[]', 0 WHERE EXISTS (SELECT 1 FROM `journal_entry`);--> statement-breakpoint
+-- An added field is dated at the epoch, and the account is read again from its start.
+UPDATE `journal_entry` SET `field_updated_at` = '{"rounds":"1970-01-01T00:00:00.000Z","eventName":"1970-01-01T00:00:00.000Z","medal":"1970-01-01T00:00:00.000Z"}';--> statement-breakpoint
+UPDATE `playlist` SET `field_updated_at` = '{"notes":"1970-01-01T00:00:00.000Z"}';--> statement-breakpoint
+UPDATE `playlist_item` SET `field_updated_at` = '{"endSec":"1970-01-01T00:00:00.000Z"}';--> statement-breakpoint
+UPDATE `challenge` SET `field_updated_at` = '{"excludedEntryIds":"1970-01-01T00:00:00.000Z"}';--> statement-breakpoint
+UPDATE `lesson_plan` SET `field_updated_at` = '{"blocks":"1970-01-01T00:00:00.000Z"}';--> statement-breakpoint
+UPDATE `class_slot` SET `field_updated_at` = '{"startDate":"1970-01-01T00:00:00.000Z","endDate":"1970-01-01T00:00:00.000Z","requiresLesson":"1970-01-01T00:00:00.000Z"}';--> statement-breakpoint
+UPDATE `class_override` SET `field_updated_at` = '{"hasNoLesson":"1970-01-01T00:00:00.000Z"}';--> statement-breakpoint
+UPDATE `sync_state` SET `cursor` = 0;
