@@ -33,7 +33,8 @@ const initialRecords = {
   curriculum: [],
 };
 
-const editEntry = (changes) => (transaction) => saveEntries(transaction, [{ ...entry, ...changes }]);
+const editEntry = (changes) => (transaction) =>
+  saveEntries(transaction, [{ ...entry, ...changes }]);
 
 let deviceA;
 let deviceB;
@@ -76,7 +77,9 @@ test('a session keeps its notes and photo when another device changes its durati
 });
 
 test('a taught class keeps its notes when another device deletes its lesson plan', async () => {
-  await writeAndSync(deviceA, (transaction) => saveTaughtClass(transaction, { ...taughtClass, notes: 'From A' }));
+  await writeAndSync(deviceA, (transaction) =>
+    saveTaughtClass(transaction, { ...taughtClass, notes: 'From A' }),
+  );
   await writeOffline(deviceB, (transaction) => deleteLessonPlan(transaction, 'plan'));
 
   expect(await listConvergedRows('taught_class')).toMatchObject([{ notes: 'From A' }]);
@@ -92,8 +95,12 @@ test('a weekly class stays deleted when another device deletes its trainer', asy
 });
 
 test('a saved video keeps its note when another device moves it up', async () => {
-  await writeAndSync(deviceA, (transaction) => annotatePlaylistItem(transaction, item.id, { note: 'From A' }));
-  await writeOffline(deviceB, (transaction) => movePlaylistItem(transaction, { id: item.id, previousId: null }));
+  await writeAndSync(deviceA, (transaction) =>
+    annotatePlaylistItem(transaction, item.id, { note: 'From A' }),
+  );
+  await writeOffline(deviceB, (transaction) =>
+    movePlaylistItem(transaction, { id: item.id, previousId: null }),
+  );
 
   const [firstItem, movedItem] = await listConvergedRows('playlist_item');
   expect(movedItem.note).toBe('From A');
@@ -102,16 +109,22 @@ test('a saved video keeps its note when another device moves it up', async () =>
 
 test('a playlist stays deleted when another device pins it', async () => {
   await writeAndSync(deviceA, (transaction) => deletePlaylist(transaction, 'playlist'));
-  await writeOffline(deviceB, (transaction) => setPlaylistPinned(transaction, { id: 'playlist', pinned: true }));
+  await writeOffline(deviceB, (transaction) =>
+    setPlaylistPinned(transaction, { id: 'playlist', pinned: true }),
+  );
 
   expect(await listConvergedRows('playlist')).toEqual([]);
 });
 
 test('a class stays cancelled when another device plans its lesson', async () => {
-  await writeAndSync(deviceA, (transaction) => changeClass(transaction, CLASS_ID, { cancelled: true }));
+  await writeAndSync(deviceA, (transaction) =>
+    changeClass(transaction, CLASS_ID, { cancelled: true }),
+  );
   await writeOffline(deviceB, (transaction) => assignLessonPlan(transaction, [CLASS_ID], 'plan'));
 
-  expect(await listConvergedRows('class_override')).toMatchObject([{ cancelled: true, lessonPlanId: 'plan' }]);
+  expect(await listConvergedRows('class_override')).toMatchObject([
+    { cancelled: true, lessonPlanId: 'plan' },
+  ]);
 });
 
 test('a class keeps its lesson when another device cancels and reinstates it', async () => {
@@ -120,7 +133,9 @@ test('a class keeps its lesson when another device cancels and reinstates it', a
     await writeAndSync(deviceA, (transaction) => changeClass(transaction, CLASS_ID, { cancelled }));
   }
 
-  expect(await listConvergedRows('class_override')).toMatchObject([{ cancelled: false, lessonPlanId: 'plan' }]);
+  expect(await listConvergedRows('class_override')).toMatchObject([
+    { cancelled: false, lessonPlanId: 'plan' },
+  ]);
 });
 
 test('a session keeps its notes when another device undoes a synced deletion', async () => {
@@ -132,7 +147,9 @@ test('a session keeps its notes when another device undoes a synced deletion', a
 });
 
 test('the later edit wins after another record was saved with a clock a day ahead', async () => {
-  await writeAtTime(deviceA, nowMs + DAY_MS, (transaction) => annotatePlaylistItem(transaction, item.id, { note: 'Tomorrow' }));
+  await writeAtTime(deviceA, nowMs + DAY_MS, (transaction) =>
+    annotatePlaylistItem(transaction, item.id, { note: 'Tomorrow' }),
+  );
   await writeOffline(deviceA, editEntry({ notes: 'Earlier' }));
   await writeOffline(deviceB, editEntry({ notes: 'Later' }));
 

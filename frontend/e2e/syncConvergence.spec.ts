@@ -28,7 +28,12 @@ const EDITED_FIELDS = {
 };
 const EMPTY_RECORDS = {
   journal_entry: buildEntry(),
-  taught_class: { ...buildRecordsOfEveryEntity().taught_class[0], notes: '', lessonTitle: null, lessonFocus: null },
+  taught_class: {
+    ...buildRecordsOfEveryEntity().taught_class[0],
+    notes: '',
+    lessonTitle: null,
+    lessonFocus: null,
+  },
 };
 
 const deviceIndexArbitrary = fc.nat(2);
@@ -91,7 +96,11 @@ async function runHistory(devices, { clockSkewsMs, steps }) {
     const field = isDeletion && id === DELETABLE_ID ? 'deleted' : EDITED_FIELDS[entity][fieldIndex];
     const storedRow = await findRow(database, entity, id);
     if (field === 'deleted' && storedRow?.deleted !== false) return;
-    const record = { ...(storedRow ?? EMPTY_RECORDS[entity]), id, [field]: `Edit ${writes.length}` };
+    const record = {
+      ...(storedRow ?? EMPTY_RECORDS[entity]),
+      id,
+      [field]: `Edit ${writes.length}`,
+    };
     nowMs += elapsedMs;
     await writeAtTime({ database }, nowMs + clockSkewsMs[deviceIndex], (transaction) =>
       field === 'deleted'
@@ -116,7 +125,10 @@ async function runHistory(devices, { clockSkewsMs, steps }) {
 
 /** A tie returns several writes. */
 function listLatestWrites(writes) {
-  const maxUpdatedAt = writes.map(({ row }) => row.updatedAt).sort().at(-1);
+  const maxUpdatedAt = writes
+    .map(({ row }) => row.updatedAt)
+    .sort()
+    .at(-1);
   return writes.filter(({ row }) => row.updatedAt === maxUpdatedAt);
 }
 
@@ -149,7 +161,10 @@ async function checkConvergence(history) {
   );
   expect(rowsOfOtherDevices).toEqual([rows, rows]);
   for (const [key, recordWrites] of Object.entries(groupBy(writes, getRecordKey))) {
-    checkRecord(rows.find((row) => getRecordKey(row) === key), recordWrites);
+    checkRecord(
+      rows.find((row) => getRecordKey(row) === key),
+      recordWrites,
+    );
   }
 }
 

@@ -3,7 +3,11 @@ import { omit } from 'es-toolkit/object/omit';
 import { pick } from 'es-toolkit/object/pick';
 
 import { syncRecords } from '@/services/sync/syncRecords';
-import { buildRecordsOfEveryEntity, buildSyncRecord, FIELDS_ADDED_IN_1_1 } from '@test/builders/sync';
+import {
+  buildRecordsOfEveryEntity,
+  buildSyncRecord,
+  FIELDS_ADDED_IN_1_1,
+} from '@test/builders/sync';
 import { listRows, listRowsOfEveryEntity } from '@test/storedRecords';
 
 import { generateEmail } from './support/account';
@@ -57,7 +61,9 @@ test.describe('a request of release 1.0.0', () => {
 
   function sendLegacyRequest({ api, session }) {
     const updatedAt = new Date(Date.now() + 1000).toISOString();
-    const records = legacyRecords.map(({ entity, record }) => buildSyncRecord(record, { entity, updatedAt }));
+    const records = legacyRecords.map(({ entity, record }) =>
+      buildSyncRecord(record, { entity, updatedAt }),
+    );
     return api.sync.exchangeRecords({ cursor: 0, records }, session);
   }
 
@@ -74,7 +80,10 @@ test.describe('a request of release 1.0.0', () => {
 
   test('erases no newer field', async () => {
     const records = Object.fromEntries(
-      legacyRecords.map(({ entity }) => [entity, [{ ...buildRecordsOfEveryEntity()[entity][0], id: entity }]]),
+      legacyRecords.map(({ entity }) => [
+        entity,
+        [{ ...buildRecordsOfEveryEntity()[entity][0], id: entity }],
+      ]),
     );
     const [device] = await createSyncedDevices(1, records);
 

@@ -1,5 +1,6 @@
 import { openDatabase } from '@/db/database';
 import { SYNCED_TABLES } from '@/db/entities';
+import { savePreferences } from '@/db/preferenceQueries';
 import type { SqliteConnection } from '@/db/sqliteConnection';
 
 import { insertChallengeSample } from './challengeSample';
@@ -20,6 +21,7 @@ export async function loadSampleData(
   }
 
   await database.runTransaction(async (transaction) => {
+    await savePreferences(transaction, { weeklyGoal: 3 });
     await insertJournalSample(transaction, context);
     await insertPlaylistSample(transaction, context);
     await insertChallengeSample(transaction, context);

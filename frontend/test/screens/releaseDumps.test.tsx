@@ -74,7 +74,11 @@ describe.each(readdirSync(DUMPS_DIRECTORY))('the data of release %s', (release) 
 
     await pressButton(/^Save/);
 
-    expect(await findEntry(device.database, 'draft')).toMatchObject({ notes: 'Half written', durationMin: 90, rounds: [] });
+    expect(await findEntry(device.database, 'draft')).toMatchObject({
+      notes: 'Half written',
+      durationMin: 90,
+      rounds: [],
+    });
   });
 
   it.each([
@@ -117,11 +121,14 @@ describe('the migration from release 1.0.0', () => {
     expect((await findSyncState(database)).cursor).toBe(0);
   });
 
-  it.each(Object.entries(FIELDS_ADDED_IN_1_1))('dates the added fields of %s at the epoch', async (entity, fields) => {
-    const { database } = await createTestDevice({ databaseDump });
+  it.each(Object.entries(FIELDS_ADDED_IN_1_1))(
+    'dates the added fields of %s at the epoch',
+    async (entity, fields) => {
+      const { database } = await createTestDevice({ databaseDump });
 
-    const [{ fieldUpdatedAt }] = await listRows(database, entity);
+      const [{ fieldUpdatedAt }] = await listRows(database, entity);
 
-    expect(fieldUpdatedAt).toEqual(Object.fromEntries(fields.map((field) => [field, EPOCH])));
-  });
+      expect(fieldUpdatedAt).toEqual(Object.fromEntries(fields.map((field) => [field, EPOCH])));
+    },
+  );
 });
