@@ -112,6 +112,22 @@ test('a finished run becomes a journal entry', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Gi Roll, 29 minutes/ })).toBeVisible();
 });
 
+test('a double tap on Start leaves the run going', async ({ page }) => {
+  await page.goto('/timer');
+
+  await page.getByRole('button', { name: 'Start' }).dblclick({ delay: 80 });
+
+  await expect(page.getByRole('timer')).toHaveText(/^4:5/);
+});
+
+test('the countdown stays in view in a short split screen', async ({ page }) => {
+  await startDefaultRun(page);
+
+  await page.setViewportSize({ width: 390, height: 300 });
+
+  await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('at 320 × 568', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
@@ -137,6 +153,22 @@ test.describe('at 320 × 568', () => {
     await page.clock.fastForward('29:00');
     await page.getByRole('heading', { name: 'Time!' }).waitFor();
     await expectAccessibleScreen(page);
+  });
+
+  test('the mat view is accessible', async ({ page }) => {
+    await startDefaultRun(page);
+
+    await pressButton(page, 'Mat view');
+
+    await expectAccessibleScreen(page);
+  });
+
+  test('the mat view’s digits span the long edge of the screen', async ({ page }) => {
+    await startDefaultRun(page);
+
+    await pressButton(page, 'Mat view');
+
+    expect((await page.getByRole('timer').boundingBox()).height).toBeGreaterThan(480);
   });
 
   test('the countdown spans most of the screen', async ({ page }) => {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { KeepAwake } from '@/components/timer/KeepAwake';
 import { Text } from '@/components/ui/Text';
+import { createFakeTimerAudio } from '@test/fakes/fakeTimerAudio';
 import { advanceTimers, pressButton, pressElement, pressTab } from '@test/interactions';
 import { renderApp } from '@test/testDevice';
 import { advanceClock, startDefaultRun } from '@test/timerInteractions';
@@ -143,6 +144,8 @@ it('renders only the digits on a tick', async () => {
 it('reopens at the right point after a restart', async () => {
   const device = await startDefaultRun();
   await advanceClock(437.5);
+  // A new `timerAudio` gets a new engine, as a new process does.
+  device.services.timerAudio = createFakeTimerAudio();
 
   await device.launchApp('/');
 

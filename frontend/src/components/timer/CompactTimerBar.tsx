@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
-import { PHASE_COLORS } from '@/constants/timer';
 import { usePauseToggle } from '@/hooks/timer/usePauseToggle';
-import { useTimerPosition, useTimerRun } from '@/hooks/timer/useTimerRun';
+import { usePhaseColor, useTimerPosition, useTimerRun } from '@/hooks/timer/useTimerRun';
 import { formatPhase, formatRound } from '@/utils/timer/timerFormat';
 import { isRunWaiting, type TimerRun } from '@/utils/timer/timerRun';
 
@@ -17,7 +16,7 @@ import { Text } from '../ui/Text';
 
 function RunBar({ run }: { run: TimerRun }): ReactElement {
   const pauseToggle = usePauseToggle(run);
-  const phaseColor = useTimerPosition(run, ({ phase }) => PHASE_COLORS[phase]);
+  const phaseColor = usePhaseColor(run);
   const phaseText = useTimerPosition(run, (position) => formatPhase(run, position));
   const roundText = useTimerPosition(run, formatRound);
   const blockTitle = useTimerPosition(run, ({ block }) => block.title);

@@ -5,8 +5,11 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
 
 import { type ColorName, COLORS, SCREEN_GUTTER } from '@/constants/theme';
-import { PHASE_COLORS } from '@/constants/timer';
-import { useAnimatedTimerPosition, useTimerPosition } from '@/hooks/timer/useTimerRun';
+import {
+  useAnimatedTimerPosition,
+  usePhaseColor,
+  useTimerPosition,
+} from '@/hooks/timer/useTimerRun';
 import { formatPhase } from '@/utils/timer/timerFormat';
 import { getRemainingFraction } from '@/utils/timer/timerPosition';
 import { isRunPaused, type TimerRun } from '@/utils/timer/timerRun';
@@ -23,8 +26,10 @@ const PHASE_FONT_RATIO = 0.085;
 const PAUSED_PHASE_FONT_RATIO = 0.052;
 const ROUND_FONT_RATIO = 0.11;
 
-// A short split screen leaves the dial no height, and Android throws on a `fontSize` of 0.
+// Keeps the paused phase at 11 px.
 const MIN_DIAMETER = 212;
+// A shorter frame, as in a split screen, has no room for the ring above the controls.
+const MIN_RING_FRAME_HEIGHT = 480;
 
 interface RingProps {
   run: TimerRun;
@@ -64,11 +69,27 @@ export function CountdownDial({
   run,
   children,
 }: PropsWithChildren<{ run: TimerRun }>): ReactElement {
-  const color = useTimerPosition(run, ({ phase }) => PHASE_COLORS[phase]);
+  const color = usePhaseColor(run);
   const phaseText = useTimerPosition(run, (position) => formatPhase(run, position));
   const [availableHeight, setAvailableHeight] = useState(Infinity);
-  const availableWidth = useSafeAreaFrame().width - 2 * SCREEN_GUTTER;
+  const frame = useSafeAreaFrame();
+  const availableWidth = frame.width - 2 * SCREEN_GUTTER;
   const diameter = Math.max(MIN_DIAMETER, Math.min(availableWidth, availableHeight));
+
+  if (frame.height < MIN_RING_FRAME_HEIGHT) {
+    return (
+      <View className="grow flex-row items-center gap-3">
+        <FittedCountdown run={run} width={availableWidth / 2} maxFontSize={56} />
+        <View className="flex-1">
+          <Text variant="button" color={color}>
+            {phaseText}
+          </Text>
+          <RoundCounter run={run} fontSize={21} />
+        </View>
+        {children}
+      </View>
+    );
+  }
 
   return (
     <View

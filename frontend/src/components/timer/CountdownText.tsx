@@ -11,13 +11,17 @@ import { Text } from '../ui/Text';
 const MONO_CHARACTER_WIDTH = 0.6;
 const LINE_HEIGHT = 1.25;
 
+const MIN_FONT_SIZE = 11;
+
 interface FittedCountdownProps {
   run: TimerRun;
   width: number;
   maxFontSize?: number;
 }
 
-export function buildFontStyle(fontSize: number): { fontSize: number; lineHeight: number } {
+/** `scaledSize` follows a measured size and can be 0, which throws on Android. */
+export function buildFontStyle(scaledSize: number): { fontSize: number; lineHeight: number } {
+  const fontSize = Math.max(MIN_FONT_SIZE, scaledSize);
   return { fontSize, lineHeight: fontSize * LINE_HEIGHT };
 }
 

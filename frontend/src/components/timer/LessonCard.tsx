@@ -1,9 +1,12 @@
 import { type ReactElement, useState } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { PressableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+
+const MIN_TALL_FRAME_HEIGHT = 800;
 
 /** The first lines of `lessonText`, which open a sheet with all of it. */
 export function LessonCard({
@@ -14,6 +17,7 @@ export function LessonCard({
   lessonText: string;
 }): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const lineCount = useSafeAreaFrame().height < MIN_TALL_FRAME_HEIGHT ? 2 : 4;
   return (
     <>
       <PressableCard
@@ -21,7 +25,7 @@ export function LessonCard({
         contentClassName="flex-row items-center gap-2 px-4 py-2.5"
         onPress={() => setIsSheetVisible(true)}
       >
-        <Text numberOfLines={3} className="flex-1">
+        <Text numberOfLines={lineCount} className="flex-1">
           {lessonText.replace(/\n\s*\n/g, '\n')}
         </Text>
         <Icon name="chevron-forward" color="secondary" />

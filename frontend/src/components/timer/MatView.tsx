@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_GUTTER } from '@/constants/theme';
-import { PHASE_COLORS } from '@/constants/timer';
 import { usePauseToggle } from '@/hooks/timer/usePauseToggle';
 import { useTimerEngine } from '@/hooks/timer/useTimerEngine';
-import { useTimerPosition } from '@/hooks/timer/useTimerRun';
+import { usePhaseColor, useTimerPosition } from '@/hooks/timer/useTimerRun';
 import { useTimerSetupStore } from '@/store/timerSetupStore';
 import { canAddRound } from '@/utils/timer/runActions';
 import { formatPhase } from '@/utils/timer/timerFormat';
@@ -27,7 +26,7 @@ import { RaisedPressable } from '../ui/RaisedPressable';
 import { Text } from '../ui/Text';
 
 // Fractions of the rotated view's height.
-const DIGITS_FONT_RATIO = 0.76;
+const DIGITS_FONT_RATIO = 0.72;
 const TITLE_FONT_RATIO = 0.085;
 const ROUND_FONT_RATIO = 0.11;
 // Fraction of its width. The remainder absorbs rounding, which would wrap the digits.
@@ -35,7 +34,7 @@ const DIGITS_WIDTH_RATIO = 0.97;
 
 function MatHeader({ run, viewHeight }: { run: TimerRun; viewHeight: number }): ReactElement {
   const blockTitle = useTimerPosition(run, ({ block }) => block.title);
-  const color = useTimerPosition(run, ({ phase }) => PHASE_COLORS[phase]);
+  const color = usePhaseColor(run);
   const phaseText = useTimerPosition(run, (position) => formatPhase(run, position));
   const titleProps = {
     variant: 'title',

@@ -3,24 +3,22 @@ import { View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { COLORS } from '@/constants/theme';
-import { PHASE_COLORS } from '@/constants/timer';
-import { useTimerPosition } from '@/hooks/timer/useTimerRun';
+import { usePhaseColor } from '@/hooks/timer/useTimerRun';
 import type { TimerRun } from '@/utils/timer/timerRun';
 
 /** Tints the whole screen, so that the phase shows from farther away than any text. */
 export function PhaseBackground({ run }: { run: TimerRun }): ReactElement {
-  const phase = useTimerPosition(run, (position) => position.phase);
-  const color = COLORS[PHASE_COLORS[phase]];
+  const color = usePhaseColor(run);
   return (
     <View aria-hidden className="absolute inset-0">
       <Svg width="100%" height="100%">
         <Defs>
-          <RadialGradient id={phase} cx="50%" cy="40%" r="75%">
-            <Stop offset={0} stopColor={color} stopOpacity={0.3} />
-            <Stop offset={1} stopColor={color} stopOpacity={0.04} />
+          <RadialGradient id={color} cx="50%" cy="40%" r="75%">
+            <Stop offset={0} stopColor={COLORS[color]} stopOpacity={0.3} />
+            <Stop offset={1} stopColor={COLORS[color]} stopOpacity={0.04} />
           </RadialGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${phase})`} />
+        <Rect width="100%" height="100%" fill={`url(#${color})`} />
       </Svg>
     </View>
   );

@@ -3,8 +3,12 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { COLORS } from '@/constants/theme';
-import { PHASE_COLORS, type TimerBlock } from '@/constants/timer';
-import { useAnimatedTimerPosition, useTimerPosition } from '@/hooks/timer/useTimerRun';
+import type { TimerBlock } from '@/constants/timer';
+import {
+  useAnimatedTimerPosition,
+  usePhaseColor,
+  useTimerPosition,
+} from '@/hooks/timer/useTimerRun';
 import { getTint } from '@/utils/colors';
 import { formatSeconds } from '@/utils/numberFormat';
 import { listBlockIntervals } from '@/utils/timer/blocks';
@@ -33,7 +37,7 @@ function CurrentSegmentFill({ run, color }: { run: TimerRun; color: string }): R
 
 /** One segment for each block, to scale, or for each round of a single block. */
 export function RunSegments({ run }: { run: TimerRun }): ReactElement {
-  const color = useTimerPosition(run, ({ phase }) => COLORS[PHASE_COLORS[phase]]);
+  const color = COLORS[usePhaseColor(run)];
   const currentIndex = useTimerPosition(run, ({ round, blockIndex }) =>
     run.blocks.length === 1 ? round - 1 : blockIndex,
   );

@@ -46,14 +46,16 @@ export function RunSummary({ run }: { run: TimerRun }): ReactElement {
         <Text role="heading" aria-level={2} variant="display">
           Time!
         </Text>
-        <Text color="secondary" className="text-center">
-          {formatFinishedRun(run)}
-        </Text>
-        <UndoSkipChip run={run} label="Back to the timer" />
       </View>
       <View className="flex-row gap-2.5">
         <TimeTile label="Work time" valueSec={workSec} color="brand" />
         <TimeTile label="Total time" valueSec={totalSec} color="highlight" />
+      </View>
+      <View className="items-center gap-3">
+        <Text color="secondary" className="text-center">
+          {formatFinishedRun(run)}
+        </Text>
+        <UndoSkipChip run={run} label="Back to the timer" />
       </View>
     </View>
   );

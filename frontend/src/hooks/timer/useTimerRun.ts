@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { ANIMATION_DURATION_MS } from '@/constants/theme';
+import { ANIMATION_DURATION_MS, type ColorName } from '@/constants/theme';
+import { PHASE_COLORS } from '@/constants/timer';
 import { useTimerClockStore, useTimerRunStore } from '@/store/timerRunStore';
 import { getTimerPosition, type TimerPosition } from '@/utils/timer/timerPosition';
-import { getRunStatus, type RunStatus, type TimerRun } from '@/utils/timer/timerRun';
+import { getRunStatus, isRunWaiting, type RunStatus, type TimerRun } from '@/utils/timer/timerRun';
 
 /** Re-renders on the user's actions, and never on a tick. */
 export function useTimerRun(): TimerRun | null {
@@ -22,6 +23,11 @@ export function useTimerPosition<Value extends string | number | boolean>(
   selectValue: (position: TimerPosition) => Value,
 ): Value {
   return useTimerClockStore(({ offsetSec }) => selectValue(getTimerPosition(blocks, offsetSec)));
+}
+
+/** A waiting block has the lead-in's colour, so that it cannot be mistaken for a running round. */
+export function usePhaseColor(run: TimerRun): ColorName {
+  return useTimerPosition(run, ({ phase }) => PHASE_COLORS[isRunWaiting(run) ? 'leadIn' : phase]);
 }
 
 /** Follows one value of the current position on the UI thread, without re-rendering. */

@@ -29,7 +29,7 @@ function formatBlockRounds({ rounds, workSec }: TimerSettings): string {
 
 /** "4 × 2:30 · 0:30 rest · Waits for a tap". */
 export function formatBlockDetails(block: TimerBlock): string {
-  const details = [formatBlockRounds(block)];
+  const details = [`${block.rounds} × ${formatSeconds(block.workSec)}`];
   if (block.restSec > 0) details.push(`${formatSeconds(block.restSec)} rest`);
   if (block.startsManually) details.push('Waits for a tap');
   return details.join(' · ');

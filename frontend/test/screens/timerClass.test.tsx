@@ -1,0 +1,79 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import { STANDARD_CLASS_BLOCKS } from '@/constants/timer';
+import { createRun } from '@/utils/timer/timerRun';
+import { ANA, buildSlot } from '@test/builders/coach';
+import { buildEntry } from '@test/builders/journal';
+import { buildRunRequest } from '@test/builders/timer';
+import { pressButton } from '@test/interactions';
+import { createTestDevice } from '@test/testDevice';
+import { reportPortraitFrame } from '@test/timerInteractions';
+
+const CLASS_ID = 'fundamentals:2027-01-08';
+const lesson = { text: 'Frame, then swim.', classId: CLASS_ID };
+
+/** Launches the app `elapsedMin` after the start of a stored class run. */
+async function openClassRun(elapsedMin, { blocks = STANDARD_CLASS_BLOCKS, entries = [] } = {}) {
+  const device = await createTestDevice({
+    records: { trainer: [ANA], class_slot: [buildSlot({ weekday: 5 })], journal_entry: entries },
+  });
+  const request = buildRunRequest({ name: 'Fundamentals', blocks, lesson });
+  const run = createRun(request, Date.now() - elapsedMin * 60_000);
+  await AsyncStorage.setItem('store:timerRun', JSON.stringify({ state: { run }, version: 1 }));
+  await device.launchApp('/timer-run');
+  reportPortraitFrame();
+}
+
+it.each([
+  ['block', 'Positional rounds'],
+  ['next block', 'Next: Sparring, 4 × 5:00'],
+  ['lesson text', lesson.text],
+])('shows the %s', async (_description, expectedText) => {
+  await openClassRun(26);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('starts a waiting block on a tap', async () => {
+  const [warmUp, drills] = STANDARD_CLASS_BLOCKS;
+  await openClassRun(20, { blocks: [warmUp, { ...drills, startsManually: true }] });
+
+  await pressButton('Start block');
+
+  expect(screen.getByText('Work')).toBeOnTheScreen();
+});
+
+describe('the mat view', () => {
+  beforeEach(async () => {
+    await openClassRun(26);
+    await pressButton('Mat view');
+  });
+
+  it('rotates the view', () => {
+    expect(screen.getByTestId('mat-view')).toHaveStyle({ transform: [{ rotate: '90deg' }] });
+  });
+
+  it('returns to the upright view', async () => {
+    await pressButton('Leave mat view');
+
+    expect(screen.getByText(lesson.text)).toBeOnTheScreen();
+  });
+});
+
+describe('the summary', () => {
+  it('opens Mark taught for its class', async () => {
+    await openClassRun(61);
+
+    await pressButton('Mark taught');
+
+    expect(decodeURIComponent(screen.getPathname())).toBe(`/coach/taught/${CLASS_ID}`);
+  });
+
+  it('does not offer to log a class that is in the journal', async () => {
+    await openClassRun(61, { entries: [buildEntry({ id: `class:${CLASS_ID}` })] });
+
+    expect(screen.getByRole('button', { name: 'Mark taught' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Log this session' })).toBeNull();
+  });
+});
