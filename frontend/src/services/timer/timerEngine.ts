@@ -151,7 +151,9 @@ export function createTimerEngine(audio: TimerAudio): TimerEngine {
     if (!run) return stopSession();
 
     const { nowMs, changeMs } = sampleClock();
-    if (changeMs !== 0) run = applyClockChange(run, changeMs);
+    // Without playback the device can sleep at once, which resembles a forward change.
+    const isClockChanged = changeMs < 0 || (changeMs > 0 && intervalId !== undefined);
+    if (isClockChanged) run = applyClockChange(run, changeMs);
     run = applyDueWait(run, nowMs);
     const nextRun = applyAction?.(run, nowMs) ?? run;
     if (nextRun.seeks !== run.seeks) bellCursorMs = nextRun.anchorOffsetMs - 1;

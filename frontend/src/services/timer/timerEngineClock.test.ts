@@ -1,3 +1,4 @@
+import { useTimerRunStore } from '@/store/timerRunStore';
 import {
   getTimerState,
   listBellOffsetsMs,
@@ -56,4 +57,16 @@ it('counts device sleep during a suspension as elapsed time', async () => {
   device.enterForeground();
 
   expect(getTimerState()).toMatchObject({ round: 2, periodRemainingSec: 9 });
+});
+
+it('keeps the start time of a finished run across device sleep', async () => {
+  const { device } = await startRunOnDevice('android');
+  const { startedAtMs } = useTimerRunStore.getState().run;
+  await device.advanceTime(30);
+  device.enterBackground();
+
+  device.changeSystemClock(3600);
+  device.enterForeground();
+
+  expect(useTimerRunStore.getState().run.startedAtMs).toBe(startedAtMs);
 });
