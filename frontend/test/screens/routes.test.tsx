@@ -60,6 +60,7 @@ const ROUTES = [
   ['technique', '/technique?name=arm-bar', 'January 2027'],
   ['timer-run', '/timer-run', 'Timer'],
   ['video/[id]', '/video/knee-cut', 'Three details that stop the underhook.'],
+  ['videos', '/videos?technique=Armbar&intent=defences', 'Armbar defence'],
 ];
 
 it('lists every route file', () => {
