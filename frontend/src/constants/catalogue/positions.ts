@@ -62,6 +62,7 @@ export const POSITIONS: Record<string, string[]> = {
   'Leg ride': [],
   Headlock: ['Side headlock'],
   Clinch: [],
+  'Combat base': [],
 };
 
 export const CONTROLS: Record<string, string[]> = {
@@ -97,7 +98,7 @@ export const CONCEPTS: Record<string, string[]> = {
   'Grip break': [],
   'Off-balancing': ['Kuzushi'],
   Pummelling: [],
-  'Inside position': ['Inside control'],
+  'Inside position': [],
   'Top pressure': [],
   'Weight distribution': [],
   'Head position': [],

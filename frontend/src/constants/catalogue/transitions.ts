@@ -85,6 +85,7 @@ export const TAKEDOWNS: Record<string, string[]> = {
   'Sumi gaeshi': ['Corner reversal'],
   'Foot sweep': ['De ashi barai', 'De ashi harai', 'Okuri ashi barai'],
   'Guard pull': [],
+  'Imanari roll': ['Imanari'],
   'Low single': [],
   'Knee tap': [],
   'Body lock takedown': [],

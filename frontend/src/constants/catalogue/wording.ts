@@ -4,9 +4,10 @@ const OBJECT = 'me|him|her|them';
 const GET = 'get|gets|got|getting';
 const TAKE = 'take|takes|took|taken|taking';
 const PASS = 'pass|passes|passed|passing';
-const ESCAPE = 'escape|escaped|escaping';
-const BREAK = 'break|broke|breaking';
-const RECOVER = 'recover|recovered|recovering|regain|regained|regaining|replace|replaced|replacing';
+const ESCAPE = 'escape|escapes|escaped|escaping';
+const BREAK = 'break|breaks|broke|breaking';
+const RECOVER =
+  'recover|recovers|recovered|recovering|regain|regained|regaining|replace|replaced|replacing';
 
 /** Misspellings, short forms and verb phrases by catalogue name. Unlike aliases, none is shown. */
 export const PATTERNS_BY_NAME: Record<string, string[]> = {
@@ -28,7 +29,8 @@ export const PATTERNS_BY_NAME: Record<string, string[]> = {
   'Open guard': ['open gaurd'],
   'Back control': [
     `${TAKE} ${OWNER} back`,
-    `give|gave|giving up ${OWNER} back`,
+    `give|gives|gave|giving up ${OWNER} back`,
+    `${GET} to ${OWNER} back`,
     'back taken|attack',
     'from the back',
   ],
@@ -55,7 +57,9 @@ export const PATTERNS_BY_NAME: Record<string, string[]> = {
   'Side control escape': [`${ESCAPE} side control`, `${ESCAPE} from|${OWNER} side control`],
   'Back escape': [`${ESCAPE} the back`, `${ESCAPE} back control|mount`],
   'Bridge and roll': ['umpa|oompa', 'buck|bump and roll'],
-  'Hip escape': ['hipped|hipping out'],
+  'Hip escape': ['hipped|hipping out', 'hipscape'],
+  'North-south escape': [`${ESCAPE} north south`],
+  'Turtle escape': [`${ESCAPE} turtle`],
   'Guard recovery': [`${RECOVER} guard`, `${RECOVER} ${OWNER} guard`],
   Overhook: ['wizzer|whizer'],
   Straitjacket: ['straight jacket'],
@@ -65,6 +69,7 @@ export const PATTERNS_BY_NAME: Record<string, string[]> = {
   'Grip break': [`${BREAK} grip`, `${BREAK} ${OWNER} grip`],
   'Off-balancing': ['off balance'],
   Pummelling: ['pummel'],
+  Inversion: ['inverting'],
 };
 
 /** Spellings that are also ordinary words or names. Each needs grappling context in its sentence. */
@@ -99,7 +104,8 @@ export const EXCLUDED_PATTERNS = [
   'frame of mind',
   'bridge of',
   'bridge|bridging the gap',
-  'a|food|my|his|her truck',
+  'food|my|his|her truck',
+  'by|like a truck',
   'back in the saddle',
   'covid|during|since lockdown',
   'had|have|decided to sit out',

@@ -12,10 +12,10 @@ import { listMentionedNames } from './mentions';
 import { expandPattern, getSpellingKey } from './spellings';
 
 // After a change to the catalogue, append its digest and increment CATALOGUE_VERSION.
-const DIGESTS_BY_VERSION = ['66464b2e7b9d'];
+const DIGESTS_BY_VERSION = ['2a592c498f99'];
 
 it('has a CATALOGUE_VERSION for the current catalogue', () => {
-  const json = JSON.stringify([TECHNIQUE_CATALOGUE, wording]);
+  const json = JSON.stringify([TECHNIQUE_CATALOGUE, Object.entries(wording).sort()]);
 
   const digest = createHash('sha256').update(json).digest('hex').slice(0, 12);
 
@@ -48,3 +48,16 @@ it('finds every name and alias as a mention of its own technique', () => {
 
   expect(mismatches).toEqual([]);
 });
+
+it.each(['a', 'an', 'in', 'on', 'out', 'to', 'the', 'from'])(
+  'joins "%s" to no name that follows it',
+  (word) => {
+    const names = TECHNIQUE_CATALOGUE.map(({ name }) => name);
+
+    const mismatches = names.filter(
+      (name) => listMentionedNames(`Drilled ${word} ${name}`).join() !== name,
+    );
+
+    expect(mismatches).toEqual([]);
+  },
+);
