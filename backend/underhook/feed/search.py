@@ -6,7 +6,7 @@ Text is normalised in Python, so results do not depend on the database locale.
 import re
 import unicodedata
 
-from sqlalchemy import ColumnElement, and_, false, or_
+from sqlalchemy import ColumnElement, and_, false, func, or_
 
 from underhook.feed.models import VideoRow
 
@@ -54,4 +54,6 @@ def build_search_condition(query: str) -> ColumnElement[bool]:
     ]
     lookaheads = [f"(?=.*(?:{'|'.join(map(build_term_pattern, terms))}))" for terms in groups]
     text = " " + VideoRow.search_title + " | " + VideoRow.search_channel_name + " "
-    return and_(*index_conditions, text.regexp_match(f"^{''.join(lookaheads)}"))
+    # With the ~ operator, the planner expects few matches and sorts every match of a common word.
+    match = func.regexp_match(text, f"^{''.join(lookaheads)}")
+    return and_(*index_conditions, match.is_not(None))
