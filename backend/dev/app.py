@@ -20,7 +20,9 @@ from underhook.settings import Settings
 # A constant, so that a device stays signed in when the dev server restarts.
 DEV_JWT_SECRET = "underhook-dev-server-secret-0123456789"
 DEV_MEDIA_DIRECTORY = BACKEND_DIRECTORY / ".media"
-DEV_RATE_LIMITS = RateLimits(address_per_hour=10_000, address_per_day=10_000, ip_per_hour=100_000)
+DEV_RATE_LIMITS = RateLimits(
+    max_per_email_per_hour=10_000, max_per_email_per_day=10_000, max_per_network_per_hour=100_000
+)
 
 
 class DevFeedSettings(DevDatabaseSettings):

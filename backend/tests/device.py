@@ -25,7 +25,7 @@ class Device:
         return body
 
     def restore_records(self):
-        """Return every record of the account, as a new phone receives them."""
+        """Return every record of the account, as a new device receives them."""
         self.cursor = 0
         pages = [self.sync_records()]
         while pages[-1]["hasMore"]:

@@ -16,7 +16,8 @@ from pydantic import SecretStr
 
 from dev.database import create_database, get_database_url, prepare_database
 from tests.builders import build_record
-from tests.device import Device, request_code, verify_code
+from tests.device import Device, get_error, request_code, verify_code
+from tests.feed.requests import fetch_video_ids
 from underhook.sync.records import SyncRecord
 
 DUMP_DIRECTORIES = [path.parent for path in Path(__file__).parent.glob("dumps/*/database.sql")]
@@ -27,19 +28,24 @@ def dump_directory(request):
     return request.param
 
 
-@pytest.fixture(scope="module")
+@pytest.fixture
 def expected(dump_directory):
     return json.loads((dump_directory / "expected.json").read_bytes())
 
 
 @pytest.fixture
-def database_url(dump_directory):
+def restored_database_url(dump_directory):
     database_url = get_database_url("_dump_test")
     create_database(database_url, recreate=True)
     with psycopg.connect(database_url) as connection:
         connection.execute((dump_directory / "database.sql").read_bytes())
-    prepare_database(database_url)
     return database_url
+
+
+@pytest.fixture
+def database_url(restored_database_url):
+    prepare_database(restored_database_url)
+    return restored_database_url
 
 
 @pytest.fixture
@@ -80,3 +86,30 @@ def test_records_of_the_release_still_match_the_schema(expected):
     assert [record.model_dump(by_alias=True, exclude_unset=True) for record in records] == expected[
         "records"
     ]
+
+
+def test_token_of_the_release_reports_a_deleted_account(client, expected):
+    device = Device(client, expected["token"])
+    device.delete_account()
+
+    assert get_error(device.request_sync()) == (401, "account_deleted")
+
+
+class TestVideoOfRelease10:
+    @pytest.fixture
+    def dump_directory(self):
+        return Path(__file__).parent / "dumps" / "1.0.0"
+
+    @pytest.fixture
+    def restored_database_url(self, restored_database_url):
+        with psycopg.connect(restored_database_url) as connection:
+            connection.execute("""
+                INSERT INTO channel (id, name, section, active) VALUES ('c', 'No-Gi', 'bjj', true);
+                INSERT INTO video (id, channel_id, section, published_at, description,
+                                   thumbnail_url, title, search_title, search_channel_name)
+                VALUES ('a', 'c', 'bjj', now(), '', '', 'D''Arce', 'd''arce', 'no-gi')
+            """)
+        return restored_database_url
+
+    def test_search_ignores_its_punctuation(self, client):
+        assert fetch_video_ids(client, q="darce nogi") == ["a"]

@@ -51,7 +51,7 @@ def create_app(
 
     app = FastAPI(
         title="Underhook API",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=manage_lifespan,
         generate_unique_id_function=lambda route: route.name,
         responses=build_error_responses(

@@ -3,23 +3,49 @@
 import ssl
 from base64 import b64decode
 from contextlib import ExitStack, suppress
+from datetime import UTC, datetime, timedelta
 from email import message_from_bytes, policy
-from pathlib import Path
+from ipaddress import ip_address
 from socketserver import BaseRequestHandler, TCPServer
+
+from cryptography import x509
+from cryptography.hazmat.primitives.asymmetric import ec
+from cryptography.hazmat.primitives.hashes import SHA256
+from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
 HOST = "127.0.0.1"
 USERNAME = "mailer"
 PASSWORD = "correct password"
-# Self-signed, and valid for HOST only.
-CERTIFICATE_PATH = Path(__file__).with_name("smtp_test_certificate.pem")
+
+
+def generate_certificate():
+    """Return a private key and its self-signed certificate for HOST only, as PEM."""
+    key = ec.generate_private_key(ec.SECP256R1())
+    name = x509.Name.from_rfc4514_string("CN=SMTP test server")
+    now = datetime.now(UTC)
+    certificate = (
+        x509.CertificateBuilder()
+        .subject_name(name)
+        .issuer_name(name)
+        .public_key(key.public_key())
+        .serial_number(x509.random_serial_number())
+        .not_valid_before(now - timedelta(days=1))
+        .not_valid_after(now + timedelta(days=1))
+        .add_extension(
+            x509.SubjectAlternativeName([x509.IPAddress(ip_address(HOST))]), critical=False
+        )
+        .sign(key, SHA256())
+    )
+    key_pem = key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
+    return key_pem + certificate.public_bytes(Encoding.PEM)
 
 
 class SmtpServer(TCPServer):
-    def __init__(self, security):
+    def __init__(self, security, certificate_path):
         super().__init__((HOST, 0), SmtpHandler)
         self.security = security
         self.tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
-        self.tls_context.load_cert_chain(CERTIFICATE_PATH)
+        self.tls_context.load_cert_chain(certificate_path)
         self.accepts_recipients = True
         self.plaintext_verbs = []
         self.recipients = []

@@ -29,7 +29,7 @@ def test_request_mails_a_code_with_leading_zeros(client, mailer, monkeypatch):
     ("first_email", "second_email"),
     [(EMAIL, "  Ana@EXAMPLE.com\n"), ("ana@bücher.de", "ana@xn--bcher-kva.de")],
 )
-def test_spellings_of_an_address_share_one_account(client, mailer, first_email, second_email):
+def test_spellings_of_an_email_share_one_account(client, mailer, first_email, second_email):
     def fetch_user_id(email):
         request_code(client, email)
         return verify_code(client, mailer.last_code, email).json()["userId"]
@@ -49,7 +49,7 @@ def test_spellings_of_an_address_share_one_account(client, mailer, first_email, 
         f"{'a' * 250}@example.com",
     ],
 )
-def test_request_rejects_invalid_address(client, mailer, email):
+def test_request_rejects_invalid_email(client, mailer, email):
     assert get_error(request_code(client, email)) == (422, "invalid_request")
     assert mailer.recipients == []
 
@@ -72,7 +72,7 @@ def test_verify_rejects_incorrect_code(client, mailer, code):
     assert get_error(verify_code(client, mailer.incorrect_code)) == (401, "invalid_code")
 
 
-def test_verify_rejects_the_code_of_another_address(client, code):
+def test_verify_rejects_the_code_of_another_email(client, code):
     assert get_error(verify_code(client, code, OTHER_EMAIL)) == (401, "invalid_code")
 
 

@@ -18,7 +18,7 @@ def get_retry_delay_sec(response):
     return int(response.headers["Retry-After"])
 
 
-def test_address_gets_five_codes_an_hour(client, mailer):
+def test_email_gets_five_codes_an_hour(client, mailer):
     assert request_codes(client, [EMAIL, EMAIL.upper()] * 8) == 5
     assert len(mailer.recipients) == 5
 
@@ -41,7 +41,7 @@ def test_request_succeeds_after_the_retry_delay(client, advance_clock):
     assert request_code(client).status_code == 202
 
 
-def test_address_gets_ten_codes_a_day(client, advance_clock):
+def test_email_gets_ten_codes_a_day(client, advance_clock):
     for _ in range(2):
         request_codes(client, [EMAIL] * 5)
         advance_clock(timedelta(hours=2))
@@ -49,7 +49,7 @@ def test_address_gets_ten_codes_a_day(client, advance_clock):
     assert get_retry_delay_sec(request_code(client)) == pytest.approx(20 * 3600, abs=30)
 
 
-def test_limit_of_one_address_does_not_affect_another(client):
+def test_limit_of_one_email_does_not_affect_another(client):
     request_codes(client, [EMAIL] * 6)
 
     assert request_code(client, OTHER_EMAIL).status_code == 202
@@ -79,7 +79,7 @@ def test_client_ip_gets_sixty_codes_an_hour(client):
 def test_ip_limit_applies_per_ipv4_address_or_ipv6_prefix(
     app, first_host, second_host, expected_status
 ):
-    app.state.rate_limits = RateLimits(ip_per_hour=1)
+    app.state.rate_limits = RateLimits(max_per_network_per_hour=1)
     with TestClient(app, client=(first_host, 1)) as client:
         request_code(client)
 
@@ -87,7 +87,7 @@ def test_ip_limit_applies_per_ipv4_address_or_ipv6_prefix(
         assert request_code(client).status_code == expected_status
 
 
-def test_failed_mail_does_not_count_against_the_address(client, mailer):
+def test_failed_mail_does_not_count_against_the_email(client, mailer):
     mailer.failing = True
     request_codes(client, [EMAIL] * 5)
     mailer.failing = False

@@ -4,7 +4,7 @@ from threading import Thread
 
 import pytest
 
-from tests.auth.smtp_server import CERTIFICATE_PATH, HOST, PASSWORD, USERNAME, SmtpServer
+from tests.auth.smtp_server import HOST, PASSWORD, USERNAME, SmtpServer, generate_certificate
 from tests.builders import PHOTO_KEY, build_image
 from tests.device import EMAIL, Device, get_error, request_code, verify_code
 from tests.waiting import wait_until
@@ -37,17 +37,24 @@ def overrides():
 
 
 @pytest.fixture
-def smtp_server(security):
-    with SmtpServer(security) as server:
+def certificate_path(tmp_path):
+    path = tmp_path / "smtp.pem"
+    path.write_bytes(generate_certificate())
+    return path
+
+
+@pytest.fixture
+def smtp_server(security, certificate_path):
+    with SmtpServer(security, certificate_path) as server:
         Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         yield server
         server.shutdown()
 
 
 @pytest.fixture
-def mailer(smtp_server, security, is_certificate_trusted, overrides, monkeypatch):
+def mailer(smtp_server, security, certificate_path, is_certificate_trusted, overrides, monkeypatch):
     if is_certificate_trusted:
-        monkeypatch.setenv("SSL_CERT_FILE", str(CERTIFICATE_PATH))
+        monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
     values = {
         "smtp_host": HOST,
         "smtp_port": smtp_server.server_address[1],
@@ -66,7 +73,7 @@ def test_mailed_code_signs_in(client, smtp_server):
     assert verify_code(client, read_code(smtp_server)).status_code == 200
 
 
-def test_mail_goes_only_to_the_normalized_address(client, smtp_server):
+def test_mail_goes_only_to_the_normalized_email(client, smtp_server):
     request_code(client, f" {EMAIL.upper()} ")
 
     [message] = smtp_server.messages
@@ -137,7 +144,7 @@ def test_upload_does_not_wait_for_an_unresponsive_server(client, smtp_server, da
         assert not any(request.done() for request in requests)
 
 
-def test_refused_recipient_is_logged_without_the_address(client, smtp_server, caplog):
+def test_refused_recipient_is_logged_without_the_email(client, smtp_server, caplog):
     smtp_server.accepts_recipients = False
 
     request_code(client)

@@ -47,7 +47,7 @@ def generate_mutated_record(draw):
 
 @pytest.mark.parametrize("path", VALID_BODIES)
 @given(data=st.data())
-def test_malformed_json_body(client, device, path, data):
+def test_malformed_json_body_causes_no_server_error(client, device, path, data):
     valid_body = VALID_BODIES[path]
     content = data.draw(
         (mutate_json(valid_body) | json_values).map(json.dumps)
@@ -64,7 +64,7 @@ def test_malformed_records_never_fail_the_request(device, records):
 
 
 @given(email=st.emails())
-def test_accepted_address_is_unchanged_in_the_mail_header(email):
+def test_accepted_email_is_unchanged_in_the_mail_header(email):
     try:
         address = normalize_email(email)
     except ValueError:
@@ -74,7 +74,7 @@ def test_accepted_address_is_unchanged_in_the_mail_header(email):
 
 
 @given(content=mutate_bytes(PHOTO))
-def test_malformed_jpeg(device, content):
+def test_malformed_jpeg_causes_no_server_error(device, content):
     assert device.upload_photo(PHOTO_KEY, content).status_code in {204, 415}
 
 
@@ -83,7 +83,7 @@ def test_malformed_jpeg(device, content):
     tail=st.just(MULTIPART_TAIL) | mutate_bytes(MULTIPART_TAIL),
     content_type=st.just(MULTIPART_TYPE) | mutate_bytes(MULTIPART_TYPE),
 )
-def test_malformed_multipart_body(client, device, head, tail, content_type):
+def test_malformed_multipart_body_causes_no_server_error(client, device, head, tail, content_type):
     headers = device.headers | {"Content-Type": content_type}
 
     response = client.put(f"/media/{PHOTO_KEY}", content=head + PHOTO + tail, headers=headers)
@@ -102,7 +102,7 @@ def test_malformed_multipart_body(client, device, head, tail, content_type):
     ),
     data=st.data(),
 )
-def test_malformed_authorization_header(client, device, route, data):
+def test_malformed_authorization_header_is_refused(client, device, route, data):
     device.sign_out()
     header = data.draw(mutate_bytes(device.headers["Authorization"].encode()) | header_values)
 
@@ -110,7 +110,7 @@ def test_malformed_authorization_header(client, device, route, data):
 
 
 @given(prefix=st.sampled_from(["/", "/videos/", "/media/"]), segment=url_components)
-def test_malformed_path(client, device, prefix, segment):
+def test_malformed_path_causes_no_server_error(client, device, prefix, segment):
     assert_success_or_client_error(client.get(prefix + segment, headers=device.headers))
 
 
@@ -119,12 +119,12 @@ def test_malformed_path(client, device, prefix, segment):
     name=st.sampled_from(["section", "cursor", "limit", "q", "channelId"]),
     value=url_components,
 )
-def test_malformed_query(client, path, name, value):
+def test_malformed_query_causes_no_server_error(client, path, name, value):
     assert_success_or_client_error(client.get(f"{path}?section=bjj&{name}={value}"))
 
 
 @given(message=json_values | st.fixed_dictionaries({"token": texts}))
-def test_malformed_websocket_message(client, message):
+def test_malformed_websocket_message_is_refused(client, message):
     with client.websocket_connect("/ws") as websocket:
         websocket.send_text(json.dumps(message))
 

@@ -12,25 +12,31 @@ from tests.waiting import wait_for_blocked_queries
 PHOTO = build_image().ljust(1_500_000)
 
 
-def test_kill_during_a_sync_keeps_acknowledged_records_and_allows_a_retry(
-    device, start_server, database, database_url
-):
-    acknowledged, interrupted = build_records(3, "acknowledged"), build_records(3, "interrupted")
-    server, http_client = start_server()
-    remote_device = Device(http_client, device.token)
-    remote_device.sync_records(*acknowledged)
+class TestKillDuringSync:
+    ACKNOWLEDGED_RECORDS = build_records(3, "acknowledged")
+    INTERRUPTED_RECORDS = build_records(3, "interrupted")
 
-    with ThreadPoolExecutor() as executor, psycopg.connect(database_url) as transaction:
-        # Blocks the sync after it writes its records and before it writes the account's revision.
-        transaction.execute("LOCK TABLE account IN SHARE MODE")
-        request = executor.submit(remote_device.sync_records, *interrupted)
-        wait_for_blocked_queries(database, 1)
-        server.process.kill()
-        server.process.wait()
+    @pytest.fixture(autouse=True)
+    def kill_server(self, device, start_server, database, database_url):
+        server, http_client = start_server()
+        remote_device = Device(http_client, device.token)
+        remote_device.sync_records(*self.ACKNOWLEDGED_RECORDS)
+        with ThreadPoolExecutor() as executor, psycopg.connect(database_url) as transaction:
+            # Blocks the sync between the writes of its records and of the account's revision.
+            transaction.execute("LOCK TABLE account IN SHARE MODE")
+            request = executor.submit(remote_device.sync_records, *self.INTERRUPTED_RECORDS)
+            wait_for_blocked_queries(database, 1)
+            server.process.kill()
+            server.process.wait()
+        assert isinstance(request.exception(), httpx2.TransportError)
 
-    assert isinstance(request.exception(), httpx2.TransportError)
-    assert device.restore_records() == acknowledged
-    assert device.sync_records(*interrupted)["records"] == interrupted
+    def test_only_the_acknowledged_records_are_stored(self, device):
+        assert device.restore_records() == self.ACKNOWLEDGED_RECORDS
+
+    def test_retry_stores_the_interrupted_records(self, device):
+        device.sync_records(*self.INTERRUPTED_RECORDS)
+
+        assert device.restore_records() == self.ACKNOWLEDGED_RECORDS + self.INTERRUPTED_RECORDS
 
 
 def test_kill_while_receiving_an_upload_leaves_no_file(device, start_server, list_media_files):
@@ -60,9 +66,10 @@ class TestKillWhileWritingAnUpload:
             Device(http_client, device.token).upload_photo(PHOTO_KEY, PHOTO)
         assert server.process.wait() == -signal.SIGKILL
 
-    def test_photo_is_missing_until_the_retry_stores_it_whole(self, device, list_media_files):
+    def test_partial_photo_is_not_served(self, device):
         assert device.download_photo(PHOTO_KEY).status_code == 404
 
+    def test_retry_replaces_the_temporary_file(self, device, list_media_files):
         device.upload_photo(PHOTO_KEY, PHOTO)
 
         assert device.download_photo(PHOTO_KEY).content == PHOTO

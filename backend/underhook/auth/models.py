@@ -9,7 +9,7 @@ from underhook.database import Base
 
 
 class SignInCodeRow(Base):
-    """The newest code of an address, which need not have an account."""
+    """The newest code of an email address, which need not have an account."""
 
     __tablename__ = "sign_in_code"
 

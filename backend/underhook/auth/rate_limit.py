@@ -23,9 +23,9 @@ IPV6_PREFIX_LENGTH = 64
 class RateLimits:
     """The maximum numbers of code requests, each in a sliding window."""
 
-    address_per_hour: int = 5
-    address_per_day: int = 10
-    ip_per_hour: int = 60
+    max_per_email_per_hour: int = 5
+    max_per_email_per_day: int = 10
+    max_per_network_per_hour: int = 60
 
 
 DEFAULT_RATE_LIMITS = RateLimits()
@@ -42,7 +42,7 @@ class RateLimitError(DomainError):
 
 
 def get_client_network(client_host: str) -> str:
-    """Return the prefix of an IPv6 host, whose owner has every address in it, or else the host."""
+    """Return the prefix of an IPv6 host, which one client controls, or else `client_host`."""
     try:
         address = IPv6Address(client_host)
     except ValueError:
@@ -65,13 +65,13 @@ async def calculate_delay(
     return requested_at - window_start if requested_at else timedelta()
 
 
-async def count_code_request(
+async def insert_code_request(
     connection: AsyncConnection, secret: SecretStr, limits: RateLimits, email: str, client_host: str
 ) -> UUID:
     """Record a request and return its id, or raise RateLimitError if it would exceed `limits`."""
     email_hash = compute_keyed_hash(secret, "email", email)
     network_hash = compute_keyed_hash(secret, "network", get_client_network(client_host))
-    # Every transaction locks an address before a network, so none can deadlock.
+    # Every transaction locks `email_hash` before `network_hash`, so none can deadlock.
     for subject_hash in (email_hash, network_hash):
         lock_key = int.from_bytes(subject_hash[:8], signed=True)
         await connection.execute(select(func.pg_advisory_xact_lock(cast(lock_key, BigInteger))))
@@ -79,9 +79,9 @@ async def count_code_request(
     has_email = CodeRequestRow.email_hash == email_hash
     has_network = CodeRequestRow.network_hash == network_hash
     delay = max(
-        await calculate_delay(connection, has_email, limits.address_per_hour, HOUR),
-        await calculate_delay(connection, has_email, limits.address_per_day, DAY),
-        await calculate_delay(connection, has_network, limits.ip_per_hour, HOUR),
+        await calculate_delay(connection, has_email, limits.max_per_email_per_hour, HOUR),
+        await calculate_delay(connection, has_email, limits.max_per_email_per_day, DAY),
+        await calculate_delay(connection, has_network, limits.max_per_network_per_hour, HOUR),
     )
     if delay:
         raise RateLimitError(delay)
@@ -94,7 +94,7 @@ async def count_code_request(
     return result.scalar_one()
 
 
-async def exclude_from_address_limits(connection: AsyncConnection, request_id: UUID) -> None:
+async def exclude_from_email_limits(connection: AsyncConnection, request_id: UUID) -> None:
     await connection.execute(
         update(CodeRequestRow).where(CodeRequestRow.id == request_id).values(email_hash=None)
     )

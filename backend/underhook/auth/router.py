@@ -6,7 +6,7 @@ from underhook.account.service import find_or_create_account
 from underhook.auth.codes import generate_code, redeem_code, store_code
 from underhook.auth.dependencies import MailerDependency, RateLimitsDependency, SessionDependency
 from underhook.auth.mailer import MailError
-from underhook.auth.rate_limit import count_code_request, exclude_from_address_limits
+from underhook.auth.rate_limit import exclude_from_email_limits, insert_code_request
 from underhook.auth.schemas import CodeRequest, VerifyRequest, VerifyResponse
 from underhook.auth.sessions import create_session, delete_session
 from underhook.database import EngineDependency, TransactionDependency
@@ -38,7 +38,7 @@ async def request_code(
     """
     client_host = request.client.host if request.client else ""
     async with engine.begin() as connection:
-        request_id = await count_code_request(
+        request_id = await insert_code_request(
             connection, settings.jwt_secret, rate_limits, body.email, client_host
         )
     code = generate_code()
@@ -46,9 +46,9 @@ async def request_code(
     try:
         await mailer.send_code(body.email, code)
     except MailError:
-        # Retries during an SMTP outage must not block the address after it ends.
+        # Retries during an SMTP outage must not count against the limits of `body.email`.
         async with engine.begin() as connection:
-            await exclude_from_address_limits(connection, request_id)
+            await exclude_from_email_limits(connection, request_id)
         raise
     async with engine.begin() as connection:
         await store_code(connection, settings.jwt_secret, body.email, code)

@@ -5,7 +5,7 @@ import httpx2
 from underhook.feed.source import SourceError
 
 REQUEST_TIMEOUT_SEC = 15
-USER_AGENT = "Underhook/1.0 (feed reader)"
+USER_AGENT = "Underhook/1.1 (feed reader)"
 
 
 async def fetch_response(

@@ -13,7 +13,7 @@ POLL_INTERVAL_SEC = 15 * 60
 def schedule_feed_refresh(
     engine: AsyncEngine, source: VideoSource
 ) -> AbstractAsyncContextManager[None]:
-    """Refresh whatever is due in the background, on entry and then at every poll interval."""
+    """Run `refresh_feed` in the background, on entry and then every POLL_INTERVAL_SEC."""
 
     async def refresh_if_idle() -> None:
         with suppress(RefreshInProgressError):

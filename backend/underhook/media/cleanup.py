@@ -86,7 +86,7 @@ async def register_unknown_files(
 async def delete_unused_files(
     connection: AsyncConnection, storage: MediaStorage, account_id: UUID
 ) -> None:
-    """Delete the photos unused for UNUSED_FILE_RETENTION, and what failed uploads have left."""
+    """Delete the photos unused for UNUSED_FILE_RETENTION, and leftover temporary files."""
     now = datetime.now(UTC)
     account = await lock_account(connection, account_id)
     await register_unknown_files(connection, storage, account)

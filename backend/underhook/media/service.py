@@ -12,7 +12,7 @@ from underhook.media.models import MediaFileRow
 async def register_file(
     connection: AsyncConnection, quota: Quota, account_id: UUID, key: UUID, size_bytes: int
 ) -> None:
-    """Lock the account and count the file against `quota`, in place of any with the same key."""
+    """Lock the account and count the file against `quota`, replacing any with the same `key`."""
     account = await lock_account(connection, account_id)
     previous_size_bytes = await connection.scalar(
         select(MediaFileRow.size_bytes).where(
