@@ -15,6 +15,8 @@ const DAY_STYLES = {
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   weekdayDayMonthLong: { weekday: 'long', day: 'numeric', month: 'long' },
+  monthInitial: { month: 'narrow' },
+  monthShort: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -28,7 +28,7 @@ export interface RangeStats {
 }
 
 /** Returns the days of the first and last entries, or null for an empty journal. */
-async function findJournalSpan(reader: Reader): Promise<DayRange | null> {
+export async function findJournalSpan(reader: Reader): Promise<DayRange | null> {
   const lastDayQuery = reader
     .select({ day: entryDay })
     .from(journalEntries)

@@ -1,9 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
-import { JOURNAL_TABLES } from '@/db/journal/journalFilter';
+import { JOURNAL_TABLES, type JournalFilter } from '@/db/journal/journalFilter';
+import { getJournalTotal } from '@/db/journal/journalQueries';
 import { journalEntries } from '@/db/schema/journal';
 import {
+  findJournalSpan,
   getRangeStats,
   listDayTotals,
   listPartnerTotals,
@@ -11,11 +13,13 @@ import {
   listWeekTotals,
   type RangeStats,
 } from '@/db/stats/statsQueries';
+import { listMonthOutcomes, type Trend } from '@/db/stats/trendQueries';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import type { DayRange } from '@/utils/dates';
-import type { StatsPeriod } from '@/utils/stats/ranges';
+import { type PeriodRanges, resolvePeriodRanges, type StatsPeriod } from '@/utils/stats/ranges';
 import type { PartnerTotal, SubmissionTotal } from '@/utils/stats/rankings';
-import type { DayTotal } from '@/utils/stats/totals';
+import type { DayTotal, SessionTotal } from '@/utils/stats/totals';
+import type { MonthOutcome } from '@/utils/stats/trends';
 import { calculateWeekStreaks, type WeekStreaks } from '@/utils/stats/weeks';
 
 import { useDatabaseQuery } from '../useDatabase';
@@ -74,5 +78,38 @@ export function useLifetimeStats(): UseQueryResult<LifetimeStats> {
         totalMin: sumBy(weekTotals, ({ totalMin }) => totalMin),
       };
     },
+  });
+}
+
+export function usePeriodRanges(): UseQueryResult<PeriodRanges> {
+  const today = useToday();
+  return useDatabaseQuery({
+    queryKey: ['periodRanges', today],
+    tables: [journalEntries],
+    async queryFn(reader) {
+      const journalSpan = await findJournalSpan(reader);
+      return resolvePeriodRanges(today, journalSpan ?? { startDay: today, endDay: today });
+    },
+    keepsPreviousData: true,
+  });
+}
+
+export function useJournalTotal(filter: JournalFilter): UseQueryResult<SessionTotal> {
+  return useDatabaseQuery({
+    queryKey: ['journalTotal', filter],
+    tables: JOURNAL_TABLES,
+    queryFn: (reader) => getJournalTotal(reader, filter),
+  });
+}
+
+/** The data includes its `trend`, which differs from the argument while the next one loads. */
+export function useMonthOutcomes(
+  trend: Trend,
+): UseQueryResult<{ trend: Trend; outcomes: MonthOutcome[] }> {
+  return useDatabaseQuery({
+    queryKey: ['monthOutcomes', trend],
+    tables: JOURNAL_TABLES,
+    queryFn: async (reader) => ({ trend, outcomes: await listMonthOutcomes(reader, trend) }),
+    keepsPreviousData: true,
   });
 }

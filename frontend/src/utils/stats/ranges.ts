@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import {
   countDays,
@@ -47,5 +48,21 @@ export function getPreviousRange(range: DayRange): DayRange {
   return {
     startDay: addDaysToDay(range.startDay, -countDays(range)),
     endDay: addDaysToDay(range.startDay, -1),
+  };
+}
+
+export type PeriodRanges = Record<StatsPeriod, DayRange>;
+
+export function resolvePeriodRanges(today: Day, journalSpan: DayRange): PeriodRanges {
+  return mapValues(STATS_PERIOD_LABELS, (_label, period) =>
+    resolveStatsRange(period, today, journalSpan),
+  );
+}
+
+/** Returns the days that are in both `first` and `second`, which must overlap. */
+export function intersectRanges(first: DayRange, second: DayRange): DayRange {
+  return {
+    startDay: first.startDay > second.startDay ? first.startDay : second.startDay,
+    endDay: first.endDay < second.endDay ? first.endDay : second.endDay,
   };
 }

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+
+import { PressableCard } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+// `maxLargeLength` is the longest value that fits at the large size on a 320 px screen.
+const LAYOUTS = {
+  2: { className: 'grow basis-[45%]', maxLargeLength: 6 },
+  3: { className: 'flex-1', maxLargeLength: 3 },
+};
+
+interface FigureTileProps {
+  label: string;
+  valueText: string;
+  color: ColorName;
+  caption?: string;
+  tilesPerRow?: keyof typeof LAYOUTS;
+  /** Opens the sessions behind the figure. */
+  onPress(): void;
+}
+
+/** One figure in a row of tiles. */
+export function FigureTile(props: FigureTileProps): ReactElement {
+  const { label, valueText, color, caption, tilesPerRow = 3, onPress } = props;
+  const { className, maxLargeLength } = LAYOUTS[tilesPerRow];
+  return (
+    <PressableCard
+      aria-label={`${label}: ${valueText}${caption ? `, ${caption}` : ''}`}
+      className={className}
+      contentClassName="py-2.5 pl-3 pr-0.5"
+      onPress={onPress}
+    >
+      <Text variant="label" color="secondary" numberOfLines={1}>
+        {label}
+      </Text>
+      <View className="min-h-9 justify-center">
+        <Text
+          variant={valueText.length > maxLargeLength ? 'numberMedium' : 'numberLarge'}
+          color={color}
+        >
+          {valueText}
+        </Text>
+      </View>
+      {caption ? (
+        <Text variant="caption" color="secondary">
+          {caption}
+        </Text>
+      ) : null}
+    </PressableCard>
+  );
+}

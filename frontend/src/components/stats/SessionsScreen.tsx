@@ -1,0 +1,91 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { useJournalTotal, usePeriodRanges } from '@/hooks/stats/useStats';
+import { useToday } from '@/hooks/useToday';
+import { formatDayRange } from '@/utils/dateFormat';
+import { formatCount } from '@/utils/numberFormat';
+import { type PeriodRanges, STATS_PERIODS, type StatsPeriod } from '@/utils/stats/ranges';
+import { listConditionLabels, type SessionParams } from '@/utils/stats/sessionParams';
+
+import { PeriodChips } from './PeriodChips';
+import { JournalList } from '../journal/JournalList';
+import { openTechnique } from '../techniques/openTechnique';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryView } from '../ui/QueryView';
+import { StackScreen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+
+interface SessionListProps {
+  params: SessionParams;
+  periodRanges: PeriodRanges;
+  detailLabels: string[];
+}
+
+function SessionList({ params, periodRanges, detailLabels }: SessionListProps): ReactElement {
+  const today = useToday();
+  const [selectedPeriod, setSelectedPeriod] = useState<StatsPeriod>();
+  const { startDay, endDay, ...conditions } = params;
+  const initialRange = startDay && endDay ? { startDay, endDay } : periodRanges.all_time;
+  const range = selectedPeriod ? periodRanges[selectedPeriod] : initialRange;
+  const period =
+    selectedPeriod ?? STATS_PERIODS.findLast((value) => isEqual(periodRanges[value], range));
+  const filter = { ...conditions, range };
+  const { data: total } = useJournalTotal(filter);
+
+  return (
+    <>
+      <PeriodChips value={period ?? null} onChange={setSelectedPeriod} />
+      <View>
+        <Text role="status" variant="bodyBold">
+          {formatDayRange(range, today)}
+          {total && ` · ${formatCount(total.sessionCount, 'session')}`}
+        </Text>
+        {detailLabels.length > 0 && (
+          <Text variant="caption" color="secondary" numberOfLines={2}>
+            {detailLabels.join(' · ')}
+          </Text>
+        )}
+      </View>
+      <JournalList
+        filter={filter}
+        emptyState={
+          <EmptyState
+            icon="search"
+            title="No sessions match"
+            action={
+              period === 'all_time'
+                ? undefined
+                : { label: 'Show all time', onPress: () => setSelectedPeriod('all_time') }
+            }
+          />
+        }
+      />
+    </>
+  );
+}
+
+/** The sessions behind a figure, with their range shown and changeable. */
+export function SessionsScreen({ params }: { params: SessionParams }): ReactElement {
+  const query = usePeriodRanges();
+  const [title = 'Sessions', ...detailLabels] = listConditionLabels(params);
+  const { techniqueName } = params;
+  return (
+    <StackScreen
+      title={title}
+      actions={
+        techniqueName ? (
+          <TextButton label="Technique" onPress={() => openTechnique(techniqueName)} />
+        ) : null
+      }
+    >
+      <QueryView query={query} errorTitle="Couldn’t load your journal">
+        {(periodRanges) => (
+          <SessionList params={params} periodRanges={periodRanges} detailLabels={detailLabels} />
+        )}
+      </QueryView>
+    </StackScreen>
+  );
+}
