@@ -1,3 +1,5 @@
+import './support/registerNativeStubs';
+
 import { expect, test } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 

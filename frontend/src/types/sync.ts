@@ -4,7 +4,7 @@ import type { SyncRecord } from './api';
 export type TransferStatus = 'complete' | 'failed' | 'not_on_server' | 'rejected' | 'account_full';
 
 export type SyncFailure =
-  'unreachable' | 'unexpected_response' | 'server_error' | 'device_storage' | 'app_error';
+  'unreachable' | 'captive_portal' | 'server_error' | 'device_storage' | 'app_error';
 
 export type SyncProgress =
   | { phase: 'records'; restoredCount: number }

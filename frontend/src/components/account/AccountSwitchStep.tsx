@@ -17,7 +17,7 @@ import { Text } from '../ui/Text';
 function getMergeWarning(account: PreviousAccount): string | null {
   const downloads = describePendingDownloads(account);
   if (!downloads || account.isDeleted) return null;
-  return `Merging leaves out ${downloads} that this phone hasn’t downloaded. To keep everything, first sign in as ${account.email} and let the restore finish.`;
+  return `Merging leaves out ${downloads} that this phone hasn’t downloaded. To keep everything, first sign in to the old account and let the restore finish.`;
 }
 
 function getRemovalWarning({ isDeleted, unsyncedChangeCount }: PreviousAccount): string | null {

@@ -6,8 +6,8 @@ import {
   useBackupSummary,
   useSyncActivity,
 } from '@/hooks/account/useBackupStatus';
-import { isRestoreIncomplete, listBackupProblems } from '@/utils/account/backupProblems';
-import type { BackupStatus } from '@/utils/account/backupStatus';
+import { listBackupProblems } from '@/utils/account/backupProblems';
+import { type BackupStatus, isRestoreIncomplete } from '@/utils/account/backupStatus';
 import { formatCount } from '@/utils/numberFormat';
 
 import { IconHeading, type IconHeadingProps } from './IconHeading';

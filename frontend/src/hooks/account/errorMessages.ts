@@ -10,7 +10,7 @@ const MESSAGE_BY_CODE: Partial<Record<ApiErrorCode, string>> = {
   invalid_request: 'We can’t send a code to that address. Check it for typos.',
   invalid_token: 'You were signed out. Sign in and try again.',
   mail_failed: 'We couldn’t send the email. Check the address, or try again in a few minutes.',
-  unexpected_response:
+  captive_portal:
     'The answer didn’t come from our server. If this Wi-Fi has a sign-in page, open it and try again.',
   unreachable: 'Can’t reach the server. Check your connection and try again.',
 };

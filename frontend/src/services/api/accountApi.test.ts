@@ -34,7 +34,7 @@ it.each(['requestCode', 'verifyCode', 'revokeToken', 'deleteAccount'])(
     });
 
     await expect(accountApi[methodName]('value')).rejects.toMatchObject({
-      code: 'unexpected_response',
+      code: 'captive_portal',
     });
   },
 );

@@ -22,7 +22,7 @@ async function requireStatus(
   expectedStatus: HttpStatusCode,
 ): Promise<void> {
   const { status } = await request.catch(throwApiError);
-  if (status !== expectedStatus) throw new ApiError('unexpected_response');
+  if (status !== expectedStatus) throw new ApiError('captive_portal');
 }
 
 export function createAccountApi(http: AxiosInstance): AccountApi {
@@ -34,7 +34,7 @@ export function createAccountApi(http: AxiosInstance): AccountApi {
     async verifyCode(email, code) {
       const request = http.post<VerifyResponse | null>('/auth/verify', { email, code });
       const { data } = await request.catch(throwApiError);
-      if (!data?.token || !data.userId) throw new ApiError('unexpected_response');
+      if (!data?.token || !data.userId) throw new ApiError('captive_portal');
       return data;
     },
     revokeToken(token) {

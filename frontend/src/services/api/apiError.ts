@@ -2,7 +2,8 @@ import { isAxiosError } from 'axios';
 
 import type { ErrorResponse } from '@/types/api';
 
-export type ApiErrorCode = ErrorResponse['code'] | 'unreachable' | 'unexpected_response';
+export type ApiErrorCode =
+  ErrorResponse['code'] | 'unreachable' | 'captive_portal' | 'unexpected_response';
 
 // For bodies without a readable code: a reverse proxy's, and those of a binary request.
 const CODE_BY_STATUS: Record<number, ApiErrorCode> = {

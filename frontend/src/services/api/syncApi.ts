@@ -30,7 +30,7 @@ export function createSyncApi(http: AxiosInstance, baseUrl: string): SyncApi {
         .post<SyncResponse | null>('/sync', request, { headers, signal, timeout: SYNC_TIMEOUT_MS })
         .catch(throwApiError);
       // A captive portal answers 200 with a web page.
-      if (!data?.records) throw new ApiError('unexpected_response');
+      if (!data?.records) throw new ApiError('captive_portal');
       return data;
     },
 

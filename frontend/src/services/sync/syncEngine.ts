@@ -28,7 +28,7 @@ export interface SyncEngine {
 function getSyncFailure(error: unknown): SyncFailure {
   if (!(error instanceof ApiError))
     return isStorageFullError(error) ? 'device_storage' : 'app_error';
-  if (error.code === 'unreachable' || error.code === 'unexpected_response') return error.code;
+  if (error.code === 'unreachable' || error.code === 'captive_portal') return error.code;
   return 'server_error';
 }
 

@@ -46,6 +46,18 @@ it('reports how many records it has restored so far', async () => {
   expect(progressReports).toContainEqual({ phase: 'records', restoredCount: 500 });
 });
 
+it('remembers that a restore was cut short', async () => {
+  const { api } = await createSignedInDevice({ entries: buildEntries(501) });
+  const releaseResponse = holdNextResponse(api.sync, 'exchangeRecords');
+  const device = await createSignedInDevice({ api });
+
+  api.server.isReachable = false;
+  await releaseResponse();
+  await device.launchService();
+
+  expect((await device.getSummary()).hasMore).toBe(true);
+});
+
 it('removes a deleted row from both devices by the next launch', async () => {
   const first = await createSignedInDevice({ entries: [entry] });
   const second = await createSignedInDevice({ api: first.api });

@@ -5,7 +5,7 @@ import { formatCount } from '../numberFormat';
 
 const FAILURE_MESSAGES: Record<SyncFailure, string> = {
   unreachable: 'Can’t reach the backup server. Underhook keeps trying by itself.',
-  unexpected_response:
+  captive_portal:
     'The answer didn’t come from the backup server. If this Wi-Fi has a sign-in page, open it first.',
   server_error: 'The backup server has a problem. Underhook keeps trying by itself.',
   device_storage: 'Couldn’t save to this phone. Free up some space, and backup resumes by itself.',
@@ -27,17 +27,10 @@ function describeInvalidRecords({
   return `Couldn’t back up ${descriptions}${others}. ${advice}`;
 }
 
-export function isRestoreIncomplete(summary: BackupSummary): boolean {
-  return summary.hasMore || summary.pendingDownloadCount > 0;
-}
-
 /** Returns a message for each thing that keeps the backup from being complete. */
 export function listBackupProblems(summary: BackupSummary, failure: SyncFailure | null): string[] {
   const { imageCounts, deferredRecordCount } = summary;
   const problems: string[] = [];
-  if (failure && isRestoreIncomplete(summary)) {
-    problems.push('Part of your backup isn’t on this phone yet. It’s still in your account.');
-  }
   if (failure) {
     problems.push(FAILURE_MESSAGES[failure]);
   } else if (imageCounts.failed) {

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { BackupSummary, SyncActivity, SyncFailure, SyncProgress } from '@/types/sync';
 
-import { isRestoreIncomplete, listBackupProblems } from './backupProblems';
+import { listBackupProblems } from './backupProblems';
 import { formatCount, formatNumber } from '../numberFormat';
 
 export interface BackupStatus {
@@ -15,6 +15,10 @@ export interface BackupStatus {
 export function countPendingChanges({ dirtyRecordCount, imageCounts }: BackupSummary): number {
   const statuses = ['queued', 'failed', 'rejected', 'account_full'] as const;
   return dirtyRecordCount + sumBy(statuses, (status) => imageCounts[status] ?? 0);
+}
+
+export function isRestoreIncomplete(summary: BackupSummary): boolean {
+  return summary.hasMore || summary.pendingDownloadCount > 0;
 }
 
 /** Names what only the server holds, for use inside a sentence. Empty if there is nothing. */
