@@ -41,5 +41,5 @@ it.each([
 it('does not take a captive portal’s page for the result of a sync', async () => {
   const request = createSyncApi(createStubHttp(WEB_PAGE), BASE_URL).exchangeRecords({}, session);
 
-  await expect(request).rejects.toMatchObject({ code: 'unexpected_response' });
+  await expect(request).rejects.toMatchObject({ code: 'captive_portal' });
 });
