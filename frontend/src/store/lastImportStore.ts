@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { createPersistedStore } from './persistedStore';
 
 const lastImportSchema = z.object({
-  /** The start of the id of every entry that the import added. */
+  /** The start of the id of every entry and promotion that the import added. */
   idPrefix: z.string(),
   fileName: z.string(),
 });

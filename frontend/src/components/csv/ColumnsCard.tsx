@@ -107,7 +107,6 @@ export function ColumnsCard({ columns, onChangeRole }: ColumnsCardProps): ReactE
             options={ROLE_OPTIONS}
             value={selectedColumn.role}
             onChange={changeRole}
-            layout="wrap"
           />
         </Sheet>
       )}

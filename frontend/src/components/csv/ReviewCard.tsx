@@ -33,7 +33,7 @@ export function ReviewCard({ title, description, children }: ReviewCardProps): R
           {description}
         </Text>
       </View>
-      <View className="gap-1.5">{children}</View>
+      <View className="gap-2">{children}</View>
     </Card>
   );
 }

@@ -12,6 +12,12 @@ it.each(['142', '-33.8688', '48.85, 2.35', '1,5', '142 bpm', 'false', 'Y', 'UTC-
   },
 );
 
+it('ignores a column of numbers despite a spreadsheet error', () => {
+  const { columns } = parseJournalCsv('Date,Latitude\n2025-09-23,48.85\n2025-09-24,#VALUE!');
+
+  expect(columns[1].role).toBe('ignored');
+});
+
 it('does not take a flag under Competition for the name of an event', () => {
   expect(parseRecord({ Competition: 'No' }).entries).toMatchObject([
     { sessionType: 'class', eventName: null },

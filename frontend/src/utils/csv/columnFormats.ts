@@ -1,9 +1,10 @@
 import { isPlaceholder, normalizeCell } from './cellText';
 import { type Column, type ColumnRole, findColumnIndex } from './columns';
 import type { CsvOptions, RowContext } from './csvOptions';
-import { type CsvTable, getDateText, hasDate } from './csvTable';
+import { type CsvTable, getDateText } from './csvTable';
 import { type DateCell, inferDateOrders, splitDateCell } from './dateCell';
 import { inferDurationUnit, isLikelyDuration } from './durationCell';
+import { mixesSports } from './sports';
 import { mapInSteps } from './steps';
 import { splitTimeCell, type TimeCell } from './timeCell';
 
@@ -37,18 +38,16 @@ function listTexts({ columns, rows }: CsvTable, predicate: (column: Column) => b
   );
 }
 
-/** Returns the first values of a column. It leaves out a row of totals, whose date is a word. */
-function listSampleTexts({ columns, rows }: CsvTable, columnIndex: number): string[] {
+function listSampleTexts({ rows }: CsvTable, columnIndex: number): string[] {
   return rows
-    .filter(({ cellTexts }) => cellTexts[columnIndex])
-    .slice(0, SAMPLE_SIZE)
-    .filter(({ cellTexts }) => hasDate(cellTexts, columns))
     .map(({ cellTexts }) => cellTexts[columnIndex] ?? '')
-    .filter((text) => !isPlaceholder(text));
+    .filter(Boolean)
+    .slice(0, SAMPLE_SIZE);
 }
 
 function isTrueOfMost(texts: string[], predicate: (text: string) => boolean): boolean {
-  return texts.filter(predicate).length > texts.length / 2;
+  const values = texts.filter((text) => !isPlaceholder(text));
+  return values.filter(predicate).length > values.length / 2;
 }
 
 function isNumberOrFlag(cellText: string): boolean {
@@ -64,7 +63,9 @@ function readTime(text: string): TimeCell {
 function inferRole({ header, role, unit }: Column, index: number, table: CsvTable): ColumnRole {
   const { columns } = table;
   if (role === 'unknown' || role === 'eventName') {
-    return isTrueOfMost(listSampleTexts(table, index), isNumberOrFlag) ? 'ignored' : role;
+    const texts = listSampleTexts(table, index);
+    if (!isTrueOfMost(texts, (text) => !isNumberOrFlag(text))) return 'ignored';
+    return mixesSports(texts) ? 'title' : role;
   }
   if (role === 'checkbox' && unit) return 'categoryDuration';
 

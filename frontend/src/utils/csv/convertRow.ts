@@ -122,7 +122,7 @@ function readSessionPart(
   context: RowContext,
 ): SessionPart {
   const { unusedCells: labelCells, category, sessionType } = readSessionLabels(cells);
-  const { unusedCells: timingCells, ...timing } = readSessionTiming(cells, context);
+  const timing = readSessionTiming(cells, context);
 
   // A calendar-style log has a row for every day, trained or not. One empty cell proves nothing.
   const hasOnlyDate =
@@ -145,7 +145,11 @@ function readSessionPart(
   const hasCategoryDurations = columns.some(({ role }) => role === 'categoryDuration');
 
   const part: SessionPart = {
-    ...timing,
+    day: timing.day,
+    time: timing.time,
+    utcOffset: timing.utcOffset,
+    statedTimes: timing.statedTimes,
+    durationMin: timing.durationMin,
     row,
     category,
     sessionType: sessionType ?? (eventName || medal ? 'competition' : null),
@@ -161,7 +165,7 @@ function readSessionPart(
     medal,
     noteLines: listNoteLines(cells, [
       ...labelCells,
-      ...timingCells,
+      ...timing.unusedCells,
       ...techniqueCells,
       findCell(valueCells, 'belt'),
       findCell(valueCells, 'promotionDate'),

@@ -120,6 +120,7 @@ it.each([
 
 it.each([
   { Day: 4, Month: 3, Year: 2025 },
+  { Day: '4.0', Month: '3.0', Year: '2025.0' },
   { Year: 25, Month: 3, Day: '04' },
   { Day: 'Tue', Date: '4th', Month: 'March', Year: 2025 },
   { Date: '4 Mar', Year: 2025 },

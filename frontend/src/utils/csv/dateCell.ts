@@ -72,10 +72,13 @@ function parseYear(text: string): number {
 
 /** Joins a date that is split over columns. `dayText` may include the month, as "3 Feb" does. */
 export function joinDateParts(dayText: string, monthText: string, yearText: string): string {
-  if (dayText === '' || !/^(\d\d){1,2}$/.test(yearText) || splitDateCell(dayText)) return dayText;
-  const year = parseYear(yearText);
-  const isDayOfMonth = /^\d\d?(?:st|nd|rd|th|\.)?$/.test(dayText);
-  return isDayOfMonth ? `${year}-${monthText}-${dayText}` : `${dayText} ${year}`;
+  if (dayText === '' || yearText === '' || splitDateCell(dayText)) return dayText;
+  const [day = '', month, year = ''] = [dayText, monthText, yearText].map((text) =>
+    normalizeCell(text).replace(/\.0*$/, ''),
+  );
+  if (!/^(?:\d\d){1,2}$/.test(year)) return dayText;
+  const isDayOfMonth = /^\d\d?(?:st|nd|rd|th)?$/.test(day);
+  return isDayOfMonth ? `${parseYear(year)}-${month}-${day}` : `${day} ${parseYear(year)}`;
 }
 
 function parseMonthIndex(text: string): number {

@@ -36,6 +36,12 @@ it.each(['B-2', 'Grey and black'])('skips the rank %s without a question', (text
   });
 });
 
+it('skips a promotion whose stripes are unreadable', () => {
+  expect(parseLines('Date,Belt,Stripes', '2025-08-21,Blue,#VALUE!').skippedRows).toMatchObject([
+    { reason: '“#VALUE!” isn’t a number of stripes' },
+  ]);
+});
+
 it('skips a promotion in the future', () => {
   expect(parseLines('Date,Belt', '2925-08-21,Blue').skippedRows).toHaveLength(1);
 });

@@ -48,17 +48,23 @@ function findBelt(words: string): Belt | undefined {
 }
 
 /** Reads "2", "blue 2", "2nd stripe" and "two stripes". */
-function readStripeCount(words: string): number {
+function findStripeCount(text: string): number | null {
+  const words = normalizeWords(text.replace(/[.,]0+$/, ''));
   const digit = /(?:^|\D)(\d)(?:st|nd|rd|th)?(?:$| stripe| degree)/.exec(words)?.[1];
+  if (digit) return Number(digit);
   const wordIndex = STRIPE_WORDS.findIndex((word) => new RegExp(`\\b(${word})\\b`).test(words));
-  return digit ? Number(digit) : Math.max(0, wordIndex);
+  return wordIndex === -1 ? null : wordIndex;
 }
 
 function readRank(cells: Cell[]): Rank | null {
   const rankText = joinTexts(cells, ['belt']) || joinTexts(cells, ['title', 'category', 'notes']);
   const belt = findBelt(normalizeWords(rankText));
-  const stripesText = joinTexts(cells, ['stripes']).replace(/[.,]0+$/, '') || rankText;
-  return belt ? { belt, stripeCount: readStripeCount(normalizeWords(stripesText)) } : null;
+  if (!belt) return null;
+  const stripesText = joinTexts(cells, ['stripes']);
+  const stripeCount = stripesText ? findStripeCount(stripesText) : (findStripeCount(rankText) ?? 0);
+  if (stripeCount === null)
+    throw new CsvRowError(`${quoteCell(stripesText)} isn’t a number of stripes`);
+  return { belt, stripeCount };
 }
 
 function namesPromotion(cells: Cell[]): boolean {

@@ -21,7 +21,7 @@ export async function readCsvText(file: CsvFile): Promise<string> {
   const bytes = await file.readBytes();
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new CsvFileError(ENCODING_MESSAGE);
+  } catch (cause) {
+    throw new CsvFileError(ENCODING_MESSAGE, { cause });
   }
 }

@@ -60,7 +60,7 @@ function readDateTimeCell(cell: Cell, context: RowContext): DateTimeCell {
   if (isDateColumn && (timeText.includes('total') || splitDateCell(timeText.replace(/^to /, '')))) {
     throw new CsvRowError(`${quoteCell(cell.text)} isn’t the date of one session`);
   }
-  return { ...timeCell, cell, day: dateCell && resolveDay(dateCell, cell.text, context) };
+  return { cell, day: dateCell && resolveDay(dateCell, cell.text, context), ...timeCell };
 }
 
 /** Reads the offset from the start itself, from a header such as "Start (UTC)" or from `cell`. */
@@ -169,9 +169,9 @@ export function readSessionTiming(rowCells: Cell[], context: RowContext): Sessio
   const buildStart = (minuteOfDay: number): SessionStart =>
     buildSessionStart(day, formatMinuteOfDay(minuteOfDay), utcOffset);
   return {
-    ...buildStart(startMin ?? NOON_MINUTES),
     statedTimes: startMins.map((minuteOfDay) => buildStart(minuteOfDay).time),
     durationMin,
     unusedCells,
+    ...buildStart(startMin ?? NOON_MINUTES),
   };
 }

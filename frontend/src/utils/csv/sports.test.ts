@@ -50,6 +50,10 @@ it('leaves out an unfamiliar sport beside grappling', () => {
   expect(listIncludedNames(parseColumn('Sport', ['Curling', 'BJJ']))).toEqual(['BJJ']);
 });
 
+it('finds sports under an unfamiliar header', () => {
+  expect(listIncludedNames(parseColumn('What', ['Golf', 'BJJ', 'Chores']))).toEqual(['BJJ']);
+});
+
 it('imports nothing from a file without grappling', () => {
   expect(parseColumn('Activity Type', ['Run', 'Workout']).entries).toEqual([]);
 });

@@ -26,6 +26,7 @@ interface SportLabel {
 }
 
 const LABEL_ROLES: ColumnRole[] = ['category', 'sessionType', 'title'];
+const MAX_SPORT_NAME_LENGTH = 50;
 const SPORT_HEADER_PATTERN = /sport|activity|exercise|workout/i;
 
 // The first match counts, so "Yoga for BJJ" is another sport.
@@ -52,6 +53,15 @@ const LABEL_PATTERNS: [LabelKind, RegExp][] = [
 function classifyLabel(text: string): LabelKind {
   const words = normalizeWords(text);
   return LABEL_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'unknown';
+}
+
+/** Returns whether `texts`, the values of a column, are short names of grappling and other sports. */
+export function mixesSports(texts: string[]): boolean {
+  if (texts.some(({ length }) => length > MAX_SPORT_NAME_LENGTH)) return false;
+  const kinds = texts.map(classifyLabel).filter((kind) => kind !== 'unknown');
+  return (
+    kinds.includes('otherSport') && kinds.includes('grappling') && kinds.length > texts.length / 2
+  );
 }
 
 function selectSportLabel(labels: SportLabel[]): SportLabel | undefined {

@@ -75,14 +75,14 @@ export function parseTechniquesCell(text: string): EntryTechnique[] {
   return techniques.filter(({ name }) => name !== '');
 }
 
-function splitCount(technique: EntryTechnique): CountedTechnique {
-  const { name } = technique;
+function splitCount({ name, landedCount, concededCount }: EntryTechnique): CountedTechnique {
   const hasBareCount =
     BARE_COUNT_PATTERN.test(name) && findCatalogueTechnique(name.replace(BARE_COUNT_PATTERN, ''));
   const pattern = hasBareCount ? BARE_COUNT_PATTERN : MARKED_COUNT_PATTERN;
   const countText = pattern.exec(name)?.[0];
   return {
-    ...technique,
+    landedCount,
+    concededCount,
     name: getCanonicalTechniqueName(name.replace(pattern, '').trim() || name),
     writtenCount: countText ? Number(countText.replace(/\D/g, '')) : null,
   };
