@@ -67,11 +67,12 @@ it('imports a file that has only promotions', async () => {
 });
 
 it('says how many edited sessions Undo keeps', async () => {
-  const { database } = await renderPreview('Date,Minutes\n2026-02-03,60\n2026-02-04,60');
+  const device = await renderPreview('Date,Minutes\n2026-02-03,60\n2026-02-04,60');
   await pressButton('Import 2 sessions');
+  const { database } = device;
   const editedEntry = { ...(await listEntries(database))[0], notes: 'Added later' };
   await database.runTransaction((transaction) => saveEntries(transaction, [editedEntry]));
-  await flushAsyncWork();
+  await device.launchApp('/settings');
 
   await pressButton(/Undo import/);
   await pressButton('Remove 1 session');

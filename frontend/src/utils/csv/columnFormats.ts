@@ -4,6 +4,7 @@ import type { CsvOptions, RowContext } from './csvOptions';
 import { type CsvTable, getDateText } from './csvTable';
 import { type DateCell, inferDateOrders, splitDateCell } from './dateCell';
 import { inferDurationUnit, isLikelyDuration } from './durationCell';
+import { hasExportColumns } from './formatJournalCsv';
 import { mixesSports } from './sports';
 import { mapInSteps } from './steps';
 import { splitTimeCell, type TimeCell } from './timeCell';
@@ -84,8 +85,10 @@ export function resolveColumns(table: CsvTable, { columnRoles = {} }: CsvOptions
   const takenRoles = Object.values(columnRoles).filter(
     (role) => !MULTI_COLUMN_ROLES.includes(role),
   );
+  const isExport = hasExportColumns(table.columns);
   return table.columns.map((column, index) => {
-    const inferredRole = inferRole(column, index, table);
+    const inferredRole =
+      isExport && column.role !== 'unknown' ? column.role : inferRole(column, index, table);
     return {
       ...column,
       role: columnRoles[index] ?? (takenRoles.includes(inferredRole) ? 'ignored' : inferredRole),

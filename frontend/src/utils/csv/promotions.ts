@@ -7,7 +7,7 @@ import type { EntityRecord } from '@/types/api';
 
 import { isPlaceholder, normalizeWords } from './cellText';
 import { type Cell, type ColumnRole, findCell } from './columns';
-import { CsvRowError } from './csvErrors';
+import { CsvRowError, quoteCell } from './csvErrors';
 import type { RowContext } from './csvOptions';
 import { createDateError, resolveDay, splitDateCell } from './dateCell';
 import { entryFormSchema } from '../journal/entryForm';
