@@ -6,6 +6,7 @@ import {
   addVideoToPlaylist,
   findPlaylistDetail,
   listPlaylistIdsWithVideo,
+  listSavedVideosOfTechnique,
 } from './playlistItemQueries';
 import { playlistItems } from '../schema/playlists';
 
@@ -54,4 +55,16 @@ it('ignores an item whose playlist has not arrived', async () => {
   ]);
 
   expect(await listPlaylistIdsWithVideo(database, 'knee-cut')).toEqual(['guard']);
+});
+
+it.each([
+  ['Knee cut', { title: 'The knee slice' }, 1],
+  ['Kimura', { note: 'Leads to kimuras' }, 1],
+  ['Houdini', { note: 'Sets up the houdini' }, 1],
+  ['Triangle', { title: 'Arm triangle from mount' }, 0],
+  ['Knee cut', { playlistId: 'missing' }, 0],
+])('for %s and an item with %j lists %d saved videos', async (name, overrides, expectedCount) => {
+  const database = await createDatabase([buildPlaylistItem(overrides)]);
+
+  expect(await listSavedVideosOfTechnique(database, name)).toHaveLength(expectedCount);
 });

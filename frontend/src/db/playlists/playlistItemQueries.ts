@@ -1,14 +1,17 @@
-import { and, eq, max, type SQL } from 'drizzle-orm';
+import { and, desc, eq, max, type SQL } from 'drizzle-orm';
 
 import {
   buildPlaylistItemId,
   createPlaylistItem,
   type PlaylistDetail,
   type PlaylistItem,
+  type SavedVideo,
   type VideoSnapshot,
 } from '@/utils/playlists/playlist';
 import type { ItemAnnotation } from '@/utils/playlists/playlistForms';
 import { calculateMoveUpdates, type Move, SORT_INDEX_GAP } from '@/utils/playlists/sortOrder';
+import { listMentionedNames } from '@/utils/techniques/mentions';
+import { findCatalogueTechnique, getTechniqueKey } from '@/utils/techniques/names';
 
 import { isLive } from '../conditions';
 import type { Reader, Transaction } from '../database';
@@ -49,6 +52,29 @@ export async function listPlaylistIdsWithVideo(reader: Reader, videoId: string):
     .innerJoin(playlists, eq(playlists.id, playlistItems.playlistId))
     .where(and(eq(playlistItems.videoId, videoId), isLive(playlistItems), isLive(playlists)));
   return rows.map(({ id }) => id);
+}
+
+/** Returns the live items of live playlists that match `condition`, last added first. */
+async function listSavedVideos(reader: Reader, condition?: SQL): Promise<SavedVideo[]> {
+  return reader
+    .select({ ...itemColumns, playlistName: playlists.name })
+    .from(playlistItems)
+    .innerJoin(playlists, eq(playlists.id, playlistItems.playlistId))
+    .where(and(condition, isLive(playlistItems), isLive(playlists)))
+    .orderBy(desc(playlistItems.addedAt), playlistItems.id);
+}
+
+/** Returns the items whose title or note names `techniqueName` in any spelling. */
+export async function listSavedVideosOfTechnique(
+  reader: Reader,
+  techniqueName: string,
+): Promise<SavedVideo[]> {
+  const techniqueKey = getTechniqueKey(techniqueName);
+  const customNames = findCatalogueTechnique(techniqueName) ? [] : [techniqueName];
+  const namesTechnique = (text: string): boolean =>
+    listMentionedNames(text, customNames).some((name) => getTechniqueKey(name) === techniqueKey);
+  const videos = await listSavedVideos(reader);
+  return videos.filter(({ title, note }) => namesTechnique(title) || namesTechnique(note));
 }
 
 /** Does nothing if the item's playlist has been deleted. */

@@ -1,9 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { findPlaylistDetail, listPlaylistIdsWithVideo } from '@/db/playlists/playlistItemQueries';
+import {
+  findPlaylistDetail,
+  listPlaylistIdsWithVideo,
+  listSavedVideosOfTechnique,
+} from '@/db/playlists/playlistItemQueries';
 import { listPlaylistSummaries } from '@/db/playlists/playlistQueries';
 import { playlistItems, playlists } from '@/db/schema/playlists';
-import type { PlaylistDetail, PlaylistSummary } from '@/utils/playlists/playlist';
+import type { PlaylistDetail, PlaylistSummary, SavedVideo } from '@/utils/playlists/playlist';
 
 import { useDatabaseQuery } from '../useDatabase';
 
@@ -33,5 +37,13 @@ export function usePlaylistIdsWithVideo(videoId: string): UseQueryResult<string[
     queryKey: ['playlistIdsWithVideo', videoId],
     tables: PLAYLIST_TABLES,
     queryFn: (reader) => listPlaylistIdsWithVideo(reader, videoId),
+  });
+}
+
+export function useSavedVideosOfTechnique(techniqueName: string): UseQueryResult<SavedVideo[]> {
+  return useDatabaseQuery({
+    queryKey: ['savedVideosOfTechnique', techniqueName],
+    tables: PLAYLIST_TABLES,
+    queryFn: (reader) => listSavedVideosOfTechnique(reader, techniqueName),
   });
 }

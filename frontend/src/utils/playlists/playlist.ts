@@ -18,6 +18,13 @@ export type VideoSnapshot = Pick<
   'id' | 'title' | 'channelName' | 'thumbnailUrl' | 'durationSec'
 >;
 
+/** A null `startSec` is the start of the video, and a null `endSec` is its end. */
+export type Clip = Pick<PlaylistItem, 'startSec' | 'endSec'>;
+
+export interface SavedVideo extends PlaylistItem {
+  playlistName: string;
+}
+
 export interface PlaylistDetail {
   playlist: Playlist;
   items: PlaylistItem[];
