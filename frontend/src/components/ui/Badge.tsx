@@ -1,5 +1,5 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 import { getTint } from '@/utils/colors';
@@ -11,12 +11,19 @@ interface BadgeProps {
   color: ColorName;
 }
 
+// `Text` needs a `style` of constant identity to render only once.
+const getBackgroundStyle = memoize((color: ColorName) => ({ backgroundColor: getTint(color) }));
+
 export function Badge({ label, color }: BadgeProps): ReactElement {
   return (
-    <View className="rounded-lg px-2 py-[3px]" style={{ backgroundColor: getTint(color) }}>
-      <Text variant="smallBold" color={color}>
-        {label}
-      </Text>
-    </View>
+    <Text
+      variant="smallBold"
+      color={color}
+      numberOfLines={1}
+      className="max-w-full overflow-hidden rounded-lg px-2 py-[3px]"
+      style={getBackgroundStyle(color)}
+    >
+      {label}
+    </Text>
   );
 }
