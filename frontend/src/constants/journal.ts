@@ -63,3 +63,9 @@ export const MATCH_RESULT_LABELS: Record<MatchResult, string> = {
   loss: 'Loss',
   draw: 'Draw',
 };
+
+export const MATCH_RESULT_COLORS: Record<MatchResult, ColorName> = {
+  win: 'brand',
+  loss: 'destructive',
+  draw: 'gray',
+};

@@ -25,6 +25,8 @@ interface DraftFormOptions<Values extends FieldValues, Output> {
   resolver: Resolver<Values, unknown, Output>;
   /** Sync can change the record while the form is open, so write only the edited fields. */
   saveValues(transaction: Transaction, values: Output): Promise<void>;
+  /** Replaces the closing of the screen after a save. */
+  closeForm?(): void;
   onSaved?(values: Output): void;
 }
 
@@ -60,6 +62,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
   source: { draftKey, initialValues, isNew },
   resolver,
   saveValues,
+  closeForm,
   onSaved,
 }: DraftFormOptions<Values, Output>): DraftForm<Values, Output> {
   const closeScreen = useCloseScreen();
@@ -73,7 +76,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
     onSuccess(_result, values) {
       draftStore.discardDraft(draftKey);
       playHaptic('success');
-      closeScreen();
+      (closeForm ?? closeScreen)();
       onSaved?.(values);
     },
     // The form shows `saveError` beside its button instead of a toast.

@@ -15,19 +15,23 @@ interface TechniquePickerSheetProps extends SheetVisibilityProps {
   fixedKind?: TechniqueKind;
   /** Receives a catalogue name or a custom one. The sheet then closes. */
   onSelect(name: string): void;
+  /** Called once the sheet has closed, when another sheet can open. */
+  onHidden?(): void;
 }
 
 export function TechniquePickerSheet({
   fixedKind,
   onSelect,
+  onHidden,
   ...props
 }: TechniquePickerSheetProps): ReactElement {
   const [query, setQuery] = useState('');
   const [selectedKind, setSelectedKind] = useState<TechniqueKind | null>(null);
 
-  function clearFilters(): void {
+  function handleHidden(): void {
     setQuery('');
     setSelectedKind(null);
+    onHidden?.();
   }
 
   function selectTechnique(name: string): void {
@@ -40,7 +44,7 @@ export function TechniquePickerSheet({
       {...props}
       title="Choose a technique"
       isFullHeight
-      onHidden={clearFilters}
+      onHidden={handleHidden}
       header={
         <SearchField
           label="Search or type your own"

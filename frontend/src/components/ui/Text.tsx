@@ -8,6 +8,7 @@ const VARIANTS = {
   display: { className: 'text-[34px] font-bold leading-[40px] tracking-[-1px]', maxScale: 1.2 },
   title: { className: 'text-[24px] font-bold leading-[30px] tracking-[-0.5px]', maxScale: 1.3 },
   heading: { className: 'text-[17px] font-bold leading-[22px]', maxScale: 1.8 },
+  prose: { className: 'text-[17px] leading-[26px]', maxScale: 2 },
   body: { className: 'text-[15px] leading-[20px]', maxScale: 2 },
   bodyBold: { className: 'text-[15px] font-bold leading-[20px]', maxScale: 2 },
   caption: { className: 'text-[13px] leading-[18px]', maxScale: 2 },

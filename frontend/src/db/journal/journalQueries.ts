@@ -1,7 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
-import { and, count, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, isNotNull, ne, type SQL, sql } from 'drizzle-orm';
 
 import { PAGE_SIZE } from '@/constants/limits';
+import type { TechniqueKind } from '@/constants/techniques';
 import { type Day, type DayRange } from '@/utils/dates';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
 import {
@@ -18,6 +19,7 @@ import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
 import { getRecordColumns } from '../recordColumns';
 import { journalEntries } from '../schema/journal';
+import { techniqueNotes } from '../schema/techniques';
 import { deleteRecords, saveRecords } from '../syncedRecords';
 import { isInDayRange, type JournalFilter, matchesFilter } from './journalFilter';
 
@@ -52,11 +54,59 @@ export async function findEntry(reader: Reader, id: string): Promise<JournalEntr
   return entry ?? null;
 }
 
-/** Returns the latest entry on the weekday of `day`, else the latest entry. */
+export interface Session {
+  entry: JournalEntry;
+  previousId: string | undefined;
+  nextId: string | undefined;
+}
+
+async function findAdjacentId(
+  reader: Reader,
+  entry: JournalEntry,
+  operator: '<' | '>',
+): Promise<string | undefined> {
+  const { startedAt, id } = journalEntries;
+  const order = operator === '<' ? desc : asc;
+  const isBeyondEntry = sql`(${startedAt}, ${id}) ${sql.raw(operator)} (${entry.startedAt}, ${entry.id})`;
+  const [row] = await reader
+    .select({ id })
+    .from(journalEntries)
+    .where(and(isLive(journalEntries), isBeyondEntry))
+    .orderBy(order(startedAt), order(id))
+    .limit(1);
+  return row?.id;
+}
+
+/** Returns the entry with `id` and the ids of the entries before and after it in time. */
+export async function findSession(reader: Reader, id: string): Promise<Session | null> {
+  const entry = await findEntry(reader, id);
+  if (!entry) return null;
+  return {
+    entry,
+    previousId: await findAdjacentId(reader, entry, '<'),
+    nextId: await findAdjacentId(reader, entry, '>'),
+  };
+}
+
+/** Returns the latest entry on the weekday of `day`, else the latest entry. Skips competitions. */
 export async function findTemplateEntry(reader: Reader, day: Day): Promise<JournalEntry | null> {
-  const condition = sql`strftime('%w', ${entryDay}) = ${String(parseISO(day).getDay())}`;
-  const [sameWeekdayEntry] = await listEntries(reader, { condition, limit: 1 });
-  return sameWeekdayEntry ?? (await listEntries(reader, { limit: 1 }))[0] ?? null;
+  async function findLatestEntry(condition?: SQL): Promise<JournalEntry | null> {
+    const isTraining = ne(journalEntries.sessionType, 'competition');
+    const [entry] = await listEntries(reader, { condition: and(isTraining, condition), limit: 1 });
+    return entry ?? null;
+  }
+  const isSameWeekday = sql`strftime('%w', ${entryDay}) = ${String(parseISO(day).getDay())}`;
+  return (await findLatestEntry(isSameWeekday)) ?? findLatestEntry();
+}
+
+/** Returns the technique id and kind of each custom technique that has been given a kind. */
+export async function listCustomKinds(
+  reader: Reader,
+): Promise<{ id: string; kind: TechniqueKind | null }[]> {
+  return reader
+    .select({ id: techniqueNotes.id, kind: techniqueNotes.kind })
+    .from(techniqueNotes)
+    .where(and(isLive(techniqueNotes), isNotNull(techniqueNotes.kind)));
 }
 
 async function listMonthTotals(
