@@ -1,61 +1,57 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useDayTotals, useLifetimeStats } from '@/hooks/stats/useStats';
-import { useToday } from '@/hooks/useToday';
+import { useChartPage } from '@/hooks/charts/useChartPage';
+import { useHeatMapDays, useLifetimeStats } from '@/hooks/stats/useStats';
 import { useWeekStartsOn } from '@/store/preferencesStore';
-import { DAYS_PER_WEEK, getWeekStart, addDaysToDay } from '@/utils/dates';
-import { formatCount } from '@/utils/numberFormat';
+import type { DayRange } from '@/utils/dates';
+import { getStartOfLastWeeks } from '@/utils/stats/weeks';
 
 import { HeatMap } from './HeatMap';
+import { ChartPager } from '../charts/ChartPager';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { QueryView } from '../ui/QueryView';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 
-const WEEK_COUNT = 18;
+// With more weeks on a page, a day's cell would be too narrow to tap.
+const WEEKS_PER_PAGE = 18;
 
-export const ConsistencyCard = memo(function ConsistencyCard(): ReactElement {
-  const today = useToday();
-  const weekStart = getWeekStart(today, useWeekStartsOn());
-  const range = {
-    startDay: addDaysToDay(weekStart, (1 - WEEK_COUNT) * DAYS_PER_WEEK),
-    endDay: today,
-  };
-  const { data: dayTotals = [] } = useDayTotals(range);
-  const lifetimeQuery = useLifetimeStats();
-
+const Streak = memo(function Streak(): ReactElement | null {
+  const { data: streaks } = useLifetimeStats();
+  if (!streaks) return null;
+  const { currentWeekCount, bestWeekCount } = streaks;
   return (
-    <QueryView
-      query={lifetimeQuery}
-      errorTitle="Couldn’t load your streak"
-      skeleton={{ rowCount: 1, rowHeight: 220 }}
-    >
-      {({ currentWeekCount, bestWeekCount }) => (
-        <Card>
-          <SectionHeader title="Consistency">
-            <View className="flex-row items-center gap-1">
-              <Icon
-                name="flame"
-                size={18}
-                color={currentWeekCount > 0 ? 'destructive' : 'secondary'}
-              />
-              <Text variant="caption" color="secondary">
-                <Text variant="number">{currentWeekCount}</Text> week streak · best {bestWeekCount}
-              </Text>
-            </View>
-          </SectionHeader>
-          {dayTotals.length > 0 && (
-            <>
-              <HeatMap range={range} dayTotals={dayTotals} />
-              <Text variant="caption" color="secondary">
-                {formatCount(dayTotals.length, 'training day')} in the last {WEEK_COUNT} weeks
-              </Text>
-            </>
-          )}
-        </Card>
-      )}
-    </QueryView>
+    <View className="flex-row items-center gap-1">
+      <Icon name="flame" size={18} color={currentWeekCount > 0 ? 'destructive' : 'secondary'} />
+      <Text variant="caption" color="secondary">
+        <Text variant="number">{currentWeekCount}</Text> week streak · best {bestWeekCount}
+      </Text>
+    </View>
   );
 });
+
+export function ConsistencyCard({ range }: { range: DayRange }): ReactElement {
+  const weekStartsOn = useWeekStartsOn();
+  const page = useChartPage(range, (endDay) =>
+    getStartOfLastWeeks(endDay, WEEKS_PER_PAGE, weekStartsOn),
+  );
+  const query = useHeatMapDays(page.range);
+
+  return (
+    <Card className="gap-2 p-4">
+      <SectionHeader title="Consistency">
+        <Streak />
+      </SectionHeader>
+      <ChartPager page={page} unitLabel="days" />
+      <QueryView
+        query={query}
+        errorTitle="Couldn’t load your training days"
+        skeleton={{ rowCount: 1, rowHeight: 186 }}
+      >
+        {(data) => <HeatMap {...data} />}
+      </QueryView>
+    </Card>
+  );
+}

@@ -6,8 +6,8 @@ import { countDays } from '@/utils/dates';
 import { formatNumber } from '@/utils/numberFormat';
 import { calculateSessionMetrics, formatMetricChange } from '@/utils/stats/totals';
 
-import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { openSessions } from './openSessions';
+import { FigureTile } from '../charts/FigureTile';
 
 const TILES = [
   { metric: 'sessionCount', label: 'Sessions', unitSuffix: '', color: 'brand' },
@@ -15,9 +15,6 @@ const TILES = [
   { metric: 'averageMin', label: 'Average', unitSuffix: ' min', color: 'foreground' },
   { metric: 'totalHours', label: 'Total time', unitSuffix: ' h', color: 'orange' },
 ] as const;
-
-// Longer values do not fit a tile at the large size on a 320 px screen.
-const MAX_LARGE_VALUE_LENGTH = 6;
 
 /** Drops the decimal of a four-digit value, which would not fit a tile at any size. */
 function formatTileValue(value: number): string {
@@ -39,32 +36,17 @@ export function MetricTiles({ stats }: { stats: RangeStats }): ReactElement {
           previousMetrics && (metric !== 'averageMin' || previousMetrics.sessionCount > 0);
         const changeText = isComparable
           ? formatMetricChange(metrics[metric], previousMetrics[metric], unitSuffix)
-          : null;
+          : undefined;
         return (
-          <Card
+          <FigureTile
             key={metric}
-            accessible
-            role="group"
-            aria-label={`${label}: ${valueText}${changeText ? `, ${changeText}` : ''}`}
-            className="grow basis-[45%] px-3.5 py-2.5"
-          >
-            <Text variant="label" color="secondary">
-              {label}
-            </Text>
-            <View className="min-h-9 justify-center">
-              <Text
-                variant={valueText.length > MAX_LARGE_VALUE_LENGTH ? 'numberMedium' : 'numberLarge'}
-                color={color}
-              >
-                {valueText}
-              </Text>
-            </View>
-            {changeText !== null && (
-              <Text variant="caption" color="secondary">
-                {changeText}
-              </Text>
-            )}
-          </Card>
+            label={label}
+            valueText={valueText}
+            color={color}
+            caption={changeText}
+            tilesPerRow={2}
+            onPress={() => openSessions({ range: stats.range })}
+          />
         );
       })}
     </View>

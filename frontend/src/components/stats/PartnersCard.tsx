@@ -1,36 +1,35 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { formatCount, formatNumber, pluralizeNoun } from '@/utils/numberFormat';
+import type { StatsPeriod } from '@/utils/stats/ranges';
 import type { PartnerTotal } from '@/utils/stats/rankings';
 
-import { Avatar } from '../ui/Avatar';
+import { PartnerRow } from '../partners/PartnerRow';
 import { Card } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
-import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
 
 const MAX_ROW_COUNT = 5;
 
-export function PartnersCard({ totals }: { totals: PartnerTotal[] }): ReactElement {
+interface PartnersCardProps {
+  period: StatsPeriod;
+  totals: PartnerTotal[];
+}
+
+export function PartnersCard({ period, totals }: PartnersCardProps): ReactElement | null {
+  if (totals.length === 0) return null;
   return (
-    <Card className="gap-1 p-4">
+    <Card className="gap-1 px-4 pb-2 pt-4">
       <SectionHeader title="Training partners" />
-      {totals.slice(0, MAX_ROW_COUNT).map(({ name, sessionCount }) => (
-        <ListRow
-          key={name}
-          title={name}
-          aria-label={`${name}: ${formatCount(sessionCount, 'session')}`}
-          leading={<Avatar name={name} />}
-          trailing={
-            <Text variant="caption" color="secondary">
-              <Text variant="number">{formatNumber(sessionCount)}</Text>{' '}
-              {pluralizeNoun(sessionCount, 'session')}
-            </Text>
-          }
-          onPress={() => router.navigate({ pathname: '/sessions', params: { partnerName: name } })}
-        />
+      {totals.slice(0, MAX_ROW_COUNT).map((total, rank) => (
+        <PartnerRow key={rank} total={total} period={period} />
       ))}
+      {totals.length > MAX_ROW_COUNT && (
+        <TextButton
+          label={`All ${totals.length} partners`}
+          onPress={() => router.push({ pathname: '/partners', params: { period } })}
+        />
+      )}
     </Card>
   );
 }

@@ -1,26 +1,46 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
-import { useRankings } from '@/hooks/stats/useStats';
+import { type PeriodRankings, useRankings } from '@/hooks/stats/useStats';
 import type { DayRange } from '@/utils/dates';
+import type { StatsPeriod } from '@/utils/stats/ranges';
+import { filterByKind } from '@/utils/stats/rankings';
 
+import { CompetitionCard } from './CompetitionCard';
+import { MostTrainedCard } from './MostTrainedCard';
 import { PartnersCard } from './PartnersCard';
 import { SubmissionsCard } from './SubmissionsCard';
+import { TrendCard } from './TrendCard';
 import { QueryView } from '../ui/QueryView';
 
-export function RankingCards({ range }: { range: DayRange }): ReactElement {
-  const query = useRankings(range);
+// Memoised, so that the previous period's cards do not render again while the next one loads.
+const LoadedCards = memo(function LoadedCards(rankings: PeriodRankings): ReactElement {
+  const { period, range, outcomeTotals } = rankings;
+  return (
+    <>
+      <TrendCard range={range} totals={outcomeTotals} />
+      <SubmissionsCard range={range} totals={filterByKind(outcomeTotals, 'submission')} />
+      <MostTrainedCard range={range} techniques={rankings.mostTrainedTechniques} />
+      <PartnersCard period={period} totals={rankings.partnerTotals} />
+      <CompetitionCard range={range} record={rankings.competitionRecord} />
+    </>
+  );
+});
+
+interface RankingCardsProps {
+  period: StatsPeriod;
+  range: DayRange;
+}
+
+/** The optional sections of Stats. A card without data renders nothing. */
+export function RankingCards({ period, range }: RankingCardsProps): ReactElement {
+  const query = useRankings(period, range);
   return (
     <QueryView
       query={query}
-      errorTitle="Couldn’t load submissions and partners"
+      errorTitle="Couldn’t load techniques and partners"
       skeleton={{ rowCount: 1 }}
     >
-      {({ submissions, partners }) => (
-        <>
-          {submissions.length > 0 && <SubmissionsCard totals={submissions} />}
-          {partners.length > 0 && <PartnersCard totals={partners} />}
-        </>
-      )}
+      {(rankings) => <LoadedCards {...rankings} />}
     </QueryView>
   );
 }

@@ -5,19 +5,21 @@ import type { RangeStats } from '@/db/stats/statsQueries';
 import { useLifetimeStats, useRangeStats } from '@/hooks/stats/useStats';
 import { countDays } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
-import { DEFAULT_STATS_PERIOD } from '@/utils/stats/ranges';
+import { STATS_PERIOD_LABELS } from '@/utils/stats/ranges';
 import { calculateSessionMetrics } from '@/utils/stats/totals';
 
 import { MenuCard } from '../ui/MenuCard';
 
 function formatSummary(stats: RangeStats, streakWeekCount: number): string {
   const { sessionsPerWeek } = calculateSessionMetrics(stats.total, countDays(stats.range));
-  const frequencyText = `${formatCount(Number(sessionsPerWeek.toFixed(1)), 'session')} a week`;
+  const rangeText =
+    stats.period === 'all_time' ? 'all time' : `last ${STATS_PERIOD_LABELS[stats.period]}`;
+  const frequencyText = `${formatCount(Number(sessionsPerWeek.toFixed(1)), 'session')} a week, ${rangeText}`;
   return streakWeekCount > 0 ? `${frequencyText} · ${streakWeekCount} week streak` : frequencyText;
 }
 
 export function StatsMenuCard(): ReactElement {
-  const { data: stats } = useRangeStats(DEFAULT_STATS_PERIOD);
+  const { data: stats } = useRangeStats(null);
   const streakWeekCount = useLifetimeStats().data?.currentWeekCount ?? 0;
   return (
     <MenuCard

@@ -3,8 +3,7 @@ import { memo, type ReactElement, useState } from 'react';
 
 import type { RangeStats } from '@/db/stats/statsQueries';
 import { useRangeStats } from '@/hooks/stats/useStats';
-import { buildOptions } from '@/utils/options';
-import { DEFAULT_STATS_PERIOD, STATS_PERIOD_LABELS, STATS_PERIODS } from '@/utils/stats/ranges';
+import type { StatsPeriod } from '@/utils/stats/ranges';
 
 import { CategoryCard } from './CategoryCard';
 import { ConsistencyCard } from './ConsistencyCard';
@@ -12,13 +11,12 @@ import { MetricTiles } from './MetricTiles';
 import { MilestoneCard } from './MilestoneCard';
 import { RankingCards } from './RankingCards';
 import { WeeklyChartCard } from './WeeklyChartCard';
-import { ChoiceChips } from '../ui/ChoiceChips';
+import { PeriodChips } from './PeriodChips';
+import { IconButton } from '../ui/IconButton';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
 import { StackScreen } from '../ui/Screen';
 import { ScrollBody } from '../ui/ScrollBody';
-
-const PERIOD_OPTIONS = buildOptions(STATS_PERIODS, STATS_PERIOD_LABELS);
 
 function EmptyStats({ description }: { description: string }): ReactElement {
   return (
@@ -41,28 +39,30 @@ const StatsCards = memo(function StatsCards({ stats }: { stats: RangeStats }): R
         <>
           <MetricTiles stats={stats} />
           <WeeklyChartCard range={stats.range} weekTotals={stats.weekTotals} />
-          <CategoryCard totals={stats.categoryTotals} />
+          <CategoryCard range={stats.range} totals={stats.categoryTotals} />
         </>
       )}
-      <ConsistencyCard />
-      <RankingCards range={stats.range} />
+      <ConsistencyCard range={stats.range} />
+      <RankingCards period={stats.period} range={stats.range} />
       <MilestoneCard />
     </>
   );
 });
 
 export function StatsScreen(): ReactElement {
-  const [period, setPeriod] = useState(DEFAULT_STATS_PERIOD);
-  const query = useRangeStats(period);
+  const [selectedPeriod, setSelectedPeriod] = useState<StatsPeriod | null>(null);
+  const query = useRangeStats(selectedPeriod);
 
   return (
-    <StackScreen title="Stats">
-      <ChoiceChips
-        label="Time range"
-        options={PERIOD_OPTIONS}
-        value={period}
-        onChange={setPeriod}
-      />
+    <StackScreen
+      title="Stats"
+      actions={
+        query.data && (
+          <IconButton icon="share-outline" label="Recap" onPress={() => router.push('/recap')} />
+        )
+      }
+    >
+      <PeriodChips value={selectedPeriod ?? query.data?.period ?? null} onChange={setSelectedPeriod} />
       <ScrollBody>
         <QueryView
           query={query}

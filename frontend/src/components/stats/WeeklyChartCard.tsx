@@ -1,102 +1,63 @@
-import { chunk } from 'es-toolkit/array/chunk';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
 
-import { SCREEN_GUTTER } from '@/constants/theme';
-import { useToday } from '@/hooks/useToday';
+import { useChartPage } from '@/hooks/charts/useChartPage';
 import { useWeekStartsOn } from '@/store/preferencesStore';
-import { formatDayRange } from '@/utils/dateFormat';
-import type { Day, DayRange } from '@/utils/dates';
-import { formatCount } from '@/utils/numberFormat';
+import { formatDay, formatDayRange } from '@/utils/dateFormat';
+import { type DayRange, getWeekRange } from '@/utils/dates';
+import { formatCount, formatMinutes } from '@/utils/numberFormat';
+import { intersectRanges } from '@/utils/stats/ranges';
 import type { WeekTotal } from '@/utils/stats/totals';
-import { fillEmptyWeeks, getCountedWeekRange } from '@/utils/stats/weeks';
+import { fillEmptyWeeks, getStartOfLastWeeks } from '@/utils/stats/weeks';
 
-import { CHART_PAGE_HEIGHT, WeeklyChartPage } from './WeeklyChartPage';
+import { openSessions } from './openSessions';
+import { BarChart } from '../charts/BarChart';
+import { ChartPager } from '../charts/ChartPager';
 import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 
-// Three months overlap at most 14 weeks, so that range fits without scrolling.
-const MAX_WEEKS_PER_PAGE = 14;
-const MIN_WEEKS_PER_PAGE = 4;
-const CARD_BORDER_AND_PADDING = 18;
+// A range of 12 months overlaps at most 54 weeks.
+const WEEKS_PER_PAGE = 54;
 
 interface WeeklyChartCardProps {
   range: DayRange;
   weekTotals: WeekTotal[];
 }
 
-/** Draws the weeks in pages of a virtualised list, so that ten years cost as much as one page. */
 export function WeeklyChartCard({ range, weekTotals }: WeeklyChartCardProps): ReactElement {
-  const today = useToday();
   const weekStartsOn = useWeekStartsOn();
-  // Measuring the card instead would draw the bars one render late.
-  const chartWidth = useSafeAreaFrame().width - 2 * (SCREEN_GUTTER + CARD_BORDER_AND_PADDING);
-  const listRef = useRef<FlatList>(null);
-  const [isScrolled, setIsScrolled] = useState(false);
-  const [selectedWeekStart, setSelectedWeekStart] = useState<Day | null>(null);
-
-  const weeks = useMemo(
-    () => fillEmptyWeeks(weekTotals, range, weekStartsOn),
-    [weekTotals, range, weekStartsOn],
+  const page = useChartPage(range, (endDay) =>
+    getStartOfLastWeeks(endDay, WEEKS_PER_PAGE, weekStartsOn),
   );
-  const pagesNewestFirst = chunk([...weeks].reverse(), MAX_WEEKS_PER_PAGE).map((page) =>
-    page.reverse(),
-  );
-  const weeksPerPage = Math.min(MAX_WEEKS_PER_PAGE, Math.max(MIN_WEEKS_PER_PAGE, weeks.length));
-  const selectedWeek =
-    weeks.find(({ weekStart }) => weekStart === selectedWeekStart) ?? weeks.at(-1);
+  const columns = fillEmptyWeeks(weekTotals, page.range, weekStartsOn).map((week) => ({
+    ...week,
+    key: week.weekStart,
+    upValue: week.sessionCount,
+    downValue: 0,
+  }));
   const maxSessionCount = Math.max(...weekTotals.map(({ sessionCount }) => sessionCount));
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [range.startDay]);
+  const getCountedRange = ({ weekStart }: WeekTotal): DayRange =>
+    intersectRanges(getWeekRange(weekStart), range);
 
   return (
-    <Card className="gap-1 p-4">
+    <Card className="gap-1 px-4 pb-2 pt-4">
       <SectionHeader title="Sessions per week">
-        {selectedWeek && (
-          <Text role="status" variant="caption" color="secondary">
-            <Text variant="number" color="brand">
-              {selectedWeek.sessionCount}
-            </Text>
-            {` · ${formatDayRange(getCountedWeekRange(selectedWeek.weekStart, range), today)}`}
-          </Text>
-        )}
+        <Text variant="caption" color="secondary">
+          Best week: {maxSessionCount}
+        </Text>
       </SectionHeader>
-      <View role="figure" aria-label="Sessions per week" style={{ height: CHART_PAGE_HEIGHT }}>
-        <FlatList
-          ref={listRef}
-          horizontal
-          inverted
-          data={pagesNewestFirst}
-          initialNumToRender={1}
-          // Earlier pages are drawn once the user scrolls, not on every range change.
-          windowSize={isScrolled ? 3 : 1}
-          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.x > 0)}
-          getItemLayout={(_pages, index) => ({
-            index,
-            length: chartWidth,
-            offset: index * chartWidth,
-          })}
-          showsHorizontalScrollIndicator={false}
-          renderItem={({ item }) => (
-            <WeeklyChartPage
-              weeks={item}
-              columnWidth={chartWidth / weeksPerPage}
-              maxSessionCount={maxSessionCount}
-              selectedWeek={selectedWeek}
-              today={today}
-              onSelect={setSelectedWeekStart}
-            />
-          )}
-        />
-      </View>
-      <Text variant="caption" color="secondary">
-        Best week: {formatCount(maxSessionCount, 'session')}
-        {pagesNewestFirst.length > 1 && ' · Scroll for earlier weeks'}
-      </Text>
+      <ChartPager page={page} unitLabel="weeks" />
+      <BarChart
+        label="Sessions per week"
+        columns={columns}
+        axisLabelWidth={52}
+        formatAxisLabel={({ weekStart }) => formatDay(weekStart, 'dayMonth')}
+        describeColumn={(week) => ({
+          title: formatDayRange(getCountedRange(week), range.endDay),
+          subtitle: `${formatCount(week.sessionCount, 'session')} · ${formatMinutes(week.totalMin)}`,
+        })}
+        onOpen={(week) => openSessions({ range: getCountedRange(week) })}
+      />
     </Card>
   );
 }

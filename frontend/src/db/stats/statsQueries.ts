@@ -1,14 +1,12 @@
-import { asc, count, desc, max, sql } from 'drizzle-orm';
+import { asc, count, desc, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Day, DayRange, WeekdayIndex } from '@/utils/dates';
-import { getPreviousRange, resolveStatsRange, type StatsPeriod } from '@/utils/stats/ranges';
-import type { PartnerTotal, SubmissionTotal } from '@/utils/stats/rankings';
+import { getDefaultPeriod, getPreviousRange, resolveStatsRange, type StatsPeriod } from '@/utils/stats/ranges';
 import type { CategoryTotal, DayTotal, SessionTotal, WeekTotal } from '@/utils/stats/totals';
 
 import { isLive } from '../conditions';
 import type { Reader } from '../database';
-import { isInDayRange, matchesTechniqueRow } from '../journal/journalFilter';
 import {
   entryDay,
   getJournalTotal,
@@ -16,12 +14,12 @@ import {
   sessionTotalColumns,
 } from '../journal/journalQueries';
 import { journalEntries } from '../schema/journal';
-import { entryPartners, entryTechniques } from '../schema/journalIndex';
 
 export interface RangeStats {
+  period: StatsPeriod;
   range: DayRange;
   total: SessionTotal;
-  /** Null when the journal starts after the previous range, so there is nothing to compare. */
+  /** Null unless the journal covers the whole previous range. */
   previousTotal: SessionTotal | null;
   weekTotals: WeekTotal[];
   categoryTotals: CategoryTotal[];
@@ -80,54 +78,31 @@ export async function listWeekTotals(
     .orderBy((columns) => columns.weekStart);
 }
 
-/** Returns the submissions landed or conceded in `range`, the most frequent first. */
-export async function listSubmissionTotals(
-  reader: Reader,
-  range: DayRange,
-): Promise<SubmissionTotal[]> {
-  const landedCount = sql<number>`sum(${entryTechniques.landedCount})`;
-  const concededCount = sql<number>`sum(${entryTechniques.concededCount})`;
-  return reader
-    .select({ name: sql<string>`min(${entryTechniques.name})`, landedCount, concededCount })
-    .from(entryTechniques)
-    .where(matchesTechniqueRow({ range, kind: 'submission', outcome: 'either' }))
-    .groupBy(entryTechniques.techniqueId)
-    .orderBy(desc(sql`${landedCount} + ${concededCount}`), entryTechniques.techniqueId);
-}
-
-/** Returns the partners in `range`, the most frequent first. */
-export async function listPartnerTotals(reader: Reader, range: DayRange): Promise<PartnerTotal[]> {
-  // SQLite takes the bare column `name` from the row that has the group's `max`.
-  return reader
-    .select({ name: entryPartners.name, sessionCount: count() })
-    .from(entryPartners)
-    .where(isInDayRange(entryPartners.startedAt, range))
-    .groupBy(entryPartners.partnerKey)
-    .orderBy(desc(count()), desc(max(entryPartners.startedAt)));
-}
-
 /** Returns the figures for the tiles and charts, or null for an empty journal. */
 export async function getRangeStats(
   reader: Reader,
-  period: StatsPeriod,
+  selectedPeriod: StatsPeriod | null,
   today: Day,
   weekStartsOn: WeekdayIndex,
 ): Promise<RangeStats | null> {
   const journalSpan = await findJournalSpan(reader);
   if (!journalSpan) return null;
 
+  const period = selectedPeriod ?? getDefaultPeriod(today, journalSpan);
   const range = resolveStatsRange(period, today, journalSpan);
-  const hasEarlierEntries = journalSpan.startDay < range.startDay;
+  const previousRange = getPreviousRange(range);
   const weekTotals = await listWeekTotals(reader, weekStartsOn, range);
   return {
+    period,
     range,
     total: {
       sessionCount: sumBy(weekTotals, ({ sessionCount }) => sessionCount),
       totalMin: sumBy(weekTotals, ({ totalMin }) => totalMin),
     },
-    previousTotal: hasEarlierEntries
-      ? await getJournalTotal(reader, { range: getPreviousRange(range) })
-      : null,
+    previousTotal:
+      journalSpan.startDay <= previousRange.startDay
+        ? await getJournalTotal(reader, { range: previousRange })
+        : null,
     weekTotals,
     categoryTotals: await listCategoryTotals(reader, range),
   };

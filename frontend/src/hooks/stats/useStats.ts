@@ -8,8 +8,6 @@ import {
   findJournalSpan,
   getRangeStats,
   listDayTotals,
-  listPartnerTotals,
-  listSubmissionTotals,
   listWeekTotals,
   type RangeStats,
 } from '@/db/stats/statsQueries';
@@ -17,7 +15,7 @@ import { listMonthOutcomes, type Trend } from '@/db/stats/trendQueries';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import type { DayRange } from '@/utils/dates';
 import { type PeriodRanges, resolvePeriodRanges, type StatsPeriod } from '@/utils/stats/ranges';
-import type { PartnerTotal, SubmissionTotal } from '@/utils/stats/rankings';
+import { getRankings, type Rankings } from '@/db/stats/rankingQueries';
 import type { DayTotal, SessionTotal } from '@/utils/stats/totals';
 import type { MonthOutcome } from '@/utils/stats/trends';
 import { calculateWeekStreaks, type WeekStreaks } from '@/utils/stats/weeks';
@@ -29,12 +27,8 @@ export interface LifetimeStats extends WeekStreaks {
   totalMin: number;
 }
 
-interface Rankings {
-  submissions: SubmissionTotal[];
-  partners: PartnerTotal[];
-}
-
-export function useRangeStats(period: StatsPeriod): UseQueryResult<RangeStats | null> {
+/** A null `period` selects the default for the journal's age. */
+export function useRangeStats(period: StatsPeriod | null): UseQueryResult<RangeStats | null> {
   const today = useToday();
   const weekStartsOn = useWeekStartsOn();
   return useDatabaseQuery({
@@ -45,14 +39,16 @@ export function useRangeStats(period: StatsPeriod): UseQueryResult<RangeStats | 
   });
 }
 
-export function useRankings(range: DayRange): UseQueryResult<Rankings> {
+export interface PeriodRankings extends Rankings {
+  period: StatsPeriod;
+  range: DayRange;
+}
+
+export function useRankings(period: StatsPeriod, range: DayRange): UseQueryResult<PeriodRankings> {
   return useDatabaseQuery({
-    queryKey: ['rankings', range],
+    queryKey: ['rankings', period, range],
     tables: JOURNAL_TABLES,
-    queryFn: async (reader) => ({
-      submissions: await listSubmissionTotals(reader, range),
-      partners: await listPartnerTotals(reader, range),
-    }),
+    queryFn: async (reader) => ({ period, range, ...(await getRankings(reader, range)) }),
     keepsPreviousData: true,
   });
 }
@@ -110,6 +106,18 @@ export function useMonthOutcomes(
     queryKey: ['monthOutcomes', trend],
     tables: JOURNAL_TABLES,
     queryFn: async (reader) => ({ trend, outcomes: await listMonthOutcomes(reader, trend) }),
+    keepsPreviousData: true,
+  });
+}
+
+/** The data includes its `range`, which differs from the argument while the next one loads. */
+export function useHeatMapDays(
+  range: DayRange,
+): UseQueryResult<{ range: DayRange; dayTotals: DayTotal[] }> {
+  return useDatabaseQuery({
+    queryKey: ['heatMapDays', range],
+    tables: [journalEntries],
+    queryFn: async (reader) => ({ range, dayTotals: await listDayTotals(reader, range) }),
     keepsPreviousData: true,
   });
 }

@@ -21,26 +21,41 @@ export const STATS_PERIOD_LABELS: Record<StatsPeriod, string> = {
   all_time: 'All time',
 };
 
-export const DEFAULT_STATS_PERIOD: StatsPeriod = '3_months';
-
 function getMonthRangeStart(endDay: Day, monthCount: number): Day {
   return addDaysToDay(getLocalDay(subMonths(parseISO(endDay), monthCount)), 1);
 }
 
-/** The range ends today, or tomorrow if the journal has an entry after today. */
+function getRangeStart(period: StatsPeriod, endDay: Day, firstEntryDay: Day): Day {
+  switch (period) {
+    case '4_weeks':
+      return addDaysToDay(endDay, 1 - 4 * DAYS_PER_WEEK);
+    case '3_months':
+      return getMonthRangeStart(endDay, 3);
+    case '12_months':
+      return getMonthRangeStart(endDay, 12);
+    case 'all_time':
+      return firstEntryDay < endDay ? firstEntryDay : endDay;
+  }
+}
+
+/** The range ends on `today`, or one day later if `journalSpan` ends after `today`. */
 export function resolveStatsRange(
   period: StatsPeriod,
   today: Day,
   journalSpan: DayRange,
 ): DayRange {
   const endDay = journalSpan.endDay > today ? addDaysToDay(today, 1) : today;
-  const startDays: Record<StatsPeriod, Day> = {
-    '4_weeks': addDaysToDay(endDay, 1 - 4 * DAYS_PER_WEEK),
-    '3_months': getMonthRangeStart(endDay, 3),
-    '12_months': getMonthRangeStart(endDay, 12),
-    all_time: journalSpan.startDay < endDay ? journalSpan.startDay : endDay,
-  };
-  return { startDay: startDays[period], endDay };
+  return { startDay: getRangeStart(period, endDay, journalSpan.startDay), endDay };
+}
+
+/** A range that starts before `journalSpan` would understate the sessions per week. */
+export function getDefaultPeriod(today: Day, journalSpan: DayRange): StatsPeriod {
+  return journalSpan.startDay <= getMonthRangeStart(today, 3) ? '3_months' : 'all_time';
+}
+
+/** Returns `all_time` if `text` is not a period. */
+export function parseStatsPeriod(text: string | undefined): StatsPeriod {
+  return STATS_PERIODS.find((period) => period === text) ?? 'all_time';
 }
 
 /** Returns the range of equal length that ends on the day before `range` starts. */

@@ -1,10 +1,48 @@
-export interface SubmissionTotal {
+import { sumBy } from 'es-toolkit/math/sumBy';
+
+import type { MatchResult, Medal } from '@/constants/journal';
+import type { TechniqueKind } from '@/constants/techniques';
+
+import type { OutcomeCounts } from './trends';
+
+export interface SubmissionTotal extends OutcomeCounts {
   name: string;
-  landedCount: number;
-  concededCount: number;
+}
+
+export interface OutcomeTotal extends SubmissionTotal {
+  kind: TechniqueKind;
+  /** The part of `landedCount + concededCount` that was logged in rounds. */
+  roundOutcomeCount: number;
+}
+
+export interface TechniqueFrequency {
+  name: string;
+  sessionCount: number;
 }
 
 export interface PartnerTotal {
   name: string;
   sessionCount: number;
+  roundCount: number;
+}
+
+export interface CompetitionRecord {
+  eventCount: number;
+  resultCounts: Record<MatchResult, number>;
+  medalCounts: Record<Medal, number>;
+}
+
+export function filterByKind(totals: OutcomeTotal[], kind: TechniqueKind): OutcomeTotal[] {
+  return totals.filter((total) => total.kind === kind);
+}
+
+export function sumOutcomes(totals: OutcomeCounts[]): OutcomeCounts {
+  return {
+    landedCount: sumBy(totals, ({ landedCount }) => landedCount),
+    concededCount: sumBy(totals, ({ concededCount }) => concededCount),
+  };
+}
+
+export function getMaxOutcomeCount(totals: OutcomeCounts[]): number {
+  return Math.max(...totals.map((total) => Math.max(total.landedCount, total.concededCount)));
 }

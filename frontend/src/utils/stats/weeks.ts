@@ -1,7 +1,7 @@
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { parseISO } from 'date-fns/parseISO';
 
-import { type Day, type DayRange, getLocalDay, getWeekRange, type WeekdayIndex } from '../dates';
+import { addDaysToDay, type Day, type DayRange, DAYS_PER_WEEK, getLocalDay, getWeekStart, type WeekdayIndex } from '../dates';
 import type { WeekTotal } from './totals';
 
 export interface WeekStreaks {
@@ -47,8 +47,11 @@ export function calculateWeekStreaks(
   return { currentWeekCount, bestWeekCount };
 }
 
-/** Returns the days that a week's bar counts: the first week can start before `range` does. */
-export function getCountedWeekRange(weekStart: Day, range: DayRange): DayRange {
-  const { endDay } = getWeekRange(weekStart);
-  return { startDay: weekStart < range.startDay ? range.startDay : weekStart, endDay };
+/** Returns the first day of the `weekCount` weeks that end with the week of `endDay`. */
+export function getStartOfLastWeeks(
+  endDay: Day,
+  weekCount: number,
+  weekStartsOn: WeekdayIndex,
+): Day {
+  return addDaysToDay(getWeekStart(endDay, weekStartsOn), (1 - weekCount) * DAYS_PER_WEEK);
 }

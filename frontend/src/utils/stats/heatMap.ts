@@ -1,0 +1,54 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { range as listIntegers } from 'es-toolkit/math/range';
+
+import { type Day, type DayRange, DAYS_PER_WEEK, getWeekStart, type WeekdayIndex } from '../dates';
+import { getMonthStart, listMonths } from './months';
+import type { DayTotal } from './totals';
+
+const LONG_DAY_MINUTES = 120;
+const COLUMNS_PER_MONTH_LABEL = 3;
+
+export type HeatLevel = 'none' | 'short' | 'long';
+
+export interface HeatMapGrid {
+  /** The first day of the first column, which can precede the range. */
+  startDay: Day;
+  columnCount: number;
+  cells: { column: number; row: number; level: HeatLevel; trainingDay: Day | undefined }[];
+  /** The first day of each month that has room for a label. */
+  monthLabels: { day: Day; column: number }[];
+}
+
+function getHeatLevel(total: DayTotal | undefined): HeatLevel {
+  if (!total) return 'none';
+  return total.totalMin < LONG_DAY_MINUTES ? 'short' : 'long';
+}
+
+/** Lays out the days of `range` with one column per week and one row per weekday. */
+export function buildHeatMapGrid(
+  range: DayRange,
+  dayTotals: DayTotal[],
+  weekStartsOn: WeekdayIndex,
+): HeatMapGrid {
+  const startDay = getWeekStart(range.startDay, weekStartsOn);
+  // `Date.parse` reads a date-only string as UTC, in which all days have the same length.
+  const getIndex = (day: Day): number => (Date.parse(day) - Date.parse(startDay)) / millisecondsInDay;
+  const getColumn = (index: number): number => Math.max(0, Math.floor(index / DAYS_PER_WEEK));
+  const totalsByIndex = new Map(dayTotals.map((total) => [getIndex(total.day), total]));
+  const monthStarts = listMonths(range)
+    .map(getMonthStart)
+    .map((day) => ({ day, column: getColumn(getIndex(day)) }));
+  const firstMonthColumnCount = monthStarts[1]?.column ?? Infinity;
+
+  return {
+    startDay,
+    columnCount: getColumn(getIndex(range.endDay)) + 1,
+    cells: listIntegers(getIndex(range.startDay), getIndex(range.endDay) + 1).map((index) => ({
+      column: getColumn(index),
+      row: index % DAYS_PER_WEEK,
+      level: getHeatLevel(totalsByIndex.get(index)),
+      trainingDay: totalsByIndex.get(index)?.day,
+    })),
+    monthLabels: monthStarts.slice(firstMonthColumnCount < COLUMNS_PER_MONTH_LABEL ? 1 : 0),
+  };
+}
