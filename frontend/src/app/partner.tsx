@@ -1,9 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { SessionsScreen } from '@/components/stats/SessionsScreen';
+import { PartnerScreen } from '@/components/partners/PartnerScreen';
+import { getPartnerKey } from '@/utils/journal/partners';
+import { parseStatsPeriod } from '@/utils/stats/ranges';
 
 export default function PartnerRoute(): ReactElement {
-  const { name } = useLocalSearchParams<{ name?: string }>();
-  return <SessionsScreen params={{ partnerName: name }} />;
+  const { name = '', period } = useLocalSearchParams<{ name?: string; period?: string }>();
+  if (!getPartnerKey(name)) return <Redirect href="/partners" />;
+  return <PartnerScreen name={name} initialPeriod={parseStatsPeriod(period)} />;
 }

@@ -1,0 +1,15 @@
+import type { ImageSharing } from '@/services/types/imageSharing';
+
+/** Replaces the share sheet with a download. */
+export const browserImageSharing: ImageSharing = {
+  async capturePng(viewRef) {
+    // The library's browser build includes html2canvas, which a device never loads.
+    const { captureRef } = await import('react-native-view-shot');
+    return captureRef(viewRef, { format: 'png', result: 'base64' });
+  },
+
+  async sharePng(fileName, base64) {
+    const href = `data:image/png;base64,${base64}`;
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  },
+};

@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { renamePartner } from '@/db/partners/partnerQueries';
+import { usePartnerTotals } from '@/hooks/partners/usePartners';
+import { useDatabaseMutation } from '@/hooks/useDatabase';
+import { showToast } from '@/store/toastStore';
+import { getPartnerKey, suggestPartnerNames } from '@/utils/journal/partners';
+import { partnerFormSchema } from '@/utils/partners/renamePartner';
+
+import { ChoiceChips } from '../ui/ChoiceChips';
+import { Field } from '../ui/Field';
+import { Sheet, type SheetVisibilityProps } from '../ui/Sheet';
+import { SubmitButton } from '../ui/SubmitButton';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+const TOO_LONG_MESSAGE = 'One session has too many partners to fit this name. Use a shorter one';
+
+interface RenamePartnerSheetProps extends SheetVisibilityProps {
+  oldName: string;
+  onRenamed(newName: string): void;
+}
+
+export function RenamePartnerSheet(props: RenamePartnerSheetProps): ReactElement {
+  const { oldName, onRenamed, ...visibilityProps } = props;
+  const { control, handleSubmit, setError, setValue } = useForm({
+    resolver: zodResolver(partnerFormSchema),
+    defaultValues: { name: oldName },
+  });
+  const typedName = useWatch({ control, name: 'name' });
+  const otherNames = (usePartnerTotals('all_time').data ?? [])
+    .map(({ name }) => name)
+    .filter((name) => getPartnerKey(name) !== getPartnerKey(oldName));
+  const mergeName = otherNames.find((name) => getPartnerKey(name) === getPartnerKey(typedName));
+
+  const mutation = useDatabaseMutation(renamePartner, {
+    onSuccess(isRenamed, { newName }) {
+      if (!isRenamed) return setError('name', { message: TOO_LONG_MESSAGE });
+      visibilityProps.onClose();
+      onRenamed(newName);
+      showToast(`${oldName} is now ${newName} in every session`);
+    },
+  });
+  const isMerge = mergeName !== undefined && !mutation.data;
+  const submitForm = handleSubmit(({ name }) =>
+    mutation.mutate({ oldName, newName: mergeName ?? name }),
+  );
+
+  return (
+    <Sheet
+      {...visibilityProps}
+      title="Rename or merge"
+      onHidden={mutation.reset}
+      footer={
+        <SubmitButton
+          control={control}
+          label={isMerge ? 'Merge partners' : 'Rename partner'}
+          isSaving={mutation.isPending}
+          hasSaveFailed={mutation.isError}
+          onPress={submitForm}
+        />
+      }
+    >
+      <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+      <Text variant="caption" color={isMerge ? 'warning' : 'secondary'}>
+        {isMerge
+          ? `Every session and round with ${oldName} moves to ${mergeName}. This can’t be undone.`
+          : 'The name changes in every session and round.'}
+      </Text>
+      {otherNames.length > 0 && !isMerge && (
+        <Field label="Or merge into">
+          <ChoiceChips
+            label="Merge into"
+            layout="wrap"
+            options={suggestPartnerNames(typedName, otherNames).map((name) => ({
+              value: name,
+              label: name,
+            }))}
+            value={null}
+            onChange={(name) => setValue('name', name, { shouldValidate: true })}
+          />
+        </Field>
+      )}
+    </Sheet>
+  );
+}
