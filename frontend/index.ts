@@ -6,6 +6,7 @@ import { DateTimePicker } from '@/services/native/DateTimePicker';
 import { VideoPlayer } from '@/services/native/VideoPlayer';
 import { getApiUrl } from '@/services/native/apiUrl';
 import { documentAccess } from '@/services/native/documentAccess';
+import { imageSharing } from '@/services/native/imageSharing';
 import { imageStore } from '@/services/native/imageStore';
 import { speechRecognizer } from '@/services/native/speechRecognizer';
 import { openSqliteConnection } from '@/services/native/sqliteConnection';
@@ -21,6 +22,7 @@ registerRootComponent(
     speechRecognizer,
     timerAudio: createTimerAudio(),
     documentAccess,
+    imageSharing,
     VideoPlayer,
     DateTimePicker,
   }),

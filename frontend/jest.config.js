@@ -11,7 +11,6 @@ const TRANSPILED_PACKAGE_PREFIXES = [
   '@?expo',
   '@?react-native',
   '@shopify/flash-list',
-  'gifted-charts-core',
   'nativewind',
   'standard-navigation',
 ];

@@ -8,6 +8,7 @@ import { registerRootComponent } from 'expo';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { FakeVideoPlayer } from './browser/FakeVideoPlayer';
 import { browserDocumentAccess } from './browser/browserDocumentAccess';
+import { browserImageSharing } from './browser/browserImageSharing';
 import { browserImageStore } from './browser/browserImageStore';
 import { browserTimerAudio } from './browser/browserTimerAudio';
 import { browserTokenStore } from './browser/browserTokenStore';
@@ -31,6 +32,7 @@ registerRootComponent(
     speechRecognizer: scriptedSpeechRecognizer,
     timerAudio: browserTimerAudio,
     documentAccess: browserDocumentAccess,
+    imageSharing: browserImageSharing,
     VideoPlayer: FakeVideoPlayer,
     DateTimePicker: BrowserDateTimePicker,
   }),

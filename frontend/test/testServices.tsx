@@ -24,6 +24,10 @@ export function createTestServices(connection) {
     imageStore: createFakeImageStore(),
     speechRecognizer: createFakeSpeechRecognizer(),
     timerAudio: createFakeTimerAudio(),
+    imageSharing: {
+      capturePng: jest.fn(async () => 'iVBORw0KGgo='),
+      sharePng: jest.fn(async () => undefined),
+    },
     documentAccess: {
       pickDocument: jest.fn(async () => null),
       shareCsvFile: jest.fn(async () => undefined),

@@ -5,6 +5,7 @@ import type { SqliteConnection } from '@/db/sqliteConnection';
 import type { ApiClient } from './api/apiClient';
 import type { DateTimePickerProps } from './types/dateTimePicker';
 import type { DocumentAccess } from './types/documentAccess';
+import type { ImageSharing } from './types/imageSharing';
 import type { ImageStore } from './types/imageStore';
 import type { SpeechRecognizer } from './types/speechRecognizer';
 import type { TimerAudio } from './types/timerAudio';
@@ -20,6 +21,7 @@ export interface Services {
   speechRecognizer: SpeechRecognizer;
   timerAudio: TimerAudio;
   documentAccess: DocumentAccess;
+  imageSharing: ImageSharing;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -63,8 +63,8 @@ export class File extends FileSystemPath {
     writeContent(this.uri, '');
   }
 
-  write(content) {
-    writeContent(this.uri, content);
+  write(content, { encoding = 'utf8' } = {}) {
+    writeContent(this.uri, Buffer.from(content, encoding));
   }
 
   async bytes() {

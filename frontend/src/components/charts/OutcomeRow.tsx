@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 // The rest of a side's width is for its count.
 const MAX_BAR_PERCENT = 55;
 
-interface OutcomeLabels {
+export interface OutcomeLabels {
   landedLabel: string;
   concededLabel: string;
 }

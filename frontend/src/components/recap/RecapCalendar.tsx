@@ -69,7 +69,11 @@ function MonthGrid({ month, width, categoriesByDay }: GridProps & { month: Month
 }
 
 /** One row per month and one cell per day. */
-function YearGrid({ months, width, categoriesByDay }: GridProps & { months: Month[] }): ReactElement {
+function YearGrid({
+  months,
+  width,
+  categoriesByDay,
+}: GridProps & { months: Month[] }): ReactElement {
   const columnWidth = (width - YEAR_LABEL_WIDTH) / MAX_DAYS_PER_MONTH;
   const rowHeight = Math.round(width / 15);
   const cells = months.flatMap((month, row) =>

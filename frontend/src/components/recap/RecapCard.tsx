@@ -38,7 +38,13 @@ function Glow(size: Size): ReactElement {
     <View style={StyleSheet.absoluteFill}>
       <Svg {...size}>
         <Defs>
-          <RadialGradient id="glow" cx={size.width} cy={0} r={size.width} gradientUnits="userSpaceOnUse">
+          <RadialGradient
+            id="glow"
+            cx={size.width}
+            cy={0}
+            r={size.width}
+            gradientUnits="userSpaceOnUse"
+          >
             <Stop offset={0} stopColor={COLORS.brand} stopOpacity={0.2} />
             <Stop offset={1} stopColor={COLORS.brand} stopOpacity={0} />
           </RadialGradient>
@@ -63,7 +69,12 @@ export function RecapCard({ recap, ref }: { recap: Recap; ref: Ref<View> }): Rea
   ].filter(({ value }) => value > 0);
 
   return (
-    <View ref={ref} collapsable={false} className="justify-between bg-card" style={{ ...size, padding }}>
+    <View
+      ref={ref}
+      collapsable={false}
+      className="justify-between bg-card"
+      style={{ ...size, padding }}
+    >
       <Glow {...size} />
       <View>
         <View className="flex-row items-center justify-between">
@@ -71,7 +82,11 @@ export function RecapCard({ recap, ref }: { recap: Recap; ref: Ref<View> }): Rea
             {formatRecapPeriod(period)}
           </ImageText>
         </View>
-        <ImageText variant="numberDisplay" color="brand" style={{ fontSize, lineHeight: fontSize * 1.25 }}>
+        <ImageText
+          variant="numberDisplay"
+          color="brand"
+          style={{ fontSize, lineHeight: fontSize * 1.25 }}
+        >
           {formatNumber(hours < 100 ? hours : Math.floor(hours))}
           <ImageText variant="numberLarge" color="brand">
             {' h'}
@@ -94,7 +109,9 @@ export function RecapCard({ recap, ref }: { recap: Recap; ref: Ref<View> }): Rea
             <ImageText variant="heading" numberOfLines={1} className="shrink">
               {topSubmission.name}
             </ImageText>
-            <ImageText variant="heading" className="shrink-0">× {topSubmission.landedCount}</ImageText>
+            <ImageText variant="heading" className="shrink-0">
+              × {topSubmission.landedCount}
+            </ImageText>
           </View>
         </View>
       )}

@@ -7,13 +7,13 @@ import type { Recap } from '@/db/recap/recapQueries';
 import { useRecap, useRecapSharing } from '@/hooks/recap/useRecap';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useToday } from '@/hooks/useToday';
+import type { Option } from '@/utils/options';
 import {
   addRecapPeriods,
   formatRecapPeriod,
   getRecapRange,
   type RecapPeriod,
 } from '@/utils/recap/recapPeriod';
-import type { Option } from '@/utils/options';
 
 import { RecapCard } from './RecapCard';
 import { Button } from '../ui/Button';

@@ -89,7 +89,12 @@ export const HeatMap = memo(function HeatMap({ range, dayTotals }: HeatMapProps)
           ))}
         </Svg>
         {listWeekDays(grid.startDay).map((day, row) => (
-          <AxisLabel key={row} text={formatDay(day, 'weekdayInitial')} left={0} top={getY(row) + 1} />
+          <AxisLabel
+            key={row}
+            text={formatDay(day, 'weekdayInitial')}
+            left={0}
+            top={getY(row) + 1}
+          />
         ))}
         {grid.monthLabels.map(({ day, column }, index) => (
           <AxisLabel key={index} text={formatDay(day, 'monthShort')} left={getX(column)} top={0} />

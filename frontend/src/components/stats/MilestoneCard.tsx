@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useLifetimeStats } from '@/hooks/stats/useStats';
-import { formatNumber } from '@/utils/numberFormat';
+import { formatCount, formatNumber } from '@/utils/numberFormat';
 import { getNextMilestoneHours } from '@/utils/stats/milestones';
 
 import { Card } from '../ui/Card';
@@ -23,7 +23,7 @@ export function MilestoneCard(): ReactElement | null {
       <View className="flex-1">
         <Text variant="heading">{formatNumber(totalHours)} h on the mat</Text>
         <Text variant="caption" color="secondary" className="mb-2">
-          {milestoneHours - totalHours} h to {formatNumber(milestoneHours)}
+          {`Train ${formatCount(milestoneHours - totalHours, 'more hour')} to reach ${formatNumber(milestoneHours)}.`}
         </Text>
         <ProgressBar
           label="Progress to the next milestone"

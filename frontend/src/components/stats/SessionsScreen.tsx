@@ -9,10 +9,10 @@ import { formatCount } from '@/utils/numberFormat';
 import { type PeriodRanges, STATS_PERIODS, type StatsPeriod } from '@/utils/stats/ranges';
 import { listConditionLabels, type SessionParams } from '@/utils/stats/sessionParams';
 
+import { EmptyRange } from './EmptyRange';
 import { PeriodChips } from './PeriodChips';
 import { JournalList } from '../journal/JournalList';
 import { openTechnique } from '../techniques/openTechnique';
-import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
 import { StackScreen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -31,13 +31,15 @@ function SessionList({ params, periodRanges, detailLabels }: SessionListProps): 
   const initialRange = startDay && endDay ? { startDay, endDay } : periodRanges.all_time;
   const range = selectedPeriod ? periodRanges[selectedPeriod] : initialRange;
   const period =
-    selectedPeriod ?? STATS_PERIODS.findLast((value) => isEqual(periodRanges[value], range));
+    selectedPeriod ??
+    STATS_PERIODS.findLast((value) => isEqual(periodRanges[value], range)) ??
+    null;
   const filter = { ...conditions, range };
   const { data: total } = useJournalTotal(filter);
 
   return (
     <>
-      <PeriodChips value={period ?? null} onChange={setSelectedPeriod} />
+      <PeriodChips value={period} onChange={setSelectedPeriod} />
       <View>
         <Text role="status" variant="bodyBold">
           {formatDayRange(range, today)}
@@ -52,14 +54,11 @@ function SessionList({ params, periodRanges, detailLabels }: SessionListProps): 
       <JournalList
         filter={filter}
         emptyState={
-          <EmptyState
+          <EmptyRange
             icon="search"
             title="No sessions match"
-            action={
-              period === 'all_time'
-                ? undefined
-                : { label: 'Show all time', onPress: () => setSelectedPeriod('all_time') }
-            }
+            period={period}
+            onChangePeriod={setSelectedPeriod}
           />
         }
       />

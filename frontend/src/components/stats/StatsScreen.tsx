@@ -9,11 +9,11 @@ import { CategoryCard } from './CategoryCard';
 import { ConsistencyCard } from './ConsistencyCard';
 import { MetricTiles } from './MetricTiles';
 import { MilestoneCard } from './MilestoneCard';
+import { PeriodChips } from './PeriodChips';
 import { RankingCards } from './RankingCards';
 import { WeeklyChartCard } from './WeeklyChartCard';
-import { PeriodChips } from './PeriodChips';
-import { IconButton } from '../ui/IconButton';
 import { EmptyState } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
 import { QueryView } from '../ui/QueryView';
 import { StackScreen } from '../ui/Screen';
 import { ScrollBody } from '../ui/ScrollBody';
@@ -62,7 +62,10 @@ export function StatsScreen(): ReactElement {
         )
       }
     >
-      <PeriodChips value={selectedPeriod ?? query.data?.period ?? null} onChange={setSelectedPeriod} />
+      <PeriodChips
+        value={selectedPeriod ?? query.data?.period ?? null}
+        onChange={setSelectedPeriod}
+      />
       <ScrollBody>
         <QueryView
           query={query}

@@ -26,7 +26,7 @@ export interface JournalFilter {
   techniqueName?: string;
   kind?: TechniqueKind;
   outcome?: Outcome;
-  /** Requires rounds. With `outcome`, the counts must be those of a round. */
+  /** Requires a round, with `partnerName` if set. With `outcome`, only a round's counts match. */
   hasRounds?: boolean;
 }
 
@@ -73,11 +73,15 @@ function hasIndexRow(
     select ${table.startedAt}, ${table.entryId} from ${table} where ${condition})`;
 }
 
-function hasPartner(partnerName: string, range?: DayRange): SQL {
-  const { partnerKey, startedAt } = entryPartners;
+function hasPartner(partnerName: string, { range, hasRounds }: JournalFilter): SQL {
+  const { partnerKey, startedAt, roundCount } = entryPartners;
   return hasIndexRow(
     entryPartners,
-    and(eq(partnerKey, getPartnerKey(partnerName)), range && isInDayRange(startedAt, range)),
+    and(
+      eq(partnerKey, getPartnerKey(partnerName)),
+      range && isInDayRange(startedAt, range),
+      hasRounds ? gt(roundCount, 0) : undefined,
+    ),
   );
 }
 
@@ -90,7 +94,7 @@ export function matchesFilter(filter: JournalFilter): SQL | undefined {
     category ? eq(journalEntries.category, category) : undefined,
     sessionType && eq(journalEntries.sessionType, sessionType),
     hasRounds ? gt(journalEntries.roundCount, 0) : undefined,
-    partnerName ? hasPartner(partnerName, range) : undefined,
+    partnerName ? hasPartner(partnerName, filter) : undefined,
     needsTechniqueRow ? hasIndexRow(entryTechniques, matchesTechniqueRow(filter)) : undefined,
     searchQuery ? matchesSearchQuery(searchQuery) : undefined,
   );

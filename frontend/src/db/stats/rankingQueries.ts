@@ -64,7 +64,10 @@ async function listMostTrainedTechniques(
     .select({ name: techniqueName, sessionCount })
     .from(entryTechniques)
     .where(
-      and(matchesTechniqueRow({ range }), notInArray(entryTechniques.name, GENERAL_TECHNIQUE_NAMES)),
+      and(
+        matchesTechniqueRow({ range }),
+        notInArray(entryTechniques.name, GENERAL_TECHNIQUE_NAMES),
+      ),
     )
     .groupBy(entryTechniques.techniqueId)
     .orderBy(desc(sessionCount), entryTechniques.techniqueId)
@@ -72,7 +75,7 @@ async function listMostTrainedTechniques(
 }
 
 /** Returns the training partners in `range`, the most frequent first. */
-export async function listPartnerTotals(reader: Reader, range?: DayRange): Promise<PartnerTotal[]> {
+export async function listPartnerTotals(reader: Reader, range: DayRange): Promise<PartnerTotal[]> {
   // SQLite takes the bare column `name` from the row that has the group's `max`.
   return reader
     .select({
@@ -81,7 +84,7 @@ export async function listPartnerTotals(reader: Reader, range?: DayRange): Promi
       roundCount: sql<number>`sum(${entryPartners.roundCount})`,
     })
     .from(entryPartners)
-    .where(range && isInDayRange(entryPartners.startedAt, range))
+    .where(isInDayRange(entryPartners.startedAt, range))
     .groupBy(entryPartners.partnerKey)
     .orderBy(desc(count()), desc(max(entryPartners.startedAt)));
 }

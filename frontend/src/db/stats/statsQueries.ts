@@ -1,8 +1,16 @@
 import { asc, count, desc, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { Day, DayRange, WeekdayIndex } from '@/utils/dates';
-import { getDefaultPeriod, getPreviousRange, resolveStatsRange, type StatsPeriod } from '@/utils/stats/ranges';
+import {
+  getDefaultPeriod,
+  getPreviousRange,
+  type PeriodRanges,
+  resolveStatsRange,
+  STATS_PERIOD_LABELS,
+  type StatsPeriod,
+} from '@/utils/stats/ranges';
 import type { CategoryTotal, DayTotal, SessionTotal, WeekTotal } from '@/utils/stats/totals';
 
 import { isLive } from '../conditions';
@@ -26,7 +34,7 @@ export interface RangeStats {
 }
 
 /** Returns the days of the first and last entries, or null for an empty journal. */
-export async function findJournalSpan(reader: Reader): Promise<DayRange | null> {
+async function findJournalSpan(reader: Reader): Promise<DayRange | null> {
   const lastDayQuery = reader
     .select({ day: entryDay })
     .from(journalEntries)
@@ -40,6 +48,13 @@ export async function findJournalSpan(reader: Reader): Promise<DayRange | null> 
     .orderBy(asc(journalEntries.startedAt))
     .limit(1);
   return span ?? null;
+}
+
+export async function getPeriodRanges(reader: Reader, today: Day): Promise<PeriodRanges> {
+  const journalSpan = (await findJournalSpan(reader)) ?? { startDay: today, endDay: today };
+  return mapValues(STATS_PERIOD_LABELS, (_label, period) =>
+    resolveStatsRange(period, today, journalSpan),
+  );
 }
 
 async function listCategoryTotals(reader: Reader, range: DayRange): Promise<CategoryTotal[]> {

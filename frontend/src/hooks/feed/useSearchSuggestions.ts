@@ -1,5 +1,5 @@
 import { JOURNAL_TABLES } from '@/db/journal/journalFilter';
-import { listSubmissionTotals } from '@/db/stats/statsQueries';
+import { listOutcomeTotals } from '@/db/stats/rankingQueries';
 import type { Section } from '@/types/api';
 import { addDaysToDay } from '@/utils/dates';
 import { listSearchSuggestions, type SearchSuggestion } from '@/utils/feed/searchSuggestions';
@@ -19,7 +19,7 @@ export function useSearchSuggestions(section: Section): SearchSuggestion[] {
   const { data: submissionTotals = [] } = useDatabaseQuery({
     queryKey: ['recentSubmissionTotals', range],
     tables: JOURNAL_TABLES,
-    queryFn: (reader) => listSubmissionTotals(reader, range),
+    queryFn: (reader) => listOutcomeTotals(reader, { range, kind: 'submission' }),
   });
   return listSearchSuggestions(section, submissionTotals);
 }

@@ -4,8 +4,9 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { JOURNAL_TABLES, type JournalFilter } from '@/db/journal/journalFilter';
 import { getJournalTotal } from '@/db/journal/journalQueries';
 import { journalEntries } from '@/db/schema/journal';
+import { getRankings, type Rankings } from '@/db/stats/rankingQueries';
 import {
-  findJournalSpan,
+  getPeriodRanges,
   getRangeStats,
   listDayTotals,
   listWeekTotals,
@@ -14,8 +15,7 @@ import {
 import { listMonthOutcomes, type Trend } from '@/db/stats/trendQueries';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import type { DayRange } from '@/utils/dates';
-import { type PeriodRanges, resolvePeriodRanges, type StatsPeriod } from '@/utils/stats/ranges';
-import { getRankings, type Rankings } from '@/db/stats/rankingQueries';
+import { type PeriodRanges, type StatsPeriod } from '@/utils/stats/ranges';
 import type { DayTotal, SessionTotal } from '@/utils/stats/totals';
 import type { MonthOutcome } from '@/utils/stats/trends';
 import { calculateWeekStreaks, type WeekStreaks } from '@/utils/stats/weeks';
@@ -82,10 +82,7 @@ export function usePeriodRanges(): UseQueryResult<PeriodRanges> {
   return useDatabaseQuery({
     queryKey: ['periodRanges', today],
     tables: [journalEntries],
-    async queryFn(reader) {
-      const journalSpan = await findJournalSpan(reader);
-      return resolvePeriodRanges(today, journalSpan ?? { startDay: today, endDay: today });
-    },
+    queryFn: (reader) => getPeriodRanges(reader, today),
     keepsPreviousData: true,
   });
 }

@@ -2,7 +2,13 @@ import { monthsInYear } from 'date-fns/constants';
 
 import { formatDay } from '../dateFormat';
 import type { Day, DayRange } from '../dates';
-import { addMonthsToMonth, getMonth, getMonthRange, getMonthStart, type Month } from '../stats/months';
+import {
+  addMonthsToMonth,
+  getMonth,
+  getMonthRange,
+  getMonthStart,
+  type Month,
+} from '../stats/months';
 
 const MONTH_PATTERN = /^[12]\d{3}-(0[1-9]|1[0-2])$/;
 const YEAR_PATTERN = /^[12]\d{3}$/;

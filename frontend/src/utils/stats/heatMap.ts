@@ -32,7 +32,8 @@ export function buildHeatMapGrid(
 ): HeatMapGrid {
   const startDay = getWeekStart(range.startDay, weekStartsOn);
   // `Date.parse` reads a date-only string as UTC, in which all days have the same length.
-  const getIndex = (day: Day): number => (Date.parse(day) - Date.parse(startDay)) / millisecondsInDay;
+  const getIndex = (day: Day): number =>
+    (Date.parse(day) - Date.parse(startDay)) / millisecondsInDay;
   const getColumn = (index: number): number => Math.max(0, Math.floor(index / DAYS_PER_WEEK));
   const totalsByIndex = new Map(dayTotals.map((total) => [getIndex(total.day), total]));
   const monthStarts = listMonths(range)

@@ -1,6 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
-import { mapValues } from 'es-toolkit/object/mapValues';
 
 import {
   countDays,
@@ -13,6 +12,7 @@ import {
 
 export const STATS_PERIODS = ['4_weeks', '3_months', '12_months', 'all_time'] as const;
 export type StatsPeriod = (typeof STATS_PERIODS)[number];
+export type PeriodRanges = Record<StatsPeriod, DayRange>;
 
 export const STATS_PERIOD_LABELS: Record<StatsPeriod, string> = {
   '4_weeks': '4 weeks',
@@ -64,14 +64,6 @@ export function getPreviousRange(range: DayRange): DayRange {
     startDay: addDaysToDay(range.startDay, -countDays(range)),
     endDay: addDaysToDay(range.startDay, -1),
   };
-}
-
-export type PeriodRanges = Record<StatsPeriod, DayRange>;
-
-export function resolvePeriodRanges(today: Day, journalSpan: DayRange): PeriodRanges {
-  return mapValues(STATS_PERIOD_LABELS, (_label, period) =>
-    resolveStatsRange(period, today, journalSpan),
-  );
 }
 
 /** Returns the days that are in both `first` and `second`, which must overlap. */

@@ -1,7 +1,15 @@
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { parseISO } from 'date-fns/parseISO';
 
-import { addDaysToDay, type Day, type DayRange, DAYS_PER_WEEK, getLocalDay, getWeekStart, type WeekdayIndex } from '../dates';
+import {
+  addDaysToDay,
+  type Day,
+  type DayRange,
+  DAYS_PER_WEEK,
+  getLocalDay,
+  getWeekStart,
+  type WeekdayIndex,
+} from '../dates';
 import type { WeekTotal } from './totals';
 
 export interface WeekStreaks {
