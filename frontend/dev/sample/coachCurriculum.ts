@@ -40,18 +40,23 @@ export const TIMETABLE: TimetableRow[] = [
   ['Kids', [6, 7], '10:00', 45, 'sample-yuki'],
 ];
 
+export const FUNDAMENTALS_LESSONS = [
+  'Mount escapes',
+  'Side control escapes',
+  'Closed guard: posture',
+  'Closed guard: sweeps',
+  'Half guard: underhook',
+  'Knee cut',
+  'Back control',
+  'Rear naked choke',
+  'Armbar from mount',
+  'Open guard retention',
+  'Triangle',
+  'Double leg',
+];
+
 /** The focus of each week, by class title. Each list repeats. */
-export const CURRICULUM: Record<string, string[]> = {
-  Fundamentals: [
-    'Closed guard',
-    'Hip bump sweep',
-    'Half guard',
-    'Knee cut',
-    'Side control',
-    'Mount',
-    'Armbar',
-    'Back control',
-  ],
+export const WEEKLY_FOCUSES: Record<string, string[]> = {
   'No-Gi': ['Front headlock', 'Guillotine', 'Butterfly guard', 'Single leg X', 'Body lock pass'],
   Wrestling: ['Single leg', 'Double leg', 'Snap down', 'Arm drag'],
   Advanced: [

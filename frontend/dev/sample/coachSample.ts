@@ -1,13 +1,17 @@
+import { STANDARD_CLASS_BLOCKS } from '@/constants/timer';
 import type { Transaction } from '@/db/database';
 import { ENTITIES } from '@/db/entities';
 import { saveRecords } from '@/db/syncedRecords';
+import type { ScheduledCurriculum } from '@/utils/coach/curriculum';
 import {
   buildClassId,
   type ClassOverride,
   type ClassSlot,
+  type GymClosure,
   type LessonPlan,
+  type TaughtClass,
 } from '@/utils/coach/records';
-import { listClassesOnDate, type ScheduleRecords } from '@/utils/coach/schedule';
+import { resolveClasses, type ScheduleRecords } from '@/utils/coach/schedule';
 import {
   type Day,
   DAYS_PER_WEEK,
@@ -16,14 +20,16 @@ import {
   listWeekDays,
   addDaysToDay,
 } from '@/utils/dates';
+import { range } from 'es-toolkit/math/range';
 
 import {
   buildLessonBody,
   CLASS_NOTES,
-  CURRICULUM,
+  FUNDAMENTALS_LESSONS,
   LESSON_THEMES,
   SAMPLE_TRAINERS,
   TIMETABLE,
+  WEEKLY_FOCUSES,
 } from './coachCurriculum';
 import type { SampleContext } from './sampleContext';
 import { createSeededRandom, type SeededRandom } from './seededRandom';
@@ -32,16 +38,16 @@ const DEFAULT_CLASS_COUNT = 20;
 const DEFAULT_HISTORY_WEEK_COUNT = 8;
 const PLANNED_WEEK_COUNT = 3;
 
-const OPEN_MAT_PLAN: LessonPlan = {
-  id: 'sample-open-mat',
-  title: 'Free rolling',
+const FUNDAMENTALS_PLANS: LessonPlan[] = FUNDAMENTALS_LESSONS.map((title, index) => ({
+  id: `sample-fundamentals-${index}`,
+  title,
   focus: '',
-  body: 'Six-minute rounds with a minute’s rest. Keep one corner free for drilling.',
+  body: buildLessonBody(title),
   plannedFor: null,
-  blocks: [],
-};
+  blocks: STANDARD_CLASS_BLOCKS,
+}));
 
-type SampleWeek = Pick<ScheduleRecords, 'lessonPlans' | 'overrides' | 'taughtClasses'>;
+type SampleWeek = Pick<ScheduleRecords, 'lessonPlans' | 'overrides'>;
 
 function buildSlots(): ClassSlot[] {
   return TIMETABLE.flatMap(([title, weekdays, startTime, durationMin, trainerId], rowIndex) =>
@@ -52,15 +58,15 @@ function buildSlots(): ClassSlot[] {
       startTime,
       durationMin,
       trainerId,
-      lessonPlanId: title === 'Open mat' ? OPEN_MAT_PLAN.id : null,
+      lessonPlanId: null,
       startDate: null,
       endDate: null,
-      requiresLesson: true,
+      requiresLesson: title !== 'Open mat',
     })),
   );
 }
 
-/** Plans one lesson for each class title, and records the classes before today as taught. */
+/** Plans one lesson for each class title that follows no curriculum. */
 function buildWeek(
   slots: ClassSlot[],
   monday: Day,
@@ -72,7 +78,7 @@ function buildWeek(
   const lessonPlans: LessonPlan[] = [];
   const overrides: ClassOverride[] = [];
 
-  for (const [classTitle, focusNames] of Object.entries(CURRICULUM)) {
+  for (const [classTitle, focusNames] of Object.entries(WEEKLY_FOCUSES)) {
     const classSlots = slots.filter(({ title }) => title === classTitle);
     const focus = focusNames[weekIndex % focusNames.length] ?? '';
     const lessonPlanId = `sample-plan-${weekIndex}-${lessonPlans.length}`;
@@ -81,7 +87,7 @@ function buildWeek(
       title: `${focus}: ${random.drawItem(LESSON_THEMES)}`,
       focus,
       body: buildLessonBody(focus),
-      plannedFor: classSlots.map(getDate).sort()[0] ?? null,
+      plannedFor: null,
       blocks: [],
     });
     for (const slot of classSlots) {
@@ -101,21 +107,22 @@ function buildWeek(
     }
   }
 
-  const records = {
-    slots,
-    overrides,
-    trainers: SAMPLE_TRAINERS,
-    lessonPlans: [...lessonPlans, OPEN_MAT_PLAN],
-    taughtClasses: [],
-  };
-  const taughtClasses = listWeekDays(monday)
-    .flatMap((date) => listClassesOnDate(records, date))
-    .filter(({ date, status }) => date < today && status === 'scheduled')
+  return { lessonPlans, overrides };
+}
+
+/** Records the classes of `mondays` as taught, except for yesterday's and later ones. */
+function buildTaughtClasses(
+  records: ScheduleRecords,
+  mondays: Day[],
+  random: SeededRandom,
+): TaughtClass[] {
+  const yesterday = addDaysToDay(getLocalDay(new Date()), -1);
+  return resolveClasses(records, mondays.flatMap(listWeekDays))
+    .filter(({ date, status }) => date < yesterday && status === 'scheduled')
     .map((record) => ({
       ...record,
       notes: random.drawBoolean(0.4) ? random.drawItem(CLASS_NOTES) : '',
     }));
-  return { lessonPlans, overrides, taughtClasses };
 }
 
 /** `coachClasses` sets the number of weekly classes, up to 25, and `coachWeeks` the weeks of history. */
@@ -128,14 +135,40 @@ export async function insertCoachSample(
   const slots = buildSlots().slice(0, classCount);
   const random = createSeededRandom(7);
   const currentMonday = getWeekStart(getLocalDay(new Date()), 1);
-  const weeks = Array.from({ length: historyWeekCount + PLANNED_WEEK_COUNT }, (_, weekIndex) => {
-    const monday = addDaysToDay(currentMonday, (weekIndex - historyWeekCount) * DAYS_PER_WEEK);
-    return buildWeek(slots, monday, weekIndex, random);
-  });
-  const lessonPlans = [OPEN_MAT_PLAN, ...weeks.flatMap((week) => week.lessonPlans)];
+  const getMonday = (weekOffset: number): Day =>
+    addDaysToDay(currentMonday, weekOffset * DAYS_PER_WEEK);
+  const mondays = range(-historyWeekCount, PLANNED_WEEK_COUNT).map(getMonday);
+  const weeks = mondays.map((monday, weekIndex) => buildWeek(slots, monday, weekIndex, random));
+  const lessonPlans = [...FUNDAMENTALS_PLANS, ...weeks.flatMap((week) => week.lessonPlans)];
   const overrides = weeks.flatMap((week) => week.overrides);
-  const taughtClasses = weeks.flatMap((week) => week.taughtClasses);
+  const closure: GymClosure = {
+    id: 'sample-closure',
+    startDate: getMonday(-2),
+    endDate: addDaysToDay(getMonday(-1), -1),
+    reason: 'New mats',
+  };
+  const curriculum: ScheduledCurriculum = {
+    id: 'sample-fundamentals',
+    name: 'Fundamentals',
+    lessonPlanIds: FUNDAMENTALS_PLANS.map(({ id }) => id),
+    slotIds: slots.filter(({ title }) => title === 'Fundamentals').map(({ id }) => id),
+    startDate: getMonday(-historyWeekCount),
+    repeats: true,
+    skippedWeekStarts: [closure.startDate],
+  };
+  const records = {
+    slots,
+    overrides,
+    lessonPlans,
+    trainers: SAMPLE_TRAINERS,
+    curricula: [curriculum],
+    closures: [closure],
+    taughtClasses: [],
+  };
+  const taughtClasses = buildTaughtClasses(records, mondays, random);
 
+  await saveRecords(transaction, ENTITIES.curriculum, [curriculum]);
+  await saveRecords(transaction, ENTITIES.gym_closure, [closure]);
   await saveRecords(transaction, ENTITIES.trainer, SAMPLE_TRAINERS);
   await saveRecords(transaction, ENTITIES.class_slot, slots);
   await saveRecords(transaction, ENTITIES.lesson_plan, lessonPlans);

@@ -20,3 +20,6 @@ export const BELT_COLORS: Record<Belt, { cloth: string; rankBar: string }> = {
 
 /** As stored: 1 is Monday and 7 is Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+export const MAX_CURRICULUM_LESSONS = 104;
+export const MAX_CURRICULUM_SLOTS = 500;

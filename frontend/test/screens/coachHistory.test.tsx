@@ -1,21 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { screen } from 'expo-router/testing-library';
 
 import { listTaughtClasses } from '@/db/coach/liveRecords';
 import { listEntries } from '@/db/journal/journalQueries';
 import { ANA, buildLessonPlan, buildSlot, buildTaughtClass, MARCUS } from '@test/builders/coach';
+import { buildEntry } from '@test/builders/journal';
+import { chooseMenuAction, renderSchedule } from '@test/coachDevice';
 import { enterText, pressButton, pressTab, selectOption } from '@test/interactions';
-import { renderApp } from '@test/testDevice';
 
 const TODAY = '2027-01-08';
 
 function renderCoach(records = {}) {
-  return renderApp('/coach', {
-    records: {
-      trainer: [ANA, MARCUS],
-      lesson_plan: [buildLessonPlan()],
-      class_slot: [buildSlot({ weekday: 5, lessonPlanId: 'underhook' })],
-      ...records,
-    },
+  return renderSchedule({
+    lesson_plan: [buildLessonPlan()],
+    class_slot: [buildSlot({ weekday: 5, lessonPlanId: 'underhook' })],
+    ...records,
   });
 }
 
@@ -83,6 +81,18 @@ describe('Mark taught', () => {
   });
 });
 
+it('opens the session that a class already has instead of logging it twice', async () => {
+  await renderCoach({
+    taught_class: [buildTaughtClass(TODAY)],
+    journal_entry: [buildEntry({ id: 'entry', startedAt: `${TODAY}T18:15:00+00:00` })],
+  });
+  await pressButton('Today');
+
+  await chooseMenuAction('Log in my journal');
+
+  expect(screen).toHavePathname('/entry/entry');
+});
+
 describe('a record whose trainer, plan and slot were edited', () => {
   async function openRecord() {
     const device = await renderCoach({
@@ -91,6 +101,7 @@ describe('a record whose trainer, plan and slot were edited', () => {
       class_slot: [buildSlot({ weekday: 5, title: 'Basics', startTime: '07:00' })],
       taught_class: [buildTaughtClass(TODAY)],
     });
+    await pressButton('Today');
     await pressButton(/^Edit record/);
     return device;
   }
@@ -143,9 +154,15 @@ describe('History', () => {
   it('answers when half guard was last taught, and by whom', async () => {
     await enterText('Search history', 'half guard');
 
-    expect(screen.getByRole('button', { name: /Last taught/ })).toHaveAccessibleName(
+    expect(screen.getAllByRole('button', { name: /Last taught/ })[0]).toHaveAccessibleName(
       'Half guard, taught 1 time. Last taught Jan 1 by Marcus',
     );
+  });
+
+  it('lists the positions that have gone longest untaught', async () => {
+    await pressButton('All positions');
+
+    expect(screen.getByText('Not since Jan 1')).toBeOnTheScreen();
   });
 
   it('filters by trainer', async () => {

@@ -1,20 +1,24 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { ANA, buildSlot, buildTaughtClass, buildWrestlingSlot, MARCUS } from '@test/builders/coach';
-import { pressButton, selectOption } from '@test/interactions';
-import { renderApp } from '@test/testDevice';
+import {
+  ANA,
+  buildOverride,
+  buildSlot,
+  buildTaughtClass,
+  buildWrestlingSlot,
+  MARCUS,
+} from '@test/builders/coach';
+import { chooseMenuAction, renderSchedule } from '@test/coachDevice';
+import { pressButton, pressTab, selectOption } from '@test/interactions';
 
 const TODAY = '2027-01-08';
 const FUNDAMENTALS = buildSlot({ weekday: 5 });
 const WRESTLING = buildWrestlingSlot({ weekday: 5 });
 
-const renderSchedule = (records) =>
-  renderApp('/coach', { records: { trainer: [ANA, MARCUS], ...records } });
 const getCard = (title) => within(screen.getByLabelText(new RegExp(`^${title} at`)));
 
 async function substituteMarcus() {
-  await pressButton(/^More for Fundamentals/);
-  await pressButton('Choose substitute');
+  await chooseMenuAction('Choose substitute');
   await selectOption('Marcus');
 }
 
@@ -24,6 +28,40 @@ it('shows a substitute on the card', async () => {
   await substituteMarcus();
 
   expect(screen.getByText(/^Marcus \(substitute\)/)).toBeOnTheScreen();
+});
+
+describe('removing a substitute', () => {
+  beforeEach(() =>
+    renderSchedule({
+      class_slot: [FUNDAMENTALS],
+      class_override: [buildOverride('fundamentals', TODAY, { trainerId: MARCUS.id })],
+    }),
+  );
+
+  it('from a class says who gets it', async () => {
+    await chooseMenuAction('Change substitute');
+
+    expect(screen.getByRole('radio', { name: 'No substitute, Ana teaches' })).toBeOnTheScreen();
+  });
+
+  it('from the trainers says who gets each class', async () => {
+    await pressTab('Trainers');
+    await pressButton(/^Marcus/);
+
+    await pressButton('Delete trainer');
+
+    expect(screen.getByText(/Fundamentals on Fri, Jan 8 goes back to Ana\.$/)).toBeOnTheScreen();
+  });
+});
+
+it('warns when "Taught by" names a trainer with a simultaneous class', async () => {
+  await renderSchedule({ class_slot: [FUNDAMENTALS, WRESTLING] });
+  await pressButton(/^Mark taught: Fundamentals/);
+
+  await pressButton('Taught by: Ana');
+  await selectOption('Marcus');
+
+  expect(screen.getByText('Marcus also has Wrestling at this time')).toBeOnTheScreen();
 });
 
 describe('a substitute with a simultaneous class', () => {

@@ -41,7 +41,10 @@ describe('a change that arrives while a form is open', () => {
     await enterText('Title', 'Edited');
     await pressButton('Save class');
 
-    expect(await listSlots(database)).toMatchObject([{ title: 'Edited', weekday: 3 }]);
+    expect(await listSlots(database)).toMatchObject([
+      { title: 'Fundamentals', endDate: '2027-01-07' },
+      { title: 'Edited', weekday: 3 },
+    ]);
   });
 
   it('is kept when the same class is marked taught', async () => {

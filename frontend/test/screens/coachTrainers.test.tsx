@@ -47,14 +47,31 @@ it('shows a trainer’s weekly classes and classes taught', async () => {
   );
 });
 
-it('keeps the class form while a trainer is added from it', async () => {
-  await renderApp('/coach/class/new');
-  await enterText('Title', 'Kids');
+it('sorts trainers naturally', async () => {
+  await renderTrainers({
+    trainer: [
+      { ...ANA, name: 'Coach 10' },
+      { ...MARCUS, name: 'Coach 2' },
+    ],
+  });
 
-  await pressButton('Add a trainer');
-  await enterText('Name', 'Yuki');
-  await pressButton('Save trainer');
+  expect(screen.getAllByText(/^Coach \d/)[0]).toHaveTextContent('Coach 2');
+});
 
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Kids');
-  expect(screen.getByRole('radio', { name: 'Yuki' })).toBeOnTheScreen();
+describe('adding a trainer from the class form', () => {
+  beforeEach(async () => {
+    await renderApp('/coach/class/new');
+    await enterText('Title', 'Kids');
+    await pressButton('Add a trainer');
+    await enterText('Name', 'Yuki');
+    await pressButton('Save trainer');
+  });
+
+  it('keeps the form', () => {
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Kids');
+  });
+
+  it('selects the trainer', () => {
+    expect(screen.getByRole('radio', { name: 'Yuki' })).toBeChecked();
+  });
 });

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 
 import { buildChallenge, CHALLENGE_ID } from '@test/builders/challenges';
-import { ANA, buildLessonPlan, buildSlot, buildTaughtClass } from '@test/builders/coach';
+import {
+  ANA,
+  buildClosure,
+  buildCurriculum,
+  buildLessonPlan,
+  buildSlot,
+  buildTaughtClass,
+} from '@test/builders/coach';
 import { buildEntry, buildTechnique } from '@test/builders/journal';
 import { buildPlaylist, buildPlaylistItem } from '@test/builders/playlists';
 import { renderFeedApp } from '@test/feedDevice';
@@ -23,6 +30,8 @@ const RECORDS = {
   trainer: [ANA],
   lesson_plan: [buildLessonPlan()],
   class_slot: [buildSlot()],
+  curriculum: [buildCurriculum({ lessonPlanIds: ['underhook'] })],
+  gym_closure: [buildClosure()],
   taught_class: [buildTaughtClass('2027-01-04')],
 };
 
@@ -41,6 +50,13 @@ const ROUTES = [
   ['coach/index', '/coach', 'Schedule'],
   ['coach/class/new', '/coach/class/new', 'New class'],
   ['coach/class/[id]', '/coach/class/fundamentals', 'Weekly class'],
+  ['coach/closure/new', '/coach/closure/new', 'First day'],
+  ['coach/closure/[id]', '/coach/closure/holidays', 'First day'],
+  ['coach/curriculum/new', '/coach/curriculum/new', 'First week'],
+  ['coach/curriculum/[id]/index', '/coach/curriculum/basics', 'Week 1 of 1'],
+  ['coach/curriculum/[id]/edit', '/coach/curriculum/basics/edit', 'First week'],
+  ['coach/curriculum/[id]/order', '/coach/curriculum/basics/order', 'Winning the underhook'],
+  ['coach/lesson/[id]', '/coach/lesson/underhook', 'Run class'],
   ['coach/plan/new', '/coach/plan/new', 'Focus'],
   ['coach/plan/[id]', '/coach/plan/underhook', 'Focus'],
   ['coach/taught/[id]', '/coach/taught/fundamentals:2027-01-04', /Winning the underhook/],

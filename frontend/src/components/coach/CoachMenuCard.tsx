@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useNextClass } from '@/hooks/coach/useSchedule';
+import { useCurrentMinute, useNearbyClasses } from '@/hooks/coach/useSchedule';
 import { useToday } from '@/hooks/useToday';
-import type { ScheduledClass } from '@/utils/coach/schedule';
+import { findCurrentClass, hasClassStarted, type ScheduledClass } from '@/utils/coach/schedule';
 import { formatClockTime, formatDay } from '@/utils/dateFormat';
 import { type Day, addDaysToDay } from '@/utils/dates';
 
@@ -14,19 +14,26 @@ function formatUpcomingDay(day: Day, today: Day): string {
   return day === addDaysToDay(today, 1) ? 'tomorrow' : formatDay(day, 'weekdayLong');
 }
 
-function formatSummary({ classTitle, date, startTime }: ScheduledClass, today: Day): string {
+function formatSummary(currentClass: ScheduledClass, today: Day, nowMin: number): string {
+  const { classTitle, date, startTime } = currentClass;
+  if (hasClassStarted(currentClass, nowMin)) return `On now: ${classTitle}`;
   return `Next: ${classTitle}, ${formatUpcomingDay(date, today)} ${formatClockTime(startTime)}`;
 }
 
 export function CoachMenuCard(): ReactElement {
   const today = useToday();
-  const nextClass = useNextClass(today);
+  const nowMin = useCurrentMinute();
+  const currentClass = findCurrentClass(useNearbyClasses().data ?? [], nowMin);
   return (
     <MenuCard
       icon="school"
       color="purple"
       title="Coach"
-      summary={nextClass ? formatSummary(nextClass, today) : 'Schedule, lesson plans and trainers'}
+      summary={
+        currentClass
+          ? formatSummary(currentClass, today, nowMin)
+          : 'Schedule, lesson plans and trainers'
+      }
       onPress={() => router.navigate('/coach')}
     />
   );

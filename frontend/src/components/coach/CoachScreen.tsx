@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
+import { useOpeningClass } from '@/hooks/coach/useSchedule';
 import { useToday } from '@/hooks/useToday';
-import type { Day } from '@/utils/dates';
+import { selectScheduleDay, useScheduleDayStore } from '@/store/scheduleDayStore';
 import { buildOptions } from '@/utils/options';
 
 import { openNewLessonPlan, openNewTrainer } from './common/navigation';
@@ -10,9 +11,11 @@ import { LessonPlansTab } from './plans/LessonPlansTab';
 import { ScheduleActions } from './schedule/ScheduleActions';
 import { ScheduleTab } from './schedule/ScheduleTab';
 import { TrainersTab } from './trainers/TrainersTab';
+import { CompactTimerBar } from '../timer/CompactTimerBar';
 import { IconButton } from '../ui/IconButton';
 import { StackScreen } from '../ui/Screen';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { Skeleton } from '../ui/Skeleton';
 
 const TABS = ['schedule', 'plans', 'trainers', 'history'] as const;
 const TAB_OPTIONS = buildOptions(TABS, {
@@ -25,17 +28,35 @@ const TAB_OPTIONS = buildOptions(TABS, {
 export function CoachScreen(): ReactElement {
   const today = useToday();
   const [tab, setTab] = useState<(typeof TABS)[number]>('schedule');
-  const [chosenDay, setChosenDay] = useState<Day | null>(null);
-  const selectedDay = chosenDay ?? today;
+  const [planSearchText, setPlanSearchText] = useState('');
+  const { chosenDay } = useScheduleDayStore();
+  const openingClass = useOpeningClass();
+  const selectedDay = chosenDay ?? openingClass?.date ?? today;
+  useEffect(() => () => selectScheduleDay(null), []);
+
+  function addLessonPlan(): void {
+    // The search could hide the new plan.
+    setPlanSearchText('');
+    openNewLessonPlan();
+  }
 
   const { actions, content } = {
     schedule: {
       actions: <ScheduleActions selectedDay={selectedDay} />,
-      content: <ScheduleTab selectedDay={selectedDay} onSelectDay={setChosenDay} />,
+      content:
+        openingClass === undefined ? (
+          <Skeleton rowCount={2} rowHeight={240} />
+        ) : (
+          <ScheduleTab
+            selectedDay={selectedDay}
+            openingClassId={chosenDay ? undefined : openingClass?.id}
+            onSelectDay={selectScheduleDay}
+          />
+        ),
     },
     plans: {
-      actions: <IconButton icon="add" label="Add lesson plan" onPress={openNewLessonPlan} />,
-      content: <LessonPlansTab />,
+      actions: <IconButton icon="add" label="Add lesson plan" onPress={addLessonPlan} />,
+      content: <LessonPlansTab searchText={planSearchText} onSearch={setPlanSearchText} />,
     },
     trainers: {
       actions: <IconButton icon="add" label="Add trainer" onPress={openNewTrainer} />,
@@ -50,6 +71,7 @@ export function CoachScreen(): ReactElement {
   return (
     <StackScreen title="Coach" actions={actions}>
       <SegmentedControl label="Coach tools" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+      <CompactTimerBar />
       {content}
     </StackScreen>
   );

@@ -71,7 +71,7 @@ export function StackScreen({ title, actions, isForm, children }: StackScreenPro
           aria-level={1}
           variant="title"
           numberOfLines={2}
-          className="ml-1 flex-1"
+          className="ml-1 min-w-0 flex-1"
         >
           {title}
         </Text>

@@ -82,5 +82,7 @@ describe.each(['trainerId', 'lessonPlanId'])('a dangling %s', (linkName) => {
 it('lists a deleted trainer in History by name', async () => {
   const database = await deleteLinkedRecord(await createDatabase(), 'trainerId');
 
-  expect(await listHistoryTrainers(database)).toEqual([{ id: null, name: 'Ana' }]);
+  expect(await listHistoryTrainers(database)).toEqual([
+    { id: null, name: 'Ana', label: 'Ana (former)' },
+  ]);
 });

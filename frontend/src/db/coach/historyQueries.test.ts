@@ -6,8 +6,8 @@ import { createTestDatabase } from '@test/testDatabase';
 import {
   findRecordableClass,
   getHistoryPage,
-  listFocusCoverage,
   listHistoryTrainers,
+  markClassesTaught,
 } from './historyQueries';
 
 const BY_MARCUS = { trainerId: MARCUS.id, trainerName: MARCUS.name };
@@ -31,7 +31,8 @@ describe('getHistoryPage', () => {
     ['the trainer’s name', { searchQuery: 'marcus' }],
     ['notes without their accents', { searchQuery: 'joao' }],
     ['an alias of the focus', { searchQuery: 'RNC' }],
-    ['focus', { focusSpellings: ['Rear naked choke'] }],
+    ['technique', { technique: 'Rear naked choke' }],
+    ['a technique and another word', { searchQuery: 'marcus mata leão' }],
   ])('filters by %s', async (_description, filter) => {
     const expectedRecord = buildTaughtClass('2026-12-28', {
       ...BY_MARCUS,
@@ -42,6 +43,60 @@ describe('getHistoryPage', () => {
 
     expect(await getHistoryPage(database, filter)).toMatchObject([expectedRecord]);
   });
+});
+
+describe('a search for a technique', () => {
+  async function countMatches(searchQuery, fields) {
+    const database = await createHistory(
+      buildTaughtClass('2027-01-04', {
+        lessonTitle: 'Closed guard attacks',
+        lessonFocus: '',
+        ...fields,
+      }),
+    );
+    return (await getHistoryPage(database, { searchQuery })).length;
+  }
+
+  it.each([
+    ['half guard', { lessonTitle: 'Half-guard sweeps' }],
+    ['half guard', { notes: 'Ended in half guard' }],
+  ])('finds "%s" in %j', async (searchQuery, fields) => {
+    expect(await countMatches(searchQuery, fields)).toBe(1);
+  });
+
+  it.each([
+    ['half guard', { notes: 'Half the class was new' }],
+    ['mount', { notes: 'A fair amount of drilling' }],
+  ])('does not find "%s" in %j', async (searchQuery, fields) => {
+    expect(await countMatches(searchQuery, fields)).toBe(0);
+  });
+});
+
+it('finds and shows a renamed trainer by the current name', async () => {
+  const database = await createTestDatabase({
+    trainer: [{ ...ANA, name: 'Professora Souza' }],
+    taught_class: [buildTaughtClass('2027-01-04')],
+  });
+
+  expect(await getHistoryPage(database, { searchQuery: 'souza fundamentals' })).toMatchObject([
+    { trainerName: 'Professora Souza' },
+  ]);
+});
+
+it('marks only the classes that are neither taught nor cancelled', async () => {
+  const taughtClass = buildTaughtClass('2026-12-21', { notes: 'Full mat' });
+  const cancellation = buildOverride('fundamentals', '2026-12-28', { cancelled: true });
+  const database = await createTestDatabase({
+    class_slot: [buildSlot()],
+    class_override: [cancellation],
+    taught_class: [taughtClass],
+  });
+
+  await database.runTransaction((transaction) =>
+    markClassesTaught(transaction, [taughtClass.id, cancellation.id, 'fundamentals:2027-01-04']),
+  );
+
+  expect(await getHistoryPage(database, {})).toMatchObject([{ date: '2027-01-04' }, taughtClass]);
 });
 
 describe('a deleted trainer with the name of a current one', () => {
@@ -65,73 +120,6 @@ describe('a deleted trainer with the name of a current one', () => {
     const page = await getHistoryPage(await createDatabase(), { trainer: deletedAna });
 
     expect(page.map(({ date }) => date)).toEqual(['2026-12-28', '2026-12-21']);
-  });
-});
-
-describe('listFocusCoverage', () => {
-  it('returns when and by whom a focus was last taught', async () => {
-    const database = await createHistory(
-      buildTaughtClass('2027-01-04'),
-      buildTaughtClass('2027-01-04', { ...BY_MARCUS, id: 'evening', startTime: '20:00' }),
-      buildTaughtClass('2026-12-28'),
-    );
-
-    expect(await listFocusCoverage(database, {})).toMatchObject([
-      {
-        focus: 'Half guard',
-        taughtCount: 3,
-        lastTaughtDate: '2027-01-04',
-        lastTrainerName: 'Marcus',
-      },
-    ]);
-  });
-
-  it('merges the spellings and aliases of a technique', async () => {
-    const database = await createHistory(
-      buildTaughtClass('2026-12-28', { lessonFocus: 'arm-bar' }),
-      buildTaughtClass('2027-01-04', { lessonFocus: 'Juji gatame' }),
-    );
-
-    expect(await listFocusCoverage(database, {})).toMatchObject([
-      { focus: 'Armbar', taughtCount: 2, lastTaughtDate: '2027-01-04' },
-    ]);
-  });
-
-  it('counts every spelling and alias of the searched technique', async () => {
-    const database = await createHistory(
-      buildTaughtClass('2026-12-21', { lessonFocus: 'Armbar' }),
-      buildTaughtClass('2026-12-28', { lessonFocus: 'arm bar' }),
-      buildTaughtClass('2027-01-04', { lessonFocus: 'Juji gatame' }),
-    );
-
-    expect(await listFocusCoverage(database, { searchQuery: 'armbar' })).toMatchObject([
-      { taughtCount: 3, lastTaughtDate: '2027-01-04' },
-    ]);
-  });
-
-  it('lists the searched focus before more recent lessons that mention it', async () => {
-    const database = await createHistory(
-      buildTaughtClass('2026-12-21'),
-      buildTaughtClass('2026-12-28', { lessonFocus: 'Half guard retention' }),
-      buildTaughtClass('2027-01-04', { lessonFocus: 'Knee cut', lessonBody: 'From half guard' }),
-    );
-
-    const rows = await listFocusCoverage(database, { searchQuery: 'half guard' });
-
-    expect(rows.map(({ focus }) => focus)).toEqual([
-      'Half guard',
-      'Half guard retention',
-      'Knee cut',
-    ]);
-  });
-
-  it('omits classes without a focus', async () => {
-    const database = await createHistory(
-      buildTaughtClass('2026-12-28', { lessonFocus: '' }),
-      buildTaughtClass('2027-01-04', { lessonFocus: null }),
-    );
-
-    expect(await listFocusCoverage(database, {})).toEqual([]);
   });
 });
 

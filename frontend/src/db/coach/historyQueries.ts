@@ -1,45 +1,41 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  inArray,
-  isNotNull,
-  isNull,
-  ne,
-  notInArray,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNull, notInArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { PAGE_SIZE } from '@/constants/limits';
-import { type FocusCoverage, mergeFocusTotals, sortByRelevance } from '@/utils/coach/coverage';
+import { buildCoverage, sortByRelevance, type TechniqueCoverage } from '@/utils/coach/coverage';
 import { parseClassId, type TaughtClass } from '@/utils/coach/records';
 import { canMarkTaught, type ScheduledClass } from '@/utils/coach/schedule';
+import { formatTrainerLabel } from '@/utils/coach/trainerSummary';
 import type { Day } from '@/utils/dates';
 import { daySchema } from '@/utils/fieldSchemas';
+import { compareNames } from '@/utils/text';
 
 import { isLive } from '../conditions';
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
+import { getRecordColumns } from '../recordColumns';
 import { taughtClasses, trainers } from '../schema/coach';
 import { deleteRecords, saveRecords } from '../syncedRecords';
 import { listTaughtClasses, listTrainers } from './liveRecords';
-import { listScheduledClasses } from './scheduleQueries';
-import { buildSearchCondition } from './searchCondition';
+import { listClassesById } from './scheduleQueries';
+import { buildHistorySearchCondition, buildTechniqueCondition } from './searchCondition';
 
 export interface HistoryTrainer {
   /** Null for a deleted trainer, whom taught classes keep only by name. */
   id: string | null;
   name: string;
+  /** Distinguishes trainers with the same name. */
+  label: string;
 }
 
 export interface HistoryFilter {
   searchQuery?: string;
   trainer?: HistoryTrainer;
-  focusSpellings?: string[];
+  technique?: string;
 }
+
+const currentTrainerName = sql<string | null>`coalesce(
+  (select name from ${trainers} where id = ${taughtClasses.trainerId} and deleted = 0),
+  ${taughtClasses.trainerName})`;
 
 function hasNoLiveTrainer(reader: Reader): SQL | undefined {
   const liveIds = reader.select({ id: trainers.id }).from(trainers).where(isLive(trainers));
@@ -53,27 +49,37 @@ function matchesTrainer(reader: Reader, { id, name }: HistoryTrainer): SQL | und
 
 async function buildFilterCondition(
   reader: Reader,
-  { searchQuery = '', trainer, focusSpellings }: HistoryFilter,
+  { searchQuery = '', trainer, technique }: HistoryFilter,
 ): Promise<SQL | undefined> {
   return and(
     isLive(taughtClasses),
     trainer && matchesTrainer(reader, trainer),
-    focusSpellings && inArray(taughtClasses.lessonFocus, focusSpellings),
-    await buildSearchCondition(reader, taughtClasses, taughtClasses.lessonFocus, searchQuery),
+    technique ? await buildTechniqueCondition(reader, taughtClasses, technique) : undefined,
+    await buildHistorySearchCondition(reader, searchQuery),
   );
 }
 
 /** Returns the current trainers, then the deleted trainers that taught classes still name. */
 export async function listHistoryTrainers(reader: Reader): Promise<HistoryTrainer[]> {
-  const deletedTrainers = await reader
-    .select({ id: sql<null>`null`, name: sql<string>`${taughtClasses.trainerName}` })
+  const liveTrainers = await listTrainers(reader);
+  const recordedTrainers = await reader
+    .select({ id: taughtClasses.trainerId, name: taughtClasses.trainerName })
     .from(taughtClasses)
-    .where(
-      and(isLive(taughtClasses), hasNoLiveTrainer(reader), isNotNull(taughtClasses.trainerName)),
-    )
-    .groupBy(taughtClasses.trainerName)
-    .orderBy(taughtClasses.trainerName);
-  return [...(await listTrainers(reader)), ...deletedTrainers];
+    // Grouping by the columns of `taught_class_trainer_id` reads only that index.
+    .groupBy(taughtClasses.trainerId, taughtClasses.deleted, taughtClasses.trainerName)
+    .having(sql`min(${taughtClasses.deleted}) = 0`);
+  const formerNames = recordedTrainers.flatMap(({ id, name }) =>
+    name === null || liveTrainers.some((trainer) => trainer.id === id) ? [] : name,
+  );
+  return [
+    ...liveTrainers.map((trainer) => ({
+      ...trainer,
+      label: formatTrainerLabel(trainer, liveTrainers),
+    })),
+    ...[...new Set(formerNames)]
+      .sort(compareNames)
+      .map((name) => ({ id: null, name, label: `${name} (former)` })),
+  ];
 }
 
 /** Returns taught classes, newest first. */
@@ -83,7 +89,7 @@ export async function getHistoryPage(
   offset = 0,
 ): Promise<TaughtClass[]> {
   return reader
-    .select()
+    .select({ ...getRecordColumns(taughtClasses), trainerName: currentTrainerName })
     .from(taughtClasses)
     .where(await buildFilterCondition(reader, filter))
     .orderBy(desc(taughtClasses.date), desc(taughtClasses.startTime), desc(taughtClasses.id))
@@ -91,24 +97,25 @@ export async function getHistoryPage(
     .offset(offset);
 }
 
-/** Returns each focus of the classes that match `filter`: the searched one, then the most recent. */
-export async function listFocusCoverage(
+/** Returns each technique of the classes that match `filter`: the searched one, then the most recent. */
+export async function listCoverage(
   reader: Reader,
   filter: HistoryFilter,
-): Promise<FocusCoverage[]> {
+): Promise<TechniqueCoverage[]> {
   const totals = await reader
     .select({
-      focus: sql<string>`${taughtClasses.lessonFocus}`,
+      title: taughtClasses.lessonTitle,
+      focus: taughtClasses.lessonFocus,
       taughtCount: count(),
       lastTaughtDate: taughtClasses.date,
-      lastTrainerName: taughtClasses.trainerName,
+      lastTrainerName: currentTrainerName,
     })
     .from(taughtClasses)
-    .where(and(await buildFilterCondition(reader, filter), ne(taughtClasses.lessonFocus, '')))
-    .groupBy(taughtClasses.lessonFocus)
+    .where(await buildFilterCondition(reader, filter))
+    .groupBy(taughtClasses.lessonFocus, taughtClasses.lessonTitle)
     // With one max() in a query, SQLite reads the ungrouped columns from the row that has it.
     .orderBy(sql`max(${taughtClasses.date} || ${taughtClasses.startTime}) desc`);
-  return sortByRelevance(mergeFocusTotals(totals), filter.searchQuery ?? '');
+  return sortByRelevance(buildCoverage(totals), filter.technique ?? filter.searchQuery ?? '');
 }
 
 export async function findTaughtClass(reader: Reader, id: string): Promise<TaughtClass | null> {
@@ -124,8 +131,7 @@ export async function findRecordableClass(
 ): Promise<ScheduledClass | null> {
   const { date } = parseClassId(classId);
   if (!daySchema.safeParse(date).success) return null;
-  const classes = await listScheduledClasses(reader, [date]);
-  const match = classes.find(({ id }) => id === classId);
+  const [match] = await listClassesById(reader, [classId]);
   return match && (match.status === 'taught' || canMarkTaught(match, today)) ? match : null;
 }
 
@@ -133,6 +139,18 @@ export function saveTaughtClass(transaction: Transaction, record: TaughtClass): 
   return saveRecords(transaction, ENTITIES.taught_class, [record]);
 }
 
-export function deleteTaughtClass(transaction: Transaction, id: string): Promise<void> {
-  return deleteRecords(transaction, ENTITIES.taught_class, eq(taughtClasses.id, id));
+/** Records each of `classIds` as scheduled, unless it is taught or cancelled. Returns the recorded ids. */
+export async function markClassesTaught(
+  transaction: Transaction,
+  classIds: string[],
+): Promise<string[]> {
+  const classes = (await listClassesById(transaction, classIds)).filter(
+    ({ status }) => status === 'scheduled',
+  );
+  await saveRecords(transaction, ENTITIES.taught_class, classes);
+  return classes.map(({ id }) => id);
+}
+
+export function deleteTaughtClasses(transaction: Transaction, ids: string[]): Promise<void> {
+  return deleteRecords(transaction, ENTITIES.taught_class, inArray(taughtClasses.id, ids));
 }

@@ -3,15 +3,26 @@ import { and, type SQL } from 'drizzle-orm';
 import type {
   ClassOverride,
   ClassSlot,
+  Curriculum,
+  GymClosure,
   LessonPlan,
   TaughtClass,
   Trainer,
 } from '@/utils/coach/records';
+import { compareNames } from '@/utils/text';
 
 import { isLive } from '../conditions';
 import type { Reader } from '../database';
 import { getRecordColumns } from '../recordColumns';
-import { classOverrides, classSlots, lessonPlans, taughtClasses, trainers } from '../schema/coach';
+import {
+  classOverrides,
+  classSlots,
+  curricula,
+  gymClosures,
+  lessonPlans,
+  taughtClasses,
+  trainers,
+} from '../schema/coach';
 
 /** Sorted by name. */
 export async function listTrainers(reader: Reader, condition?: SQL): Promise<Trainer[]> {
@@ -19,7 +30,7 @@ export async function listTrainers(reader: Reader, condition?: SQL): Promise<Tra
     .select(getRecordColumns(trainers))
     .from(trainers)
     .where(and(isLive(trainers), condition));
-  return rows.sort((first, second) => first.name.localeCompare(second.name));
+  return rows.sort((first, second) => compareNames(first.name, second.name));
 }
 
 export async function listLessonPlans(reader: Reader, condition?: SQL): Promise<LessonPlan[]> {
@@ -48,4 +59,20 @@ export async function listTaughtClasses(reader: Reader, condition?: SQL): Promis
     .select(getRecordColumns(taughtClasses))
     .from(taughtClasses)
     .where(and(isLive(taughtClasses), condition));
+}
+
+/** Sorted by `startDate`. */
+export async function listCurricula(reader: Reader, condition?: SQL): Promise<Curriculum[]> {
+  return reader
+    .select(getRecordColumns(curricula))
+    .from(curricula)
+    .where(and(isLive(curricula), condition))
+    .orderBy(curricula.startDate, curricula.id);
+}
+
+export async function listClosures(reader: Reader, condition?: SQL): Promise<GymClosure[]> {
+  return reader
+    .select(getRecordColumns(gymClosures))
+    .from(gymClosures)
+    .where(and(isLive(gymClosures), condition));
 }

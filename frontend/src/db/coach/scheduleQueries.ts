@@ -1,89 +1,126 @@
-import { eq, inArray } from 'drizzle-orm';
+import { and, between, eq } from 'drizzle-orm';
 
+import { listDays } from '@/utils/coach/classTimes';
 import { OverlapError } from '@/utils/coach/overlapError';
 import { type ClassOverride, parseClassId } from '@/utils/coach/records';
 import {
   findOverlappingClass,
   listAdjacentDates,
-  listClassesOnDate,
+  resolveClasses,
   type ScheduledClass,
   type WeekSchedule,
 } from '@/utils/coach/schedule';
-import { type Day, DAYS_PER_WEEK, listWeekDays, addDaysToDay } from '@/utils/dates';
+import { findCurrentSlot } from '@/utils/coach/slotVersions';
+import { type Day, DAYS_PER_WEEK, addDaysToDay } from '@/utils/dates';
 
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
-import { classOverrides, classSlots, lessonPlans, taughtClasses } from '../schema/coach';
+import { classOverrides, lessonPlans } from '../schema/coach';
 import { saveRecords } from '../syncedRecords';
-import {
-  listLessonPlans,
-  listOverrides,
-  listSlots,
-  listTaughtClasses,
-  listTrainers,
-} from './liveRecords';
+import { listLessonPlans, listOverrides, listSlots } from './liveRecords';
+import { loadRecurringRecords, loadScheduleRecords } from './scheduleRecords';
 
-export type ClassChanges = Partial<Pick<ClassOverride, 'trainerId' | 'lessonPlanId' | 'cancelled'>>;
-
+type ClassSettings = Omit<ClassOverride, 'id' | 'slotId' | 'date'>;
+type ClassChanges = Partial<ClassSettings>;
 type ClassTrainer = Pick<ScheduledClass, 'id' | 'trainerId'>;
 
-/** Returns the classes of each of `dates`, by start time within a date. */
+/** With neither property set, a class takes the lesson of its curriculum or its slot. */
+export type LessonChoice = Pick<ClassOverride, 'lessonPlanId' | 'hasNoLesson'>;
+
+export const DEFAULT_CLASS_SETTINGS: ClassSettings = {
+  trainerId: null,
+  lessonPlanId: null,
+  cancelled: false,
+  hasNoLesson: false,
+};
+
+/** Returns the classes of `dates`, which must be in ascending order, by start time within a date. */
 export async function listScheduledClasses(
   reader: Reader,
   dates: Day[],
 ): Promise<ScheduledClass[]> {
-  const slots = await listSlots(reader);
-  const overrides = await listOverrides(reader, inArray(classOverrides.date, dates));
-  const taughtRecords = await listTaughtClasses(reader, inArray(taughtClasses.date, dates));
-  const planIds = [...slots, ...overrides, ...taughtRecords].flatMap(
-    ({ lessonPlanId }) => lessonPlanId ?? [],
+  if (dates.length === 0) return [];
+  return resolveClasses(
+    await loadScheduleRecords(reader, await loadRecurringRecords(reader), dates),
+    dates,
   );
-  const records = {
-    slots,
-    overrides,
-    taughtClasses: taughtRecords,
-    trainers: await listTrainers(reader),
-    lessonPlans: await listLessonPlans(reader, inArray(lessonPlans.id, planIds)),
-  };
-  return dates.flatMap((date) => listClassesOnDate(records, date));
+}
+
+/** Returns the classes with `classIds`, in chronological order. */
+export async function listClassesById(
+  reader: Reader,
+  classIds: string[],
+): Promise<ScheduledClass[]> {
+  const dates = new Set(classIds.map((classId) => parseClassId(classId).date));
+  const classes = await listScheduledClasses(reader, [...dates].sort());
+  return classes.filter(({ id }) => classIds.includes(id));
 }
 
 export async function getWeekSchedule(reader: Reader, weekStart: Day): Promise<WeekSchedule> {
-  const weekDates = listWeekDays(weekStart);
-  const adjacentDates = [addDaysToDay(weekStart, -1), addDaysToDay(weekStart, DAYS_PER_WEEK)];
-  const classes = await listScheduledClasses(reader, [...weekDates, ...adjacentDates]);
+  const dates = listDays(addDaysToDay(weekStart, -1), DAYS_PER_WEEK + 2);
+  const weekDates = dates.slice(1, -1);
+  const records = await loadScheduleRecords(reader, await loadRecurringRecords(reader), dates);
+  const classes = resolveClasses(records, dates);
   return {
     weekStart,
     classes: classes.filter(({ date }) => weekDates.includes(date)),
-    adjacentClasses: classes.filter(({ date }) => adjacentDates.includes(date)),
+    adjacentClasses: classes.filter(({ date }) => !weekDates.includes(date)),
+    slots: records.slots,
+    closures: records.closures,
+    trainers: records.trainers,
   };
 }
 
-async function updateOverride(
+/** Clears a `plannedFor` within a week of `date`, which would show once no class has the plan. */
+async function clearPlannedDate(
+  transaction: Transaction,
+  planId: string,
+  date: Day,
+): Promise<void> {
+  const plans = await listLessonPlans(
+    transaction,
+    and(
+      eq(lessonPlans.id, planId),
+      between(
+        lessonPlans.plannedFor,
+        addDaysToDay(date, -DAYS_PER_WEEK),
+        addDaysToDay(date, DAYS_PER_WEEK),
+      ),
+    ),
+  );
+  await saveRecords(
+    transaction,
+    ENTITIES.lesson_plan,
+    plans.map((plan) => ({ ...plan, plannedFor: null })),
+  );
+}
+
+/** Changes one date of a weekly class, with no overlap check. */
+export async function updateOverride(
   transaction: Transaction,
   classId: string,
   changes: ClassChanges,
 ): Promise<void> {
   const { slotId, date } = parseClassId(classId);
-  const [slot] = await listSlots(transaction, eq(classSlots.id, slotId));
+  const slot = findCurrentSlot(await listSlots(transaction), slotId, date);
   // Sync can delete the slot while its class is on screen.
   if (!slot) return;
 
   const [savedOverride] = await listOverrides(transaction, eq(classOverrides.id, classId));
-  const override: ClassOverride = {
+  const override = {
     id: classId,
     slotId,
     date,
-    trainerId: null,
-    lessonPlanId: null,
-    cancelled: false,
-    hasNoLesson: false,
+    ...DEFAULT_CLASS_SETTINGS,
     ...savedOverride,
     ...changes,
   };
   if (changes.trainerId === slot.trainerId) override.trainerId = null;
   // An empty override is kept, because its deletion would erase a field that another device set.
   await saveRecords(transaction, ENTITIES.class_override, [override]);
+  if (savedOverride?.lessonPlanId && savedOverride.lessonPlanId !== override.lessonPlanId) {
+    await clearPlannedDate(transaction, savedOverride.lessonPlanId, date);
+  }
 }
 
 async function assertNoOverlap(reader: Reader, classId: string): Promise<void> {
@@ -113,11 +150,10 @@ export async function swapTrainers(
   await assertNoOverlap(transaction, second.id);
 }
 
-/** Gives each class `lessonPlanId`. Null returns a class to its slot's default. */
-export async function assignLessonPlan(
+export async function assignLesson(
   transaction: Transaction,
   classIds: string[],
-  lessonPlanId: string | null,
+  choice: LessonChoice,
 ): Promise<void> {
-  for (const classId of classIds) await changeClass(transaction, classId, { lessonPlanId });
+  for (const classId of classIds) await updateOverride(transaction, classId, choice);
 }

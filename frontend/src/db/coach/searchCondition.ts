@@ -1,37 +1,88 @@
-import { inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { findCatalogueTechnique } from '@/utils/techniques/names';
+import { coversTechnique } from '@/utils/coach/coverage';
+import { findQueryMentions } from '@/utils/techniques/mentions';
+import { matchesSearch, normalizeText, splitSearchWords } from '@/utils/text';
 
 import { containsEveryWord, isLive } from '../conditions';
 import type { Reader } from '../database';
-import type { lessonPlans, taughtClasses } from '../schema/coach';
+import { listTrainers } from './liveRecords';
+import { lessonPlans, taughtClasses } from '../schema/coach';
 
-/**
- * Matches every word of `searchQuery`. A query that names a technique, such as "RNC", also matches
- * its catalogue name anywhere, and each of its spellings and aliases in `focusColumn`.
- */
-export async function buildSearchCondition(
+type LessonTable = typeof lessonPlans | typeof taughtClasses;
+
+/** Matches the rows of `table` whose lesson names `technique` in its title or focus. */
+export async function buildTechniqueCondition(
   reader: Reader,
-  table: typeof lessonPlans | typeof taughtClasses,
-  focusColumn: SQLiteColumn,
-  searchQuery: string,
-): Promise<SQL | undefined> {
-  const containsQuery = containsEveryWord(table.searchText, searchQuery);
-  const technique = findCatalogueTechnique(searchQuery);
-  if (!technique) return containsQuery;
-
-  const focusRows = await reader
-    .select({ focus: sql<string>`coalesce(${focusColumn}, '')` })
+  table: LessonTable,
+  technique: string,
+): Promise<SQL> {
+  const [titleColumn, focusColumn] =
+    'focus' in table ? [table.title, table.focus] : [table.lessonTitle, table.lessonFocus];
+  const title = sql<string>`coalesce(${titleColumn}, '')`;
+  const focus = sql<string>`coalesce(${focusColumn}, '')`;
+  const headings = await reader
+    .select({ title, focus })
     .from(table)
     .where(isLive(table))
-    .groupBy(focusColumn);
-  const spellings = focusRows
-    .map(({ focus }) => focus)
-    .filter((focus) => findCatalogueTechnique(focus) === technique);
-  return or(
-    inArray(focusColumn, spellings),
-    containsQuery,
-    containsEveryWord(table.searchText, technique.name),
+    .groupBy(focusColumn, titleColumn);
+  const json = JSON.stringify(headings.filter((heading) => coversTechnique(heading, technique)));
+  return sql`(${title}, ${focus}) in (select value ->> 'title', value ->> 'focus' from json_each(${json}))`;
+}
+
+/** Matches `phrase` at the start of a word, so that "mount" does not match "amount". */
+function containsPhrase(searchColumn: SQLiteColumn, phrase: string): SQL {
+  const literal = normalizeText(phrase).replace(/[*?[]/g, '[$&]');
+  return sql`(instr(${searchColumn}, ${normalizeText(phrase)}) > 0 and ' ' || ${searchColumn} glob ${`*[^a-z]${literal}*`})`;
+}
+
+/**
+ * Matches every technique that `searchQuery` names, and each of its other words by `matchWord`.
+ * A technique matches a lesson that covers it, or text with the typed or the catalogue name.
+ */
+async function buildSearchCondition(
+  reader: Reader,
+  table: LessonTable,
+  searchQuery: string,
+  matchWord: (word: string) => SQL | undefined,
+): Promise<SQL | undefined> {
+  const conditions: (SQL | undefined)[] = [];
+  let textIndex = 0;
+  for (const { name, startIndex, endIndex } of findQueryMentions(searchQuery)) {
+    conditions.push(
+      ...splitSearchWords(searchQuery.slice(textIndex, startIndex)).map(matchWord),
+      or(
+        await buildTechniqueCondition(reader, table, name),
+        containsPhrase(table.searchText, searchQuery.slice(startIndex, endIndex)),
+        containsPhrase(table.searchText, name),
+      ),
+    );
+    textIndex = endIndex;
+  }
+  return and(...conditions, ...splitSearchWords(searchQuery.slice(textIndex)).map(matchWord));
+}
+
+export function buildPlanSearchCondition(
+  reader: Reader,
+  searchQuery: string,
+): Promise<SQL | undefined> {
+  return buildSearchCondition(reader, lessonPlans, searchQuery, (word) =>
+    containsEveryWord(lessonPlans.searchText, word),
   );
+}
+
+/** A word also matches the current name of a trainer, which can differ from the recorded one. */
+export async function buildHistorySearchCondition(
+  reader: Reader,
+  searchQuery: string,
+): Promise<SQL | undefined> {
+  const trainers = searchQuery ? await listTrainers(reader) : [];
+  return buildSearchCondition(reader, taughtClasses, searchQuery, (word) => {
+    const trainerIds = trainers.filter(({ name }) => matchesSearch(name, word)).map(({ id }) => id);
+    return or(
+      containsEveryWord(taughtClasses.searchText, word),
+      inArray(taughtClasses.trainerId, trainerIds),
+    );
+  });
 }

@@ -1,30 +1,18 @@
-import {
-  ANA,
-  buildLessonPlan,
-  buildOverride,
-  buildSlot,
-  buildTaughtClass,
-  buildWrestlingSlot,
-  MARCUS,
-} from '@test/builders/coach';
+import { ANA, buildOverride, buildSlot, buildWrestlingSlot, MARCUS } from '@test/builders/coach';
 import { createTestDatabase } from '@test/testDatabase';
 
-import { listLessonPlans, listOverrides, listSlots } from './liveRecords';
-import { listScheduledClasses } from './scheduleQueries';
-import { saveSlots } from './slotQueries';
+import { listSlots } from './liveRecords';
+import { addSlots } from './slotQueries';
 
 const LAST_MONDAY = '2027-01-04';
 const TODAY = '2027-01-11';
 const NEXT_MONDAY = '2027-01-18';
-const NEXT_WEDNESDAY = '2027-01-20';
 const WRESTLING_OVERLAP = { otherClass: { classTitle: 'Wrestling' } };
 
 const createDatabase = (records) => createTestDatabase({ trainer: [ANA, MARCUS], ...records });
 
 function saveTestSlots(database, ...slots) {
-  return database.runTransaction((transaction) =>
-    saveSlots(transaction, slots, { today: TODAY, weekStartsOn: 1 }),
-  );
+  return database.runTransaction((transaction) => addSlots(transaction, slots, TODAY));
 }
 
 it('saves none of several weekdays when one overlaps', async () => {
@@ -49,6 +37,26 @@ it('rejects the second of two concurrent overlapping saves', async () => {
   ]);
 
   expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);
+});
+
+it('accepts a slot that starts after a simultaneous one ends', async () => {
+  const database = await createDatabase({
+    class_slot: [buildWrestlingSlot({ trainerId: ANA.id, endDate: TODAY })],
+  });
+
+  await saveTestSlots(database, buildSlot({ startDate: NEXT_MONDAY }));
+
+  expect(await listSlots(database)).toHaveLength(2);
+});
+
+it('rejects a slot that overlaps one that starts later', async () => {
+  const database = await createDatabase({
+    class_slot: [buildWrestlingSlot({ trainerId: ANA.id, startDate: NEXT_MONDAY })],
+  });
+
+  await expect(saveTestSlots(database, buildSlot({ startDate: TODAY }))).rejects.toMatchObject(
+    WRESTLING_OVERLAP,
+  );
 });
 
 it('accepts simultaneous slots that link to a missing trainer', async () => {
@@ -94,66 +102,5 @@ describe('a slot at the time of its trainer’s substitution', () => {
     await saveTestSlots(database, buildSlot());
 
     expect(await listSlots(database)).toHaveLength(2);
-  });
-});
-
-it('rejects a new time at which the slot’s own substitute is busy', async () => {
-  const database = await createDatabase({
-    class_slot: [buildSlot({ startTime: '07:00' }), buildWrestlingSlot()],
-    class_override: [buildOverride('fundamentals', NEXT_MONDAY, { trainerId: MARCUS.id })],
-  });
-
-  await expect(saveTestSlots(database, buildSlot())).rejects.toMatchObject(WRESTLING_OVERLAP);
-});
-
-describe('moving a slot to Wednesday', () => {
-  async function moveSlot(records) {
-    const database = await createDatabase({
-      class_slot: [buildSlot()],
-      lesson_plan: [buildLessonPlan()],
-      ...records,
-    });
-    await saveTestSlots(database, buildSlot({ weekday: 3 }));
-    return database;
-  }
-  const buildLessonOverride = (date) =>
-    buildOverride('fundamentals', date, { lessonPlanId: 'underhook' });
-
-  it('moves an upcoming lesson within its week', async () => {
-    const database = await moveSlot({ class_override: [buildLessonOverride(NEXT_MONDAY)] });
-
-    expect(await listOverrides(database)).toMatchObject([buildLessonOverride(NEXT_WEDNESDAY)]);
-  });
-
-  it('moves the planned date of that lesson', async () => {
-    const database = await moveSlot({
-      lesson_plan: [buildLessonPlan({ plannedFor: NEXT_MONDAY })],
-      class_override: [buildLessonOverride(NEXT_MONDAY)],
-    });
-
-    expect(await listLessonPlans(database)).toMatchObject([{ plannedFor: NEXT_WEDNESDAY }]);
-  });
-
-  it('removes upcoming substitutes and cancellations', async () => {
-    const database = await moveSlot({
-      class_override: [
-        buildOverride('fundamentals', TODAY, { cancelled: true }),
-        buildOverride('fundamentals', NEXT_MONDAY, { trainerId: MARCUS.id }),
-      ],
-    });
-
-    expect(await listOverrides(database)).toEqual([]);
-  });
-
-  it('leaves a class taught today, and its lesson, on Monday', async () => {
-    const database = await moveSlot({
-      class_override: [buildLessonOverride(TODAY)],
-      taught_class: [buildTaughtClass(TODAY)],
-    });
-
-    expect(await listScheduledClasses(database, [TODAY, '2027-01-13'])).toMatchObject([
-      buildTaughtClass(TODAY),
-      { status: 'scheduled', lessonPlanId: null },
-    ]);
   });
 });

@@ -5,7 +5,14 @@ import { OverlapError } from '@/utils/coach/overlapError';
 import { buildClassId, type ClassSlot } from '@/utils/coach/records';
 import { findOverlappingClass, listAdjacentDates } from '@/utils/coach/schedule';
 import { findOverlappingSlot } from '@/utils/coach/slotOverlap';
-import { type Day, addDaysToDay, type WeekdayIndex } from '@/utils/dates';
+import {
+  getSeriesId,
+  hasSlotEnded,
+  shareDates,
+  type SlotChanges,
+  splitSlot,
+} from '@/utils/coach/slotVersions';
+import { type Day, addDaysToDay, DAYS_PER_WEEK, type WeekdayIndex } from '@/utils/dates';
 
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
@@ -13,17 +20,22 @@ import { classOverrides, classSlots, taughtClasses } from '../schema/coach';
 import { deleteRecords, saveRecords } from '../syncedRecords';
 import { findLessonPlan } from './lessonPlanQueries';
 import { listOverrides, listSlots, listTaughtClasses } from './liveRecords';
-import { changeClass, listScheduledClasses } from './scheduleQueries';
+import { DEFAULT_CLASS_SETTINGS, listScheduledClasses, updateOverride } from './scheduleQueries';
 import { findTrainer } from './trainerQueries';
+
+interface TimetableChange {
+  seriesId: string;
+  changes: SlotChanges;
+  fromDate: Day;
+}
 
 interface Calendar {
   today: Day;
   weekStartsOn: WeekdayIndex;
 }
 
-export async function findSlot(reader: Reader, id: string): Promise<ClassSlot | null> {
-  const [slot] = await listSlots(reader, eq(classSlots.id, id));
-  return slot ?? null;
+async function listSeriesSlots(reader: Reader, seriesId: string): Promise<ClassSlot[]> {
+  return (await listSlots(reader)).filter((slot) => getSeriesId(slot) === seriesId);
 }
 
 /** Returns `slot` with null for each link whose record has been deleted. */
@@ -33,8 +45,14 @@ export async function resolveSlotLinks(reader: Reader, slot: ClassSlot): Promise
   return { ...slot, trainerId: trainer?.id ?? null, lessonPlanId: plan?.id ?? null };
 }
 
-async function assertNoWeeklyOverlap(reader: Reader, slot: ClassSlot): Promise<void> {
-  const otherSlot = findOverlappingSlot(slot, await listSlots(reader));
+async function assertNoWeeklyOverlap(reader: Reader, slot: ClassSlot, today: Day): Promise<void> {
+  const concurrentSlots = (await listSlots(reader)).filter(
+    (other) =>
+      getSeriesId(other) !== getSeriesId(slot) &&
+      !hasSlotEnded(other, today) &&
+      shareDates(slot, other),
+  );
+  const otherSlot = findOverlappingSlot(slot, concurrentSlots);
   if (!otherSlot?.trainerId) return;
   // Slots that share a dangling link have no trainer, so they do not conflict.
   const trainer = await findTrainer(reader, otherSlot.trainerId);
@@ -64,54 +82,79 @@ async function assertNoSubstituteOverlap(
   }
 }
 
-/**
- * Moves the upcoming lessons of `previousSlot` to `weekday` of the same weeks. A substitute or a
- * cancellation was arranged for one date, so it is removed.
- */
-async function moveUpcomingLessons(
+/** Moves each lesson, substitute and cancellation from `previousWeekday` to the weekday of `slot`. */
+async function moveOverrides(
   transaction: Transaction,
-  previousSlot: ClassSlot,
-  weekday: number,
-  { today, weekStartsOn }: Calendar,
+  slot: ClassSlot,
+  previousWeekday: number,
+  weekStartsOn: WeekdayIndex,
 ): Promise<void> {
+  const startDate = slot.startDate ?? '';
   const overrides = await listOverrides(
     transaction,
-    and(eq(classOverrides.slotId, previousSlot.id), gte(classOverrides.date, today)),
+    and(eq(classOverrides.slotId, getSeriesId(slot)), gte(classOverrides.date, startDate)),
   );
-  const taughtToday = await listTaughtClasses(transaction, eq(taughtClasses.date, today));
+  const taughtRecords = await listTaughtClasses(transaction, gte(taughtClasses.date, startDate));
 
-  for (const { id, slotId, date, lessonPlanId } of overrides) {
-    const isTaught = taughtToday.some((taughtClass) => taughtClass.id === id);
-    if (isTaught || getWeekday(date) !== previousSlot.weekday) continue;
-    await deleteRecords(transaction, ENTITIES.class_override, eq(classOverrides.id, id));
-    if (lessonPlanId === null) continue;
-
-    const newDate = moveToWeekday(date, weekday, weekStartsOn);
-    await changeClass(transaction, buildClassId(slotId, newDate), { lessonPlanId });
-    const plan = await findLessonPlan(transaction, lessonPlanId);
-    if (plan?.plannedFor === date) {
-      await saveRecords(transaction, ENTITIES.lesson_plan, [{ ...plan, plannedFor: newDate }]);
-    }
+  for (const { id, slotId, date, ...settings } of overrides) {
+    const isTaught = taughtRecords.some((taughtClass) => taughtClass.id === id);
+    if (isTaught || hasSlotEnded(slot, date) || getWeekday(date) !== previousWeekday) continue;
+    const newDate = moveToWeekday(date, slot.weekday, weekStartsOn);
+    await updateOverride(transaction, id, DEFAULT_CLASS_SETTINGS);
+    await updateOverride(transaction, buildClassId(slotId, newDate), settings);
   }
 }
 
-/** Creates or replaces `slots`. Throws `OverlapError` if a trainer would have two classes. */
-export async function saveSlots(
+/** Adds weekly classes. Throws `OverlapError` if a trainer would have two classes. */
+export async function addSlots(
   transaction: Transaction,
   slots: ClassSlot[],
-  calendar: Calendar,
+  today: Day,
 ): Promise<void> {
   for (const slot of slots) {
-    const previousSlot = await findSlot(transaction, slot.id);
-    await assertNoWeeklyOverlap(transaction, slot);
+    await assertNoWeeklyOverlap(transaction, slot, today);
     await saveRecords(transaction, ENTITIES.class_slot, [slot]);
-    if (previousSlot && previousSlot.weekday !== slot.weekday) {
-      await moveUpcomingLessons(transaction, previousSlot, slot.weekday, calendar);
-    }
-    await assertNoSubstituteOverlap(transaction, slot.id, calendar.today);
+    await assertNoSubstituteOverlap(transaction, slot.id, today);
   }
+}
+
+/** Changes a weekly class from `fromDate` on. Throws `OverlapError` as `addSlots` does. */
+export async function changeWeeklyClass(
+  transaction: Transaction,
+  { seriesId, changes, fromDate }: TimetableChange,
+  { today, weekStartsOn }: Calendar,
+): Promise<void> {
+  for (const slot of await listSeriesSlots(transaction, seriesId)) {
+    const versions = splitSlot(slot, changes, fromDate, weekStartsOn);
+    const [changedSlot] = versions;
+    if (!changedSlot) continue;
+    await assertNoWeeklyOverlap(transaction, changedSlot, today);
+    await saveRecords(transaction, ENTITIES.class_slot, versions);
+    if (changedSlot.weekday !== slot.weekday) {
+      await moveOverrides(transaction, changedSlot, slot.weekday, weekStartsOn);
+    }
+  }
+  await assertNoSubstituteOverlap(transaction, seriesId, today);
 }
 
 export function deleteSlot(transaction: Transaction, id: string): Promise<void> {
   return deleteRecords(transaction, ENTITIES.class_slot, eq(classSlots.id, id));
+}
+
+/** Removes a weekly class from `today` on. One that started within the last week is removed whole. */
+export async function endWeeklyClass(
+  transaction: Transaction,
+  seriesId: string,
+  today: Day,
+): Promise<void> {
+  const slots = await listSeriesSlots(transaction, seriesId);
+  const endDate = addDaysToDay(today, -1);
+  const startsAfter = ({ startDate }: ClassSlot, day: Day): boolean => (startDate ?? '') > day;
+  const isRecent = slots.every((slot) => startsAfter(slot, addDaysToDay(today, -DAYS_PER_WEEK)));
+  for (const slot of slots) {
+    if (isRecent || startsAfter(slot, endDate)) await deleteSlot(transaction, slot.id);
+    else if (!hasSlotEnded(slot, today)) {
+      await saveRecords(transaction, ENTITIES.class_slot, [{ ...slot, endDate }]);
+    }
+  }
 }

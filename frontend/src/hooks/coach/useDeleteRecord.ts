@@ -1,26 +1,36 @@
-import { deleteTaughtClass } from '@/db/coach/historyQueries';
+import { deleteClosure } from '@/db/coach/closureQueries';
+import { deleteCurriculum } from '@/db/coach/curriculumQueries';
+import { deleteTaughtClasses } from '@/db/coach/historyQueries';
 import { deleteLessonPlan } from '@/db/coach/lessonPlanQueries';
-import { deleteSlot } from '@/db/coach/slotQueries';
+import { endWeeklyClass } from '@/db/coach/slotQueries';
 import { deleteTrainer } from '@/db/coach/trainerQueries';
+import type { Transaction } from '@/db/database';
 import { coachDraftStore } from '@/store/draftStore';
 
 import { useDatabaseMutation } from '../useDatabase';
+import { useToday } from '../useToday';
 
 const DELETE_FUNCTIONS = {
-  slot: deleteSlot,
+  slot: endWeeklyClass,
   lessonPlan: deleteLessonPlan,
   trainer: deleteTrainer,
-  taughtClass: deleteTaughtClass,
+  taughtClass: (transaction: Transaction, id: string) => deleteTaughtClasses(transaction, [id]),
+  curriculum: deleteCurriculum,
+  closure: deleteClosure,
 };
 
 export type RecordKind = keyof typeof DELETE_FUNCTIONS;
 
 /** Returns a function that deletes a record of `kind` and its draft. */
 export function useDeleteRecord(kind: RecordKind, onDeleted?: () => void): (id: string) => void {
-  return useDatabaseMutation(DELETE_FUNCTIONS[kind], {
-    onSuccess(_result, id) {
-      coachDraftStore.discardDraft(id);
-      onDeleted?.();
+  const today = useToday();
+  return useDatabaseMutation(
+    (transaction, id: string) => DELETE_FUNCTIONS[kind](transaction, id, today),
+    {
+      onSuccess(_result, id) {
+        coachDraftStore.discardDraft(id);
+        onDeleted?.();
+      },
     },
-  }).mutate;
+  ).mutate;
 }

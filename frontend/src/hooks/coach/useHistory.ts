@@ -1,17 +1,21 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
+  deleteTaughtClasses,
   getHistoryPage,
   type HistoryFilter,
   type HistoryTrainer,
-  listFocusCoverage,
+  listCoverage,
   listHistoryTrainers,
+  markClassesTaught,
 } from '@/db/coach/historyQueries';
 import { taughtClasses, trainers } from '@/db/schema/coach';
-import type { FocusCoverage } from '@/utils/coach/coverage';
+import { showToast } from '@/store/toastStore';
+import type { TechniqueCoverage } from '@/utils/coach/coverage';
 import type { TaughtClass } from '@/utils/coach/records';
+import { formatCount } from '@/utils/numberFormat';
 
-import { useDatabaseQuery } from '../useDatabase';
+import { useDatabaseMutation, useDatabaseQuery } from '../useDatabase';
 import { type PagedRows, usePagedRows } from '../usePagedRows';
 
 export function useHistoryPages(filter: HistoryFilter): PagedRows<TaughtClass> {
@@ -22,11 +26,11 @@ export function useHistoryPages(filter: HistoryFilter): PagedRows<TaughtClass> {
   });
 }
 
-export function useFocusCoverage(filter: HistoryFilter): UseQueryResult<FocusCoverage[]> {
+export function useCoverage(filter: HistoryFilter): UseQueryResult<TechniqueCoverage[]> {
   return useDatabaseQuery({
-    queryKey: ['focusCoverage', filter],
+    queryKey: ['coverage', filter],
     tables: [trainers, taughtClasses],
-    queryFn: (reader) => listFocusCoverage(reader, filter),
+    queryFn: (reader) => listCoverage(reader, filter),
     keepsPreviousData: true,
   });
 }
@@ -37,4 +41,18 @@ export function useHistoryTrainers(): UseQueryResult<HistoryTrainer[]> {
     tables: [trainers, taughtClasses],
     queryFn: listHistoryTrainers,
   });
+}
+
+/** Returns a function that marks classes taught and offers Undo. */
+export function useMarkClassesTaught(): (classIds: string[]) => void {
+  const unmarkClasses = useDatabaseMutation(deleteTaughtClasses).mutate;
+  return useDatabaseMutation(markClassesTaught, {
+    onSuccess(markedIds) {
+      if (markedIds.length === 0) return;
+      showToast(`Marked ${formatCount(markedIds.length, 'class', 'classes')} taught`, {
+        label: 'Undo',
+        onPress: () => unmarkClasses(markedIds),
+      });
+    },
+  }).mutate;
 }

@@ -2,25 +2,25 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import { MAX_SINGLE_LINE_LENGTH } from '@/constants/limits';
-import {
-  findLessonPlan,
-  getLessonPlanPage,
-  type LessonPlanFilter,
-  saveLessonPlan,
-} from '@/db/coach/lessonPlanQueries';
-import { classOverrides, classSlots, lessonPlans, taughtClasses } from '@/db/schema/coach';
+import { getLessonPlanPage, type LessonPlanFilter } from '@/db/coach/lessonPlanPage';
+import { findLessonPlan, saveLessonPlan } from '@/db/coach/lessonPlanQueries';
+import { listUpcomingPlanClasses } from '@/db/coach/upcomingLessons';
+import { lessonPlans } from '@/db/schema/coach';
 import type { LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
 import type { LessonPlan } from '@/utils/coach/records';
+import type { ScheduledClass } from '@/utils/coach/schedule';
+import type { Day } from '@/utils/dates';
 
 import { useDatabaseMutation, useDatabaseQuery } from '../useDatabase';
 import { type PagedRows, usePagedRows } from '../usePagedRows';
+import { SCHEDULE_TABLES } from './useSchedule';
 
 const COPY_SUFFIX = ' (copy)';
 
 export function useLessonPlanPages(filter: LessonPlanFilter): PagedRows<LessonPlanSummary> {
   return usePagedRows({
     queryKey: ['lessonPlans', filter],
-    tables: [lessonPlans, classSlots, classOverrides, taughtClasses],
+    tables: SCHEDULE_TABLES,
     getPage: (reader, offset) => getLessonPlanPage(reader, filter, offset),
   });
 }
@@ -31,6 +31,17 @@ export function useLessonPlan(id: string | null): UseQueryResult<LessonPlan | nu
     tables: [lessonPlans],
     queryFn: async (reader) => (id === null ? null : findLessonPlan(reader, id)),
     keepsPreviousData: true,
+  });
+}
+
+export function useUpcomingPlanClasses(
+  planId: string,
+  today: Day,
+): UseQueryResult<ScheduledClass[]> {
+  return useDatabaseQuery({
+    queryKey: ['upcomingPlanClasses', planId, today],
+    tables: SCHEDULE_TABLES,
+    queryFn: (reader) => listUpcomingPlanClasses(reader, planId, today),
   });
 }
 

@@ -1,37 +1,50 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 
 import {
-  assignLessonPlan,
+  assignLesson,
   changeClass,
   getWeekSchedule,
+  type LessonChoice,
   listScheduledClasses,
   swapTrainers,
 } from '@/db/coach/scheduleQueries';
 import {
   classOverrides,
   classSlots,
+  curricula,
+  gymClosures,
   lessonPlans,
   taughtClasses,
   trainers,
 } from '@/db/schema/coach';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import { showErrorToast, type ToastAction } from '@/store/toastStore';
+import { getEpochMinute, listDays } from '@/utils/coach/classTimes';
 import { canSwapTrainers, formatOverlapError, OverlapError } from '@/utils/coach/overlapError';
-import { findNextClass, type ScheduledClass, type WeekSchedule } from '@/utils/coach/schedule';
+import { findCurrentClass, type ScheduledClass, type WeekSchedule } from '@/utils/coach/schedule';
 import {
+  addDaysToDay,
+  countDays,
   type Day,
   DAYS_PER_WEEK,
+  getLocalDay,
   getLocalTime,
   getWeekStart,
-  listWeekDays,
-  addDaysToDay,
 } from '@/utils/dates';
 
 import { useDatabaseMutation, useDatabaseQuery } from '../useDatabase';
-import { subscribeToClock } from '../useToday';
+import { subscribeToClock, useToday } from '../useToday';
 
-const SCHEDULE_TABLES = [classSlots, classOverrides, taughtClasses, trainers, lessonPlans];
+export const SCHEDULE_TABLES = [
+  classSlots,
+  classOverrides,
+  taughtClasses,
+  trainers,
+  lessonPlans,
+  curricula,
+  gymClosures,
+];
 
 interface Cancellation {
   classId: string;
@@ -44,9 +57,8 @@ interface Substitution {
   trainerId: string | null;
 }
 
-interface LessonAssignment {
+interface LessonAssignment extends LessonChoice {
   classIds: string[];
-  lessonPlanId: string | null;
 }
 
 /** Loads the week that contains `day`. The previous week's data stays until then. */
@@ -60,16 +72,47 @@ export function useWeekSchedule(day: Day): UseQueryResult<WeekSchedule> {
   });
 }
 
-/** Returns the next class to start, up to the same weekday of next week. */
-export function useNextClass(today: Day): ScheduledClass | undefined {
-  const currentTime = useSyncExternalStore(subscribeToClock, () => getLocalTime(new Date()));
-  const { data: classes = [] } = useDatabaseQuery({
-    queryKey: ['upcomingClasses', today],
+/** `dates` must be in ascending order. */
+export function useScheduledClasses(dates: Day[]): UseQueryResult<ScheduledClass[]> {
+  return useDatabaseQuery({
+    queryKey: ['scheduledClasses', dates],
     tables: SCHEDULE_TABLES,
-    queryFn: (reader) =>
-      listScheduledClasses(reader, [...listWeekDays(today), addDaysToDay(today, DAYS_PER_WEEK)]),
+    queryFn: (reader) => listScheduledClasses(reader, dates),
+    keepsPreviousData: true,
   });
-  return findNextClass(classes, today, currentTime);
+}
+
+/** Loads the classes from the start of last week to a week after today. */
+export function useNearbyClasses(): UseQueryResult<ScheduledClass[]> {
+  const today = useToday();
+  const weekStartsOn = useWeekStartsOn();
+  return useDatabaseQuery({
+    queryKey: ['nearbyClasses', today, weekStartsOn],
+    tables: SCHEDULE_TABLES,
+    queryFn(reader) {
+      const startDay = addDaysToDay(getWeekStart(today, weekStartsOn), -DAYS_PER_WEEK);
+      const dayCount = countDays({ startDay, endDay: today }) + DAYS_PER_WEEK;
+      return listScheduledClasses(reader, listDays(startDay, dayCount));
+    },
+  });
+}
+
+/** Returns the current time as a value of `getEpochMinute`. */
+export function useCurrentMinute(): number {
+  return useSyncExternalStore(subscribeToClock, () => {
+    const now = new Date();
+    return getEpochMinute(getLocalDay(now), getLocalTime(now));
+  });
+}
+
+/** Returns the class that was on or next at mount, null for none, or undefined while it loads. */
+export function useOpeningClass(): ScheduledClass | null | undefined {
+  const { data: classes = [], isPending } = useNearbyClasses();
+  const nowMin = useCurrentMinute();
+  const [openingClass, setOpeningClass] = useState<ScheduledClass | null>();
+  if (openingClass === undefined && !isPending)
+    setOpeningClass(findCurrentClass(classes, nowMin) ?? null);
+  return openingClass;
 }
 
 function showChangeError(error: Error, action?: ToastAction): void {
@@ -114,8 +157,8 @@ export function useSetSubstitute(): (substitution: Substitution) => void {
   ).mutate;
 }
 
-export function useAssignLessonPlan(): (assignment: LessonAssignment) => void {
-  return useDatabaseMutation((transaction, { classIds, lessonPlanId }: LessonAssignment) =>
-    assignLessonPlan(transaction, classIds, lessonPlanId),
+export function useAssignLesson(): (assignment: LessonAssignment) => void {
+  return useDatabaseMutation((transaction, { classIds, ...choice }: LessonAssignment) =>
+    assignLesson(transaction, classIds, choice),
   ).mutate;
 }

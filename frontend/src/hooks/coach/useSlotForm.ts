@@ -5,16 +5,23 @@ import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { WEEKDAYS } from '@/constants/coach';
-import { findSlot, resolveSlotLinks, saveSlots } from '@/db/coach/slotQueries';
+import { listSlots } from '@/db/coach/liveRecords';
+import { addSlots, changeWeeklyClass, resolveSlotLinks } from '@/db/coach/slotQueries';
+import type { Reader } from '@/db/database';
 import { coachDraftStore } from '@/store/draftStore';
 import { useWeekStartsOn } from '@/store/preferencesStore';
+import { selectScheduleDay } from '@/store/scheduleDayStore';
+import { getWeekday, getWeekdayOffset } from '@/utils/coach/classTimes';
 import {
   slotFormSchema,
   type SlotFormValues,
   type ValidSlotFormValues,
 } from '@/utils/coach/formSchemas';
 import type { ClassSlot } from '@/utils/coach/records';
-import { applyChanges } from '@/utils/objects';
+import { findCurrentSlot, getSeriesId, listSiblingSlots } from '@/utils/coach/slotVersions';
+import { addDaysToDay, type Day, getWeekStart } from '@/utils/dates';
+import { daySchema } from '@/utils/fieldSchemas';
+import { pickChanges } from '@/utils/objects';
 
 import { type DraftForm, useDraftForm } from '../useDraftForm';
 import { type FormSource, useFormSource } from '../useFormSource';
@@ -22,40 +29,66 @@ import { useToday } from '../useToday';
 
 export interface SlotFormSource extends FormSource<SlotFormValues> {
   savedSlot?: ClassSlot;
+  /** The same class on other weekdays. */
+  siblingSlots: ClassSlot[];
 }
 
 export type SlotFormControl = Control<SlotFormValues, unknown, ValidSlotFormValues>;
 
-/** A saved slot, or a new one with `weekday` selected. */
-export type SlotFormTarget = { id: string } | { weekday: number };
+/** The weekly class with the series `id` as it is on `date`, or a new one with `weekday` selected. */
+export type SlotFormTarget = { id: string; date?: string } | { weekday: number };
 
-function buildNewSlotValues(selectedWeekday: number): SlotFormValues {
-  return {
+function buildNewSlotSource(selectedWeekday: number, weekStart: Day): SlotFormSource {
+  const initialValues = {
     title: '',
     weekdays: WEEKDAYS.filter((weekday) => weekday === selectedWeekday),
     startTime: '18:00',
     durationMin: '60',
     trainerId: null,
     lessonPlanId: null,
+    requiresLesson: true,
+    fromDate: weekStart,
+    includesSiblings: false,
   };
+  return { id: randomUUID(), isNew: true, draftKey: 'newSlot', initialValues, siblingSlots: [] };
+}
+
+async function loadSavedSlotSource(
+  reader: Reader,
+  id: string,
+  fromDate: Day,
+): Promise<SlotFormSource | null> {
+  const slots = await listSlots(reader);
+  const storedSlot = findCurrentSlot(slots, id, fromDate);
+  if (!storedSlot) return null;
+  const savedSlot = await resolveSlotLinks(reader, storedSlot);
+  const initialValues = {
+    ...savedSlot,
+    weekdays: [savedSlot.weekday],
+    durationMin: String(savedSlot.durationMin),
+    fromDate,
+    includesSiblings: false,
+  };
+  const siblingSlots = listSiblingSlots(savedSlot, slots, fromDate);
+  return { id, isNew: false, draftKey: id, initialValues, savedSlot, siblingSlots };
 }
 
 export function useSlotFormSource(target: SlotFormTarget): UseQueryResult<SlotFormSource | null> {
-  return useFormSource<SlotFormSource>(async (reader) => {
-    if ('weekday' in target) {
-      const initialValues = buildNewSlotValues(target.weekday);
-      return { id: randomUUID(), isNew: true, draftKey: 'newSlot', initialValues };
-    }
-    const storedSlot = await findSlot(reader, target.id);
-    if (!storedSlot) return null;
-    const slot = await resolveSlotLinks(reader, storedSlot);
-    const initialValues = {
-      ...slot,
-      weekdays: [slot.weekday],
-      durationMin: String(slot.durationMin),
-    };
-    return { id: slot.id, isNew: false, draftKey: slot.id, initialValues, savedSlot: slot };
+  const today = useToday();
+  const weekStartsOn = useWeekStartsOn();
+  return useFormSource(async (reader) => {
+    if ('weekday' in target)
+      return buildNewSlotSource(target.weekday, getWeekStart(today, weekStartsOn));
+    const date = daySchema.safeParse(target.date).data ?? today;
+    return loadSavedSlotSource(reader, target.id, date > today ? date : today);
   });
+}
+
+/** Returns the date of the first class from `fromDate` on, or `today` if it has a class. */
+function findVisibleDay({ weekdays, fromDate }: ValidSlotFormValues, today: Day): Day {
+  if (fromDate <= today && weekdays.includes(getWeekday(today))) return today;
+  const offsets = weekdays.map((weekday) => getWeekdayOffset(weekday, getWeekday(fromDate)));
+  return addDaysToDay(fromDate, Math.min(...offsets));
 }
 
 export function useSlotForm(
@@ -69,23 +102,23 @@ export function useSlotForm(
     draftStore: coachDraftStore,
     source,
     resolver: zodResolver(slotFormSchema),
-    async saveValues(transaction, { weekdays, ...fields }) {
+    async saveValues(transaction, { weekdays, fromDate, includesSiblings, ...fields }) {
       const before = source.savedSlot;
       if (!before) {
         const newSlots = newSlotKeys
           .filter(({ weekday }) => weekdays.includes(weekday))
-          .map((slotKey) => ({
-            ...fields,
-            ...slotKey,
-            startDate: null,
-            endDate: null,
-            requiresLesson: true,
-          }));
-        return saveSlots(transaction, newSlots, calendar);
+          .map((slotKey) => ({ ...fields, ...slotKey, startDate: fromDate, endDate: null }));
+        return addSlots(transaction, newSlots, calendar.today);
       }
-      const after = { ...before, ...fields, weekday: weekdays[0] ?? before.weekday };
-      const currentSlot = (await findSlot(transaction, before.id)) ?? before;
-      return saveSlots(transaction, [applyChanges(currentSlot, { before, after })], calendar);
+      const siblingChanges = pickChanges<typeof fields>({ before, after: fields });
+      for (const sibling of includesSiblings ? source.siblingSlots : []) {
+        const change = { seriesId: getSeriesId(sibling), changes: siblingChanges, fromDate };
+        await changeWeeklyClass(transaction, change, calendar);
+      }
+      const [weekday = before.weekday] = weekdays;
+      const changes = weekday === before.weekday ? siblingChanges : { ...siblingChanges, weekday };
+      return changeWeeklyClass(transaction, { seriesId: source.id, changes, fromDate }, calendar);
     },
+    onSaved: (values) => selectScheduleDay(findVisibleDay(values, calendar.today)),
   });
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import * as z from 'zod/mini';
 
 import { findTrainer, saveTrainer } from '@/db/coach/trainerQueries';
 import { coachDraftStore } from '@/store/draftStore';
@@ -14,11 +15,15 @@ export type TrainerFormSource = FormSource<TrainerFormValues>;
 
 const NEW_TRAINER_VALUES: TrainerFormValues = { name: '', belt: 'black', notes: '' };
 
-export function useTrainerFormSource(id?: string): UseQueryResult<TrainerFormSource | null> {
+/** Without `id`, returns a new trainer, which takes `newId` if that is a UUID. */
+export function useTrainerFormSource(
+  id?: string,
+  newId?: string,
+): UseQueryResult<TrainerFormSource | null> {
   return useFormSource<TrainerFormSource>(async (reader) => {
     if (id === undefined) {
       return {
-        id: randomUUID(),
+        id: z.uuid().safeParse(newId).data ?? randomUUID(),
         isNew: true,
         draftKey: 'newTrainer',
         initialValues: NEW_TRAINER_VALUES,

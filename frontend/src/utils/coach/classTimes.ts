@@ -1,6 +1,7 @@
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { type DayStyle, formatClockTime, formatDay } from '../dateFormat';
 import {
@@ -25,8 +26,21 @@ export function getWeekday(day: Day): number {
 }
 
 /** Returns the number of days from the first day of the week to `weekday`. */
-export function getWeekdayOffset(weekday: number, weekStartsOn: WeekdayIndex): number {
+export function getWeekdayOffset(weekday: number, weekStartsOn: number): number {
   return (weekday - weekStartsOn + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
+/** Sorts by weekday, from the first day of the week, and then by start time. */
+export function sortByWeekTime<Slot extends { weekday: number; startTime: ClockTime }>(
+  slots: Slot[],
+  weekStartsOn: WeekdayIndex,
+): Slot[] {
+  return sortBy(slots, [({ weekday }) => getWeekdayOffset(weekday, weekStartsOn), 'startTime']);
+}
+
+/** Returns `dayCount` consecutive days from `startDay`. */
+export function listDays(startDay: Day, dayCount: number): Day[] {
+  return Array.from({ length: dayCount }, (_, index) => addDaysToDay(startDay, index));
 }
 
 /** Returns the day with `weekday` in the week of `day`. */
@@ -37,6 +51,11 @@ export function moveToWeekday(day: Day, weekday: number, weekStartsOn: WeekdayIn
 
 export function getMinuteOfDay(time: ClockTime): number {
   return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
+}
+
+/** Returns the wall-clock minutes since 1970, so that times on different days can be compared. */
+export function getEpochMinute(day: Day, time: ClockTime): number {
+  return Date.parse(day) / millisecondsInMinute + getMinuteOfDay(time);
 }
 
 function getEndTime({ startTime, durationMin }: ClassTime): ClockTime {
@@ -57,4 +76,9 @@ export function formatTimeRange(classTime: ClassTime): string {
 /** "18:00" or "6 PM" for the `hour` "18". */
 export function formatHour(hour: string): string {
   return formatClockTime(`${hour}:00`).replace(/:00(?=\s)/, '');
+}
+
+/** "Mon, Jan 11, 6:00 PM". */
+export function formatClassStart({ date, startTime }: { date: Day; startTime: ClockTime }): string {
+  return `${formatDay(date, 'weekdayDayMonth')}, ${formatClockTime(startTime)}`;
 }

@@ -7,6 +7,7 @@ const buildPrefill = (overrides) => buildJournalPrefill(buildTaughtClass('2027-0
 
 it('builds parameters that the entry form accepts', () => {
   expect(parseEntryPrefill(buildPrefill({ notes: 'Full mat' }))).toEqual({
+    entryId: 'class:fundamentals:2027-01-04',
     day: '2027-01-04',
     time: '18:00',
     sessionType: 'class',

@@ -4,7 +4,7 @@ import type { Day } from '../dates';
 
 export type Trainer = EntityRecord<'trainer'>;
 export type LessonPlan = EntityRecord<'lesson_plan'>;
-/** A class that repeats every week. */
+/** One version of a weekly class. See `slotVersions.ts`. */
 export type ClassSlot = EntityRecord<'class_slot'>;
 /** Changes one date of a slot. A null link keeps the slot's. */
 export type ClassOverride = EntityRecord<'class_override'>;

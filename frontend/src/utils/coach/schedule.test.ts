@@ -1,6 +1,5 @@
 import {
-  ANA,
-  buildLessonPlan,
+  listWeekClasses,
   buildOverride,
   buildSlot,
   buildTaughtClass,
@@ -8,27 +7,13 @@ import {
   MARCUS,
 } from '@test/builders/coach';
 
-import { findNextClass, listClassesOnDate, listSiblingClasses } from './schedule';
-import { formatWeekText } from './shareText';
-import { buildGridRows, summarizeClasses } from './weekGrid';
-import { listWeekDays } from '../dates';
+import { getEpochMinute } from './classTimes';
+import { findCurrentClass, listSiblingClasses, listUnmarkedClasses, needsLesson } from './schedule';
 
 const MONDAY = '2027-01-04';
 const WEDNESDAY = '2027-01-06';
 
-function listWeekClasses(changes) {
-  const records = {
-    slots: [buildSlot()],
-    overrides: [],
-    taughtClasses: [],
-    trainers: [ANA, MARCUS],
-    lessonPlans: [buildLessonPlan(), buildLessonPlan({ id: 'escapes', title: 'Escapes' })],
-    ...changes,
-  };
-  return listWeekDays(MONDAY).flatMap((date) => listClassesOnDate(records, date));
-}
-
-describe('listClassesOnDate', () => {
+describe('resolveClasses', () => {
   it('puts weekday 1 on Monday and weekday 7 on Sunday', () => {
     const classes = listWeekClasses({ slots: [buildSlot(), buildWrestlingSlot({ weekday: 7 })] });
 
@@ -114,58 +99,66 @@ describe('listSiblingClasses', () => {
   });
 });
 
-describe('findNextClass', () => {
-  const slots = [buildSlot(), buildWrestlingSlot({ weekday: 3, startTime: '07:00' })];
+describe('findCurrentClass', () => {
+  const slots = [buildSlot(), buildWrestlingSlot({ weekday: 3, startTime: '23:30' })];
+  const findTitle = (day, time, overrides = []) =>
+    findCurrentClass(listWeekClasses({ slots, overrides }), getEpochMinute(day, time)).classTitle;
 
-  it('skips a class that has started', () => {
-    expect(findNextClass(listWeekClasses({ slots }), MONDAY, '18:01').classTitle).toBe('Wrestling');
+  it('returns the class that is on', () => {
+    expect(findTitle(MONDAY, '18:59')).toBe('Fundamentals');
+  });
+
+  it('returns a class that has run past midnight', () => {
+    expect(findTitle('2027-01-07', '00:15')).toBe('Wrestling');
+  });
+
+  it('skips a class that has ended', () => {
+    expect(findTitle(MONDAY, '19:00')).toBe('Wrestling');
   });
 
   it('skips a cancelled class', () => {
-    const overrides = [buildOverride('fundamentals', MONDAY, { cancelled: true })];
-
-    expect(findNextClass(listWeekClasses({ slots, overrides }), MONDAY, '09:00').classTitle).toBe(
-      'Wrestling',
-    );
+    expect(
+      findTitle(MONDAY, '09:00', [buildOverride('fundamentals', MONDAY, { cancelled: true })]),
+    ).toBe('Wrestling');
   });
 });
 
-describe('a resolved week', () => {
-  const classes = listWeekClasses({
-    slots: [
-      buildSlot({ lessonPlanId: 'underhook' }),
-      buildWrestlingSlot({ startTime: '18:30' }),
-      buildSlot({ id: 'midweek', weekday: 3, startTime: '11:30' }),
+describe('listUnmarkedClasses', () => {
+  const listUnmarked = (records, time = '19:00') =>
+    listUnmarkedClasses(listWeekClasses(records), getEpochMinute(MONDAY, time));
+
+  it('returns a class that has ended', () => {
+    expect(listUnmarked({})).toHaveLength(1);
+  });
+
+  it('excludes a class that is still on', () => {
+    expect(listUnmarked({}, '18:59')).toEqual([]);
+  });
+
+  it.each([
+    ['taught', { taughtClasses: [buildTaughtClass(MONDAY)] }],
+    ['cancelled', { overrides: [buildOverride('fundamentals', MONDAY, { cancelled: true })] }],
+  ])('excludes a %s class', (_description, records) => {
+    expect(listUnmarked(records)).toEqual([]);
+  });
+});
+
+describe('needsLesson', () => {
+  it('is true for today’s class without a lesson', () => {
+    expect(needsLesson(listWeekClasses()[0], MONDAY)).toBe(true);
+  });
+
+  it('is false for a past class', () => {
+    expect(needsLesson(listWeekClasses()[0], WEDNESDAY)).toBe(false);
+  });
+
+  it.each([
+    ['an open mat', { slots: [buildSlot({ requiresLesson: false })] }],
+    [
+      'a date with no lesson',
+      { overrides: [buildOverride('fundamentals', MONDAY, { hasNoLesson: true })] },
     ],
-    overrides: [
-      buildOverride('wrestling', MONDAY, { cancelled: true }),
-      buildOverride('midweek', WEDNESDAY, { trainerId: MARCUS.id }),
-    ],
-  });
-
-  it('has a grid row for each start hour, tall enough for simultaneous classes', () => {
-    expect(buildGridRows(classes)).toMatchObject([
-      { hour: '11', maxBlockCount: 1 },
-      { hour: '18', maxBlockCount: 2 },
-    ]);
-  });
-
-  it('is summarised with its unplanned and cancelled classes', () => {
-    expect(summarizeClasses(classes)).toBe('3 classes, 1 with no lesson, 1 cancelled');
-  });
-
-  it('is shared as plain text', () => {
-    const text = formatWeekText({ weekStart: MONDAY, classes }, MONDAY).replaceAll('\u202f', ' ');
-
-    expect(text.split('\n')).toEqual([
-      'Classes, Jan 4 – Jan 10',
-      '',
-      'Monday, January 4',
-      '6:00–7:00 PM · Fundamentals · Ana · Winning the underhook',
-      '6:30–7:30 PM · Wrestling · CANCELLED',
-      '',
-      'Wednesday, January 6',
-      '11:30 AM–12:30 PM · Fundamentals · Marcus (substitute)',
-    ]);
+  ])('is false for %s', (_description, records) => {
+    expect(needsLesson(listWeekClasses(records)[0], MONDAY)).toBe(false);
   });
 });

@@ -1,19 +1,25 @@
-import type { Belt } from '@/constants/coach';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
-import { type ClockTime, type Day, addDaysToDay } from '../dates';
-import { normalizeText } from '../text';
-import { getWeekday } from './classTimes';
+import type { Belt } from '@/constants/coach';
+import type { TimerBlock } from '@/constants/timer';
+
+import { type Day, addDaysToDay } from '../dates';
+import { compareNames, normalizeText } from '../text';
+import { getEpochMinute, getMinuteOfDay, getWeekday } from './classTimes';
+import { findClosure, getCurriculumLessonIds, type ScheduledCurriculum } from './curriculum';
 import {
   buildClassId,
   buildLessonSnapshot,
   buildTrainerSnapshot,
   type ClassOverride,
   type ClassSlot,
+  type GymClosure,
   type LessonPlan,
   type TaughtClass,
   type Trainer,
 } from './records';
 import { findOverlappingSlot } from './slotOverlap';
+import { getSeriesId, listActiveSlots } from './slotVersions';
 
 /** The live records that define the classes of a range of days. */
 export interface ScheduleRecords {
@@ -22,6 +28,9 @@ export interface ScheduleRecords {
   taughtClasses: TaughtClass[];
   trainers: Trainer[];
   lessonPlans: LessonPlan[];
+  /** Sorted by `startDate`. */
+  curricula: ScheduledCurriculum[];
+  closures: GymClosure[];
 }
 
 /** One class on one date: its taught record, or the record that marking it taught would write. */
@@ -30,11 +39,20 @@ export interface ScheduledClass extends TaughtClass {
   weekday: number;
   trainerBelt: Belt | null;
   hasSubstitute: boolean;
-  /** The slot's lesson plan, which applies unless the date has its own. */
-  defaultLessonPlanId: string | null;
+  /** The slot's trainer, who teaches unless the date has a substitute. */
+  defaultTrainerName: string | null;
+  /** The curriculum's plan, or else the slot's, which applies unless the date has its own. */
+  defaultPlan: LessonPlan | null;
+  blocks: TimerBlock[];
+  /** This date was given no lesson. */
+  hasNoLesson: boolean;
+  /** False if the slot needs no lesson or `hasNoLesson` is true. */
+  requiresLesson: boolean;
+  /** The closure that cancels the class. */
+  closureId: string | null;
 }
 
-export interface WeekSchedule {
+export interface WeekSchedule extends Pick<ScheduleRecords, 'slots' | 'closures' | 'trainers'> {
   weekStart: Day;
   /** In chronological order. */
   classes: ScheduledClass[];
@@ -42,68 +60,114 @@ export interface WeekSchedule {
   adjacentClasses: ScheduledClass[];
 }
 
-function findById<Item extends { id: string }>(
-  items: Item[],
-  id?: string | null,
-): Item | undefined {
-  return items.find((item) => item.id === id);
+/** A lookup of an absent link returns undefined. */
+type IdMap<Item> = Map<string | null | undefined, Item>;
+
+interface RecordIndex {
+  slots: IdMap<ClassSlot>;
+  overrides: IdMap<ClassOverride>;
+  trainers: IdMap<Trainer>;
+  lessonPlans: IdMap<LessonPlan>;
 }
 
-function resolveTaughtClass(records: ScheduleRecords, taughtClass: TaughtClass): ScheduledClass {
-  const trainer = findById(records.trainers, taughtClass.trainerId);
+interface ScheduleDay {
+  date: Day;
+  closureId: string | null;
+  curriculumLessonIds: Map<string, string>;
+}
+
+function indexById<Item extends { id: string }>(items: Item[]): IdMap<Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+function resolveTaughtClass(index: RecordIndex, taughtClass: TaughtClass): ScheduledClass {
+  const trainer = index.trainers.get(taughtClass.trainerId);
+  const plan = index.lessonPlans.get(taughtClass.lessonPlanId);
   return {
     ...taughtClass,
+    slotId: index.slots.get(taughtClass.slotId)?.id ?? null,
     trainerId: trainer?.id ?? null,
-    lessonPlanId: findById(records.lessonPlans, taughtClass.lessonPlanId)?.id ?? null,
-    slotId: findById(records.slots, taughtClass.slotId)?.id ?? null,
+    trainerName: trainer?.name ?? taughtClass.trainerName,
+    lessonPlanId: plan?.id ?? null,
     status: 'taught',
     weekday: getWeekday(taughtClass.date),
     trainerBelt: trainer?.belt ?? null,
     hasSubstitute: false,
-    defaultLessonPlanId: null,
+    defaultTrainerName: null,
+    defaultPlan: null,
+    blocks: [],
+    hasNoLesson: false,
+    requiresLesson: false,
+    closureId: null,
   };
 }
 
-/** Applies the override of `date` to `slot`. A dangling link counts as no link. */
-function resolveSlot(records: ScheduleRecords, slot: ClassSlot, date: Day): ScheduledClass {
-  const id = buildClassId(slot.id, date);
-  const override = findById(records.overrides, id);
-  const defaultTrainer = findById(records.trainers, slot.trainerId);
-  const defaultPlan = findById(records.lessonPlans, slot.lessonPlanId);
-  const trainer = findById(records.trainers, override?.trainerId) ?? defaultTrainer;
+/** Applies the override of `day` to `slot`. */
+function resolveSlot(index: RecordIndex, slot: ClassSlot, day: ScheduleDay): ScheduledClass {
+  const slotId = getSeriesId(slot);
+  const id = buildClassId(slotId, day.date);
+  const override = index.overrides.get(id);
+  const defaultTrainer = index.trainers.get(slot.trainerId);
+  const trainer = index.trainers.get(override?.trainerId) ?? defaultTrainer;
+  const defaultPlan =
+    index.lessonPlans.get(day.curriculumLessonIds.get(slotId)) ??
+    index.lessonPlans.get(slot.lessonPlanId) ??
+    null;
+  const plan =
+    index.lessonPlans.get(override?.lessonPlanId) ?? (override?.hasNoLesson ? null : defaultPlan);
   return {
     id,
-    slotId: slot.id,
-    date,
+    slotId,
+    date: day.date,
     classTitle: slot.title,
     startTime: slot.startTime,
     durationMin: slot.durationMin,
     ...buildTrainerSnapshot(trainer),
-    ...buildLessonSnapshot(findById(records.lessonPlans, override?.lessonPlanId) ?? defaultPlan),
+    ...buildLessonSnapshot(plan),
     notes: '',
-    status: override?.cancelled ? 'cancelled' : 'scheduled',
+    status: override?.cancelled || day.closureId ? 'cancelled' : 'scheduled',
     weekday: slot.weekday,
     trainerBelt: trainer?.belt ?? null,
     hasSubstitute: trainer !== defaultTrainer,
-    defaultLessonPlanId: defaultPlan?.id ?? null,
+    defaultTrainerName: defaultTrainer?.name ?? null,
+    defaultPlan,
+    blocks: plan?.blocks ?? [],
+    hasNoLesson: plan === null && override?.hasNoLesson === true,
+    requiresLesson: slot.requiresLesson && !override?.hasNoLesson,
+    closureId: day.closureId,
   };
 }
 
-/** Returns the classes of `date` by start time. A taught record replaces its slot and outlives it. */
-export function listClassesOnDate(records: ScheduleRecords, date: Day): ScheduledClass[] {
-  const weekday = getWeekday(date);
-  const taughtClasses = records.taughtClasses.filter((taughtClass) => taughtClass.date === date);
-  const untaughtSlots = records.slots.filter(
-    (slot) => slot.weekday === weekday && !findById(taughtClasses, buildClassId(slot.id, date)),
-  );
-  return [
-    ...taughtClasses.map((taughtClass) => resolveTaughtClass(records, taughtClass)),
-    ...untaughtSlots.map((slot) => resolveSlot(records, slot, date)),
-  ].sort(
-    (first, second) =>
-      first.startTime.localeCompare(second.startTime) ||
-      first.classTitle.localeCompare(second.classTitle),
-  );
+/**
+ * Returns the classes of each of `dates`, by start time within a date. A taught record replaces its
+ * slot and outlives it. A dangling link reads as no link.
+ */
+export function resolveClasses(records: ScheduleRecords, dates: Day[]): ScheduledClass[] {
+  const index: RecordIndex = {
+    slots: indexById(records.slots),
+    overrides: indexById(records.overrides),
+    trainers: indexById(records.trainers),
+    lessonPlans: indexById(records.lessonPlans),
+  };
+  return dates.flatMap((date) => {
+    const weekday = getWeekday(date);
+    const day: ScheduleDay = {
+      date,
+      closureId: findClosure(records.closures, date)?.id ?? null,
+      curriculumLessonIds: getCurriculumLessonIds(records.curricula, date),
+    };
+    const taughtClasses = records.taughtClasses
+      .filter((taughtClass) => taughtClass.date === date)
+      .map((taughtClass) => resolveTaughtClass(index, taughtClass));
+    const slotClasses = listActiveSlots(records.slots, date)
+      .filter((slot) => slot.weekday === weekday)
+      .map((slot) => resolveSlot(index, slot, day));
+    return uniqBy([...taughtClasses, ...slotClasses], ({ id }) => id).sort(
+      (first, second) =>
+        getMinuteOfDay(first.startTime) - getMinuteOfDay(second.startTime) ||
+        compareNames(first.classTitle, second.classTitle),
+    );
+  });
 }
 
 /** Returns `date` and its neighbours: the dates on which a class can overlap one on `date`. */
@@ -117,7 +181,7 @@ export function findOverlappingClass(
   classes: ScheduledClass[],
 ): ScheduledClass | undefined {
   const activeClasses = classes.filter(({ status }) => status !== 'cancelled');
-  const candidate = findById(activeClasses, classId);
+  const candidate = activeClasses.find(({ id }) => id === classId);
   if (!candidate) return undefined;
   const dates = listAdjacentDates(candidate.date);
   return findOverlappingSlot(
@@ -130,13 +194,16 @@ export function canMarkTaught({ status, date }: ScheduledClass, today: Day): boo
   return status === 'scheduled' && date <= today;
 }
 
-export function needsLesson({ status, lessonTitle }: ScheduledClass): boolean {
-  return status === 'scheduled' && lessonTitle === null;
+export function needsLesson(
+  { status, date, requiresLesson, lessonTitle }: ScheduledClass,
+  today: Day,
+): boolean {
+  return status === 'scheduled' && requiresLesson && lessonTitle === null && date >= today;
 }
 
 /**
  * Returns the other classes that can take a lesson together with `target`: those with its title
- * that are not over and have either its lesson or none.
+ * that are not over and either have its lesson or need one.
  */
 export function listSiblingClasses(
   target: ScheduledClass,
@@ -144,23 +211,37 @@ export function listSiblingClasses(
   today: Day,
 ): ScheduledClass[] {
   return weekClasses.filter(
-    ({ id, status, date, classTitle, lessonPlanId }) =>
+    ({ id, status, date, classTitle, lessonPlanId, requiresLesson }) =>
       id !== target.id &&
       status === 'scheduled' &&
       date >= today &&
       normalizeText(classTitle) === normalizeText(target.classTitle) &&
-      (lessonPlanId === null || lessonPlanId === target.lessonPlanId),
+      (lessonPlanId === null ? requiresLesson : lessonPlanId === target.lessonPlanId),
   );
 }
 
-/** `classes` must be in chronological order. */
-export function findNextClass(
+/** `nowMin` is a value of `getEpochMinute`. */
+export function hasClassStarted({ date, startTime }: TaughtClass, nowMin: number): boolean {
+  return getEpochMinute(date, startTime) <= nowMin;
+}
+
+export function hasClassEnded(scheduledClass: TaughtClass, nowMin: number): boolean {
+  return hasClassStarted(scheduledClass, nowMin - scheduledClass.durationMin);
+}
+
+/** Returns the class that is on at `nowMin`, or the next. `classes` must be in chronological order. */
+export function findCurrentClass(
   classes: ScheduledClass[],
-  today: Day,
-  currentTime: ClockTime,
+  nowMin: number,
 ): ScheduledClass | undefined {
   return classes.find(
-    ({ status, date, startTime }) =>
-      status === 'scheduled' && `${date}T${startTime}` >= `${today}T${currentTime}`,
+    (candidate) => candidate.status === 'scheduled' && !hasClassEnded(candidate, nowMin),
+  );
+}
+
+/** Returns the classes that have ended by `nowMin` and are neither taught nor cancelled. */
+export function listUnmarkedClasses(classes: ScheduledClass[], nowMin: number): ScheduledClass[] {
+  return classes.filter(
+    (candidate) => candidate.status === 'scheduled' && hasClassEnded(candidate, nowMin),
   );
 }

@@ -1,9 +1,10 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 
-import { formatDay, formatDayRange } from '../dateFormat';
+import { formatDay, formatDayRange, formatShortDay } from '../dateFormat';
 import { type Day, getWeekRange } from '../dates';
 import { formatTimeRange } from './classTimes';
-import type { LessonPlan } from './records';
+import { type CurriculumSummary, findWeekPlan } from './curriculumCycle';
+import type { LessonPlan, Trainer } from './records';
 import type { ScheduledClass, WeekSchedule } from './schedule';
 
 function formatClassLine(scheduledClass: ScheduledClass): string {
@@ -13,24 +14,55 @@ function formatClassLine(scheduledClass: ScheduledClass): string {
   return [formatTimeRange(scheduledClass), classTitle, ...details].filter(Boolean).join(' · ');
 }
 
-export function formatWeekText({ weekStart, classes }: WeekSchedule, today: Day): string {
-  const paragraphs = Object.entries(groupBy(classes, ({ date }) => date)).map(
-    ([date, dayClasses]) =>
-      [formatDay(date, 'weekdayDayMonthLong'), ...dayClasses.map(formatClassLine)].join('\n'),
+function formatDayParagraphs(classes: ScheduledClass[]): string[] {
+  return Object.entries(groupBy(classes, ({ date }) => date)).map(([date, dayClasses]) =>
+    [formatDay(date, 'weekdayDayMonthLong'), ...dayClasses.map(formatClassLine)].join('\n'),
   );
-  return [`Classes, ${formatDayRange(getWeekRange(weekStart), today)}`, ...paragraphs].join('\n\n');
 }
 
-export function formatLessonPlanText({
+export function formatLessonText({
   title,
   focus,
-  plannedFor,
   body,
-}: Omit<LessonPlan, 'id' | 'blocks'>): string {
-  const headerLines = [
-    title,
-    focus && `Focus: ${focus}`,
-    plannedFor && `Planned for ${formatDay(plannedFor, 'weekdayDayMonthLong')}`,
-  ];
-  return `${headerLines.filter(Boolean).join('\n')}\n\n${body}`.trim();
+}: Pick<LessonPlan, 'title' | 'focus' | 'body'>): string {
+  return `${focus ? `${title}\nFocus: ${focus}` : title}\n\n${body}`.trim();
+}
+
+export function formatWeekText({ weekStart, classes }: WeekSchedule, today: Day): string {
+  return [
+    `Classes, ${formatDayRange(getWeekRange(weekStart), today)}`,
+    ...formatDayParagraphs(classes),
+  ].join('\n\n');
+}
+
+/** Returns the classes of `trainer`, followed by the text of each of their lessons once. */
+export function formatTrainerWeekText(
+  { weekStart, classes }: WeekSchedule,
+  trainer: Trainer,
+  today: Day,
+): string {
+  const trainerClasses = classes.filter(({ trainerId }) => trainerId === trainer.id);
+  const lessonTexts = trainerClasses.flatMap(({ status, lessonTitle, lessonFocus, lessonBody }) =>
+    status === 'cancelled' || lessonTitle === null
+      ? []
+      : formatLessonText({
+          title: `Lesson: ${lessonTitle}`,
+          focus: lessonFocus ?? '',
+          body: lessonBody ?? '',
+        }),
+  );
+  return [
+    `${trainer.name}’s classes, ${formatDayRange(getWeekRange(weekStart), today)}`,
+    ...formatDayParagraphs(trainerClasses),
+    ...new Set(lessonTexts),
+  ].join('\n\n');
+}
+
+export function formatCurriculumText(curriculum: CurriculumSummary, today: Day): string {
+  const lessonTexts = curriculum.weeks.map((week, index) => {
+    const plan = findWeekPlan(curriculum, week) ?? { title: 'No lesson', focus: '', body: '' };
+    const dateText = week.weekStart ? ` (${formatShortDay(week.weekStart, today)})` : '';
+    return formatLessonText({ ...plan, title: `Week ${index + 1}${dateText}: ${plan.title}` });
+  });
+  return [curriculum.name, ...lessonTexts].join('\n\n');
 }

@@ -1,27 +1,63 @@
-import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
-import { formatClockTime } from '../dateFormat';
+import { BELT_LABELS } from '@/constants/coach';
+
+import { formatClockTime, formatDay } from '../dateFormat';
 import type { WeekdayIndex } from '../dates';
-import { formatWeekday, getWeekdayOffset } from './classTimes';
+import { formatWeekday, sortByWeekTime } from './classTimes';
 import type { ClassSlot, Trainer } from './records';
+import type { ScheduledClass } from './schedule';
 
 export interface TrainerSummary extends Trainer {
   slots: ClassSlot[];
   taughtCount: number;
 }
 
+/** "Mon, Wed". */
+export function formatWeekdays(slots: ClassSlot[], weekStartsOn: WeekdayIndex): string {
+  return sortByWeekTime(slots, weekStartsOn)
+    .map(({ weekday }) => formatWeekday(weekday, 'weekdayShort'))
+    .join(', ');
+}
+
 /** Returns one line for each title and start time: "Fundamentals · Mon, Wed 6:00 PM". */
 export function formatWeeklyClasses(slots: ClassSlot[], weekStartsOn: WeekdayIndex): string[] {
-  const getSortKey = ({ weekday, startTime }: ClassSlot): string =>
-    `${getWeekdayOffset(weekday, weekStartsOn)} ${startTime}`;
-  const sortedSlots = [...slots].sort((first, second) =>
-    getSortKey(first).localeCompare(getSortKey(second)),
+  const groups = groupBy(
+    sortByWeekTime(slots, weekStartsOn),
+    ({ title, startTime }) => `${startTime} ${title}`,
   );
-  const distinctSlots = uniqBy(sortedSlots, ({ title, startTime }) => `${startTime} ${title}`);
-  return distinctSlots.map(({ title, startTime }) => {
-    const weekdays = sortedSlots
-      .filter((slot) => slot.title === title && slot.startTime === startTime)
-      .map(({ weekday }) => formatWeekday(weekday, 'weekdayShort'));
-    return `${title} · ${weekdays.join(', ')} ${formatClockTime(startTime)}`;
-  });
+  return Object.values(groups).flatMap((group) =>
+    group
+      .slice(0, 1)
+      .map(
+        ({ title, startTime }) =>
+          `${title} · ${formatWeekdays(group, weekStartsOn)} ${formatClockTime(startTime)}`,
+      ),
+  );
+}
+
+/** Returns the name, with the belt and then a number if another of `trainers` has the same. */
+export function formatTrainerLabel({ id, name, belt }: Trainer, trainers: Trainer[]): string {
+  const sameNameTrainers = trainers.filter(
+    (other) => other.name.toLowerCase() === name.toLowerCase(),
+  );
+  if (sameNameTrainers.length <= 1) return name;
+  const sameBeltIds = sameNameTrainers
+    .filter((other) => other.belt === belt)
+    .map((other) => other.id)
+    .sort();
+  const numberText = sameBeltIds.length > 1 ? ` ${sameBeltIds.indexOf(id) + 1}` : '';
+  return `${name}${numberText} (${BELT_LABELS[belt].toLowerCase()} belt)`;
+}
+
+/** Says who teaches a class without its substitute. */
+export function formatSubstituteRemoval({
+  classTitle,
+  date,
+  defaultTrainerName,
+}: ScheduledClass): string {
+  const outcome = defaultTrainerName
+    ? `goes back to ${defaultTrainerName}`
+    : 'will have no trainer';
+  return `${classTitle} on ${formatDay(date, 'weekdayDayMonth')} ${outcome}.`;
 }

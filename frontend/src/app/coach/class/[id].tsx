@@ -4,6 +4,6 @@ import type { ReactElement } from 'react';
 import { SlotScreen } from '@/components/coach/schedule/SlotScreen';
 
 export default function EditClassRoute(): ReactElement {
-  const { id } = useLocalSearchParams<'/coach/class/[id]'>();
-  return <SlotScreen key={id} target={{ id }} />;
+  const { id, date } = useLocalSearchParams<{ id: string; date?: string }>();
+  return <SlotScreen key={id} target={{ id, date }} />;
 }

@@ -1,1 +1,9 @@
-export { TrainerScreen as default } from '@/components/coach/trainers/TrainerScreen';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { TrainerScreen } from '@/components/coach/trainers/TrainerScreen';
+
+export default function NewTrainerRoute(): ReactElement {
+  const { newId } = useLocalSearchParams<{ newId?: string }>();
+  return <TrainerScreen newId={newId} />;
+}

@@ -10,28 +10,40 @@ export const RECORD_NOUNS: Record<RecordKind, string> = {
   lessonPlan: 'lesson plan',
   trainer: 'trainer',
   taughtClass: 'record',
+  curriculum: 'curriculum',
+  closure: 'closure',
 };
 
 const MESSAGES: Record<RecordKind, string> = {
-  slot: 'It comes off this weekday in every week. Your lesson plans and History stay as they are.',
+  slot: 'It comes off this weekday from today on. Your lesson plans and History stay as they are.',
   lessonPlan: 'It comes off the classes that use it. History keeps what was taught.',
   trainer: 'Their classes stay on the schedule without them. History keeps their name.',
   taughtClass: 'The class and its notes leave History, and it no longer counts as taught.',
+  curriculum: 'Its classes no longer follow it. Your lesson plans and History stay as they are.',
+  closure: 'The classes on these days go ahead, and lessons that moved back return to their weeks.',
 };
 
 interface DeleteSheetProps extends SheetVisibilityProps {
   kind: RecordKind;
   id: string;
+  /** Further consequences, one a line. */
+  details?: string[];
   onDeleted?(): void;
 }
 
-export function DeleteSheet({ kind, id, onDeleted, ...props }: DeleteSheetProps): ReactElement {
+export function DeleteSheet({
+  kind,
+  id,
+  details = [],
+  onDeleted,
+  ...props
+}: DeleteSheetProps): ReactElement {
   const deleteRecord = useDeleteRecord(kind, onDeleted);
   return (
     <ConfirmSheet
       {...props}
       title={`Delete this ${RECORD_NOUNS[kind]}?`}
-      message={MESSAGES[kind]}
+      message={[MESSAGES[kind], ...details].join('\n')}
       confirmLabel="Delete"
       onConfirm={() => deleteRecord(id)}
     />

@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 
 import { getWeekday } from '@/utils/coach/classTimes';
-import { buildJournalPrefill } from '@/utils/coach/journalPrefill';
-import type { TaughtClass } from '@/utils/coach/records';
 import type { Day } from '@/utils/dates';
 
 /** Opens the class form with the weekday of `day` selected. */
@@ -10,8 +8,9 @@ export function openNewSlot(day: Day): void {
   router.navigate({ pathname: '/coach/class/new', params: { weekday: getWeekday(day) } });
 }
 
-export function openSlot(id: string): void {
-  router.navigate({ pathname: '/coach/class/[id]', params: { id } });
+/** Opens the form that changes a weekly class from `date` on, or from today if that is later. */
+export function openSlot(id: string, date: Day): void {
+  router.navigate({ pathname: '/coach/class/[id]', params: { id, date } });
 }
 
 /** `classIds` is a comma-separated list of the classes that take the new plan. */
@@ -19,7 +18,12 @@ export function openNewLessonPlan(classIds?: string): void {
   router.navigate({ pathname: '/coach/plan/new', params: classIds ? { classIds } : {} });
 }
 
-export function openLessonPlan(id: string): void {
+/** Opens a plan for reading. `classId` is the class that Run class then runs. */
+export function openLesson(id: string, classId?: string): void {
+  router.navigate({ pathname: '/coach/lesson/[id]', params: classId ? { id, classId } : { id } });
+}
+
+export function openLessonPlanForm(id: string): void {
   router.navigate({ pathname: '/coach/plan/[id]', params: { id } });
 }
 
@@ -35,6 +39,6 @@ export function openTaughtClass(id: string): void {
   router.navigate({ pathname: '/coach/taught/[id]', params: { id } });
 }
 
-export function openJournalEntry(taughtClass: TaughtClass): void {
-  router.navigate({ pathname: '/entry/new', params: buildJournalPrefill(taughtClass) });
+export function openClosure(id: string): void {
+  router.navigate({ pathname: '/coach/closure/[id]', params: { id } });
 }

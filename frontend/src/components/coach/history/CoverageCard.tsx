@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import type { HistoryFilter } from '@/db/coach/historyQueries';
-import { useFocusCoverage } from '@/hooks/coach/useHistory';
+import { useCoverage } from '@/hooks/coach/useHistory';
 import { useToday } from '@/hooks/useToday';
-import type { FocusCoverage } from '@/utils/coach/coverage';
+import { listPositionGaps, type TechniqueCoverage } from '@/utils/coach/coverage';
 import { formatShortDay } from '@/utils/dateFormat';
 import type { Day } from '@/utils/dates';
 import { formatCount, formatNumber } from '@/utils/numberFormat';
@@ -19,19 +20,19 @@ import { TextButton } from '../../ui/TextButton';
 const PREVIEW_ROW_COUNT = 3;
 
 interface CoverageRowProps {
-  coverage: FocusCoverage;
+  coverage: TechniqueCoverage;
   today: Day;
-  onSelect(coverage: FocusCoverage): void;
+  onSelect(coverage: TechniqueCoverage): void;
 }
 
 function CoverageRow({ coverage, today, onSelect }: CoverageRowProps): ReactElement {
-  const { focus, taughtCount, lastTaughtDate, lastTrainerName } = coverage;
+  const { name, taughtCount, lastTaughtDate, lastTrainerName } = coverage;
   const dateText = `Last taught ${formatShortDay(lastTaughtDate, today)}`;
   const subtitle = lastTrainerName ? `${dateText} by ${lastTrainerName}` : dateText;
   return (
     <ListRow
-      aria-label={`${focus}, taught ${formatCount(taughtCount, 'time')}. ${subtitle}`}
-      title={focus}
+      aria-label={`${name}, taught ${formatCount(taughtCount, 'time')}. ${subtitle}`}
+      title={name}
       subtitle={subtitle}
       trailing={
         <Text variant="number" color="brand">
@@ -45,25 +46,25 @@ function CoverageRow({ coverage, today, onSelect }: CoverageRowProps): ReactElem
 
 interface CoverageCardProps {
   filter: HistoryFilter;
-  onSelect(coverage: FocusCoverage): void;
+  onSelect(coverage: TechniqueCoverage): void;
 }
 
-/** How often and how recently each focus was taught, among the classes that match `filter`. */
+/** How often and how recently each technique was taught, among the classes that match `filter`. */
 export function CoverageCard({ filter, onSelect }: CoverageCardProps): ReactElement | null {
   const today = useToday();
-  const { data: rows = [], isError, refetch } = useFocusCoverage(filter);
+  const { data: rows = [], isError, refetch } = useCoverage(filter);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const hasMoreRows = rows.length > PREVIEW_ROW_COUNT;
 
-  function selectCoverage(coverage: FocusCoverage): void {
+  function selectCoverage(coverage: TechniqueCoverage): void {
     setIsSheetVisible(false);
     onSelect(coverage);
   }
 
-  function renderRow(coverage: FocusCoverage): ReactElement {
+  function renderRow(coverage: TechniqueCoverage): ReactElement {
     return (
       <CoverageRow
-        key={coverage.focus}
+        key={coverage.name}
         coverage={coverage}
         today={today}
         onSelect={selectCoverage}
@@ -92,12 +93,47 @@ export function CoverageCard({ filter, onSelect }: CoverageCardProps): ReactElem
       </SectionHeader>
       {rows.slice(0, PREVIEW_ROW_COUNT).map(renderRow)}
       <Sheet
-        title="Coverage by focus"
+        title="Coverage by technique"
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       >
         {rows.map(renderRow)}
       </Sheet>
+    </Card>
+  );
+}
+
+/** The main positions that have gone longest without a class. */
+export function UntaughtPositionsCard({ filter }: { filter: HistoryFilter }): ReactElement | null {
+  const today = useToday();
+  const { data: rows = [], isPlaceholderData } = useCoverage(filter);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (rows.length === 0 || isPlaceholderData) return null;
+
+  return (
+    <Card className="gap-1.5 px-4 pb-3">
+      <SectionHeader title="Longest untaught">
+        <TextButton
+          label={isExpanded ? 'Fewer' : 'All positions'}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      </SectionHeader>
+      {listPositionGaps(rows)
+        .slice(0, isExpanded ? undefined : PREVIEW_ROW_COUNT)
+        .map(({ name, lastTaughtDate }) => (
+          <View
+            key={name}
+            accessible
+            className="flex-row flex-wrap items-center justify-between gap-x-3"
+          >
+            <Text>{name}</Text>
+            <Text variant="caption" color="secondary">
+              {lastTaughtDate
+                ? `Not since ${formatShortDay(lastTaughtDate, today)}`
+                : 'Never taught'}
+            </Text>
+          </View>
+        ))}
     </Card>
   );
 }

@@ -3,12 +3,11 @@ import { View } from 'react-native';
 
 import type { HistoryTrainer } from '@/db/coach/historyQueries';
 import { useHistoryPages, useHistoryTrainers } from '@/hooks/coach/useHistory';
-import type { FocusCoverage } from '@/utils/coach/coverage';
 import type { TaughtClass } from '@/utils/coach/records';
 import { formatDay } from '@/utils/dateFormat';
 import { type Option, prependAllOption } from '@/utils/options';
 
-import { CoverageCard } from './CoverageCard';
+import { CoverageCard, UntaughtPositionsCard } from './CoverageCard';
 import { TaughtClassCard } from './TaughtClassCard';
 import { Banner } from '../../ui/Banner';
 import { ChoiceChips } from '../../ui/ChoiceChips';
@@ -25,24 +24,24 @@ function getTrainerKey({ id, name }: HistoryTrainer): string {
 }
 
 function buildTrainerOption(trainer: HistoryTrainer): Option<string> {
-  const label = trainer.id === null ? `${trainer.name} (former)` : trainer.name;
-  return { value: getTrainerKey(trainer), label };
+  return { value: getTrainerKey(trainer), label: trainer.label };
 }
 
 export function HistoryTab({ onOpenSchedule }: { onOpenSchedule(): void }): ReactElement {
   const { data: trainers = [] } = useHistoryTrainers();
   const [searchText, setSearchText] = useState('');
   const [trainerKey, setTrainerKey] = useState<string | null>(null);
-  const [selectedCoverage, setSelectedCoverage] = useState<FocusCoverage | null>(null);
+  const [technique, setTechnique] = useState<string>();
   const searchQuery = searchText.trim();
   const trainer = trainers.find((candidate) => getTrainerKey(candidate) === trainerKey);
-  const filter = { searchQuery, trainer, focusSpellings: selectedCoverage?.spellings };
+  const filter = { searchQuery, trainer, technique };
+  const isFiltered = Boolean(searchQuery || trainer || technique);
   const query = useHistoryPages(filter);
 
   function clearFilters(): void {
     setSearchText('');
     setTrainerKey(null);
-    setSelectedCoverage(null);
+    setTechnique(undefined);
   }
 
   const header = (
@@ -56,15 +55,18 @@ export function HistoryTab({ onOpenSchedule }: { onOpenSchedule(): void }): Reac
           onChange={setTrainerKey}
         />
       )}
-      {selectedCoverage && (
+      {technique !== undefined && (
         <Banner
           icon="funnel-outline"
           color="purple"
-          message={`Focus: ${selectedCoverage.focus}`}
-          action={{ label: 'Clear', onPress: () => setSelectedCoverage(null) }}
+          message={`Lessons on ${technique}`}
+          action={{ label: 'Clear', onPress: () => setTechnique(undefined) }}
         />
       )}
-      {!query.isError && <CoverageCard filter={filter} onSelect={setSelectedCoverage} />}
+      {!query.isError && (
+        <CoverageCard filter={filter} onSelect={({ name }) => setTechnique(name)} />
+      )}
+      {!isFiltered && <UntaughtPositionsCard filter={filter} />}
     </View>
   );
 
@@ -79,7 +81,7 @@ export function HistoryTab({ onOpenSchedule }: { onOpenSchedule(): void }): Reac
         header={header}
         errorTitle="Couldn’t load your history"
         emptyState={
-          searchQuery || trainer || selectedCoverage ? (
+          isFiltered ? (
             <EmptyState
               icon="search"
               title="No classes match"

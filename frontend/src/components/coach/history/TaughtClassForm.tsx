@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import { useLogClass } from '@/hooks/coach/useLogClass';
+import { useScheduledClasses } from '@/hooks/coach/useSchedule';
 import { type TaughtClassFormSource, useTaughtClassForm } from '@/hooks/coach/useTaughtClassForm';
 import { showToast } from '@/store/toastStore';
 import { formatTimeRange } from '@/utils/coach/classTimes';
@@ -10,15 +12,17 @@ import {
   type LessonPlan,
   type TaughtClass,
 } from '@/utils/coach/records';
+import { findOverlappingClass, listAdjacentDates } from '@/utils/coach/schedule';
 import { formatDay } from '@/utils/dateFormat';
 
+import { LinkedText } from '../../techniques/LinkedText';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { SheetField } from '../../ui/SheetField';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { DraftFormBody } from '../common/DraftFormBody';
-import { openJournalEntry } from '../common/navigation';
 import { LessonPickerSheet } from '../plans/LessonPickerSheet';
 import { TrainerPickerSheet } from '../trainers/TrainerPickerSheet';
 
@@ -38,12 +42,18 @@ export function TaughtClassForm({ source }: { source: TaughtClassFormSource }): 
     name: 'trainer',
   }).field;
   const { value: lesson, onChange: setLesson } = useController({ control, name: 'lesson' }).field;
+  const logClass = useLogClass();
+  const { data: nearbyClasses = [] } = useScheduledClasses(listAdjacentDates(record.date));
+  const overlappingClass = findOverlappingClass(
+    record.id,
+    nearbyClasses.map((other) => (other.id === record.id ? { ...other, ...trainer } : other)),
+  );
 
   function offerJournalEntry(savedRecord: TaughtClass): void {
     if (!isNew) return;
     showToast('Marked taught', {
       label: JOURNAL_LABEL,
-      onPress: () => openJournalEntry(savedRecord),
+      onPress: () => logClass(savedRecord),
     });
   }
 
@@ -83,6 +93,12 @@ export function TaughtClassForm({ source }: { source: TaughtClassFormSource }): 
           />
         )}
       </SheetField>
+      {overlappingClass && (
+        <Banner
+          icon="warning"
+          message={`${trainer.trainerName} also has ${overlappingClass.classTitle} at this time`}
+        />
+      )}
       <SheetField
         label="Lesson"
         icon="document-text-outline"
@@ -103,18 +119,14 @@ export function TaughtClassForm({ source }: { source: TaughtClassFormSource }): 
           Focus: {lesson.lessonFocus}
         </Text>
       ) : null}
-      {lesson.lessonBody ? (
-        <Text selectable color="secondary">
-          {lesson.lessonBody}
-        </Text>
-      ) : null}
+      {lesson.lessonBody ? <LinkedText text={lesson.lessonBody} /> : null}
       {!isNew && (
         <Button
           label={JOURNAL_LABEL}
           variant="secondary"
           icon="book-outline"
           isCompact
-          onPress={() => openJournalEntry({ ...record, ...lesson, notes: getValues('notes') })}
+          onPress={() => logClass({ ...record, ...lesson, notes: getValues('notes') })}
         />
       )}
     </DraftFormBody>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { useWeekSchedule } from '@/hooks/coach/useSchedule';
+import { useScheduledClasses } from '@/hooks/coach/useSchedule';
 import { useToday } from '@/hooks/useToday';
+import { useWeekStartsOn } from '@/store/preferencesStore';
+import { formatClassStart } from '@/utils/coach/classTimes';
+import { parseClassId } from '@/utils/coach/records';
 import { listSiblingClasses, type ScheduledClass } from '@/utils/coach/schedule';
-import { formatClockTime, formatDay } from '@/utils/dateFormat';
-import type { Day } from '@/utils/dates';
+import { type Day, getWeekStart, listWeekDays } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
 
 import { Card } from '../../ui/Card';
@@ -15,16 +17,21 @@ import { TextButton } from '../../ui/TextButton';
 
 interface ClassChecklistProps {
   planId: string;
-  day: Day;
+  day: Day | null;
+  /** The classes to list besides those of `day`. */
+  listedIds: string[];
   classIds: string[];
   onChange(classIds: string[]): void;
 }
 
 function describeClass(scheduledClass: ScheduledClass, planId: string): string {
-  const { date, startTime, trainerName, lessonPlanId, lessonTitle } = scheduledClass;
+  const { status, trainerName, lessonPlanId, lessonTitle } = scheduledClass;
   const hasOtherLesson = lessonPlanId !== null && lessonPlanId !== planId;
-  const startText = `${formatDay(date, 'weekdayShort')} ${formatClockTime(startTime)}`;
-  return [startText, trainerName, hasOtherLesson && `Now: ${lessonTitle}`]
+  return [
+    formatClassStart(scheduledClass),
+    status === 'cancelled' ? 'Cancelled' : trainerName,
+    hasOtherLesson && `Now: ${lessonTitle}`,
+  ]
     .filter(Boolean)
     .join(' · ');
 }
@@ -32,23 +39,24 @@ function describeClass(scheduledClass: ScheduledClass, planId: string): string {
 function ClassRows({
   planId,
   day,
+  listedIds,
   classIds,
   onChange,
-  weekClasses,
-}: ClassChecklistProps & { weekClasses: ScheduledClass[] }): ReactElement {
+  classes,
+  weekDays,
+}: ClassChecklistProps & { classes: ScheduledClass[]; weekDays: Day[] }): ReactElement {
   const today = useToday();
   const isChecked = ({ id }: ScheduledClass): boolean => classIds.includes(id);
-  // The slot form sets a weekly lesson, so unchecking it here would have no effect.
-  const hasPlanEveryWeek = ({ lessonPlanId, defaultLessonPlanId }: ScheduledClass): boolean =>
-    lessonPlanId === planId && defaultLessonPlanId === planId;
-  const offeredClasses = weekClasses.filter(
+  // A class that takes the plan from its curriculum or its slot cannot be unchecked here.
+  const canTakePlan = ({ status, lessonPlanId, defaultPlan }: ScheduledClass): boolean =>
+    status === 'scheduled' && (lessonPlanId !== planId || defaultPlan?.id !== planId);
+  const offeredClasses = classes.filter(
     (candidate) =>
-      candidate.status === 'scheduled' &&
-      !hasPlanEveryWeek(candidate) &&
-      (candidate.date === day || isChecked(candidate)),
+      listedIds.includes(candidate.id) || (candidate.date === day && canTakePlan(candidate)),
   );
+  const weekClasses = classes.filter(({ date }) => weekDays.includes(date));
   const siblingIds = new Set(
-    offeredClasses
+    weekClasses
       .filter(isChecked)
       .flatMap((checkedClass) => listSiblingClasses(checkedClass, weekClasses, today))
       .filter((sibling) => !isChecked(sibling))
@@ -86,16 +94,19 @@ function ClassRows({
   );
 }
 
-/** Offers the classes of `day`, and lists the checked classes on the other days of its week. */
+/** Offers the classes of `day`, and the matching classes on the other days of its week. */
 export function ClassChecklist(props: ClassChecklistProps): ReactElement {
-  const query = useWeekSchedule(props.day);
+  const weekStartsOn = useWeekStartsOn();
+  const weekDays = props.day ? listWeekDays(getWeekStart(props.day, weekStartsOn)) : [];
+  const listedDates = props.listedIds.map((classId) => parseClassId(classId).date);
+  const query = useScheduledClasses([...new Set([...weekDays, ...listedDates])].sort());
   return (
     <QueryView
       query={query}
       errorTitle="Couldn’t load that day’s classes"
       skeleton={{ rowCount: 1 }}
     >
-      {({ classes }) => <ClassRows {...props} weekClasses={classes} />}
+      {(classes) => <ClassRows {...props} classes={classes} weekDays={weekDays} />}
     </QueryView>
   );
 }

@@ -15,28 +15,35 @@ import { Sheet, type SheetVisibilityProps } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 
-interface LessonChoiceProps {
+interface LessonOptionsProps {
   /** The plans for the week of this day come first. The default is today. */
   day?: Day;
+  searchQuery: string;
+  role: 'radio' | 'checkbox';
+  checkedIds: string[];
+  onSelect(plan: LessonPlan): void;
+}
+
+interface LessonPickerSheetProps extends SheetVisibilityProps, Pick<LessonOptionsProps, 'day'> {
+  title: string;
   /** Undefined selects no option. */
   selectedId: string | null | undefined;
   onSelect(plan: LessonPlan | null): void;
-}
-
-interface LessonPickerSheetProps extends SheetVisibilityProps, LessonChoiceProps {
-  title: string;
   /** The label of the option that selects null. */
   emptyLabel?: string;
+  /** Shown between that option and the plans. */
+  extraOption?: ReactNode;
   footer?: ReactNode;
   onHidden?(): void;
 }
 
-function LessonOptions({
+export function LessonOptions({
   day,
   searchQuery,
-  selectedId,
+  role,
+  checkedIds,
   onSelect,
-}: LessonChoiceProps & { searchQuery: string }): ReactElement {
+}: LessonOptionsProps): ReactElement {
   const today = useToday();
   const preferredWeek = getWeekRange(getWeekStart(day ?? today, useWeekStartsOn()));
   const query = useLessonPlanPages({ searchQuery, today, preferredWeek });
@@ -48,10 +55,10 @@ function LessonOptions({
           {plans.map((plan) => (
             <CheckRow
               key={plan.id}
-              role="radio"
+              role={role}
               title={plan.title}
               subtitle={[plan.focus, formatPlanDates(plan, today)].filter(Boolean).join(' · ')}
-              isChecked={plan.id === selectedId}
+              isChecked={checkedIds.includes(plan.id)}
               onPress={() => onSelect(plan)}
             />
           ))}
@@ -73,6 +80,7 @@ export function LessonPickerSheet(props: LessonPickerSheetProps): ReactElement {
     selectedId,
     onSelect,
     emptyLabel = 'No lesson',
+    extraOption,
     footer,
     onHidden,
     ...sheetProps
@@ -98,7 +106,6 @@ export function LessonPickerSheet(props: LessonPickerSheetProps): ReactElement {
       onHidden={handleHidden}
       // On a small phone, the keyboard and the footer together would cover the results.
       footer={!isKeyboardVisible && footer}
-
       header={
         <SearchField label="Search lesson plans" value={searchText} onChangeText={setSearchText} />
       }
@@ -111,10 +118,12 @@ export function LessonPickerSheet(props: LessonPickerSheetProps): ReactElement {
           onPress={() => selectPlan(null)}
         />
       )}
+      {searchQuery === '' && extraOption}
       <LessonOptions
         day={day}
         searchQuery={searchQuery}
-        selectedId={selectedId}
+        role="radio"
+        checkedIds={selectedId ? [selectedId] : []}
         onSelect={selectPlan}
       />
     </Sheet>

@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { coachDraftStore } from '@/store/draftStore';
 import { formatPlanDates, type LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
 import type { Day } from '@/utils/dates';
+import { formatBlocks } from '@/utils/timer/timerFormat';
 
 import { Badge } from '../../ui/Badge';
 import { PressableCard } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { openLessonPlan } from '../common/navigation';
+import { openLesson, openLessonPlanForm } from '../common/navigation';
 
 interface LessonPlanCardProps {
   plan: LessonPlanSummary;
@@ -22,13 +23,15 @@ export const LessonPlanCard = memo(function LessonPlanCard({
   today,
   onOpenMenu,
 }: LessonPlanCardProps): ReactElement {
-  const { id, title, focus, isWeekly } = plan;
+  const { id, title, focus, blocks, isWeekly } = plan;
+  const blocksText = blocks.length > 0 && formatBlocks(blocks);
   const hasDraft = coachDraftStore.useDrafts((drafts) => id in drafts);
   const datesText = formatPlanDates(plan, today);
   const labelParts = [
     title,
     focus,
     datesText,
+    blocksText,
     isWeekly && 'every week',
     hasDraft && 'unsaved changes',
   ];
@@ -37,7 +40,7 @@ export const LessonPlanCard = memo(function LessonPlanCard({
     <View>
       <PressableCard
         aria-label={labelParts.filter(Boolean).join(', ')}
-        onPress={() => openLessonPlan(id)}
+        onPress={() => (hasDraft ? openLessonPlanForm(id) : openLesson(id))}
         contentClassName="gap-1 py-3 pl-4 pr-12"
       >
         <Text variant="heading" numberOfLines={2}>
@@ -52,6 +55,7 @@ export const LessonPlanCard = memo(function LessonPlanCard({
               <Badge label={focus} color="purple" />
             </View>
           )}
+          {blocksText !== false && <Badge label={blocksText} color="gray" />}
           {isWeekly && <Badge label="Every week" color="gray" />}
           {hasDraft && <Badge label="Unsaved changes" color="highlight" />}
         </View>

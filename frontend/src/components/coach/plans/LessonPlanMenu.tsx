@@ -3,19 +3,19 @@ import { type ReactElement, useState } from 'react';
 import { useDuplicateLessonPlan } from '@/hooks/coach/useLessonPlans';
 import { useShareText } from '@/hooks/useShareText';
 import type { LessonPlan } from '@/utils/coach/records';
-import { formatLessonPlanText } from '@/utils/coach/shareText';
+import { formatLessonText } from '@/utils/coach/shareText';
 
 import { ActionSheet } from '../../ui/ActionSheet';
 import type { SheetVisibilityProps } from '../../ui/Sheet';
 import { DeleteSheet } from '../common/DeleteSheet';
-import { openLessonPlan } from '../common/navigation';
+import { openLessonPlanForm } from '../common/navigation';
 
 export function LessonPlanMenu({
   plan,
   ...props
 }: SheetVisibilityProps & { plan: LessonPlan }): ReactElement {
   const [isDeleteVisible, setIsDeleteVisible] = useState(false);
-  const duplicatePlan = useDuplicateLessonPlan(openLessonPlan);
+  const duplicatePlan = useDuplicateLessonPlan(openLessonPlanForm);
   const shareText = useShareText();
 
   return (
@@ -24,10 +24,11 @@ export function LessonPlanMenu({
         {...props}
         title={plan.title}
         actions={[
+          { label: 'Edit', icon: 'create-outline', onPress: () => openLessonPlanForm(plan.id) },
           {
             label: 'Share',
             icon: 'share-outline',
-            onPress: () => shareText(formatLessonPlanText(plan)),
+            onPress: () => shareText(formatLessonText(plan)),
           },
           { label: 'Duplicate', icon: 'copy-outline', onPress: () => duplicatePlan(plan) },
           {

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import { useLessonPlanPages } from '@/hooks/coach/useLessonPlans';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
@@ -13,11 +13,16 @@ import { EmptyState } from '../../ui/EmptyState';
 import { SearchField } from '../../ui/SearchField';
 import { PagedSectionList } from '../common/PagedSectionList';
 import { openNewLessonPlan } from '../common/navigation';
+import { CurriculumList } from '../curricula/CurriculumList';
 
-export function LessonPlansTab(): ReactElement {
+interface LessonPlansTabProps {
+  searchText: string;
+  onSearch(searchText: string): void;
+}
+
+export function LessonPlansTab({ searchText, onSearch }: LessonPlansTabProps): ReactElement {
   const today = useToday();
   const weekStartsOn = useWeekStartsOn();
-  const [searchText, setSearchText] = useState('');
   const searchQuery = searchText.trim();
   const query = useLessonPlanPages({ searchQuery, today });
   const menu = useSheetTarget<LessonPlanSummary>();
@@ -28,7 +33,7 @@ export function LessonPlansTab(): ReactElement {
 
   return (
     <>
-      <SearchField label="Search lesson plans" value={searchText} onChangeText={setSearchText} />
+      <SearchField label="Search lesson plans" value={searchText} onChangeText={onSearch} />
       <PagedSectionList
         query={query}
         getSectionTitle={getSectionTitle}
@@ -36,14 +41,19 @@ export function LessonPlansTab(): ReactElement {
           <LessonPlanCard plan={plan} today={today} onOpenMenu={menu.openSheet} />
         )}
         scrollResetKey={searchQuery}
-        header={<NewPlanDrafts />}
+        header={
+          <>
+            <NewPlanDrafts />
+            {searchQuery === '' && !query.isError && <CurriculumList today={today} />}
+          </>
+        }
         errorTitle="Couldn’t load your lesson plans"
         emptyState={
           searchQuery ? (
             <EmptyState
               icon="search"
               title="No lesson plans match"
-              action={{ label: 'Show all plans', onPress: () => setSearchText('') }}
+              action={{ label: 'Show all plans', onPress: () => onSearch('') }}
             />
           ) : (
             <EmptyState

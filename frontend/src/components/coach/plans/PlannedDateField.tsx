@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import type { LessonPlanFormControl } from '@/hooks/coach/useLessonPlanForm';
-import type { Day } from '@/utils/dates';
+import type { LessonPlanFormControl, LessonPlanFormSource } from '@/hooks/coach/useLessonPlanForm';
 
 import { ClassChecklist } from './ClassChecklist';
 import { DateTimeField } from '../../ui/DateTimeField';
@@ -12,34 +11,34 @@ import { TextButton } from '../../ui/TextButton';
 
 interface PlannedDateFieldProps {
   control: LessonPlanFormControl;
-  planId: string;
+  source: LessonPlanFormSource;
 }
 
-export function PlannedDateField({ control, planId }: PlannedDateFieldProps): ReactElement {
+/** The date is saved only for a plan that no class uses. Otherwise it selects the classes to offer. */
+export function PlannedDateField({ control, source }: PlannedDateFieldProps): ReactElement {
   const { field: plannedFor, fieldState } = useController({ control, name: 'plannedFor' });
   const { field: classIds } = useController({ control, name: 'classIds' });
-
-  function changeDate(day: Day | null): void {
-    if (day === plannedFor.value) return;
-    plannedFor.onChange(day);
-    classIds.onChange([]);
-  }
+  const isUsed = classIds.value.length > 0 || source.recurringClass !== undefined;
+  const listedIds = [...source.initialValues.classIds, ...classIds.value];
 
   return (
-    <View>
+    <View className="gap-2">
       <DateTimeField
-        label="Planned date"
-        day={{ value: plannedFor.value, onChange: changeDate }}
+        label={isUsed ? 'Add to a class on' : 'Planned date'}
+        day={{ value: plannedFor.value, onChange: plannedFor.onChange }}
         error={fieldState.error?.message}
       />
-      {plannedFor.value !== null && (
+      {(plannedFor.value !== null || listedIds.length > 0) && (
         <>
           <SectionHeader title="Teach it in">
-            <TextButton label="Clear date" onPress={() => changeDate(null)} />
+            {plannedFor.value !== null && (
+              <TextButton label="Clear date" onPress={() => plannedFor.onChange(null)} />
+            )}
           </SectionHeader>
           <ClassChecklist
-            planId={planId}
+            planId={source.id}
             day={plannedFor.value}
+            listedIds={listedIds}
             classIds={classIds.value}
             onChange={classIds.onChange}
           />

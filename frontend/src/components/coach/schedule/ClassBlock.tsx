@@ -2,8 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
-import { needsLesson } from '@/utils/coach/schedule';
-import { abbreviateTitle, type GridBlock } from '@/utils/coach/weekGrid';
+import type { GridBlock } from '@/utils/coach/weekGrid';
 import { getTint } from '@/utils/colors';
 
 import { Icon } from '../../ui/Icon';
@@ -19,8 +18,10 @@ export function NoLessonMark(): ReactElement {
 export const ClassBlock = memo(function ClassBlock({
   scheduledClass,
   color,
+  labelLines,
+  isUnplanned,
 }: GridBlock): ReactElement {
-  const { classTitle, status } = scheduledClass;
+  const { status } = scheduledClass;
   const isCancelled = status === 'cancelled';
 
   return (
@@ -36,7 +37,7 @@ export const ClassBlock = memo(function ClassBlock({
         style={{ backgroundColor: COLORS[isCancelled ? 'border' : color] }}
       />
       <View className="flex-1 justify-center">
-        {abbreviateTitle(classTitle).map((line, index) => (
+        {labelLines.map((line, index) => (
           <Text
             key={index}
             variant="smallBold"
@@ -57,7 +58,7 @@ export const ClassBlock = memo(function ClassBlock({
       </View>
       <View className="h-3 justify-center">
         {status === 'taught' && <Icon name="checkmark" size={11} color={color} />}
-        {needsLesson(scheduledClass) && <NoLessonMark />}
+        {isUnplanned && <NoLessonMark />}
       </View>
     </View>
   );

@@ -1,39 +1,65 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { formatTimeRange } from '@/utils/coach/classTimes';
 import { needsLesson, type ScheduledClass } from '@/utils/coach/schedule';
 import { formatClockTime } from '@/utils/dateFormat';
+import type { Day } from '@/utils/dates';
+import { formatBlocks } from '@/utils/timer/timerFormat';
 
 import type { MainAction } from './classActions';
 import { Badge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
+import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
+import type { Action } from '../../ui/TextButton';
 import { BeltIcon } from '../common/BeltIcon';
+import { openLesson, openTaughtClass } from '../common/navigation';
 
-interface ClassCardProps {
+interface ClassCardProps extends Pick<ViewProps, 'onLayout'> {
   scheduledClass: ScheduledClass;
+  today: Day;
+  /** Marks the class that is on now or next. */
+  timingLabel: string | null;
   /** Writes reject an overlap, but sync or the deletion of a substitute can still produce one. */
   overlappingClass: ScheduledClass | undefined;
   mainAction: MainAction;
+  /** Takes the button of `mainAction`, which becomes an icon. */
+  runAction: Action | null;
   onOpenMenu(): void;
 }
 
 export function ClassCard({
   scheduledClass,
+  today,
+  timingLabel,
   overlappingClass,
   mainAction,
+  runAction,
   onOpenMenu,
+  onLayout,
 }: ClassCardProps): ReactElement {
-  const { classTitle, status, trainerName, trainerBelt, hasSubstitute, lessonTitle, notes } =
-    scheduledClass;
+  const {
+    id,
+    lessonPlanId,
+    blocks,
+    classTitle,
+    status,
+    trainerName,
+    trainerBelt,
+    hasSubstitute,
+    lessonTitle,
+    notes,
+  } = scheduledClass;
   const accessibleName = `${classTitle} at ${formatClockTime(scheduledClass.startTime)}`;
+  const buttonAction = runAction ?? mainAction;
 
   return (
-    <Card role="group" aria-label={accessibleName} className="gap-2 p-4">
+    <Card role="group" aria-label={accessibleName} className="gap-2 p-4" onLayout={onLayout}>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Text
           variant="heading"
@@ -43,6 +69,7 @@ export function ClassCard({
         >
           {classTitle}
         </Text>
+        {timingLabel !== null && <Badge label={timingLabel} color="highlight" />}
         {status === 'taught' && <Badge label="Taught" color="brand" />}
         {status === 'cancelled' && <Badge label="Cancelled" color="destructive" />}
         <Text variant="number" className="ml-auto">
@@ -58,8 +85,7 @@ export function ClassCard({
         <Text color="secondary" className="flex-1">
           {trainerName ?? 'No trainer'}
           {hasSubstitute && <Text color="highlight"> (substitute)</Text>}
-          {lessonTitle !== null && ` · ${lessonTitle}`}
-          {needsLesson(scheduledClass) && (
+          {needsLesson(scheduledClass, today) && (
             <>
               {' · '}
               <Text color="warning">No lesson planned</Text>
@@ -67,6 +93,17 @@ export function ClassCard({
           )}
         </Text>
       </View>
+      {lessonTitle !== null && (
+        <ListRow
+          aria-label={`Open lesson: ${lessonTitle}`}
+          title={lessonTitle}
+          subtitle={blocks.length > 0 ? formatBlocks(blocks) : undefined}
+          leading={<Icon name="document-text-outline" color="purple" />}
+          trailing={<Icon name="chevron-forward" size={18} color="secondary" />}
+          // A taught class keeps the text of a plan that has been deleted.
+          onPress={() => (lessonPlanId ? openLesson(lessonPlanId, id) : openTaughtClass(id))}
+        />
+      )}
       {notes !== '' && <Text numberOfLines={2}>{notes}</Text>}
       {overlappingClass && (
         <Banner
@@ -76,11 +113,18 @@ export function ClassCard({
       )}
       <View className="mt-1 flex-row items-center gap-2">
         <Button
-          {...mainAction}
-          accessibleLabel={`${mainAction.label}: ${accessibleName}`}
+          {...buttonAction}
+          accessibleLabel={`${buttonAction.label}: ${accessibleName}`}
           isCompact
           className="flex-1"
         />
+        {runAction && (
+          <IconButton
+            icon={mainAction.icon}
+            label={`${mainAction.label}: ${accessibleName}`}
+            onPress={mainAction.onPress}
+          />
+        )}
         <IconButton
           icon="ellipsis-horizontal"
           label={`More for ${accessibleName}`}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { useAssignLessonPlan } from '@/hooks/coach/useSchedule';
+import { useAssignLesson } from '@/hooks/coach/useSchedule';
 import { useDeferredSheetAction } from '@/hooks/useDeferredSheetAction';
 import { useToday } from '@/hooks/useToday';
 import { listSiblingClasses, type ScheduledClass } from '@/utils/coach/schedule';
@@ -25,11 +25,11 @@ export function ClassLessonSheet({
   weekClasses,
   ...props
 }: ClassLessonSheetProps): ReactElement {
-  const { classTitle, date, lessonPlanId, defaultLessonPlanId } = scheduledClass;
+  const { classTitle, date, lessonPlanId, defaultPlan, hasNoLesson } = scheduledClass;
   // The choice persists between openings, so that a term takes three taps a week.
   const [includesSiblings, setIncludesSiblings] = useState(false);
   const { closeAndRun, runPendingAction } = useDeferredSheetAction(props.onClose);
-  const assignLessonPlan = useAssignLessonPlan();
+  const assignLesson = useAssignLesson();
   const siblings = listSiblingClasses(scheduledClass, weekClasses, useToday());
   const classIds = [scheduledClass, ...(includesSiblings ? siblings : [])].map(({ id }) => id);
   const siblingsText = formatCount(
@@ -37,14 +37,30 @@ export function ClassLessonSheet({
     `more ${classTitle} class`,
     `more ${classTitle} classes`,
   );
+  const ownPlanId = lessonPlanId === defaultPlan?.id ? null : lessonPlanId;
+
+  function selectNoLesson(): void {
+    props.onClose();
+    assignLesson({ classIds, lessonPlanId: null, hasNoLesson: true });
+  }
 
   return (
     <LessonPickerSheet
       {...props}
       day={date}
-      emptyLabel={defaultLessonPlanId ? 'The usual lesson' : 'No lesson'}
-      selectedId={lessonPlanId === defaultLessonPlanId ? null : lessonPlanId}
-      onSelect={(plan) => assignLessonPlan({ classIds, lessonPlanId: plan?.id ?? null })}
+      emptyLabel={defaultPlan ? `As scheduled: ${defaultPlan.title}` : 'Not planned yet'}
+      selectedId={hasNoLesson ? undefined : ownPlanId}
+      onSelect={(plan) =>
+        assignLesson({ classIds, lessonPlanId: plan?.id ?? null, hasNoLesson: false })
+      }
+      extraOption={
+        <CheckRow
+          role="radio"
+          title="No lesson on this date"
+          isChecked={hasNoLesson}
+          onPress={selectNoLesson}
+        />
+      }
       onHidden={runPendingAction}
       footer={
         <>

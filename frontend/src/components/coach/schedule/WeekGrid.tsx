@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatHour } from '@/utils/coach/classTimes';
 import { needsLesson, type WeekSchedule } from '@/utils/coach/schedule';
-import { buildGridRows, summarizeClasses } from '@/utils/coach/weekGrid';
+import { buildGridRows, listLegendBlocks, summarizeClasses } from '@/utils/coach/weekGrid';
 import { formatDayRange } from '@/utils/dateFormat';
-import { getWeekRange, listWeekDays } from '@/utils/dates';
+import { DAYS_PER_WEEK, getWeekRange, listWeekDays } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
 
 import { NoLessonMark } from './ClassBlock';
@@ -14,21 +14,29 @@ import type { DaySelectionProps } from './WeekNavigator';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 
+/** The width in px that the gutters, the card's edges, the hours and the gaps take from the blocks. */
+const GRID_INSET = 90;
+
 /** A column per day and a row per hour in which a class starts. Classes in one hour are stacked. */
 export const WeekGrid = memo(function WeekGrid({
-  week: { weekStart, classes },
+  week,
   today,
   selectedDay,
   onSelectDay,
 }: DaySelectionProps & { week: WeekSchedule }): ReactElement {
-  const rows = buildGridRows(classes);
-  const unplannedCount = classes.filter(needsLesson).length;
+  const { weekStart, classes } = week;
+  const rows = buildGridRows(
+    week,
+    today,
+    (useWindowDimensions().width - GRID_INSET) / DAYS_PER_WEEK,
+  );
+  const unplannedCount = classes.filter((candidate) => needsLesson(candidate, today)).length;
   const rangeText = formatDayRange(getWeekRange(weekStart), today);
 
   return (
     <Card
       role="figure"
-      aria-label={`Schedule for ${rangeText}: ${summarizeClasses(classes)}`}
+      aria-label={`Schedule for ${rangeText}: ${summarizeClasses(classes, today)}`}
       className="gap-1.5 px-1 py-2"
     >
       <View className="flex-row">
@@ -53,13 +61,29 @@ export const WeekGrid = memo(function WeekGrid({
               key={index}
               day={day}
               rows={rows}
-              summary={summarizeClasses(classes.filter(({ date }) => date === day))}
+              summary={summarizeClasses(
+                classes.filter(({ date }) => date === day),
+                today,
+              )}
               isToday={day === today}
               isSelected={day === selectedDay}
               onPress={() => onSelectDay(day)}
             />
           ))}
         </View>
+      </View>
+      <View className="flex-row flex-wrap justify-center gap-x-3 px-2">
+        {listLegendBlocks(rows).map(({ scheduledClass: { classTitle }, color, labelLines }) => (
+          <Text
+            key={classTitle}
+            variant="small"
+            color={color}
+            numberOfLines={1}
+            className="max-w-full"
+          >
+            {labelLines.join(' ')} = {classTitle}
+          </Text>
+        ))}
       </View>
       <View className="flex-row flex-wrap justify-center gap-x-4 px-2">
         <Text variant="caption" color="secondary">

@@ -7,23 +7,21 @@ import type { SlotFormControl } from '@/hooks/coach/useSlotForm';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import { formatWeekday, getWeekdayOffset } from '@/utils/coach/classTimes';
 
-import { Banner } from '../../ui/Banner';
 import { Chip } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
 
 interface WeekdaysFieldProps {
   control: SlotFormControl;
-  /** The weekday of the slot being edited. A new class has none, and can take several. */
-  savedWeekday: number | undefined;
+  /** A new class can take several weekdays. */
+  isNew: boolean;
 }
 
-export function WeekdaysField({ control, savedWeekday }: WeekdaysFieldProps): ReactElement {
+export function WeekdaysField({ control, isNew }: WeekdaysFieldProps): ReactElement {
   const weekStartsOn = useWeekStartsOn();
   const {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'weekdays' });
-  const isNew = savedWeekday === undefined;
   const orderedWeekdays = [...WEEKDAYS].sort(
     (first, second) =>
       getWeekdayOffset(first, weekStartsOn) - getWeekdayOffset(second, weekStartsOn),
@@ -55,12 +53,6 @@ export function WeekdaysField({ control, savedWeekday }: WeekdaysFieldProps): Re
           />
         ))}
       </View>
-      {!isNew && !value.includes(savedWeekday) && (
-        <Banner
-          icon="information-circle"
-          message="Upcoming lessons move to the new day. Substitutes and cancellations for the old day are removed."
-        />
-      )}
     </Field>
   );
 }

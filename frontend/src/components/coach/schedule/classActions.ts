@@ -1,9 +1,11 @@
-import { canMarkTaught, type ScheduledClass } from '@/utils/coach/schedule';
+import type { ClassRunRequest } from '@/hooks/timer/useStartRun';
+import { canMarkTaught, needsLesson, type ScheduledClass } from '@/utils/coach/schedule';
 import type { Day } from '@/utils/dates';
 
 import type { SheetAction } from '../../ui/ActionSheet';
 import type { SurfaceVariant } from '../../ui/RaisedPressable';
-import { openJournalEntry, openLessonPlan, openSlot, openTaughtClass } from '../common/navigation';
+import type { Action } from '../../ui/TextButton';
+import { openClosure, openSlot, openTaughtClass } from '../common/navigation';
 
 export interface MainAction extends SheetAction {
   variant: SurfaceVariant;
@@ -12,6 +14,8 @@ export interface MainAction extends SheetAction {
 export interface ClassHandlers {
   chooseLesson(scheduledClass: ScheduledClass): void;
   chooseSubstitute(scheduledClass: ScheduledClass): void;
+  runClass(request: ClassRunRequest): void;
+  logClass(scheduledClass: ScheduledClass): void;
   setCancelled(classId: string, cancelled: boolean): void;
 }
 
@@ -23,13 +27,31 @@ function buildLessonAction(scheduledClass: ScheduledClass, handlers: ClassHandle
   };
 }
 
+/** Returns Run class for an unmarked class on `today`. */
+export function findRunAction(
+  scheduledClass: ScheduledClass,
+  today: Day,
+  handlers: ClassHandlers,
+): Action | null {
+  const { id, status, date, classTitle, lessonTitle, lessonBody, blocks } = scheduledClass;
+  if (status !== 'scheduled' || date !== today) return null;
+  const lessonText = [lessonTitle, lessonBody].filter(Boolean).join('\n');
+  const onPress = (): void =>
+    handlers.runClass({ name: classTitle, blocks, lessonText, classId: id });
+  return { label: 'Run class', onPress };
+}
+
 /** Returns the next step for a class, which its card shows as a button. */
 export function getMainAction(
   scheduledClass: ScheduledClass,
   today: Day,
   handlers: ClassHandlers,
 ): MainAction {
-  const { id, status, lessonPlanId } = scheduledClass;
+  const { id, status, closureId } = scheduledClass;
+  if (closureId !== null) {
+    const onPress = (): void => openClosure(closureId);
+    return { label: 'Edit closure', icon: 'lock-closed-outline', variant: 'secondary', onPress };
+  }
   if (status === 'cancelled') {
     const onPress = (): void => handlers.setCancelled(id, false);
     return { label: 'Restore class', icon: 'refresh', variant: 'secondary', onPress };
@@ -41,27 +63,23 @@ export function getMainAction(
   if (canMarkTaught(scheduledClass, today)) {
     return { label: 'Mark taught', icon: 'checkmark', variant: 'primary', onPress };
   }
-  const variant = lessonPlanId ? 'secondary' : 'primary';
+  const variant = needsLesson(scheduledClass, today) ? 'primary' : 'secondary';
   return { ...buildLessonAction(scheduledClass, handlers), variant };
 }
 
+/** `isRecurring` is false once the weekly class has ended. */
 export function listMenuActions(
   scheduledClass: ScheduledClass,
+  isRecurring: boolean,
   handlers: ClassHandlers,
 ): SheetAction[] {
-  const { id, slotId, status, lessonPlanId, hasSubstitute } = scheduledClass;
+  const { id, slotId, date, status, hasSubstitute } = scheduledClass;
   const actions: (SheetAction | false)[] = [
     status === 'taught' && {
       label: 'Log in my journal',
       icon: 'book-outline',
-      onPress: () => openJournalEntry(scheduledClass),
+      onPress: () => handlers.logClass(scheduledClass),
     },
-    status === 'scheduled' &&
-      lessonPlanId !== null && {
-        label: 'Open lesson plan',
-        icon: 'reader-outline',
-        onPress: () => openLessonPlan(lessonPlanId),
-      },
     status === 'scheduled' && buildLessonAction(scheduledClass, handlers),
     // A cancelled class whose trainer is now busy needs a substitute before it can be restored.
     status !== 'taught' && {
@@ -69,11 +87,12 @@ export function listMenuActions(
       icon: 'swap-horizontal',
       onPress: () => handlers.chooseSubstitute(scheduledClass),
     },
-    slotId !== null && {
-      label: 'Edit weekly class',
-      icon: 'repeat',
-      onPress: () => openSlot(slotId),
-    },
+    isRecurring &&
+      slotId !== null && {
+        label: 'Edit weekly class',
+        icon: 'repeat',
+        onPress: () => openSlot(slotId, date),
+      },
     status === 'scheduled' && {
       label: 'Cancel on this date',
       icon: 'close-circle-outline',

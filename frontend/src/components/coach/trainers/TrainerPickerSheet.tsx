@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useTrainers } from '@/hooks/coach/useTrainers';
 import type { Trainer } from '@/utils/coach/records';
+import { formatTrainerLabel } from '@/utils/coach/trainerSummary';
 
 import { CheckRow } from '../../ui/CheckRow';
 import { QueryView } from '../../ui/QueryView';
@@ -13,6 +14,7 @@ interface TrainerPickerSheetProps extends SheetVisibilityProps {
   title: string;
   /** The label of the option that selects null. */
   emptyLabel: string;
+  emptySubtitle?: string;
   /** Undefined selects no option. */
   selectedId: string | null | undefined;
   onSelect(trainer: Trainer | null): void;
@@ -20,6 +22,7 @@ interface TrainerPickerSheetProps extends SheetVisibilityProps {
 
 export function TrainerPickerSheet({
   emptyLabel,
+  emptySubtitle,
   selectedId,
   onSelect,
   ...props
@@ -36,6 +39,7 @@ export function TrainerPickerSheet({
       <CheckRow
         role="radio"
         title={emptyLabel}
+        subtitle={emptySubtitle}
         isChecked={selectedId === null}
         onPress={() => selectTrainer(null)}
       />
@@ -48,7 +52,7 @@ export function TrainerPickerSheet({
               <CheckRow
                 key={trainer.id}
                 role="radio"
-                title={trainer.name}
+                title={formatTrainerLabel(trainer, trainers)}
                 leading={<BeltIcon belt={trainer.belt} />}
                 isChecked={trainer.id === selectedId}
                 onPress={() => selectTrainer(trainer)}

@@ -8,6 +8,8 @@ import {
   useTrainerForm,
   useTrainerFormSource,
 } from '@/hooks/coach/useTrainerForm';
+import { useSubstitutions } from '@/hooks/coach/useTrainers';
+import { formatSubstituteRemoval } from '@/utils/coach/trainerSummary';
 import { buildOptions } from '@/utils/options';
 
 import { ChoiceField } from '../../ui/ChoiceField';
@@ -47,11 +49,17 @@ function TrainerForm({ source }: { source: TrainerFormSource }): ReactElement {
   );
 }
 
-/** Without `id`, adds a trainer. */
-export function TrainerScreen({ id }: { id?: string }): ReactElement {
-  const query = useTrainerFormSource(id);
+/** Without `id`, adds a trainer, which takes `newId` if that is given. */
+export function TrainerScreen({ id, newId }: { id?: string; newId?: string }): ReactElement {
+  const query = useTrainerFormSource(id, newId);
+  const { data: substitutions = [] } = useSubstitutions(id);
   return (
-    <RecordScreen kind="trainer" title={id ? 'Edit trainer' : 'New trainer'} query={query}>
+    <RecordScreen
+      kind="trainer"
+      title={id ? 'Edit trainer' : 'New trainer'}
+      query={query}
+      deleteDetails={substitutions.map(formatSubstituteRemoval)}
+    >
       {(source) => <TrainerForm source={source} />}
     </RecordScreen>
   );

@@ -1,4 +1,7 @@
+import { PAGE_SIZE } from '@/constants/limits';
 import {
+  buildClosure,
+  buildCurriculumRecords,
   buildLessonPlan,
   buildOverride,
   buildSlot,
@@ -7,7 +10,8 @@ import {
 } from '@test/builders/coach';
 import { createTestDatabase } from '@test/testDatabase';
 
-import { getLessonPlanPage, saveLessonPlan } from './lessonPlanQueries';
+import { getLessonPlanPage } from './lessonPlanPage';
+import { attachLessonPlan } from './lessonPlanQueries';
 import { listOverrides } from './liveRecords';
 
 const TODAY = '2027-01-08';
@@ -55,7 +59,7 @@ it.each([
   [null, MONDAY],
   ['2026-06-01', MONDAY],
   ['2027-03-01', MONDAY],
-  ['2027-01-09', '2027-01-09'],
+  ['2027-01-09', MONDAY],
 ])('dates a plan for %s that Monday’s class uses at %s', async (plannedFor, nextDate) => {
   const plans = await listPlans({
     lesson_plan: [buildLessonPlan({ plannedFor })],
@@ -73,6 +77,70 @@ it.each([
   expect(await listPlans({ class_override: [override] })).toMatchObject([{ nextDate: null }]);
 });
 
+it('sorts titles naturally across pages', async () => {
+  const titles = Array.from({ length: PAGE_SIZE + 5 }, (_, index) => `Week ${index}`);
+  const plans = titles.map((title, index) =>
+    buildLessonPlan({ id: `plan-${100 - index}`, title, plannedFor: index < 12 ? MONDAY : null }),
+  );
+  const database = await createTestDatabase({ lesson_plan: plans });
+  const getPage = (offset) =>
+    getLessonPlanPage(database, { searchQuery: '', today: TODAY }, offset);
+
+  const rows = [...(await getPage(0)), ...(await getPage(PAGE_SIZE))];
+
+  expect(rows.map(({ title }) => title)).toEqual(titles);
+});
+
+it('dates the plans of a curriculum around a closure', async () => {
+  const plans = await listPlans(buildCurriculumRecords({ gym_closure: [buildClosure()] }), {
+    searchQuery: 'week',
+  });
+
+  expect(plans).toMatchObject([
+    { id: 'week-2', nextDate: '2027-01-18' },
+    { id: 'week-3', nextDate: '2027-01-25' },
+    { id: 'week-1', nextDate: '2027-02-01' },
+  ]);
+});
+
+it('dates a plan by a past class that was not marked', async () => {
+  const plans = await listPlans({
+    class_override: [buildLessonOverride('fundamentals', '2027-01-04')],
+  });
+
+  expect(plans).toMatchObject([{ nextDate: null, pastDate: '2027-01-04' }]);
+});
+
+describe('a plan stored with the date of its class', () => {
+  const lessonPlans = [buildLessonPlan({ plannedFor: MONDAY })];
+
+  it('has no date once the class is cancelled', async () => {
+    const plans = await listPlans({
+      lesson_plan: lessonPlans,
+      class_override: [buildLessonOverride('fundamentals', MONDAY, { cancelled: true })],
+    });
+
+    expect(plans).toMatchObject([{ nextDate: null, pastDate: null }]);
+  });
+
+  it('has no date once the class takes another lesson', async () => {
+    const override = buildLessonOverride('fundamentals', MONDAY);
+    const database = await createTestDatabase({
+      lesson_plan: lessonPlans,
+      class_slot: [buildSlot()],
+      class_override: [override],
+    });
+
+    await database.runTransaction((transaction) =>
+      attachLessonPlan(transaction, 'other', [override.id], []),
+    );
+
+    expect(await getLessonPlanPage(database, { searchQuery: '', today: TODAY })).toMatchObject([
+      { nextDate: null, pastDate: null },
+    ]);
+  });
+});
+
 it('returns the date on which each plan was last taught', async () => {
   const plans = await listPlans({
     lesson_plan: [buildLessonPlan({ id: 'escapes', title: 'Escapes' }), buildLessonPlan()],
@@ -88,7 +156,7 @@ it('marks the default plan of a slot as weekly', async () => {
     class_slot: [buildSlot({ lessonPlanId: 'underhook' })],
   });
 
-  expect(plans.map(({ isWeekly }) => isWeekly)).toEqual([false, true]);
+  expect(plans.map(({ isWeekly }) => isWeekly)).toEqual([true, false]);
 });
 
 it('searches the title, focus and body', async () => {
@@ -115,7 +183,7 @@ it('moves a plan from its previous classes to the chosen ones', async () => {
   });
 
   await database.runTransaction((transaction) =>
-    saveLessonPlan(transaction, buildLessonPlan(), [expectedOverride.id], [previousOverride.id]),
+    attachLessonPlan(transaction, 'underhook', [expectedOverride.id], [previousOverride.id]),
   );
 
   expect(await listOverrides(database)).toMatchObject([{ lessonPlanId: null }, expectedOverride]);

@@ -1,0 +1,1 @@
+export { CurriculumFormScreen as default } from '@/components/coach/curricula/CurriculumFormScreen';

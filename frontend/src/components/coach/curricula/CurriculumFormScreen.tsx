@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+
+import {
+  type CurriculumFormSource,
+  useCurriculumForm,
+  useCurriculumFormSource,
+} from '@/hooks/coach/useCurriculumForm';
+import { useWeekStartsOn } from '@/store/preferencesStore';
+import { countLessons } from '@/utils/coach/formSchemas';
+import { getWeekStart } from '@/utils/dates';
+import { formatCount } from '@/utils/numberFormat';
+
+import { CurriculumClassesField } from './CurriculumClassesField';
+import { ExistingPlansField } from './ExistingPlansField';
+import { DateTimeField } from '../../ui/DateTimeField';
+import { TextField } from '../../ui/TextField';
+import { CheckboxField } from '../common/CheckboxField';
+import { DraftFormBody } from '../common/DraftFormBody';
+import { RecordScreen } from '../common/RecordScreen';
+
+function CurriculumForm({ source }: { source: CurriculumFormSource }): ReactElement {
+  const draftForm = useCurriculumForm(source);
+  const { control } = draftForm.form;
+  const weekStartsOn = useWeekStartsOn();
+  const { field: startDate, fieldState } = useController({ control, name: 'startDate' });
+  const lessonCount = useWatch({ control, compute: countLessons });
+
+  return (
+    <DraftFormBody draftForm={draftForm} submitLabel="Save curriculum">
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Fundamentals"
+        autoCapitalize="words"
+      />
+      <ExistingPlansField control={control} />
+      <TextField
+        control={control}
+        name="newTitles"
+        label="New lessons, one title a line"
+        placeholder={'Mount escapes\nSide control escapes\nClosed guard: posture'}
+        multiline
+      />
+      <CurriculumClassesField control={control} slots={source.slots} />
+      <DateTimeField
+        label="First week"
+        day={{
+          value: startDate.value,
+          onChange: (day) => startDate.onChange(getWeekStart(day, weekStartsOn)),
+        }}
+        error={fieldState.error?.message}
+      />
+      <CheckboxField
+        control={control}
+        name="repeats"
+        title="Repeat"
+        subtitle={`Start again after ${lessonCount > 0 ? formatCount(lessonCount, 'week') : 'the last lesson'}`}
+      />
+    </DraftFormBody>
+  );
+}
+
+/** Without `id`, adds a curriculum. */
+export function CurriculumFormScreen({ id }: { id?: string }): ReactElement {
+  const query = useCurriculumFormSource(id);
+  return (
+    <RecordScreen kind="curriculum" title={id ? 'Edit curriculum' : 'New curriculum'} query={query}>
+      {(source) => <CurriculumForm source={source} />}
+    </RecordScreen>
+  );
+}

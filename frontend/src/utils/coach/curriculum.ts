@@ -1,0 +1,93 @@
+import { addDaysToDay, countDays, type Day, DAYS_PER_WEEK } from '../dates';
+import { getWeekday, getWeekdayOffset } from './classTimes';
+import { buildClassId, type ClassSlot, type Curriculum, type GymClosure } from './records';
+import { getSeriesId, listActiveSlots } from './slotVersions';
+
+/** The records that decide whether a class takes place. */
+interface Timetable {
+  slots: ClassSlot[];
+  closures: GymClosure[];
+  cancelledClassIds: ReadonlySet<string>;
+}
+
+export interface ScheduledCurriculum extends Curriculum {
+  /** The weeks in which none of its classes takes place. */
+  skippedWeekStarts: Day[];
+}
+
+export function findClosure(closures: GymClosure[], date: Day): GymClosure | undefined {
+  return closures.find(({ startDate, endDate }) => startDate <= date && date <= endDate);
+}
+
+/** Returns every seventh day from `startDate` up to `endDate`. */
+export function listWeekStarts(startDate: Day, endDate: Day): Day[] {
+  const weekStarts: Day[] = [];
+  for (let day = startDate; day <= endDate; day = addDaysToDay(day, DAYS_PER_WEEK)) {
+    weekStarts.push(day);
+  }
+  return weekStarts;
+}
+
+/** Returns the weeks of `curriculum`, up to that of `endDate`, with none of its classes scheduled. */
+export function listWeeksWithoutClasses(
+  { slotIds, startDate }: Curriculum,
+  { slots, closures, cancelledClassIds }: Timetable,
+  endDate: Day,
+): Day[] {
+  const curriculumSlots = slots.filter((slot) => slotIds.includes(getSeriesId(slot)));
+  const firstWeekday = getWeekday(startDate);
+
+  function isScheduled(slot: ClassSlot, weekStart: Day): boolean {
+    const date = addDaysToDay(weekStart, getWeekdayOffset(slot.weekday, firstWeekday));
+    return (
+      !findClosure(closures, date) &&
+      !cancelledClassIds.has(buildClassId(getSeriesId(slot), date)) &&
+      listActiveSlots(curriculumSlots, date).includes(slot)
+    );
+  }
+
+  return listWeekStarts(startDate, endDate).filter(
+    (weekStart) => !curriculumSlots.some((slot) => isScheduled(slot, weekStart)),
+  );
+}
+
+/**
+ * Returns the lesson plan for the week of `date`. Weeks are seven days from `startDate`. One that
+ * starts on a day in `skippedWeekStarts` uses no lesson, so later lessons move back.
+ */
+export function findCurriculumLessonId(
+  {
+    lessonPlanIds,
+    startDate,
+    repeats,
+  }: Pick<Curriculum, 'lessonPlanIds' | 'startDate' | 'repeats'>,
+  date: Day,
+  skippedWeekStarts: Iterable<Day>,
+): string | null {
+  if (date < startDate) return null;
+  const weekIndex = Math.floor(
+    (countDays({ startDay: startDate, endDay: date }) - 1) / DAYS_PER_WEEK,
+  );
+  const weekStart = addDaysToDay(startDate, weekIndex * DAYS_PER_WEEK);
+  const skippedDays = [...skippedWeekStarts];
+  if (skippedDays.includes(weekStart)) return null;
+
+  const lessonIndex =
+    weekIndex - skippedDays.filter((day) => startDate <= day && day < weekStart).length;
+  return lessonPlanIds[repeats ? lessonIndex % lessonPlanIds.length : lessonIndex] ?? null;
+}
+
+/** Returns the lesson plan id on `date` by series id. `curricula` must be sorted by `startDate`. */
+export function getCurriculumLessonIds(
+  curricula: ScheduledCurriculum[],
+  date: Day,
+): Map<string, string> {
+  const lessonPlanIds = new Map<string, string>();
+  for (const curriculum of curricula) {
+    const lessonPlanId = findCurriculumLessonId(curriculum, date, curriculum.skippedWeekStarts);
+    if (lessonPlanId === null) continue;
+    // A curriculum that started later replaces an earlier one.
+    for (const slotId of curriculum.slotIds) lessonPlanIds.set(slotId, lessonPlanId);
+  }
+  return lessonPlanIds;
+}
