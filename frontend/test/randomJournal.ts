@@ -26,7 +26,13 @@ export const MENTIONS_BY_NOTE = {
   'Knee slice from half guard': ['Knee cut', 'Half guard'],
 };
 
-export const PARTNERS_BY_SPELLING = { Sam: 'Sam', SAM: 'Sam', João: 'João', joao: 'João', Samir: 'Samir' };
+export const PARTNERS_BY_SPELLING = {
+  Sam: 'Sam',
+  SAM: 'Sam',
+  João: 'João',
+  joao: 'João',
+  Samir: 'Samir',
+};
 
 export function resolveTechnique(spelling) {
   const [, name, kind] = TECHNIQUES.find(([candidate]) => candidate === spelling);
@@ -74,5 +80,7 @@ const entry = fc.record({
 });
 
 export function buildRandomJournal(seed) {
-  return fc.sample(entry, { seed, numRuns: 40, unbiased: true }).map((fields) => buildEntry(fields));
+  return fc
+    .sample(entry, { seed, numRuns: 40, unbiased: true })
+    .map((fields) => buildEntry(fields));
 }

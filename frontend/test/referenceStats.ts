@@ -28,10 +28,16 @@ function listLoggedTechniques(entry) {
   const partners = listPartners(entry);
   const solePartner = partners.length === 1 ? partners[0] : undefined;
   const roundTechniques = entry.rounds.flatMap(({ techniques }, index) =>
-    techniques.map((item) => ({ ...item, partner: listRoundPartners(entry)[index], isRound: true })),
+    techniques.map((item) => ({
+      ...item,
+      partner: listRoundPartners(entry)[index],
+      isRound: true,
+    })),
   );
-  return [...entry.techniques.map((item) => ({ ...item, partner: solePartner })), ...roundTechniques]
-    .map((item) => ({ ...item, ...resolveTechnique(item.name), id: entry.id }));
+  return [
+    ...entry.techniques.map((item) => ({ ...item, partner: solePartner })),
+    ...roundTechniques,
+  ].map((item) => ({ ...item, ...resolveTechnique(item.name), id: entry.id }));
 }
 
 export function listTrainedNames(entry) {

@@ -76,20 +76,31 @@ describe.each(CASES)('journal of seed %i in %s', (seed, period) => {
     }
   });
 
-  it.each([undefined, 'Sam'])('totals and opens each technique with partner %s', async (partnerName) => {
-    const conditions = partnerName ? { partner: partnerName } : {};
-    const totals = await listOutcomeTotals(database, { range, partnerName });
-    expect(sumCounts(totals)).toEqual(sumCounts(listOutcomes(entries, conditions)));
-    for (const total of totals) {
-      const expected = listOutcomes(entries, { ...conditions, name: total.name });
-      const ids = await listOpenedIds({ partnerName, techniqueName: total.name, outcome: 'either' });
-      expect(total).toMatchObject({ ...sumCounts(expected), kind: expected[0].kind });
-      expect(ids).toEqual(listIds(expected));
-    }
-  });
+  it.each([undefined, 'Sam'])(
+    'totals and opens each technique with partner %s',
+    async (partnerName) => {
+      const conditions = partnerName ? { partner: partnerName } : {};
+      const totals = await listOutcomeTotals(database, { range, partnerName });
+      expect(sumCounts(totals)).toEqual(sumCounts(listOutcomes(entries, conditions)));
+      for (const total of totals) {
+        const expected = listOutcomes(entries, { ...conditions, name: total.name });
+        const ids = await listOpenedIds({
+          partnerName,
+          techniqueName: total.name,
+          outcome: 'either',
+        });
+        expect(total).toMatchObject({ ...sumCounts(expected), kind: expected[0].kind });
+        expect(ids).toEqual(listIds(expected));
+      }
+    },
+  );
 
   it.each([
-    [{ denominator: 'round' }, { isRound: true }, (items) => items.flatMap((item) => item.rounds).length],
+    [
+      { denominator: 'round' },
+      { isRound: true },
+      (items) => items.flatMap((item) => item.rounds).length,
+    ],
     [{ denominator: 'session' }, {}, (items) => items.length],
     [{ partnerName: 'João' }, { partner: 'João' }, () => null],
   ])('totals and opens each month of the trend %j', async (options, conditions, getDenominator) => {
@@ -101,7 +112,10 @@ describe.each(CASES)('journal of seed %i in %s', (seed, period) => {
         const monthEntries = entries.filter(({ startedAt }) => startedAt.startsWith(month));
         const expected = listOutcomes(monthEntries, { ...conditions, kind });
         const monthTrend = { ...trend, range: intersectRanges(getMonthRange(month), range) };
-        expect(counts).toEqual({ ...sumCounts(expected), denominatorCount: getDenominator(monthEntries) });
+        expect(counts).toEqual({
+          ...sumCounts(expected),
+          denominatorCount: getDenominator(monthEntries),
+        });
         expect(await listOpenedIds(getTrendFilter(monthTrend))).toEqual(listIds(expected));
       }
     }
@@ -115,12 +129,17 @@ describe.each(CASES)('journal of seed %i in %s', (seed, period) => {
       .sort((first, second) => second.sessionCount - first.sessionCount);
     expect(rankings.mostTrainedTechniques).toEqual(expected.slice(0, 5));
     for (const { name } of expected) {
-      expect(await listOpenedIds({ techniqueName: name })).toEqual(listIds(filterByTechnique(name)));
+      expect(await listOpenedIds({ techniqueName: name })).toEqual(
+        listIds(filterByTechnique(name)),
+      );
     }
   });
 
   it('lists every partner', () => {
-    const totals = rankings.partnerTotals.map((total) => ({ ...total, name: PARTNERS_BY_SPELLING[total.name] }));
+    const totals = rankings.partnerTotals.map((total) => ({
+      ...total,
+      name: PARTNERS_BY_SPELLING[total.name],
+    }));
     const expected = PARTNER_NAMES.map(getPartnerTotal).filter((total) => total.sessionCount > 0);
     expect(new Set(totals)).toEqual(new Set(expected));
   });
@@ -135,21 +154,31 @@ describe.each(CASES)('journal of seed %i in %s', (seed, period) => {
     }
   });
 
-  it.each(['landed', 'conceded'])('totals and opens each kind %s with a partner', async (outcome) => {
-    const field = `${outcome}Count`;
-    const { outcomeTotals } = await getPartnerStats(database, 'Sam', range);
-    for (const kind of KINDS) {
-      const expected = listOutcomes(entries, { partner: 'Sam', kind }).filter((item) => item[field]);
-      expect(sumOutcomes(filterByKind(outcomeTotals, kind))[field]).toBe(sumField(expected, field));
-      expect(await listOpenedIds({ partnerName: 'Sam', kind, outcome })).toEqual(listIds(expected));
-    }
-  });
+  it.each(['landed', 'conceded'])(
+    'totals and opens each kind %s with a partner',
+    async (outcome) => {
+      const field = `${outcome}Count`;
+      const { outcomeTotals } = await getPartnerStats(database, 'Sam', range);
+      for (const kind of KINDS) {
+        const expected = listOutcomes(entries, { partner: 'Sam', kind }).filter(
+          (item) => item[field],
+        );
+        expect(sumOutcomes(filterByKind(outcomeTotals, kind))[field]).toBe(
+          sumField(expected, field),
+        );
+        expect(await listOpenedIds({ partnerName: 'Sam', kind, outcome })).toEqual(
+          listIds(expected),
+        );
+      }
+    },
+  );
 
   it('counts and opens the competition record', async () => {
     const events = entries.filter(({ sessionType }) => sessionType === 'competition');
     const results = events.flatMap(({ rounds }) => rounds.map(({ result }) => result));
     const medals = events.map(({ medal }) => medal);
-    const countEach = (keys, values) => Object.fromEntries(keys.map((key) => [key, countValue(values, key)]));
+    const countEach = (keys, values) =>
+      Object.fromEntries(keys.map((key) => [key, countValue(values, key)]));
     expect(rankings.competitionRecord).toEqual({
       eventCount: events.length,
       resultCounts: countEach(['win', 'loss', 'draw'], results),

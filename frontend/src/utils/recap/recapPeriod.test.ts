@@ -1,4 +1,9 @@
-import { addRecapPeriods, getRecapRange, parseRecapPeriod, serializeRecapPeriod } from './recapPeriod';
+import {
+  addRecapPeriods,
+  getRecapRange,
+  parseRecapPeriod,
+  serializeRecapPeriod,
+} from './recapPeriod';
 
 const TODAY = '2027-01-08';
 
@@ -15,5 +20,7 @@ it.each([
   ['2027-01', '2026-12'],
   ['2027', '2026'],
 ])('precedes %s with %s', (text, expectedText) => {
-  expect(serializeRecapPeriod(addRecapPeriods(parseRecapPeriod(text, TODAY), -1))).toBe(expectedText);
+  expect(serializeRecapPeriod(addRecapPeriods(parseRecapPeriod(text, TODAY), -1))).toBe(
+    expectedText,
+  );
 });
