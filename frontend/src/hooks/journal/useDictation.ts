@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { MAX_MULTILINE_LENGTH } from '@/constants/limits';
-import { TECHNIQUE_CATALOGUE } from '@/constants/techniques';
 import { useServices } from '@/services/servicesContext';
 import type { SpeechErrorReason, SpeechSession } from '@/services/types/speechRecognizer';
 import {
@@ -11,9 +10,10 @@ import {
   composeDictatedText,
   createDictationState,
 } from '@/utils/journal/dictation';
+import { listSpeechPhrases } from '@/utils/techniques/speechPhrases';
 
-// iOS accepts at most 100 phrases.
-const CONTEXTUAL_STRINGS = TECHNIQUE_CATALOGUE.map(({ name }) => name).slice(0, 100);
+import { useCustomTechniqueNames } from './useCustomTechniqueNames';
+import { useRecentNames } from './useRecentNames';
 
 export type DictationNotice = SpeechErrorReason | 'length_limit';
 
@@ -40,6 +40,8 @@ export function useDictation(target: DictationTarget): Dictation {
   const [notice, setNotice] = useState<DictationNotice | null>(null);
   const sessionRef = useRef<SpeechSession | null>(null);
   const isFocused = useIsFocused();
+  const customNames = useCustomTechniqueNames() ?? [];
+  const { techniqueNames } = useRecentNames();
 
   // A screen that another one covers stays mounted.
   if (isListening && !isFocused) setIsListening(false);
@@ -52,7 +54,7 @@ export function useDictation(target: DictationTarget): Dictation {
   const startSession = useEffectEvent(() => {
     let state = createDictationState(target.text, target.getCursorIndex());
     return speechRecognizer.startSession({
-      contextualStrings: CONTEXTUAL_STRINGS,
+      contextualStrings: listSpeechPhrases([...customNames, ...techniqueNames]),
       onResult(result) {
         state = applySpeechResult(state, result);
         const text = composeDictatedText(state, MAX_MULTILINE_LENGTH);
