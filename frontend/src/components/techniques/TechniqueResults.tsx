@@ -1,54 +1,106 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { TECHNIQUE_KIND_LABELS, type TechniqueKind } from '@/constants/techniques';
+import { updateTechniqueNote } from '@/db/techniques/noteQueries';
+import { useCustomTechniqueNames } from '@/hooks/journal/useCustomTechniqueNames';
 import { useRecentNames } from '@/hooks/journal/useRecentNames';
+import { useTechniqueNotes } from '@/hooks/techniques/useTechniques';
+import { useDatabaseMutation } from '@/hooks/useDatabase';
 import {
   findCatalogueTechnique,
+  findKnownName,
+  getTechniqueId,
   getTechniqueKey,
+  getTechniqueKind,
   searchTechniqueNames,
 } from '@/utils/techniques/names';
 
+import { KindChips } from './KindChips';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
 
 const MAX_RECENT_COUNT = 12;
+/** The rows are not virtualised, so they mount in batches. */
+const ROWS_PER_BATCH = 40;
 
 interface TechniqueResultsProps {
   query: string;
+  /** Offers only this kind, which a new custom name then takes without a question. */
   kind: TechniqueKind | null;
   onSelect(name: string): void;
 }
 
-function describeTechnique(name: string): string {
-  const technique = findCatalogueTechnique(name);
-  if (!technique) return 'Your own';
-  return [TECHNIQUE_KIND_LABELS[technique.kind], ...technique.aliases].join(' · ');
+function describeTechnique(name: string, kind: TechniqueKind): string {
+  const details = findCatalogueTechnique(name)?.aliases ?? ['Your own'];
+  return [TECHNIQUE_KIND_LABELS[kind], ...details].join(' · ');
 }
 
+/** Lists the techniques that match `query`. A new custom name is selected once it has a kind. */
 export function TechniqueResults({ query, kind, onSelect }: TechniqueResultsProps): ReactElement {
   const { techniqueNames } = useRecentNames();
+  const customNames = useCustomTechniqueNames() ?? [];
+  const { data: notes } = useTechniqueNotes();
+  const getKind = (name: string): TechniqueKind =>
+    getTechniqueKind(name, notes?.find(({ id }) => id === getTechniqueId(name))?.kind);
+  const [rowLimit, setRowLimit] = useState(ROWS_PER_BATCH);
+  const [newName, setNewName] = useState<string | null>(null);
+  const createMutation = useDatabaseMutation(updateTechniqueNote);
+
+  function createTechnique(newKind: TechniqueKind): void {
+    createMutation.mutate({ name: query, kind: newKind }, { onSuccess: () => onSelect(query) });
+  }
+
+  if (newName === query) {
+    return (
+      <>
+        <Text variant="bodyBold">What kind of technique is “{query}”?</Text>
+        <KindChips value={null} onChange={createTechnique} />
+      </>
+    );
+  }
+
   const recentKeys = techniqueNames.slice(0, MAX_RECENT_COUNT).map(getTechniqueKey);
-  const names = searchTechniqueNames(query, techniqueNames).filter(
-    (name) => kind === null || (findCatalogueTechnique(name)?.kind ?? kind) === kind,
+  const names = searchTechniqueNames(query, [...techniqueNames, ...customNames]).filter(
+    (name) => kind === null || getKind(name) === kind,
   );
-  const isQueryListed = names.some((name) => getTechniqueKey(name) === getTechniqueKey(query));
+  const isNewName = getTechniqueKey(query) !== '' && !findKnownName(query, customNames);
 
   return (
     <>
-      {names.map((name) => (
+      {names.slice(0, rowLimit).map((name) => (
         <ListRow
           key={name}
           aria-label={name}
           title={name}
-          subtitle={describeTechnique(name)}
+          subtitle={describeTechnique(name, getKind(name))}
           trailing={
             recentKeys.includes(getTechniqueKey(name)) && <Badge label="Recent" color="highlight" />
           }
           onPress={() => onSelect(name)}
         />
       ))}
-      {query !== '' && !isQueryListed && (
-        <ListRow title={`Use “${query}”`} color="brand" onPress={() => onSelect(query)} />
+      {names.length > rowLimit && (
+        <TextButton
+          label="More techniques"
+          onPress={() => setRowLimit(rowLimit + ROWS_PER_BATCH)}
+        />
+      )}
+      {isNewName && (
+        <ListRow
+          title={`Use “${query}”`}
+          color="brand"
+          onPress={() => {
+            Keyboard.dismiss();
+            if (kind) createTechnique(kind);
+            else setNewName(query);
+          }}
+        />
+      )}
+      {!isNewName && names.length === 0 && (
+        <Text color="secondary">No technique of this kind matches.</Text>
       )}
     </>
   );

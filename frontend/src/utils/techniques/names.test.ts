@@ -76,3 +76,7 @@ describe('getTechniqueId', () => {
     expect(getTechniqueId('Бросок')).not.toBe(getTechniqueId('Захват'));
   });
 });
+
+it('finds a technique by an inflection that no spelling contains', () => {
+  expect(searchTechniqueNames('armbarred')).toEqual(['Armbar']);
+});

@@ -29,6 +29,15 @@ export function getTechniqueKey(name: string): string {
   return getSpellingKey(getCanonicalTechniqueName(name));
 }
 
+/** Returns the catalogue name or the item of `customNames` that `name` spells. */
+export function findKnownName(name: string, customNames: readonly string[]): string | undefined {
+  const key = getSpellingKey(name);
+  return (
+    findCatalogueTechnique(name)?.name ??
+    customNames.find((customName) => getSpellingKey(customName) === key)
+  );
+}
+
 /** Returns the 64-bit FNV-1a hash of the code points of `text`, in hexadecimal. */
 function hashText(text: string): string {
   let hash = FNV_OFFSET_BASIS;
@@ -79,7 +88,9 @@ export function searchTechniqueNames(query: string, recentNames: string[] = []):
     ...recentNames.map(getCanonicalTechniqueName),
     ...TECHNIQUE_CATALOGUE.map(({ name }) => name),
   ];
-  return uniqBy(candidates, getTechniqueKey).filter((name) =>
-    listSpellingKeys(name).some((key) => queryKeys.every((queryKey) => key.includes(queryKey))),
+  return uniqBy(candidates, getTechniqueKey).filter(
+    (name) =>
+      name === exactMatch?.name ||
+      listSpellingKeys(name).some((key) => queryKeys.every((queryKey) => key.includes(queryKey))),
   );
 }
