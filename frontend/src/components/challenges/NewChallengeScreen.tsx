@@ -26,13 +26,14 @@ const MODE_OPTIONS = buildOptions<Mode>(['template', 'custom'], {
   custom: 'Your own',
 });
 
-export function NewChallengeScreen(): ReactElement {
-  const [mode, setMode] = useState<Mode>('template');
+/** Opens on the templates if `initialTechnique` is empty, otherwise on the form. */
+export function NewChallengeScreen({ initialTechnique }: { initialTechnique: string }): ReactElement {
+  const [mode, setMode] = useState<Mode>(initialTechnique ? 'custom' : 'template');
   const startMutation = useStartChallenge();
   // Held here, so that a look at the templates keeps what was entered.
   const form = useForm<ChallengeFormValues, unknown, ChallengeGoal>({
     resolver: zodResolver(challengeFormSchema),
-    defaultValues: DEFAULT_CHALLENGE_FORM_VALUES,
+    defaultValues: { ...DEFAULT_CHALLENGE_FORM_VALUES, technique: initialTechnique },
   });
 
   function customizeGoal(goal: ChallengeGoal): void {
