@@ -110,8 +110,10 @@ describe('the draft of a new entry', () => {
 describe('the draft of a saved entry', () => {
   beforeEach(async () => {
     await pressButton(/^Gi Class/);
+    await pressButton('Edit session');
     await enterText('Notes', 'Edited notes');
     await pressButton('Close');
+    await pressButton('Back');
   });
 
   it('leaves the saved entry unchanged', async () => {

@@ -107,6 +107,7 @@ describe('an open entry that sync changes', () => {
 
   beforeEach(async () => {
     await pressButton(/^Gi Class/);
+    await pressButton('Edit session');
     await device.database.runTransaction((transaction) => saveEntries(transaction, [syncedEntry]));
   });
 

@@ -106,7 +106,8 @@ it('filters by category', async () => {
 
 it('offers to clear a filter that matches nothing', async () => {
   await renderJournal([buildEntry()]);
-  await selectOption('MMA');
+  await pressButton('Search journal');
+  await enterText('Notes, partners or techniques', 'berimbolo');
 
   await pressButton('Show all sessions');
 

@@ -1,17 +1,22 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { router } from 'expo-router';
+import { memo, type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { Pressable, View } from 'react-native';
 
 import type { JournalFilter } from '@/db/journal/journalFilter';
 import { useJournalPages } from '@/hooks/journal/useJournalPages';
 import { formatDay } from '@/utils/dateFormat';
+import { findSearchExcerpt } from '@/utils/journal/excerpt';
 import {
   buildJournalListItems,
   type JournalListItem,
   type MonthTotal,
 } from '@/utils/journal/journalList';
+import { parseSearchQuery } from '@/utils/journal/searchTerms';
 import { formatCount, formatMinutes } from '@/utils/numberFormat';
 
 import { EntryCard } from './EntryCard';
+import { Icon } from '../ui/Icon';
 import { List } from '../ui/List';
 import { QueryView } from '../ui/QueryView';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -23,23 +28,52 @@ interface JournalListProps {
   emptyState: ReactNode;
 }
 
-function MonthHeader({ month, sessionCount, totalMin }: MonthTotal): ReactElement {
+const MonthHeader = memo(function MonthHeader(
+  props: MonthTotal & { hasRecapButton: boolean },
+): ReactElement {
+  const { month, sessionCount, totalMin, hasRecapButton } = props;
+  const title = formatDay(`${month}-01`, 'monthYear');
   return (
-    <SectionHeader title={formatDay(`${month}-01`, 'monthYear')}>
-      <Text variant="caption" color="secondary">
-        {formatCount(sessionCount, 'session')} · {formatMinutes(totalMin)}
+    <SectionHeader title={title}>
+      <Text variant="caption" color="secondary" className={hasRecapButton ? 'ml-auto pr-7' : ''}>
+        {`${formatCount(sessionCount, 'session')} · ${formatMinutes(totalMin)}`}
       </Text>
+      {hasRecapButton && (
+        <Pressable
+          role="button"
+          aria-label={`Share ${title}`}
+          onPress={() => router.navigate({ pathname: '/recap', params: { period: month } })}
+          className="absolute -bottom-3 -right-3 h-11 w-11 items-center justify-center active:opacity-50"
+        >
+          <Icon name="share-outline" size={18} color="secondary" />
+        </Pressable>
+      )}
     </SectionHeader>
   );
-}
-
-function renderItem({ item }: { item: JournalListItem }): ReactElement {
-  return item.type === 'month' ? <MonthHeader {...item.total} /> : <EntryCard entry={item.entry} />;
-}
+});
 
 export function JournalList({ filter, header, emptyState }: JournalListProps): ReactElement {
   const query = useJournalPages(filter);
   const items = useMemo(() => buildJournalListItems(query.data ?? []), [query.data]);
+
+  // The previous filter's rows stay, with their highlights, until the new ones have loaded.
+  const [loadedFilter, setLoadedFilter] = useState(filter);
+  if (!query.isPlaceholderData && !isEqual(loadedFilter, filter)) setLoadedFilter(filter);
+  const { searchQuery } = loadedFilter;
+  const terms = useMemo(() => (searchQuery ? parseSearchQuery(searchQuery) : null), [searchQuery]);
+  // A recap covers the whole month, so it would not match a filtered total.
+  const hasRecapButton = !Object.values(loadedFilter).some(Boolean);
+
+  const renderItem = useCallback(
+    ({ item }: { item: JournalListItem }) =>
+      item.type === 'month' ? (
+        <MonthHeader {...item.total} hasRecapButton={hasRecapButton} />
+      ) : (
+        <EntryCard entry={item.entry} excerpt={terms && findSearchExcerpt(item.entry, terms)} />
+      ),
+    [terms, hasRecapButton],
+  );
+
   return (
     <List
       data={items}

@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { and, asc, count, desc, eq, isNotNull, ne, type SQL, sql } from 'drizzle-orm';
 
+import { CATEGORIES, type Category } from '@/constants/journal';
 import { PAGE_SIZE } from '@/constants/limits';
 import type { TechniqueKind } from '@/constants/techniques';
 import { type Day, type DayRange } from '@/utils/dates';
@@ -151,6 +152,28 @@ export async function getJournalPage(
     ...entry,
     monthTotal: monthTotals.find(({ month }) => month === getEntryMonth(entry)),
   }));
+}
+
+/** Returns whether the entry with `id` is live and matches `filter`. */
+export async function isEntryListed(
+  reader: Reader,
+  id: string,
+  filter: JournalFilter,
+): Promise<boolean> {
+  const condition = and(eq(journalEntries.id, id), matchesFilter(filter));
+  return (await listEntries(reader, { condition })).length > 0;
+}
+
+/** Returns the categories that have a live entry, with one index seek per category. */
+export async function listUsedCategories(reader: Reader): Promise<Category[]> {
+  const rows = await reader
+    .select({ category: sql<Category>`value` })
+    .from(sql`json_each(${JSON.stringify(CATEGORIES)})`)
+    .where(
+      sql`exists (select 1 from ${journalEntries}
+        where ${journalEntries.category} = value and ${isLive(journalEntries)})`,
+    );
+  return rows.map(({ category }) => category);
 }
 
 export async function listEntryImageKeys(reader: Reader): Promise<string[]> {

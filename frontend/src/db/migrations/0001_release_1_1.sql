@@ -123,6 +123,7 @@ ALTER TABLE `journal_entry` ADD `rounds` text DEFAULT '[]' NOT NULL;--> statemen
 ALTER TABLE `journal_entry` ADD `event_name` text;--> statement-breakpoint
 ALTER TABLE `journal_entry` ADD `medal` text;--> statement-breakpoint
 ALTER TABLE `journal_entry` ADD `round_count` integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+CREATE INDEX `journal_entry_by_category` ON `journal_entry` (`category`,`deleted`,`started_at`,`id`);--> statement-breakpoint
 CREATE INDEX `journal_entry_timeline` ON `journal_entry` (`deleted`,`started_at`,`id`,`category`,`duration_min`,`session_type`,`round_count`);--> statement-breakpoint
 ALTER TABLE `journal_entry` DROP COLUMN `partner_keys`;--> statement-breakpoint
 ALTER TABLE `journal_entry` DROP COLUMN `technique_keys`;--> statement-breakpoint

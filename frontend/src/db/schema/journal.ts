@@ -37,6 +37,7 @@ export const journalEntries = sqliteTable(
       table.sessionType,
       table.roundCount,
     ),
+    index('journal_entry_by_category').on(table.category, table.deleted, table.startedAt, table.id),
     index('journal_entry_image_key').on(table.imageKey),
     index('journal_entry_dirty').on(table.dirty, table.id),
   ],
