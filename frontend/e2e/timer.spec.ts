@@ -121,9 +121,9 @@ test('a double tap on Start leaves the run going', async ({ page }) => {
 });
 
 test('the countdown stays in view in a short split screen', async ({ page }) => {
-  await startDefaultRun(page);
-
   await page.setViewportSize({ width: 390, height: 300 });
+
+  await startDefaultRun(page);
 
   await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
 });
