@@ -128,6 +128,16 @@ test('the countdown stays in view in a short split screen', async ({ page }) => 
   await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
 });
 
+test('the mat view can be left in a short split screen', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 300 });
+  await startDefaultRun(page);
+  await pressButton(page, 'Skip');
+
+  await pressButton(page, 'Mat view');
+
+  await expect(page.getByRole('button', { name: 'Leave mat view' })).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('at 320 × 568', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 

@@ -31,6 +31,8 @@ const TITLE_FONT_RATIO = 0.085;
 const ROUND_FONT_RATIO = 0.11;
 // Fraction of its width. The remainder absorbs rounding, which would wrap the digits.
 const DIGITS_WIDTH_RATIO = 0.97;
+// A narrower view, as in a split screen, has no room for the next step and "+1 round".
+const MIN_WIDE_VIEW_WIDTH = 480;
 
 function MatHeader({ run, viewHeight }: { run: TimerRun; viewHeight: number }): ReactElement {
   const blockTitle = useTimerPosition(run, ({ block }) => block.title);
@@ -55,16 +57,16 @@ function MatHeader({ run, viewHeight }: { run: TimerRun; viewHeight: number }): 
   );
 }
 
-function MatControls({ run }: { run: TimerRun }): ReactElement {
+function MatControls({ run, isWide }: { run: TimerRun; isWide: boolean }): ReactElement {
   const { addRound, skipPeriod } = useTimerEngine();
   const { label, icon, ...pauseToggle } = usePauseToggle(run);
   const isAddEnabled = useTimerPosition(run, canAddRound);
 
   return (
-    <PressGuard resetKey={isRunWaiting(run)} className="flex-row items-center gap-2">
-      <NextStepText run={run} variant="heading" />
+    <PressGuard resetKey={isRunWaiting(run)} className="flex-row items-center justify-end gap-2">
+      {isWide && <NextStepText run={run} variant="heading" />}
       <UndoSkipChip run={run} />
-      {isAddEnabled && <Chip label="+1 round" onPress={addRound} />}
+      {isWide && isAddEnabled && <Chip label="+1 round" onPress={addRound} />}
       <RaisedPressable
         {...pauseToggle}
         aria-label={label}
@@ -116,7 +118,7 @@ export function MatView({ run }: { run: TimerRun }): ReactElement {
           <MuteWarning />
         </View>
         <RunSegments run={run} />
-        <MatControls run={run} />
+        <MatControls run={run} isWide={width >= MIN_WIDE_VIEW_WIDTH} />
       </View>
     </View>
   );
