@@ -46,7 +46,10 @@ export interface DraftForm<Values extends FieldValues, Output = Values> {
 }
 
 /** Ignores a field of `draft` that `initialValues` lacks or holds with another type. */
-function applyDraft<Values extends FieldValues>(initialValues: Values, draft: Draft = {}): Values {
+export function applyDraft<Values extends FieldValues>(
+  initialValues: Values,
+  draft: Draft = {},
+): Values {
   const validFields = pickBy(draft, (value, name) => {
     const initialValue: unknown = initialValues[name];
     if (Array.isArray(initialValue)) return Array.isArray(value);

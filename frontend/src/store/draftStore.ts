@@ -62,8 +62,9 @@ function migrateEntryDraftList(storedState: unknown): { drafts: Drafts } {
   const drafts: Drafts = {};
   for (const draft of entryDraftListSchema.parse(storedState).drafts.reverse()) {
     const { entryId, isNew, initialValues, values } = draft;
+    const changes = pickChanges({ before: initialValues, after: values });
     if (isNew) drafts[NEW_ENTRY_DRAFT_PREFIX + entryId] = values;
-    else drafts[entryId] = pickChanges({ before: initialValues, after: values });
+    else drafts[entryId] = { ...changes, savedValues: initialValues };
   }
   return { drafts };
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import {
   CATEGORIES,
@@ -12,9 +13,12 @@ import { useToday } from '@/hooks/useToday';
 import { formatShortDay } from '@/utils/dateFormat';
 import { buildOptions } from '@/utils/options';
 
+import { CompetitionFields } from './CompetitionFields';
+import { MentionChips } from './MentionChips';
 import { NotesField } from './NotesField';
 import { PartnerField } from './PartnerField';
 import { PhotoField } from './PhotoField';
+import { RoundsField } from './RoundsField';
 import { StartField } from './StartField';
 import { TechniquesField } from './TechniquesField';
 import { Banner } from '../ui/Banner';
@@ -32,6 +36,8 @@ export function EntryForm({ source }: { source: EntryFormSource }): ReactElement
   const { control } = form;
   const today = useToday();
   const draftDay = form.formState.defaultValues?.day ?? today;
+  const isCompetition = useWatch({ control, name: 'sessionType' }) === 'competition';
+  const hasPartner = useWatch({ control, name: 'partner', compute: (partner) => partner !== '' });
 
   return (
     <FormBody
@@ -45,6 +51,9 @@ export function EntryForm({ source }: { source: EntryFormSource }): ReactElement
         />
       }
     >
+      {source.isDeleted && (
+        <Banner icon="trash-outline" message="This session was deleted. Save to bring it back." />
+      )}
       {restoredDraft && (
         <Banner
           icon="create-outline"
@@ -69,12 +78,17 @@ export function EntryForm({ source }: { source: EntryFormSource }): ReactElement
         control={control}
         name="sessionType"
         label="Type"
+        layout="threeColumns"
         options={SESSION_TYPE_OPTIONS}
       />
+      {isCompetition && <CompetitionFields control={control} />}
       <DurationField control={control} name="durationMin" />
-      <PartnerField control={control} />
+      {/* A competition names its opponents in its matches, but a typed name stays visible. */}
+      {(!isCompetition || hasPartner) && <PartnerField control={control} />}
       {/* The key ends a running dictation, which would write the discarded notes back. */}
       <NotesField key={String(restoredDraft !== undefined)} control={control} />
+      <MentionChips control={control} />
+      <RoundsField control={control} isCompetition={isCompetition} />
       <TechniquesField control={control} />
       <PhotoField control={control} imagePicker={imagePicker} />
     </FormBody>

@@ -2,24 +2,23 @@ import type { ReactElement } from 'react';
 
 import { useDeleteEntry } from '@/hooks/journal/useDeleteEntry';
 import { type EntryFormTarget, useEntryFormSource } from '@/hooks/journal/useEntryFormSource';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useReturnToList } from '@/hooks/journal/useReturnToList';
 
 import { EntryForm } from './EntryForm';
-import { EmptyState } from '../ui/EmptyState';
+import { DeletedSession } from '../session/DeletedSession';
 import { IconButton } from '../ui/IconButton';
 import { QueryView } from '../ui/QueryView';
 import { StackScreen } from '../ui/Screen';
 
 export function EntryScreen({ target }: { target: EntryFormTarget }): ReactElement {
   const query = useEntryFormSource(target);
-  const closeScreen = useCloseScreen();
-  const deleteEntry = useDeleteEntry(closeScreen);
+  const deleteEntry = useDeleteEntry(useReturnToList());
   const savedEntry = query.data?.savedEntry;
 
   return (
     <StackScreen
       isForm
-      title={'entryId' in target ? 'Edit session' : 'New session'}
+      title={savedEntry || 'entryId' in target ? 'Edit session' : 'New session'}
       actions={
         savedEntry && (
           <IconButton
@@ -32,17 +31,7 @@ export function EntryScreen({ target }: { target: EntryFormTarget }): ReactEleme
       }
     >
       <QueryView query={query} errorTitle="Couldn’t open this session">
-        {(source) =>
-          source ? (
-            <EntryForm source={source} />
-          ) : (
-            <EmptyState
-              icon="book"
-              title="This session was deleted"
-              action={{ label: 'Go back', onPress: closeScreen }}
-            />
-          )
-        }
+        {(source) => (source ? <EntryForm source={source} /> : <DeletedSession />)}
       </QueryView>
     </StackScreen>
   );

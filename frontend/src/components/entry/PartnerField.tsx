@@ -2,18 +2,22 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { MAX_SINGLE_LINE_LENGTH } from '@/constants/limits';
 import type { EntryFormControl } from '@/hooks/journal/useEntryForm';
 import { useRecentNames } from '@/hooks/journal/useRecentNames';
 import { addPartnerName, suggestPartnerNames } from '@/utils/journal/partners';
 
-import { Chip } from '../ui/Chip';
+import { AddChips } from './AddChips';
 import { HorizontalScroll } from '../ui/HorizontalScroll';
 import { TextField } from '../ui/TextField';
 
 export function PartnerField({ control }: { control: EntryFormControl }): ReactElement {
   const { value, onChange } = useController({ control, name: 'partner' }).field;
   const { partnerNames } = useRecentNames();
-  const suggestions = suggestPartnerNames(value, partnerNames);
+  const addName = (name: string): string => addPartnerName(value, name, partnerNames);
+  const suggestions = suggestPartnerNames(value, partnerNames).filter(
+    (name) => addName(name).length <= MAX_SINGLE_LINE_LENGTH,
+  );
 
   return (
     <View className="gap-2">
@@ -27,15 +31,7 @@ export function PartnerField({ control }: { control: EntryFormControl }): ReactE
       />
       {suggestions.length > 0 && (
         <HorizontalScroll>
-          {suggestions.map((name) => (
-            <Chip
-              key={name}
-              icon="add"
-              label={name}
-              accessibleLabel={`Add ${name}`}
-              onPress={() => onChange(addPartnerName(value, name, partnerNames))}
-            />
-          ))}
+          <AddChips names={suggestions} onAdd={(name) => onChange(addName(name))} />
         </HorizontalScroll>
       )}
     </View>

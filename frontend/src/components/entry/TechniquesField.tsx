@@ -1,53 +1,72 @@
-import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { type ReactElement, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { MAX_TECHNIQUES_PER_ENTRY } from '@/constants/limits';
 import type { EntryFormControl } from '@/hooks/journal/useEntryForm';
+import { useTechniqueKinds } from '@/hooks/journal/useTechniqueKinds';
 import type { EntryTechnique } from '@/utils/journal/journalEntry';
-import { getTechniqueKey } from '@/utils/techniques/names';
+import { addTechnique, incrementCount } from '@/utils/journal/techniqueCounts';
+import { isCountableKind } from '@/utils/techniques/names';
 
-import { TechniqueCard } from './TechniqueCard';
+import { CountHeader, CountRow } from './CountRow';
 import { TechniquePickerSheet } from '../techniques/TechniquePickerSheet';
 import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Text } from '../ui/Text';
 
 export function TechniquesField({ control }: { control: EntryFormControl }): ReactElement {
   const {
     field: { value: techniques, onChange },
     fieldState: { error },
   } = useController({ control, name: 'techniques' });
+  const rounds = useWatch({ control, name: 'rounds' });
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const getKind = useTechniqueKinds();
+  const isCountable = ({ name }: EntryTechnique): boolean => isCountableKind(getKind(name));
+  const hasCountButtons = techniques.some(isCountable);
+  const heading = <SectionHeader title="Techniques" />;
 
   function openPicker(): void {
     Keyboard.dismiss();
     setIsPickerVisible(true);
   }
 
-  function addTechnique(name: string): void {
-    const addedTechnique = { name, landedCount: 0, concededCount: 0 };
-    onChange(uniqBy([...techniques, addedTechnique], (item) => getTechniqueKey(item.name)));
-  }
-
-  function replaceTechnique(technique: EntryTechnique): void {
-    onChange(techniques.map((item) => (item.name === technique.name ? technique : item)));
+  function clearCounts(technique: EntryTechnique): void {
+    const drilledTechnique = { ...technique, landedCount: 0, concededCount: 0 };
+    onChange(techniques.map((item) => (item === technique ? drilledTechnique : item)));
   }
 
   return (
-    <Field label="Techniques" error={error?.message}>
+    <Field error={error?.message}>
+      {hasCountButtons ? <CountHeader>{heading}</CountHeader> : heading}
       {techniques.map((technique) => (
-        <TechniqueCard
+        <CountRow
           key={technique.name}
           technique={technique}
-          onChange={replaceTechnique}
+          isCountable={isCountable(technique)}
+          onIncrement={(property) => onChange(incrementCount(techniques, technique.name, property))}
+          onClear={() => clearCounts(technique)}
           onRemove={() => onChange(techniques.filter((item) => item !== technique))}
         />
       ))}
-      <Chip icon="add" label="Add technique" className="self-start" onPress={openPicker} />
+      {hasCountButtons && rounds.some((round) => round.techniques.length > 0) && (
+        <Text variant="caption" color="secondary">
+          Your rounds are already counted. Count only extras here.
+        </Text>
+      )}
+      {techniques.length < MAX_TECHNIQUES_PER_ENTRY ? (
+        <Chip icon="add" label="Add technique" className="self-start" onPress={openPicker} />
+      ) : (
+        <Text variant="caption" color="secondary">
+          A session holds up to {MAX_TECHNIQUES_PER_ENTRY} techniques.
+        </Text>
+      )}
       <TechniquePickerSheet
         isVisible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}
-        onSelect={addTechnique}
+        onSelect={(name) => onChange(addTechnique(techniques, name))}
       />
     </Field>
   );

@@ -52,8 +52,7 @@ function SessionFooter({ entry, previousId, nextId }: Session): ReactElement {
 export function SessionScreen({ entryId }: { entryId: string }): ReactElement {
   const query = useSession(entryId);
   const today = useToday();
-  const closeScreen = useCloseScreen();
-  const deleteEntry = useDeleteEntry(closeScreen);
+  const deleteEntry = useDeleteEntry(useCloseScreen());
   const entry = query.data?.entry;
 
   return (
@@ -84,7 +83,7 @@ export function SessionScreen({ entryId }: { entryId: string }): ReactElement {
               <SessionFooter {...session} />
             </>
           ) : (
-            <DeletedSession onClose={closeScreen} />
+            <DeletedSession />
           )
         }
       </QueryView>

@@ -1,6 +1,8 @@
 import { deleteEntry, findEntry, saveEntries } from '@/db/journal/journalQueries';
 import { type Draft, entryDraftStore } from '@/store/draftStore';
 import { showErrorToast, showToast } from '@/store/toastStore';
+import { formatDay } from '@/utils/dateFormat';
+import { getTimestampDay } from '@/utils/dates';
 import { logError } from '@/utils/errorLog';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
 
@@ -35,7 +37,8 @@ export function useDeleteEntry(onDeleted: () => void): (entryId: string) => void
         const draft = entryDraftStore.getDrafts()[entryId];
         entryDraftStore.discardDraft(entryId);
         if (deletedEntry) {
-          showToast('Session deleted', {
+          const dayText = formatDay(getTimestampDay(deletedEntry.startedAt), 'dayMonth');
+          showToast(`${dayText} session deleted`, {
             label: 'Undo',
             onPress: () => restoreEntry(deletedEntry, draft),
           });

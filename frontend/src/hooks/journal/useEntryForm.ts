@@ -2,9 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { Control } from 'react-hook-form';
 
 import { saveEntries, saveEntryChanges } from '@/db/journal/journalQueries';
-import { entryDraftStore } from '@/store/draftStore';
+import { useCreatedEntryStore } from '@/store/createdEntryStore';
+import { type DraftStore, entryDraftStore } from '@/store/draftStore';
 import { showToast } from '@/store/toastStore';
 import {
+  clearHiddenFields,
   convertFormValuesToEntry,
   entryFormSchema,
   type EntryFormValues,
@@ -13,6 +15,7 @@ import {
 
 import type { EntryFormSource } from './useEntryFormSource';
 import { type ImagePicker, useImagePicker } from './useImagePicker';
+import { useReturnToList } from './useReturnToList';
 import { type DraftForm, useDraftForm } from '../useDraftForm';
 
 export type EntryFormControl = Control<EntryFormValues, unknown, ValidEntryFormValues>;
@@ -21,19 +24,31 @@ interface EntryForm extends DraftForm<EntryFormValues, ValidEntryFormValues> {
   imagePicker: ImagePicker;
 }
 
+/** Adds `savedValues` to each draft, which completes it if another device deletes the entry. */
+function createSavedEntryDraftStore(savedValues: EntryFormValues): DraftStore {
+  return {
+    ...entryDraftStore,
+    saveDraft: (draftKey, draft) => entryDraftStore.saveDraft(draftKey, { ...draft, savedValues }),
+  };
+}
+
 export function useEntryForm(source: EntryFormSource): EntryForm {
   const { id, savedEntry } = source;
   const draftForm = useDraftForm<EntryFormValues, ValidEntryFormValues>({
-    draftStore: entryDraftStore,
+    draftStore: savedEntry ? createSavedEntryDraftStore(source.initialValues) : entryDraftStore,
     source,
     resolver: zodResolver(entryFormSchema),
     saveValues(transaction, values) {
-      const entry = convertFormValuesToEntry(id, values, savedEntry?.startedAt);
+      const entry = convertFormValuesToEntry(id, clearHiddenFields(values), savedEntry?.startedAt);
       return savedEntry
         ? saveEntryChanges(transaction, { before: savedEntry, after: entry })
         : saveEntries(transaction, [entry]);
     },
-    onSaved: () => showToast('Session saved'),
+    closeForm: useReturnToList(),
+    onSaved() {
+      if (!savedEntry) useCreatedEntryStore.setState({ entryId: id });
+      showToast('Session saved');
+    },
   });
   const imagePicker = useImagePicker({
     // Android can end the process while the picker is open. Startup adds the photo to this draft.

@@ -1,10 +1,10 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { listEntries } from '@/db/journal/journalQueries';
 import { journalEntries } from '@/db/schema/journal';
-import { splitPartnerNames } from '@/utils/journal/partners';
+import { listEntryPartners } from '@/utils/journal/partners';
 import { getTechniqueKey } from '@/utils/techniques/names';
-import { normalizeText } from '@/utils/text';
 
 import { useDatabaseQuery } from '../useDatabase';
 
@@ -22,13 +22,13 @@ export function useRecentNames(): RecentNames {
     tables: [journalEntries],
     async queryFn(reader) {
       const entries = await listEntries(reader, { limit: RECENT_ENTRY_COUNT });
-      const partnerNames = entries.flatMap(({ partner }) => splitPartnerNames(partner));
-      const techniqueNames = entries.flatMap(({ techniques }) =>
-        techniques.map(({ name }) => name),
-      );
+      const partners = uniqBy(entries.flatMap(listEntryPartners), ({ partnerKey }) => partnerKey);
+      const techniqueNames = entries
+        .flatMap((entry) => [entry, ...entry.rounds])
+        .flatMap(({ techniques }) => techniques.map(({ name }) => name));
       return {
-        partnerNames: uniqBy(partnerNames, normalizeText),
-        techniqueNames: uniqBy(techniqueNames, getTechniqueKey),
+        partnerNames: partners.map(({ name }) => name),
+        techniqueNames: uniqBy(uniq(techniqueNames), getTechniqueKey),
       };
     },
   });

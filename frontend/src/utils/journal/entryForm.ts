@@ -104,6 +104,13 @@ export function convertEntryToFormValues(entry: JournalEntry): EntryFormValues {
   };
 }
 
+/** The form keeps an event name, medal and results while it hides them for another session type. */
+export function clearHiddenFields(values: ValidEntryFormValues): ValidEntryFormValues {
+  if (values.sessionType === 'competition') return values;
+  const rounds = values.rounds.map((round) => ({ ...round, result: null }));
+  return { ...values, eventName: '', medal: null, rounds };
+}
+
 /** Keeps `savedStartedAt`, and so its UTC offset, unless the day or time was changed. */
 export function convertFormValuesToEntry(
   id: string,
@@ -117,6 +124,7 @@ export function convertFormValuesToEntry(
     ...fields,
     id,
     startedAt,
+    rounds: fields.rounds.map((round) => ({ ...round, partner: round.partner || null })),
     eventName: eventName || null,
     partner: partner.replace(/^[\s,]+|[\s,]+$/g, '') || null,
   };

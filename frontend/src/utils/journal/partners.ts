@@ -4,6 +4,7 @@ import { normalizeText } from '../text';
 import type { JournalEntry } from './journalEntry';
 
 const MAX_SUGGESTION_COUNT = 8;
+const MAX_COMPLETION_COUNT = 20;
 
 export interface EntryPartner {
   partnerKey: string;
@@ -45,6 +46,14 @@ export function listEntryPartners(
 /** Returns whether a word of `name` starts with `partialName`. */
 function completesName(name: string, partialName: string): boolean {
   return ` ${getPartnerKey(name)}`.includes(` ${getPartnerKey(partialName)}`);
+}
+
+/** Returns the `knownNames` that complete `partialName`, or none if it is one of them. */
+export function completePartnerName(partialName: string, knownNames: string[]): string[] {
+  if (knownNames.map(getPartnerKey).includes(getPartnerKey(partialName))) return [];
+  return knownNames
+    .filter((name) => completesName(name, partialName))
+    .slice(0, MAX_COMPLETION_COUNT);
 }
 
 /** The text after the last comma is partial unless it is one of `knownNames`. */

@@ -2,6 +2,7 @@ import { MAX_SUBMISSION_COUNT, MAX_TECHNIQUES_PER_ENTRY } from '@/constants/limi
 import type { ColorName } from '@/constants/theme';
 
 import type { EntryTechnique, JournalEntry } from './journalEntry';
+import { listMentionedNames } from '../techniques/mentions';
 import { getTechniqueKey } from '../techniques/names';
 
 export type CountProperty = 'landedCount' | 'concededCount';
@@ -61,6 +62,18 @@ export function sumEntryTechniques(
     totals.set(key, total);
   }
   return [...totals.values()];
+}
+
+/** Returns the techniques that the notes of `entry` mention but that it does not log. */
+export function suggestTechniqueNames(
+  entry: Pick<JournalEntry, 'notes' | 'techniques' | 'rounds'>,
+  customNames?: readonly string[],
+): string[] {
+  if (entry.notes === '' || entry.techniques.length >= MAX_TECHNIQUES_PER_ENTRY) return [];
+  const loggedKeys = sumEntryTechniques(entry).map(({ name }) => getTechniqueKey(name));
+  return listMentionedNames(entry.notes, customNames).filter(
+    (name) => !loggedKeys.includes(getTechniqueKey(name)),
+  );
 }
 
 /** Returns the badges of the landed, then the conceded, then the drilled `techniques`. */
