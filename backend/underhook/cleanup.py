@@ -3,7 +3,6 @@ from contextlib import AbstractAsyncContextManager
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from underhook.auth.cleanup import delete_expired_rows
-from underhook.database_timeout import allow_bulk_statements
 from underhook.media.cleanup import clean_up_media
 from underhook.media.storage import MediaStorage
 from underhook.scheduler import schedule_job
@@ -13,9 +12,8 @@ CLEANUP_INTERVAL_SEC = 15 * 60
 
 async def run_cleanup(engine: AsyncEngine, storage: MediaStorage) -> None:
     """Delete expired rows and unused files. Any number of workers can run this at once."""
-    with allow_bulk_statements():
-        await delete_expired_rows(engine)
-        await clean_up_media(engine, storage)
+    await delete_expired_rows(engine)
+    await clean_up_media(engine, storage)
 
 
 def schedule_cleanup(

@@ -1,23 +1,22 @@
 import sys
 from collections.abc import AsyncIterator, Iterator
-from contextlib import contextmanager
+from contextlib import asynccontextmanager, contextmanager
 from datetime import datetime
 from typing import Annotated, Any
 
+import anyio
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from psycopg.conninfo import conninfo_to_dict
 from sqlalchemy import DateTime, MetaData, Text
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as DatabaseTimeoutError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
-from underhook.database_timeout import TimeoutConnection
-
 DRIVER_URL = "postgresql+psycopg://"
-# A request to a frozen server waits 5 s for the pool or a ping, then connects to each address.
-CONNECT_TIMEOUT_SEC = 2
-POOL_TIMEOUT_SEC = 5
+CONNECT_TIMEOUT_SEC = 8
+TRANSACTION_TIMEOUT_SEC = 8
 POOL_SIZE = 16
 # Timestamps load as UTC. Each execution is planned for its own values, because the best index
 # for a search depends on how common its words are.
@@ -47,19 +46,33 @@ def build_connect_arguments(database_url: str) -> dict[str, Any]:
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
-    arguments = build_connect_arguments(database_url)
     return create_async_engine(
         DRIVER_URL,
-        async_creator=lambda: TimeoutConnection.connect(**arguments),
+        connect_args=build_connect_arguments(database_url),
         isolation_level="READ COMMITTED",
         # An overflow connection is closed when released, so overflow reconnects under load.
         pool_size=POOL_SIZE,
         max_overflow=0,
-        pool_timeout=POOL_TIMEOUT_SEC,
         pool_pre_ping=True,
         # Statement parameters contain user data, which must not reach a log.
         hide_parameters=True,
     )
+
+
+@asynccontextmanager
+async def open_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
+    """Open a request's transaction. It fails after TRANSACTION_TIMEOUT_SEC, pool wait included."""
+    try:
+        # A frozen server cannot enforce statement_timeout. Unlike asyncio.timeout(), an AnyIO
+        # scope also cancels psycopg's 10 s wait for that server to abort the query.
+        with anyio.fail_after(TRANSACTION_TIMEOUT_SEC) as scope:
+            async with engine.begin() as connection:
+                yield connection
+    # A cancelled pre-ping raises DBAPIError.
+    except (TimeoutError, DBAPIError) as error:
+        if not scope.cancel_called:
+            raise
+        raise DatabaseTimeoutError(f"No commit within {TRANSACTION_TIMEOUT_SEC} s") from error
 
 
 @contextmanager
@@ -80,7 +93,7 @@ EngineDependency = Annotated[AsyncEngine, Depends(get_engine)]
 
 
 async def begin_transaction(engine: EngineDependency) -> AsyncIterator[AsyncConnection]:
-    async with engine.begin() as connection:
+    async with open_transaction(engine) as connection:
         yield connection
 
 

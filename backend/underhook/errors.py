@@ -7,7 +7,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.exc import TimeoutError as DatabaseTimeoutError
 from starlette.exceptions import HTTPException
 
 from underhook.schemas import ErrorCode, ErrorResponse
@@ -75,7 +75,7 @@ def add_exception_handlers(app: FastAPI) -> None:
         return render_error(HTTPStatus.UNPROCESSABLE_ENTITY, ErrorCode.INVALID_REQUEST, detail)
 
     @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
+    @app.exception_handler(DatabaseTimeoutError)
     async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
         logger.error("PostgreSQL is unavailable: %s", error)
         return render_error(

@@ -4,11 +4,11 @@ from threading import Event
 
 import pytest
 from anyio.from_thread import start_blocking_portal
+from sqlalchemy.exc import TimeoutError as DatabaseTimeoutError
 
 from dev.server_process import HOST
 from tests.device import get_error, request_code
-from underhook.database import create_database_engine
-from underhook.database_timeout import allow_bulk_statements
+from underhook.database import POOL_SIZE, create_database_engine, open_transaction
 
 
 @pytest.fixture
@@ -47,7 +47,7 @@ def database_url(database_url, database, frozen):
 
 @pytest.fixture
 def frozen_database(device, frozen, monkeypatch):
-    monkeypatch.setattr("underhook.database_timeout.RESPONSE_TIMEOUT_SEC", 0.1)
+    monkeypatch.setattr("underhook.database.TRANSACTION_TIMEOUT_SEC", 0.1)
     frozen.set()
 
 
@@ -64,23 +64,27 @@ def test_request_returns_503(device, frozen_database, send_request):
     assert get_error(send_request(device)) == (503, "database_unavailable")
 
 
-def test_first_request_after_the_freeze_succeeds(client, frozen_database, frozen, monkeypatch):
-    client.get("/health")
+def test_timed_out_requests_release_their_connections(client, frozen_database, frozen, monkeypatch):
+    for _ in range(POOL_SIZE):
+        client.get("/health")
     frozen.clear()
     monkeypatch.undo()
 
     assert client.get("/health").status_code == 200
 
 
-def test_bulk_statement_can_exceed_the_response_timeout(migrated_database_url, monkeypatch):
-    monkeypatch.setattr("underhook.database_timeout.RESPONSE_TIMEOUT_SEC", 0)
+@pytest.mark.parametrize("statement_count", [0, 1], ids=["commit", "statement"])
+def test_freeze_inside_a_transaction_times_out(database_url, frozen, monkeypatch, statement_count):
+    monkeypatch.setattr("underhook.database.TRANSACTION_TIMEOUT_SEC", 0.5)
+    engine = create_database_engine(database_url)
 
-    async def count_rows():
-        engine = create_database_engine(migrated_database_url)
-        with allow_bulk_statements():
-            async with engine.connect() as connection:
-                result = await connection.exec_driver_sql("SELECT FROM generate_series(1, 100000)")
-        await engine.dispose()
-        return result.rowcount
+    async def run_transaction():
+        async with open_transaction(engine) as connection:
+            await connection.exec_driver_sql("SELECT 1")
+            frozen.set()
+            for _ in range(statement_count):
+                await connection.exec_driver_sql("SELECT 1")
 
-    assert asyncio.run(count_rows()) == 100_000
+    with pytest.raises(DatabaseTimeoutError):
+        asyncio.run(run_transaction())
+    assert engine.pool.checkedout() == 0

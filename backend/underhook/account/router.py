@@ -6,7 +6,6 @@ from sqlalchemy import delete
 from underhook.account.models import AccountRow
 from underhook.auth.dependencies import SessionDependency
 from underhook.database import EngineDependency
-from underhook.database_timeout import allow_bulk_statements
 from underhook.errors import build_error_responses
 from underhook.live.events import publish_event
 from underhook.media.cleanup import queue_directory_deletion, run_directory_deletion
@@ -20,9 +19,9 @@ async def delete_account(
     session: SessionDependency, engine: EngineDependency, storage: MediaStorageDependency
 ) -> None:
     """Delete the account with its records and photos. Its tokens then get `account_deleted`."""
+    # Has no timeout, because the duration of the cascade grows with the account's records.
     async with engine.begin() as connection:
-        with allow_bulk_statements():
-            await connection.execute(delete(AccountRow).where(AccountRow.id == session.account_id))
+        await connection.execute(delete(AccountRow).where(AccountRow.id == session.account_id))
         await queue_directory_deletion(connection, session.account_id)
         await publish_event(connection, "account_deleted", session)
     await run_directory_deletion(engine, storage, session.account_id)

@@ -9,7 +9,7 @@ from underhook.auth.mailer import MailError
 from underhook.auth.rate_limit import exclude_from_email_limits, insert_code_request
 from underhook.auth.schemas import CodeRequest, VerifyRequest, VerifyResponse
 from underhook.auth.sessions import create_session, delete_session
-from underhook.database import EngineDependency, TransactionDependency
+from underhook.database import EngineDependency, TransactionDependency, open_transaction
 from underhook.errors import BODY_ERROR_STATUSES, build_error_responses
 from underhook.json_route import ValidatedJsonRoute
 from underhook.live.events import publish_event
@@ -37,7 +37,7 @@ async def request_code(
     Errors: 429 `rate_limited`, with seconds in `Retry-After`; 503 `mail_failed`.
     """
     client_host = request.client.host if request.client else ""
-    async with engine.begin() as connection:
+    async with open_transaction(engine) as connection:
         request_id = await insert_code_request(
             connection, settings.jwt_secret, rate_limits, body.email, client_host
         )
@@ -47,10 +47,10 @@ async def request_code(
         await mailer.send_code(body.email, code)
     except MailError:
         # Retries during an SMTP outage must not count against the limits of `body.email`.
-        async with engine.begin() as connection:
+        async with open_transaction(engine) as connection:
             await exclude_from_email_limits(connection, request_id)
         raise
-    async with engine.begin() as connection:
+    async with open_transaction(engine) as connection:
         await store_code(connection, settings.jwt_secret, body.email, code)
 
 
@@ -64,7 +64,7 @@ async def verify_code(
 
     Errors: 401 `invalid_code`; 401 `code_attempts_exhausted`, from the fifth failed attempt on.
     """
-    async with engine.begin() as connection:
+    async with open_transaction(engine) as connection:
         error = await redeem_code(connection, settings.jwt_secret, body.email, body.code)
         if error is None:
             account_id = await find_or_create_account(connection, body.email)

@@ -10,6 +10,7 @@ from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from underhook.auth.models import SessionRow
+from underhook.database import open_transaction
 from underhook.errors import DomainError
 from underhook.schemas import ErrorCode
 
@@ -56,7 +57,7 @@ async def load_session(engine: AsyncEngine, secret: SecretStr, token: str) -> Se
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError("The token is malformed or has expired") from error
     session_id = UUID(claims["jti"])
-    async with engine.connect() as connection:
+    async with open_transaction(engine) as connection:
         result = await connection.execute(
             select(SessionRow.account_id).where(SessionRow.id == session_id)
         )

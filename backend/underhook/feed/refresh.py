@@ -9,7 +9,6 @@ from sqlalchemy import exists, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
-from underhook.database_timeout import allow_bulk_statements
 from underhook.feed.api_budget import RequestLimit
 from underhook.feed.catalogue import load_back_catalogues, load_upload_page
 from underhook.feed.details import delete_expired_details, refresh_avatars, refresh_videos
@@ -48,8 +47,7 @@ async def refresh_feed(
     async with engine.begin() as connection:
         if not await connection.scalar(select(func.pg_try_advisory_xact_lock(REFRESH_LOCK_KEY))):
             raise RefreshInProgressError("Another process is refreshing the feed")
-        with allow_bulk_statements():
-            return await refresh_tables(engine, source, force=force)
+        return await refresh_tables(engine, source, force=force)
 
 
 async def refresh_tables(engine: AsyncEngine, source: VideoSource, *, force: bool) -> RefreshResult:

@@ -4,7 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query, Response
 from pydantic import StringConstraints
 
-from underhook.database import EngineDependency
+from underhook.database import EngineDependency, open_transaction
 from underhook.errors import build_error_responses
 from underhook.feed import service
 from underhook.feed.cursor import CURSOR_PATTERN
@@ -51,7 +51,7 @@ async def get_feed(
 ) -> FeedPage:
     """List the videos of active channels, newest first. Empty filter values are ignored."""
     response.headers["Cache-Control"] = CACHE_CONTROL
-    async with engine.connect() as connection:
+    async with open_transaction(engine) as connection:
         return await service.load_feed_page(
             connection,
             section=section,
@@ -68,7 +68,7 @@ async def list_channels(
 ) -> list[Channel]:
     """List the active channels by name."""
     response.headers["Cache-Control"] = CACHE_CONTROL
-    async with engine.connect() as connection:
+    async with open_transaction(engine) as connection:
         return await service.load_channels(connection, section)
 
 
@@ -80,5 +80,5 @@ async def get_video(
 ) -> Video:
     """Return one video, even if it has left the feed."""
     response.headers["Cache-Control"] = CACHE_CONTROL
-    async with engine.connect() as connection:
+    async with open_transaction(engine) as connection:
         return await service.load_video(connection, video_id)

@@ -21,7 +21,7 @@ from enum import IntEnum
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import SecretStr, ValidationError
 from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.exc import TimeoutError as DatabaseTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from underhook.auth.sessions import InvalidTokenError, load_session
@@ -95,6 +95,6 @@ async def serve_websocket(
             close_code, reason = CloseCode.INVALID_TOKEN, error.code
         except TimeoutError:
             close_code = CloseCode.TOKEN_TIMEOUT
-        except (OperationalError, PoolTimeoutError):
+        except (OperationalError, DatabaseTimeoutError):
             close_code = CloseCode.DATABASE_UNAVAILABLE
         await websocket.close(close_code, reason)

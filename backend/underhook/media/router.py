@@ -7,7 +7,7 @@ from fastapi import APIRouter, Path, Response, UploadFile
 
 from underhook.account.quota import QuotaDependency
 from underhook.auth.dependencies import SessionDependency
-from underhook.database import EngineDependency
+from underhook.database import EngineDependency, open_transaction
 from underhook.errors import BODY_ERROR_STATUSES, NotFoundError, build_error_responses
 from underhook.media.jpeg import check_jpeg
 from underhook.media.service import register_file
@@ -46,7 +46,7 @@ async def upload_media(
     """
     content = await file.read()
     await asyncio.to_thread(check_jpeg, content)
-    async with engine.begin() as connection:
+    async with open_transaction(engine) as connection:
         await register_file(connection, quota, session.account_id, UUID(key), len(content))
         # Written under the account's lock, which excludes a cleanup and the account's deletion.
         await storage.write_file(session.account_id, UUID(key), content)

@@ -11,7 +11,6 @@ from sqlalchemy import update
 
 from underhook.account.models import AccountRow
 from underhook.database import create_database_engine, exit_on_database_error
-from underhook.database_timeout import allow_bulk_statements
 from underhook.settings import DatabaseSettings, load_settings_or_exit
 
 
@@ -33,6 +32,6 @@ async def invalidate_cursors(database_url: str) -> int:
 
 def main() -> None:
     settings = load_settings_or_exit(DatabaseSettings)
-    with exit_on_database_error(), allow_bulk_statements():
+    with exit_on_database_error():
         account_count = asyncio.run(invalidate_cursors(settings.database_url))
     print(f"Accounts whose devices will upload their data again: {account_count}")
