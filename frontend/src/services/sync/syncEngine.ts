@@ -53,6 +53,7 @@ export function startSyncEngine(
     images: { progress: null, failure: null },
   };
   let isRequeueRequested = false;
+  let hasPurgedDeletions = false;
 
   function reportActivity(loopName: LoopName, changes: Partial<SyncActivity>): void {
     if (signal.aborted) return;
@@ -90,9 +91,13 @@ export function startSyncEngine(
   const recordLoop: SyncLoop = createSyncLoop({
     signal,
     async runSync() {
+      // Runs once, at the start, when no Undo is on offer.
+      if (!hasPurgedDeletions) {
+        await runSessionTransaction(context, purgeSyncedDeletions);
+        hasPurgedDeletions = true;
+      }
       if (isRequeueRequested) {
         await requeueFailedItems(context);
-        await runSessionTransaction(context, purgeSyncedDeletions);
         isRequeueRequested = false;
       }
       await syncRecords({

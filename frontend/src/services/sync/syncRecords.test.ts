@@ -103,6 +103,19 @@ it('keeps an entry that Undo restores while its deletion is in flight', async ()
   expect(listServerRecords(device.api)).toMatchObject([{ deleted: false }]);
 });
 
+it('stamps no field for an Undo that follows Back up now', async () => {
+  const device = await createSignedInDevice({ entries: [entry] });
+  const [{ updatedAt }] = await listRows(device.database);
+  await device.deleteEntry(entry);
+  await waitForChangeSync();
+  device.service.backUpNow();
+  await flushPromises();
+
+  await device.saveEntry(entry);
+
+  expect(await listRows(device.database)).toMatchObject([{ fieldUpdatedAt: { notes: updatedAt } }]);
+});
+
 it('receives the records of a lost response on the next attempt', async () => {
   const { api } = await createSignedInDevice({ entries: [entry] });
   const device = await createSyncDevice({ api });
