@@ -115,6 +115,20 @@ it('dates a record after a received deletion whose row is gone', async () => {
   expect(await listRows(database)).toMatchObject([{ updatedAt: '2999-01-01T00:00:00.001Z' }]);
 });
 
+it('accepts an edit that is later than a deletion but earlier than a move of that record', async () => {
+  const database = await createTestDatabase();
+  const buildMovedRecord = (deletedUpdatedAt) =>
+    buildSyncRecord(remoteEntry, {
+      updatedAt: FUTURE,
+      fieldUpdatedAt: { deleted: deletedUpdatedAt },
+    });
+  await applyRecords(database, { ...buildMovedRecord(PAST), deleted: true, data: null });
+
+  await applyRecords(database, buildMovedRecord('2027-01-01T00:00:00.000Z'));
+
+  expect(await listRows(database)).toMatchObject([{ notes: 'Remote', deleted: false }]);
+});
+
 describe('a record that this version cannot store', () => {
   const samboRecord = buildSyncRecord({ ...remoteEntry, category: 'sambo' });
 

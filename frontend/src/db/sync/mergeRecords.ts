@@ -12,6 +12,7 @@ import {
   type RecordVersion,
 } from './fieldVersions';
 import {
+  getDeletedAtById,
   getStoredVersions,
   matchesIds,
   saveTombstones,
@@ -19,6 +20,7 @@ import {
   type StoredVersion,
 } from './rowVersions';
 import { syncState } from '../schema/sync';
+import { EPOCH } from '../schema/syncColumns';
 import { getDefaultData, purgeRows, type SyncedEntity, upsertRows } from '../syncedRecords';
 
 /** Returns the version to store and upload, or null if the device adopts `remote`. */
@@ -39,6 +41,12 @@ function resolveConflict(
   return hasUnsentChange ? mergeVersions(local, remote) : null;
 }
 
+/** Returns the deletion to upload again if the server has lost its tombstone of `deletedAt`. */
+function findLostDeletion(remote: RecordVersion, deletedAt = EPOCH): RecordVersion | null {
+  if (remote.deleted || deletedAt <= getFieldUpdatedAt(remote, 'deleted')) return null;
+  return { ...remote, deleted: true, updatedAt: deletedAt, fieldUpdatedAt: {} };
+}
+
 async function applyDeletions(
   transaction: Transaction,
   entity: SyncedEntity,
@@ -46,7 +54,12 @@ async function applyDeletions(
 ): Promise<void> {
   if (deletions.length === 0) return;
   const { table } = entity;
-  await saveTombstones(transaction, table, deletions);
+  // A later move of a deleted record advances only its `updatedAt`.
+  const deletionTimes = deletions.map((deletion) => ({
+    id: deletion.id,
+    updatedAt: getFieldUpdatedAt(deletion, 'deleted'),
+  }));
+  await saveTombstones(transaction, table, deletionTimes);
   // A row that this device deleted stays for Undo.
   await purgeRows(transaction, entity, and(matchesIds(table, deletions), not(table.deleted)));
   await setDirtyFlag(transaction, table, deletions, false);
@@ -66,13 +79,16 @@ export async function mergeRecords(
     const entity: SyncedEntity = ENTITIES[entityName];
     const defaults = getDefaultData(entity.table);
     const localVersions = await getStoredVersions(transaction, entity.table, records);
+    const deletedAtById = await getDeletedAtById(transaction, entity.table, records);
     const versions: StoredVersion[] = [];
     const deletions: RecordVersion[] = [];
 
     for (const { data, fieldUpdatedAt = {}, ...record } of records) {
       const remote = normalizeVersion({ ...record, fieldUpdatedAt, data: data ?? {} }, defaults);
       const local = localVersions.get(record.id);
-      const merged = local && resolveConflict(local, remote, state?.mergeStartedAt ?? null);
+      const merged = local
+        ? resolveConflict(local, remote, state?.mergeStartedAt ?? null)
+        : findLostDeletion(remote, deletedAtById.get(record.id));
       if (merged) versions.push({ ...merged, dirty: true });
       else if (remote.deleted) deletions.push(remote);
       else versions.push({ ...remote, dirty });

@@ -51,7 +51,7 @@ export async function linkAccount(
   { userId, email }: Pick<SyncState, 'userId' | 'email'>,
 ): Promise<void> {
   if ((await findSyncState(transaction))?.userId === userId) {
-    await updateSyncState(transaction, { email, isSignedIn: true });
+    await updateSyncState(transaction, { email, isSignedIn: true, isAccountDeleted: false });
     return;
   }
   await transaction.delete(syncState);
@@ -63,6 +63,7 @@ export async function linkAccount(
   for (const entity of Object.values(ENTITIES)) {
     await purgeRows(transaction, entity, eq(entity.table.deleted, true));
   }
+  await transaction.delete(tombstones);
   await resetSyncHistory(transaction);
 }
 
@@ -78,5 +79,4 @@ export async function purgeSyncedDeletions(transaction: Transaction): Promise<vo
 export async function purgeAllRecords(transaction: Transaction): Promise<void> {
   for (const entity of Object.values(ENTITIES)) await purgeRows(transaction, entity);
   await transaction.delete(deferredRecords);
-  await transaction.delete(tombstones);
 }

@@ -131,6 +131,17 @@ describe('a change of account', () => {
     expect(await device.listEntries()).toEqual([entry]);
   });
 
+  it('does not apply a deletion in the previous account to the new account', async () => {
+    const device = await createSignedInDevice({ entries: [entry] });
+    await device.signIn(OTHER_EMAIL, 'merge');
+    await device.deleteEntry(entry);
+    await waitForChangeSync();
+
+    await device.signIn(EMAIL, 'merge');
+
+    expect(await device.listEntries()).toEqual([entry]);
+  });
+
   it('removes the data from the device only', async () => {
     const device = await createSignedInDevice({ entries: [entry] });
 
