@@ -14,6 +14,7 @@ import { createContext, use } from 'react';
 
 import type { Database, Reader, Transaction } from '@/db/database';
 import { showErrorToast } from '@/store/toastStore';
+import { isStorageFullError } from '@/utils/account/storageErrors';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -108,8 +109,10 @@ export function useDatabaseMutation<Variables = void, Result = void>(
     networkMode: 'always',
     mutationFn: (variables) =>
       database.runTransaction((transaction) => write(transaction, variables)),
-    onError: () =>
-      showErrorToast('Couldn’t save that. Check your phone’s free space and try again.'),
+    onError(error) {
+      const advice = isStorageFullError(error) ? 'Free up some space and try again.' : 'Try again.';
+      showErrorToast(`Couldn’t save that. ${advice}`);
+    },
     ...callbacks,
   });
 }
