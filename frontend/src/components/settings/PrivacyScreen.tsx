@@ -46,7 +46,8 @@ const SECTIONS = [
   {
     title: 'Deleting your data',
     paragraphs: [
-      '“Delete account and cloud data” in Settings removes your address, backup and photos from the server at once. Uninstalling the app removes your records from this phone.',
+      '“Delete account and cloud data” in Settings removes your address, backup and photos from the server at once. For up to a year, the server keeps a random number and an expiry date for each sign-in, linked to nothing, so it can tell your other phones that the backup is gone.',
+      'Your training and the account’s address stay on this phone. Uninstalling the app removes them.',
       'When you delete a single record, the server keeps only a note that it was deleted. Its photo is removed after 30 days. A request for a sign-in code is kept for one day, with your email and IP addresses scrambled.',
     ],
   },
