@@ -1,5 +1,7 @@
 import * as Haptics from 'expo-haptics';
 
+import { logError } from '@/utils/errorLog';
+
 const FEEDBACK_BY_EVENT = {
   press: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
   dragStart: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
@@ -9,5 +11,5 @@ const FEEDBACK_BY_EVENT = {
 
 export function playHaptic(event: keyof typeof FEEDBACK_BY_EVENT): void {
   // Feedback is optional: a device without a vibrator must not fail the action.
-  FEEDBACK_BY_EVENT[event]().catch(() => undefined);
+  FEEDBACK_BY_EVENT[event]().catch((error: unknown) => logError('playHaptic', error));
 }

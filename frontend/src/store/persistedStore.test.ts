@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod/mini';
 
-import { listLoggedErrors } from '@/utils/errorLog';
+import { describeLoggedErrors } from '@/utils/errorLog';
 
 import { createPersistedStore, hydratePersistedStores } from './persistedStore';
 
@@ -37,10 +37,10 @@ describe.each([
   });
 
   it('is logged', async () => {
-    const previousError = listLoggedErrors().at(-1);
+    const previousCount = describeLoggedErrors().length;
 
     await loadState(storedJson);
 
-    expect(listLoggedErrors().at(-1)).not.toBe(previousError);
+    expect(describeLoggedErrors()[previousCount]).toContain('rehydrate');
   });
 });

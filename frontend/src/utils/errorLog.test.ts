@@ -1,4 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm/errors';
+import { format } from 'node:util';
 
 import { describeLoggedErrors, logError } from './errorLog';
 
@@ -36,6 +37,29 @@ it.each([
   expect(describeLoggedErrors().at(-1)).toBe(
     `2027-01-08T21:00:00.000Z saveEntry: ${expectedDescription}`,
   );
+});
+
+describe('the device log', () => {
+  function getConsoleOutput(error) {
+    logError('saveEntry', error);
+    return format(...jest.mocked(console.warn).mock.lastCall);
+  }
+
+  it('gets no SQL parameter', () => {
+    const error = new DrizzleQueryError('insert', ['Rolled\n    at Sam’s gym'], new Error());
+
+    expect(getConsoleOutput(error)).not.toContain('Sam');
+  });
+
+  it('gets no token from the cause of an error', () => {
+    const cause = Object.assign(new Error(), { headers: { Authorization: 'Bearer secret' } });
+
+    expect(getConsoleOutput(new Error('Request failed', { cause }))).not.toContain('secret');
+  });
+
+  it('gets the stack frames', () => {
+    expect(getConsoleOutput(new TypeError('Invalid entry'))).toContain('errorLog.test.ts');
+  });
 });
 
 it('keeps the latest 50 errors', () => {

@@ -18,25 +18,7 @@ const KNOWN_PHRASES = [
   'Maximum update depth exceeded',
 ];
 
-export interface LoggedError {
-  /** UTC. */
-  loggedAt: string;
-  operation: string;
-  error: unknown;
-}
-
-let loggedErrors: LoggedError[] = [];
-
-/** Records a caught `error`. `operation` names the function that failed and holds no user data. */
-export function logError(operation: string, error: unknown): void {
-  console.warn(`${operation} failed`, error);
-  const loggedError = { loggedAt: new Date().toISOString(), operation, error };
-  loggedErrors = [...loggedErrors, loggedError].slice(-MAX_LOGGED_ERROR_COUNT);
-}
-
-export function listLoggedErrors(): LoggedError[] {
-  return loggedErrors;
-}
+let loggedLines: string[] = [];
 
 function describeError(error: unknown, depth = 0): string {
   if (!(error instanceof Error)) return typeof error;
@@ -49,9 +31,22 @@ function describeError(error: unknown, depth = 0): string {
   return `${description}, caused by ${describeError(error.cause, depth + 1)}`;
 }
 
-/** Returns a line for each logged error, with its type and code but without its message or stack. */
+/** Returns `error.stack` without the name and message that it starts with. */
+function getStackFrames(error: unknown): string {
+  if (!(error instanceof Error)) return '';
+  const header = `${error.name}: ${error.message}\n`;
+  return error.stack?.startsWith(header) ? `\n${error.stack.slice(header.length)}` : '';
+}
+
+/** Records a caught `error` without its message. `operation` names the function that failed. */
+export function logError(operation: string, error: unknown): void {
+  const description = `${operation}: ${describeError(error)}`;
+  console.warn(description + getStackFrames(error));
+  const line = `${new Date().toISOString()} ${description}`;
+  loggedLines = [...loggedLines, line].slice(-MAX_LOGGED_ERROR_COUNT);
+}
+
+/** Returns a line for each logged error, with its UTC time, operation, type and code. */
 export function describeLoggedErrors(): string[] {
-  return loggedErrors.map(
-    ({ loggedAt, operation, error }) => `${loggedAt} ${operation}: ${describeError(error)}`,
-  );
+  return loggedLines;
 }

@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { listLoggedErrors } from '@/utils/errorLog';
+import { describeLoggedErrors } from '@/utils/errorLog';
 import { buildEntry } from '@test/builders/journal';
 import {
   createSignedInDevice,
@@ -141,6 +141,6 @@ describe('a TypeError during a sync', () => {
   });
 
   it('is logged', () => {
-    expect(listLoggedErrors().at(-1)).toMatchObject({ operation: 'syncRecords', error });
+    expect(describeLoggedErrors().at(-1)).toContain('syncRecords: TypeError');
   });
 });

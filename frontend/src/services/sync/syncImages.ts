@@ -5,6 +5,7 @@ import {
 } from '@/db/sync/imageTransferQueries';
 import type { TransferStatus } from '@/types/sync';
 import { calculateBackoffMs } from '@/utils/account/backoff';
+import { logError } from '@/utils/errorLog';
 
 import { runSessionTransaction, type SyncContext } from './syncContext';
 import { ApiError, type ApiErrorCode } from '../api/apiError';
@@ -63,6 +64,8 @@ async function transferImage(
       error instanceof ApiError ? STATUS_BY_ERROR_CODE[direction][error.code] : undefined;
     await saveAttempt(context, image, status ?? 'failed');
     if (!status) throw error;
+    // A photo that another device has yet to upload is retried often, and is no fault.
+    if (status !== 'not_on_server') logError('transferImage', error);
   }
 }
 

@@ -8,6 +8,7 @@ import {
 } from '@/db/sync/syncStateQueries';
 import type { SyncRecord, SyncResponse } from '@/types/api';
 import { getRecordKey } from '@/utils/account/recordKey';
+import { logError } from '@/utils/errorLog';
 
 import { runSessionTransaction, type SyncContext } from './syncContext';
 import { hasErrorCode } from '../api/apiError';
@@ -26,6 +27,7 @@ async function exchangeBatch(
     return response;
   } catch (error) {
     if (!hasErrorCode(error, 'cursor_conflict') || cursor === INITIAL_CURSOR) throw error;
+    logError('exchangeBatch', error);
     // The server was restored from a dump, so it can lack records that it acknowledged.
     await runSessionTransaction(context, resetSyncHistory);
     return { records: [], hasMore: true };
