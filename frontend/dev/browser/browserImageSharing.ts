@@ -5,7 +5,10 @@ export const browserImageSharing: ImageSharing = {
   async capturePng(viewRef) {
     // The library's browser build includes html2canvas, which a device never loads.
     const { captureRef } = await import('react-native-view-shot');
-    return captureRef(viewRef, { format: 'png', result: 'base64' });
+    // html2canvas finds a font's baseline with an inline image, which Tailwind makes a block.
+    const style = document.head.appendChild(document.createElement('style'));
+    style.textContent = 'img { display: inline }';
+    return captureRef(viewRef, { format: 'png', result: 'base64' }).finally(() => style.remove());
   },
 
   async sharePng(fileName, base64) {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ChartPage } from '@/hooks/charts/useChartPage';
-import { formatDay, formatShortDay } from '@/utils/dateFormat';
+import { formatRangeWithYear } from '@/utils/stats/ranges';
 
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -28,7 +28,7 @@ export function ChartPager({ page, unitLabel }: ChartPagerProps): ReactElement |
         onPress={page.showEarlierPage}
       />
       <Text variant="caption" color="secondary" className="flex-1 text-center">
-        {`${formatShortDay(range.startDay, range.endDay)} – ${formatDay(range.endDay, 'dayMonthYear')}`}
+        {formatRangeWithYear(range)}
       </Text>
       <IconButton
         variant="flat"

@@ -16,6 +16,8 @@ import { QueryView } from '../ui/QueryView';
 
 // A range of 12 months overlaps 13 calendar months.
 const MONTHS_PER_PAGE = 13;
+const MAX_NAMED_MONTH_COUNT = 6;
+const AXIS_LABEL_WIDTHS = { monthInitial: 16, monthShort: 36 };
 
 function getPageStart(endDay: Day): Day {
   return getMonthStart(addMonthsToMonth(getMonth(endDay), 1 - MONTHS_PER_PAGE));
@@ -32,17 +34,15 @@ const OutcomeBars = memo(function OutcomeBars({ trend, outcomes }: OutcomeBarsPr
     const { landed, conceded } = calculateRates(outcome);
     return { ...outcome, key: outcome.month, upValue: landed, downValue: conceded };
   });
+  const labelStyle = columns.length > MAX_NAMED_MONTH_COUNT ? 'monthInitial' : 'monthShort';
   return (
     <BarChart
       label="Landed and conceded by month"
       columns={columns}
       minStep={trend.denominator ? 0.01 : 1}
-      axisLabelWidth={16}
-      formatAxisLabel={({ month }) => formatDay(getMonthStart(month), 'monthInitial')}
-      describeColumn={(outcome) => ({
-        title: formatDay(getMonthStart(outcome.month), 'monthYear'),
-        subtitle: describeMonthOutcome(outcome, trend.kind, trend.denominator),
-      })}
+      axisLabelWidth={AXIS_LABEL_WIDTHS[labelStyle]}
+      formatAxisLabel={({ month }) => formatDay(getMonthStart(month), labelStyle)}
+      describeColumn={(outcome) => describeMonthOutcome(outcome, trend.kind, trend.denominator)}
       onOpen={({ month }) =>
         openSessions(
           getTrendFilter({ ...trend, range: intersectRanges(getMonthRange(month), trend.range) }),

@@ -1,7 +1,6 @@
 import { minutesInHour } from 'date-fns/constants';
 import type { ComponentProps, ReactElement, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { COLORS, SCREEN_GUTTER } from '@/constants/theme';
@@ -23,7 +22,7 @@ interface Size {
 
 /** Returns the largest size in whole points that fits the screen's width and is exactly 9:16. */
 function useCardSize(): Size {
-  const availableWidth = useSafeAreaFrame().width - 2 * (SCREEN_GUTTER + FRAME_BORDER_WIDTH);
+  const availableWidth = useWindowDimensions().width - 2 * (SCREEN_GUTTER + FRAME_BORDER_WIDTH);
   const unit = Math.floor(Math.min(MAX_WIDTH, availableWidth) / 9);
   return { width: 9 * unit, height: 16 * unit };
 }

@@ -3,10 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useJournalTotal, usePeriodRanges } from '@/hooks/stats/useStats';
-import { useToday } from '@/hooks/useToday';
-import { formatDayRange } from '@/utils/dateFormat';
 import { formatCount } from '@/utils/numberFormat';
-import { type PeriodRanges, STATS_PERIODS, type StatsPeriod } from '@/utils/stats/ranges';
+import {
+  formatRangeWithYear,
+  type PeriodRanges,
+  STATS_PERIODS,
+  type StatsPeriod,
+} from '@/utils/stats/ranges';
 import { listConditionLabels, type SessionParams } from '@/utils/stats/sessionParams';
 
 import { EmptyRange } from './EmptyRange';
@@ -25,7 +28,6 @@ interface SessionListProps {
 }
 
 function SessionList({ params, periodRanges, detailLabels }: SessionListProps): ReactElement {
-  const today = useToday();
   const [selectedPeriod, setSelectedPeriod] = useState<StatsPeriod>();
   const { startDay, endDay, ...conditions } = params;
   const initialRange = startDay && endDay ? { startDay, endDay } : periodRanges.all_time;
@@ -42,7 +44,7 @@ function SessionList({ params, periodRanges, detailLabels }: SessionListProps): 
       <PeriodChips value={period} onChange={setSelectedPeriod} />
       <View>
         <Text role="status" variant="bodyBold">
-          {formatDayRange(range, today)}
+          {formatRangeWithYear(range)}
           {total && ` · ${formatCount(total.sessionCount, 'session')}`}
         </Text>
         {detailLabels.length > 0 && (

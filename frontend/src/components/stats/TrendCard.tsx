@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { COUNTABLE_KINDS, type TechniqueKind } from '@/constants/techniques';
 import type { DayRange } from '@/utils/dates';
 import { buildOptions, type Option } from '@/utils/options';
+import { getMonth } from '@/utils/stats/months';
 import { filterByKind, type OutcomeTotal } from '@/utils/stats/rankings';
 import { KIND_PLURAL_LABELS } from '@/utils/stats/sessionParams';
 import { type Denominator, getConcededLabel } from '@/utils/stats/trends';
@@ -13,6 +14,7 @@ import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
+const KIND_TAB_LABELS = { ...KIND_PLURAL_LABELS, submission: 'Subs' };
 const DENOMINATOR_OPTIONS: Option<Denominator>[] = [
   { value: 'round', label: 'Per round' },
   { value: 'session', label: 'Per session' },
@@ -23,13 +25,13 @@ interface TrendCardProps {
   totals: OutcomeTotal[];
 }
 
-/** Monthly rates for each kind that has an outcome in `totals`. */
+/** Monthly rates for each kind that has an outcome in `totals`. A single month has no trend. */
 export function TrendCard({ range, totals }: TrendCardProps): ReactElement | null {
   const [selectedKind, setSelectedKind] = useState<TechniqueKind>();
   const [selectedDenominator, setSelectedDenominator] = useState<Denominator>('round');
   const kinds = COUNTABLE_KINDS.filter((value) => filterByKind(totals, value).length > 0);
   const kind = kinds.find((value) => value === selectedKind) ?? kinds[0];
-  if (!kind) return null;
+  if (!kind || getMonth(range.startDay) === getMonth(range.endDay)) return null;
   const hasRoundOutcomes = filterByKind(totals, kind).some((total) => total.roundOutcomeCount > 0);
   const denominator = hasRoundOutcomes ? selectedDenominator : 'session';
 
@@ -41,7 +43,7 @@ export function TrendCard({ range, totals }: TrendCardProps): ReactElement | nul
       {kinds.length > 1 && (
         <SegmentedControl
           label="Trend"
-          options={buildOptions(kinds, KIND_PLURAL_LABELS)}
+          options={buildOptions(kinds, KIND_TAB_LABELS)}
           value={kind}
           onChange={setSelectedKind}
         />

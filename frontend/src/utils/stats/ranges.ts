@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
 
+import { formatDay, formatShortDay } from '../dateFormat';
 import {
   countDays,
   type Day,
@@ -72,4 +73,10 @@ export function intersectRanges(first: DayRange, second: DayRange): DayRange {
     startDay: first.startDay > second.startDay ? first.startDay : second.startDay,
     endDay: first.endDay < second.endDay ? first.endDay : second.endDay,
   };
+}
+
+/** "4 Jan – 10 Jan 2027". Unlike `formatDayRange`, it always gives the year of `endDay`. */
+export function formatRangeWithYear({ startDay, endDay }: DayRange): string {
+  const endText = formatDay(endDay, 'dayMonthYear');
+  return startDay === endDay ? endText : `${formatShortDay(startDay, endDay)} – ${endText}`;
 }

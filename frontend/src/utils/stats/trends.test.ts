@@ -1,15 +1,23 @@
 import { describeMonthOutcome } from './trends';
 
-it.each([
-  ['submission', undefined, null, 'Landed 3 · Caught in 4'],
-  ['submission', 'round', 12, 'Landed 0.25 · Caught in 0.33 per round, over 12 rounds'],
-  ['pass', 'session', 1, 'Landed 3 · Conceded 4 per session, over 1 session'],
-  ['sweep', 'round', 0, 'No rounds logged'],
-])(
-  'describes a %s trend with denominator %s of %s',
-  (kind, denominator, denominatorCount, expectedText) => {
-    const outcome = { month: '2027-01', landedCount: 3, concededCount: 4, denominatorCount };
+const buildOutcome = (denominatorCount) => ({
+  month: '2027-01',
+  landedCount: 3,
+  concededCount: 4,
+  denominatorCount,
+});
 
-    expect(describeMonthOutcome(outcome, kind, denominator)).toBe(expectedText);
-  },
-);
+it('gives counts without a denominator', () => {
+  expect(describeMonthOutcome(buildOutcome(null)).subtitle).toBe('Landed 3 · Caught in 4');
+});
+
+it('gives rates and names their denominator', () => {
+  expect(describeMonthOutcome(buildOutcome(12), 'pass', 'round')).toEqual({
+    title: 'January 2027 · 12 rounds',
+    subtitle: 'Landed 0.25 · Conceded 0.33 per round',
+  });
+});
+
+it('gives no rate for a month without rounds', () => {
+  expect(describeMonthOutcome(buildOutcome(0), 'pass', 'round').subtitle).toBe('No rounds logged');
+});

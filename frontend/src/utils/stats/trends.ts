@@ -2,9 +2,10 @@ import { once } from 'es-toolkit/function/once';
 
 import type { TechniqueKind } from '@/constants/techniques';
 
+import { formatDay } from '../dateFormat';
 import { getFormatLocale } from '../formatLocale';
 import { formatCount } from '../numberFormat';
-import type { Month } from './months';
+import { getMonthStart, type Month } from './months';
 
 export type Denominator = 'round' | 'session';
 
@@ -38,15 +39,19 @@ export function getConcededLabel(kind: TechniqueKind = 'submission'): string {
   return kind === 'submission' ? 'Caught in' : 'Conceded';
 }
 
-/** "Landed 3 · Caught in 1", or "Landed 0.25 · Caught in 0.5 per round, over 12 rounds". */
+/** With a `denominator`, `title` gives its count and `subtitle` gives rates instead of counts. */
 export function describeMonthOutcome(
   outcome: MonthOutcome,
   kind?: TechniqueKind,
   denominator?: Denominator,
-): string {
+): { title: string; subtitle: string } {
   const { landed, conceded } = calculateRates(outcome);
-  const text = `Landed ${formatRate(landed)} · ${getConcededLabel(kind)} ${formatRate(conceded)}`;
-  if (!denominator) return text;
-  if (!outcome.denominatorCount) return `No ${denominator}s logged`;
-  return `${text} per ${denominator}, over ${formatCount(outcome.denominatorCount, denominator)}`;
+  const title = formatDay(getMonthStart(outcome.month), 'monthYear');
+  const subtitle = `Landed ${formatRate(landed)} · ${getConcededLabel(kind)} ${formatRate(conceded)}`;
+  if (!denominator) return { title, subtitle };
+  if (!outcome.denominatorCount) return { title, subtitle: `No ${denominator}s logged` };
+  return {
+    title: `${title} · ${formatCount(outcome.denominatorCount, denominator)}`,
+    subtitle: `${subtitle} per ${denominator}`,
+  };
 }

@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildEntry, buildRound, buildTechnique } from '@test/builders/journal';
+import { enterText, pressButton, selectOption } from '@test/interactions';
+import { renderApp } from '@test/testDevice';
+
+const ENTRIES = [
+  buildEntry({
+    notes: 'Caught twice',
+    rounds: [buildRound('Marcus', [buildTechnique('Triangle', { concededCount: 2 })])],
+  }),
+  buildEntry({
+    notes: 'Another partner',
+    rounds: [
+      buildRound('Marcus'),
+      buildRound('Sam', [buildTechnique('Triangle', { landedCount: 1 })]),
+    ],
+  }),
+  buildEntry({ partner: 'Markus, Ana, Priya, Zoë' }),
+];
+
+const renderJournal = (url) => renderApp(url, { records: { journal_entry: ENTRIES } });
+
+it('lists all partners', async () => {
+  await renderJournal('/stats');
+
+  await pressButton('All 6 partners');
+
+  expect(screen.getAllByRole('button', { name: /: \d sessions?/ })).toHaveLength(6);
+});
+
+it('opens only the sessions in which a technique happened with the partner', async () => {
+  await renderJournal('/partner?name=Marcus');
+
+  await pressButton('Triangle: You 0, Marcus 2');
+
+  expect(screen.getByText('Caught twice')).toBeOnTheScreen();
+  expect(screen.queryByText('Another partner')).not.toBeOnTheScreen();
+});
+
+it('follows a renamed partner', async () => {
+  await renderJournal('/partner?name=Marcus');
+  await pressButton('Rename or merge');
+
+  await enterText('Name', 'Big Marcus');
+  await pressButton('Rename partner');
+
+  expect(screen.getByLabelText('Triangle: You 0, Big Marcus 2')).toBeOnTheScreen();
+});
+
+it('merges into another partner', async () => {
+  await renderJournal('/partner?name=Markus');
+  await pressButton('Rename or merge');
+
+  await selectOption('Marcus');
+  await pressButton('Merge partners');
+
+  expect(screen.getByText('3 sessions together')).toBeOnTheScreen();
+});
+
+it('keeps the typed name when the rename fails', async () => {
+  const { connection } = await renderJournal('/partner?name=Marcus');
+  await pressButton('Rename or merge');
+  await enterText('Name', 'Big Marcus');
+  connection.failurePattern = /insert/;
+
+  await pressButton('Rename partner');
+
+  expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Big Marcus')).toBeOnTheScreen();
+});
