@@ -5,10 +5,12 @@ import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { COLORS, SCREEN_GUTTER } from '@/constants/theme';
 import type { Recap } from '@/db/recap/recapQueries';
+import { formatRank } from '@/utils/belt/ranks';
 import { formatNumber } from '@/utils/numberFormat';
 import { formatRecapPeriod } from '@/utils/recap/recapPeriod';
 
 import { RecapCalendar } from './RecapCalendar';
+import { BeltIcon } from '../belt/BeltIcon';
 import { Figure } from '../charts/Figure';
 import { Text } from '../ui/Text';
 
@@ -56,7 +58,7 @@ function Glow(size: Size): ReactElement {
 
 /** The view that is captured and shared. */
 export function RecapCard({ recap, ref }: { recap: Recap; ref: Ref<View> }): ReactElement {
-  const { period, totalMin, topSubmission } = recap;
+  const { period, totalMin, topSubmission, rank } = recap;
   const size = useCardSize();
   const padding = Math.round(size.width * 0.07);
   const fontSize = Math.round(size.width * 0.2);
@@ -80,6 +82,11 @@ export function RecapCard({ recap, ref }: { recap: Recap; ref: Ref<View> }): Rea
           <ImageText variant="label" color="brand">
             {formatRecapPeriod(period)}
           </ImageText>
+          {rank && (
+            <View accessible role="img" aria-label={formatRank(rank)}>
+              <BeltIcon {...rank} width={64} />
+            </View>
+          )}
         </View>
         <ImageText
           variant="numberDisplay"

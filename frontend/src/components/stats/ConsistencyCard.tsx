@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLifetimeStats } from '@/hooks/belt/useBelt';
 import { useChartPage } from '@/hooks/charts/useChartPage';
-import { useHeatMapDays, useLifetimeStats } from '@/hooks/stats/useStats';
+import { useHeatMapDays } from '@/hooks/stats/useStats';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import type { DayRange } from '@/utils/dates';
 import { getStartOfLastWeeks } from '@/utils/stats/weeks';

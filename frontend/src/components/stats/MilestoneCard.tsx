@@ -2,7 +2,7 @@ import { minutesInHour } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useLifetimeStats } from '@/hooks/stats/useStats';
+import { useLifetimeStats } from '@/hooks/belt/useBelt';
 import { formatCount, formatNumber } from '@/utils/numberFormat';
 import { getNextMilestoneHours } from '@/utils/stats/milestones';
 

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { RangeStats } from '@/db/stats/statsQueries';
-import { useLifetimeStats, useRangeStats } from '@/hooks/stats/useStats';
+import { useLifetimeStats } from '@/hooks/belt/useBelt';
+import { useRangeStats } from '@/hooks/stats/useStats';
 import { countDays } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
 import { STATS_PERIOD_LABELS } from '@/utils/stats/ranges';

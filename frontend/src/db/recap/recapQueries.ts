@@ -1,18 +1,17 @@
-import { and, desc, lte, max, sql } from 'drizzle-orm';
+import { max, sql } from 'drizzle-orm';
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Category } from '@/constants/journal';
-import type { EntityRecord } from '@/types/api';
+import type { Rank } from '@/utils/belt/ranks';
 import type { Day } from '@/utils/dates';
 import { getRecapRange, type RecapPeriod } from '@/utils/recap/recapPeriod';
 import { type SubmissionTotal, sumOutcomes } from '@/utils/stats/rankings';
 import type { SessionTotal } from '@/utils/stats/totals';
 
-import { isLive } from '../conditions';
+import { findRankOnDay } from '../belt/beltQueries';
 import type { Reader } from '../database';
 import { entryDay, isLiveEntryInRange, sessionTotalColumns } from '../journal/journalQueries';
-import { promotions } from '../schema/belt';
 import { journalEntries } from '../schema/journal';
 import { listOutcomeTotals } from '../stats/rankingQueries';
 
@@ -25,7 +24,7 @@ export interface Recap extends SessionTotal {
   /** `category` is that of the day's longest session. */
   trainingDays: { day: Day; category: Category }[];
   /** The rank held at the end of the period. */
-  rank: Pick<EntityRecord<'promotion'>, 'belt' | 'stripeCount'> | null;
+  rank: Rank | null;
 }
 
 export async function getRecap(reader: Reader, period: RecapPeriod): Promise<Recap> {
@@ -44,12 +43,7 @@ export async function getRecap(reader: Reader, period: RecapPeriod): Promise<Rec
     .groupBy(entryDay);
   const submissions = await listOutcomeTotals(reader, { range, kind: 'submission' });
   const landedSubmissions = submissions.filter(({ landedCount }) => landedCount > 0);
-  const [rank = null] = await reader
-    .select({ belt: promotions.belt, stripeCount: promotions.stripeCount })
-    .from(promotions)
-    .where(and(isLive(promotions), lte(promotions.date, range.endDay)))
-    .orderBy(desc(promotions.date))
-    .limit(1);
+  const promotion = await findRankOnDay(reader, range.endDay);
 
   return {
     period,
@@ -59,6 +53,6 @@ export async function getRecap(reader: Reader, period: RecapPeriod): Promise<Rec
     landedSubmissionCount: sumOutcomes(submissions).landedCount,
     topSubmission: maxBy(landedSubmissions, ({ landedCount }) => landedCount) ?? null,
     trainingDays,
-    rank,
+    rank: promotion && { belt: promotion.belt, stripeCount: promotion.stripeCount },
   };
 }

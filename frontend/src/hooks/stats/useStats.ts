@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { JOURNAL_TABLES, type JournalFilter } from '@/db/journal/journalFilter';
 import { getJournalTotal } from '@/db/journal/journalQueries';
@@ -9,23 +8,17 @@ import {
   getPeriodRanges,
   getRangeStats,
   listDayTotals,
-  listWeekTotals,
   type RangeStats,
 } from '@/db/stats/statsQueries';
 import { listMonthOutcomes, type Trend } from '@/db/stats/trendQueries';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import type { DayRange } from '@/utils/dates';
-import { type PeriodRanges, type StatsPeriod } from '@/utils/stats/ranges';
+import type { PeriodRanges, StatsPeriod } from '@/utils/stats/ranges';
 import type { DayTotal, SessionTotal } from '@/utils/stats/totals';
 import type { MonthOutcome } from '@/utils/stats/trends';
-import { calculateWeekStreaks, type WeekStreaks } from '@/utils/stats/weeks';
 
 import { useDatabaseQuery } from '../useDatabase';
 import { useToday } from '../useToday';
-
-export interface LifetimeStats extends WeekStreaks {
-  totalMin: number;
-}
 
 /** A null `period` selects the default for the journal's age. */
 export function useRangeStats(period: StatsPeriod | null): UseQueryResult<RangeStats | null> {
@@ -58,22 +51,6 @@ export function useDayTotals(range: DayRange): UseQueryResult<DayTotal[]> {
     queryKey: ['dayTotals', range],
     tables: [journalEntries],
     queryFn: (reader) => listDayTotals(reader, range),
-  });
-}
-
-export function useLifetimeStats(): UseQueryResult<LifetimeStats> {
-  const today = useToday();
-  const weekStartsOn = useWeekStartsOn();
-  return useDatabaseQuery({
-    queryKey: ['lifetimeStats', today, weekStartsOn],
-    tables: [journalEntries],
-    async queryFn(reader) {
-      const weekTotals = await listWeekTotals(reader, weekStartsOn);
-      return {
-        ...calculateWeekStreaks(weekTotals, today, weekStartsOn),
-        totalMin: sumBy(weekTotals, ({ totalMin }) => totalMin),
-      };
-    },
   });
 }
 

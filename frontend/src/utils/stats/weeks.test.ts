@@ -1,13 +1,10 @@
 import { TIME_ZONES } from '@test/timeZones';
 
-import { calculateWeekStreaks, fillEmptyWeeks } from './weeks';
+import { fillEmptyWeeks, getStartOfLastWeeks } from './weeks';
 
 const MONDAY = 1;
-const TODAY = '2027-01-08';
 
 const buildWeekTotal = (weekStart) => ({ weekStart, sessionCount: 1, totalMin: 60 });
-const calculateStreaks = (weekStarts) =>
-  calculateWeekStreaks(weekStarts.map(buildWeekTotal), TODAY, MONDAY);
 
 it.each(TIME_ZONES)('fills the empty weeks across a DST change in %s', (timeZone) => {
   setTimeZone(timeZone);
@@ -22,21 +19,6 @@ it.each(TIME_ZONES)('fills the empty weeks across a DST change in %s', (timeZone
   ]);
 });
 
-it('extends the streak with the current week', () => {
-  expect(calculateStreaks(['2026-12-28', '2027-01-04']).currentWeekCount).toBe(2);
-});
-
-it('keeps the streak while the unfinished week is empty', () => {
-  expect(calculateStreaks(['2026-12-21', '2026-12-28']).currentWeekCount).toBe(2);
-});
-
-it('ends the streak after a finished empty week', () => {
-  expect(calculateStreaks(['2026-12-14', '2026-12-21'])).toEqual({
-    currentWeekCount: 0,
-    bestWeekCount: 2,
-  });
-});
-
-it('has no streak when the only session is next week', () => {
-  expect(calculateStreaks(['2027-01-11'])).toEqual({ currentWeekCount: 0, bestWeekCount: 0 });
+it('starts the last two weeks on the previous week’s first day', () => {
+  expect(getStartOfLastWeeks('2027-01-08', 2, MONDAY)).toBe('2026-12-28');
 });

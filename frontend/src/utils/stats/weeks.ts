@@ -12,11 +12,6 @@ import {
 } from '../dates';
 import type { WeekTotal } from './totals';
 
-export interface WeekStreaks {
-  currentWeekCount: number;
-  bestWeekCount: number;
-}
-
 /** Returns a total for every week that overlaps `range`, with zeros for weeks without sessions. */
 export function fillEmptyWeeks(
   weekTotals: WeekTotal[],
@@ -31,28 +26,6 @@ export function fillEmptyWeeks(
       (weekStart) =>
         totalsByWeekStart.get(weekStart) ?? { weekStart, sessionCount: 0, totalMin: 0 },
     );
-}
-
-/**
- * Counts consecutive weeks with a session. `weekTotals` is sorted oldest first. The week of `today`
- * is unfinished, so it can extend the current streak but does not break it.
- */
-export function calculateWeekStreaks(
-  weekTotals: WeekTotal[],
-  today: Day,
-  weekStartsOn: WeekdayIndex,
-): WeekStreaks {
-  const startDay = weekTotals.find(({ weekStart }) => weekStart <= today)?.weekStart ?? today;
-  const weeks = fillEmptyWeeks(weekTotals, { startDay, endDay: today }, weekStartsOn);
-  if (weeks.at(-1)?.sessionCount === 0) weeks.pop();
-
-  let currentWeekCount = 0;
-  let bestWeekCount = 0;
-  for (const { sessionCount } of weeks) {
-    currentWeekCount = sessionCount > 0 ? currentWeekCount + 1 : 0;
-    bestWeekCount = Math.max(bestWeekCount, currentWeekCount);
-  }
-  return { currentWeekCount, bestWeekCount };
 }
 
 /** Returns the first day of the `weekCount` weeks that end with the week of `endDay`. */
