@@ -1,0 +1,1 @@
+export { TechniquesScreen as default } from '@/components/techniques/TechniquesScreen';
