@@ -8,6 +8,7 @@ import { insertCoachSample } from './coachSample';
 import { insertJournalSample } from './journalSample';
 import { insertPlaylistSample } from './playlistSample';
 import type { SampleContext } from './sampleContext';
+import { insertTechniqueSample } from './techniqueSample';
 import { insertTimerSample } from './timerSample';
 
 /** Fills a database that holds no record. */
@@ -22,6 +23,8 @@ export async function loadSampleData(
 
   await database.runTransaction(async (transaction) => {
     await savePreferences(transaction, { weeklyGoal: 3 });
+    // A custom name that is added after the entries would make the app index them again.
+    await insertTechniqueSample(transaction);
     await insertJournalSample(transaction, context);
     await insertPlaylistSample(transaction, context);
     await insertChallengeSample(transaction, context);

@@ -5,6 +5,7 @@ import { CoachMenuCard } from '@/components/coach/CoachMenuCard';
 import { PlaylistsMenuCard } from '@/components/playlists/PlaylistsMenuCard';
 import { SettingsMenuCard } from '@/components/settings/SettingsMenuCard';
 import { StatsMenuCard } from '@/components/stats/StatsMenuCard';
+import { TechniquesMenuCard } from '@/components/techniques/TechniquesMenuCard';
 import { TabScreen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 
@@ -13,6 +14,7 @@ export default function MoreRoute(): ReactElement {
     <TabScreen overline="Underhook" title="More">
       <ScrollBody>
         <PlaylistsMenuCard />
+        <TechniquesMenuCard />
         <ChallengesMenuCard />
         <StatsMenuCard />
         <CoachMenuCard />

@@ -9,6 +9,7 @@ import { DraftBanner } from './DraftBanner';
 import { FilteredJournal } from './FilteredJournal';
 import { WeekCard } from './WeekCard';
 import { StatsButton } from '../stats/StatsButton';
+import { WorkingOnCard } from '../techniques/WorkingOnCard';
 import { FloatingAddButton } from '../ui/FloatingAddButton';
 import { IconButton } from '../ui/IconButton';
 import { TabScreen } from '../ui/Screen';
@@ -29,6 +30,11 @@ export function JournalScreen(): ReactElement {
             label={isSearchOpen ? 'Close search' : 'Search journal'}
             onPress={() => setIsSearchOpen(!isSearchOpen)}
           />
+          <IconButton
+            icon="library"
+            label="Techniques"
+            onPress={() => router.navigate('/techniques')}
+          />
           <StatsButton />
         </>
       }
@@ -36,6 +42,7 @@ export function JournalScreen(): ReactElement {
       <FilteredJournal isSearchOpen={isSearchOpen}>
         <DraftBanner />
         {!isJournalEmpty && !isSearchOpen && <WeekCard />}
+        {!isSearchOpen && <WorkingOnCard />}
       </FilteredJournal>
       <FloatingAddButton label="Add session" onPress={() => router.navigate('/entry/new')} />
     </TabScreen>

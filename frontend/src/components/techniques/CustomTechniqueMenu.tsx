@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { deleteTechniqueNote, updateTechniqueNote } from '@/db/techniques/noteQueries';
 import type { TechniqueSummary } from '@/db/techniques/techniqueQueries';

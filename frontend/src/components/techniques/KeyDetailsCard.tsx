@@ -47,7 +47,9 @@ function KeyDetailsSheet(props: SheetVisibilityProps & { note: TechniqueNote }):
         <>
           <FieldError message={parsedDraft.error?.issues[0]?.message} />
           <View className="flex-row gap-2.5">
-            {draft !== null && <Button label="Discard" variant="secondary" onPress={discardDraft} />}
+            {draft !== null && (
+              <Button label="Discard" variant="secondary" onPress={discardDraft} />
+            )}
             <Button
               label="Save"
               className="flex-1"

@@ -1,9 +1,8 @@
 import { type ComponentProps, type ReactElement, useMemo } from 'react';
-import { Linking, Text as NativeText } from 'react-native';
+import { Text as NativeText } from 'react-native';
 
 import { useCustomTechniqueNames } from '@/hooks/journal/useCustomTechniqueNames';
-import { showErrorToast } from '@/store/toastStore';
-import { logError } from '@/utils/errorLog';
+import { openLink } from '@/services/openLink';
 import { splitTextAtLinks, type TextSegment } from '@/utils/techniques/textLinks';
 
 import { openTechnique } from './openTechnique';
@@ -13,15 +12,9 @@ interface LinkedTextProps extends Omit<ComponentProps<typeof Text>, 'children'> 
   text: string;
 }
 
-function openLink({ techniqueName, url }: TextSegment): void {
-  if (techniqueName) {
-    openTechnique(techniqueName);
-  } else if (url) {
-    Linking.openURL(url).catch((error: unknown) => {
-      logError('openURL', error);
-      showErrorToast('Couldn’t open that link.');
-    });
-  }
+function openSegment({ techniqueName, url }: TextSegment): void {
+  if (techniqueName) openTechnique(techniqueName);
+  else if (url) openLink(url);
 }
 
 /** Shows `text` with its techniques and http(s) URLs as links. */
@@ -37,7 +30,7 @@ export function LinkedText({ text, ...textProps }: LinkedTextProps): ReactElemen
             key={index}
             role="link"
             className="text-brand underline"
-            onPress={() => openLink(segment)}
+            onPress={() => openSegment(segment)}
           >
             {segment.text}
           </NativeText>

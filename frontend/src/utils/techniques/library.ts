@@ -96,7 +96,9 @@ export function listLibraryItems(
   if (query) {
     const techniquesByName = new Map(techniques.map((technique) => [technique.name, technique]));
     const ownNames = ownTechniques.map(({ name }) => name);
-    return searchTechniqueNames(query, ownNames).flatMap((name) => techniquesByName.get(name) ?? []);
+    return searchTechniqueNames(query, ownNames).flatMap(
+      (name) => techniquesByName.get(name) ?? [],
+    );
   }
 
   const lastStaleDay = addDaysToDay(today, -STALE_WEEK_COUNT * DAYS_PER_WEEK);

@@ -45,7 +45,8 @@ export function renameEntryTechnique(
   const hasNewName =
     listLoggedNames(renamedEntry).includes(newName) ||
     listMentionedNames(entry.notes, [newName]).includes(newName);
-  if (!hasNewName) renamedEntry.techniques.push({ name: newName, landedCount: 0, concededCount: 0 });
+  if (!hasNewName)
+    renamedEntry.techniques.push({ name: newName, landedCount: 0, concededCount: 0 });
   return renamedEntry;
 }
 

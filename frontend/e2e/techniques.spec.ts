@@ -1,0 +1,50 @@
+import { expectAccessibleScreen } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { getTextbox, pressButton } from './support/interactions';
+
+test('plain notes fill a technique page', async ({ page }) => {
+  await page.goto('/journal');
+  await pressButton(page, 'Add session');
+  await getTextbox(page, 'Notes').fill('Worked the knee slice from half guard.');
+  await pressButton(page, 'Save session');
+
+  await pressButton(page, 'Techniques');
+  await pressButton(page, /^Knee cut,/);
+
+  await expect(page.getByRole('button', { name: 'Sessions: 1' })).toBeVisible();
+});
+
+test.describe('accessibility on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the list', async ({ page }) => {
+    await page.goto('/techniques?sample=60');
+    await page.getByRole('button', { name: /^Knee cut,/ }).waitFor();
+
+    await expectAccessibleScreen(page);
+  });
+
+  test('a technique page', async ({ page }) => {
+    await page.goto('/technique?name=Triangle&sample=60');
+    await page.getByText('From your journal').waitFor();
+
+    await expectAccessibleScreen(page);
+  });
+
+  test('the key details sheet', async ({ page }) => {
+    await page.goto('/technique?name=Triangle');
+    await pressButton(page, 'Add your key details');
+    await expect(getTextbox(page, 'Key details')).toBeFocused();
+
+    await expectAccessibleScreen(page);
+  });
+
+  test('the rename sheet', async ({ page }) => {
+    await page.goto('/technique?name=Lazy kimura');
+    await pressButton(page, 'Technique options');
+    await pressButton(page, 'Rename or merge');
+    await expect(getTextbox(page, 'Name')).toBeFocused();
+
+    await expectAccessibleScreen(page);
+  });
+});
