@@ -10,7 +10,7 @@ const SCREENS = [
   ['the substitute picker', 'Schedule', [/^More for/, /^Choose substitute/], 'No substitute'],
   ['the class form', 'Schedule', [/^Add class/], 'Save class'],
   ['the closure form', 'Schedule', [/^Close the gym/], 'Save closure'],
-  ['the unmarked classes', 'Schedule', [/^Catch up/], 'Leave out last week'],
+  ['the sheet of unmarked classes', 'Schedule', [/^Catch up/], 'Leave out last week'],
   ['the share menu', 'Schedule', [/^Share week/], 'All classes'],
   ['a lesson', 'Schedule', [/^Open lesson/], 'Planned for'],
   ['the plan form', 'Schedule', [/^Open lesson/, /^Edit lesson plan/], 'Save lesson plan'],

@@ -90,7 +90,7 @@ it('opens the session that a class already has instead of logging it twice', asy
 
   await chooseMenuAction('Log in my journal');
 
-  expect(screen).toHavePathname('/entry/entry');
+  expect(screen).toHavePathname('/session/entry');
 });
 
 describe('a record whose trainer, plan and slot were edited', () => {

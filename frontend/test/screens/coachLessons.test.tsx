@@ -37,6 +37,17 @@ it('gives one date no lesson, without a warning', async () => {
   );
 });
 
+it('reopens the lesson picker without its last search', async () => {
+  await renderClass();
+  await chooseMenuAction('Change lesson');
+  await enterText('Search lesson plans', 'berimbolo');
+  await pressButton('Close');
+
+  await chooseMenuAction('Change lesson');
+
+  expect(screen.getByLabelText('Search lesson plans')).toHaveDisplayValue('');
+});
+
 it('shares one trainer’s week with the lesson text', async () => {
   const { services } = await renderClass();
 

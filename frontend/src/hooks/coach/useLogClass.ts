@@ -11,7 +11,7 @@ import { useDatabaseMutation } from '../useDatabase';
 export function useLogClass(): (taughtClass: TaughtClass) => void {
   return useDatabaseMutation(findClassSessionId, {
     onSuccess(id, taughtClass) {
-      if (id) router.navigate({ pathname: '/entry/[id]', params: { id } });
+      if (id) router.navigate({ pathname: '/session/[id]', params: { id } });
       else router.navigate({ pathname: '/entry/new', params: buildJournalPrefill(taughtClass) });
     },
     onError: () => showErrorToast('Couldn’t open your journal. Try again.'),
