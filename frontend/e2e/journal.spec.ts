@@ -9,7 +9,7 @@ import {
   selectOption,
 } from './support/interactions';
 
-const getEntryCards = (page) => page.getByRole('button', { name: /\d+ minutes/ });
+const getEntryCards = (page) => page.getByRole('button', { name: /\d+ minutes,/ });
 
 test('acceptance 1: a new entry replaces the empty state', async ({ page }) => {
   await page.goto('/');
@@ -88,25 +88,55 @@ test('scrolling loads entries beyond the first page', async ({ page }) => {
   }).toPass({ intervals: [0] });
 });
 
-test('the journal screens are accessible on a small phone', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await page.goto('/journal?sample');
-  await getEntryCards(page).first().waitFor();
-  await expectAccessibleScreen(page);
+test('a round’s outcome reaches the session page', async ({ page }) => {
+  await page.goto('/journal');
+  await logSession(page, { category: 'Gi', partner: 'Sam' });
+  await getEntryCards(page).click();
+  await pressButton(page, 'Edit session');
 
-  await getEntryCards(page).nth(1).click();
-  await pressButton(page, 'View photo');
-  await expectAccessibleScreen(page);
+  await pressButton(page, 'Add round with Sam');
+  await pressButton(page, 'Round 1 · Sam');
+  await pressButton(page, 'Increase Triangle caught in');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save session');
+  await getEntryCards(page).click();
 
-  await pressButton(page, 'Back');
-  await expectAccessibleScreen(page);
+  await expect(page.getByRole('button', { name: '−1 Triangle', exact: true })).toBeVisible();
+});
 
-  await pressButton(page, 'Replace photo');
-  await page.getByRole('button', { name: 'Take a photo' }).hover();
-  await expectAccessibleScreen(page);
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
 
-  await pressButton(page.getByRole('dialog'), 'Close');
-  await pressButton(page, 'Add technique');
-  await page.getByRole('button', { name: 'Armbar', exact: true }).hover();
-  await expectAccessibleScreen(page);
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/journal?sample=20');
+    await getEntryCards(page).first().waitFor();
+  });
+
+  test('the list is accessible', ({ page }) => expectAccessibleScreen(page));
+
+  test('the session page and its photo are accessible', async ({ page }) => {
+    await getEntryCards(page).nth(1).click();
+    await page.getByRole('button', { name: 'Edit session' }).waitFor();
+    await expectAccessibleScreen(page);
+
+    await pressButton(page, 'View photo');
+    await expectAccessibleScreen(page);
+  });
+
+  test('the form and its sheets are accessible', async ({ page }) => {
+    await getEntryCards(page).nth(1).click();
+    await pressButton(page, 'Edit session');
+    await selectOption(page, 'Competition');
+    await expectAccessibleScreen(page);
+
+    for (const name of [/^Match 1/, 'Replace photo', 'Add technique']) {
+      const closeButton = page
+        .getByRole('dialog')
+        .getByRole('button', { name: 'Close', exact: true });
+      await page.getByRole('button', { name }).click();
+      await closeButton.hover();
+      await expectAccessibleScreen(page);
+      await closeButton.click();
+    }
+  });
 });

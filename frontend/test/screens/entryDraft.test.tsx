@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { deleteEntry, listEntries, saveEntries } from '@/db/journal/journalQueries';
+import { listEntries, saveEntries } from '@/db/journal/journalQueries';
 import { buildEntry, buildTechnique } from '@test/builders/journal';
 import { enterText, pressButton } from '@test/interactions';
 import { renderApp } from '@test/testDevice';
@@ -147,11 +147,19 @@ describe('the draft of a saved entry', () => {
     expect(screen.getByText('A session has unsaved changes')).toBeOnTheScreen();
   });
 
-  it('outlives the deletion of the entry on another device', async () => {
-    await device.database.runTransaction((transaction) => deleteEntry(transaction, SAVED_ENTRY.id));
+  it('saves the whole entry after its deletion on another device', async () => {
+    await device.connection.executeStatement('DELETE FROM journal_entry');
+    await device.launchApp('/journal');
 
     await pressButton('Continue');
+    await pressButton('Save session');
 
-    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Edited notes');
+    expect(await listEntries(device.database)).toEqual([
+      {
+        ...SAVED_ENTRY,
+        startedAt: expect.stringMatching(/^2027-01-04T18:30/),
+        notes: 'Edited notes',
+      },
+    ]);
   });
 });

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { listEntries, saveEntries } from '@/db/journal/journalQueries';
 import { buildEntry, buildTechnique } from '@test/builders/journal';
-import { enterText, pickDateTime, pressButton } from '@test/interactions';
+import { enterText, pickDateTime, pressButton, selectOption } from '@test/interactions';
 import { renderApp } from '@test/testDevice';
 
 const SAVED_ENTRY = buildEntry({
@@ -76,10 +76,33 @@ describe('a new entry', () => {
     await pressButton('Add technique');
     await enterText('Search or type your own', 'Sam’s special');
     await pressButton('Use “Sam’s special”');
+    await selectOption('Escape');
 
     await pressButton('Save session');
 
     expect((await getNewestEntry()).techniques).toEqual([buildTechnique('Sam’s special')]);
+  });
+
+  it('logs a technique that the notes mention with one tap, without a count', async () => {
+    await enterText('Notes', 'Worked the knee slice from half guard');
+
+    await pressButton('Add Knee cut');
+    await pressButton('Save session');
+
+    expect((await getNewestEntry()).techniques).toEqual([buildTechnique('Knee cut')]);
+  });
+
+  it('offers counts for sweeps, passes, takedowns and escapes, but not for positions', async () => {
+    const countableNames = ['Butterfly sweep', 'Knee cut', 'Single leg', 'Elbow escape'];
+    const names = [...countableNames, 'Half guard'];
+    await enterText('Notes', names.join(', '));
+
+    for (const name of names) await pressButton(`Add ${name}`);
+
+    const buttons = screen.getAllByRole('button', { name: /^Increase .* landed$/ });
+    expect(buttons.map(({ props }) => props.accessibilityLabel)).toEqual(
+      countableNames.map((name) => `Increase ${name} landed`),
+    );
   });
 
   it('offers recent techniques first', async () => {
@@ -100,6 +123,14 @@ describe('a new entry', () => {
 
     expect((await getNewestEntry()).notes).toBe('Hard rounds');
   });
+});
+
+it('opens a saved entry instead of overwriting it with a prefill that has its id', async () => {
+  await device.launchApp(`/entry/new?entryId=${SAVED_ENTRY.id}&durationMin=25&notes=Prefilled`);
+
+  await pressButton('Save session');
+
+  expect(await listEntries(device.database)).toEqual([SAVED_ENTRY]);
 });
 
 describe('an open entry that sync changes', () => {

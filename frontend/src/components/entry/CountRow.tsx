@@ -109,17 +109,11 @@ export function CountRow(props: CountRowProps): ReactElement {
           onPress={onRemove}
         />
       )}
-      {(['landedCount', 'concededCount'] as const).map((property) =>
-        isCountable || isCounted ? (
-          <CountButton
-            key={property}
-            technique={technique}
-            property={property}
-            onIncrement={onIncrement}
-          />
-        ) : (
-          <View key={property} className={COLUMN_CLASS_NAME} />
-        ),
+      {(isCountable || isCounted) && (
+        <>
+          <CountButton technique={technique} property="landedCount" onIncrement={onIncrement} />
+          <CountButton technique={technique} property="concededCount" onIncrement={onIncrement} />
+        </>
       )}
     </View>
   );

@@ -26,7 +26,7 @@ function RoundPartner({ round: { partner }, isMatch }: RoundProps): ReactElement
       <Pressable
         role="button"
         onPress={() => openPartner(partner)}
-        className={`grow ${LINK_CLASS_NAME}`}
+        className={`grow py-3 ${LINK_CLASS_NAME}`}
       >
         <Text variant="bodyBold">{partner}</Text>
       </Pressable>
@@ -66,7 +66,11 @@ export function SessionRounds({ entry }: { entry: JournalEntry }): ReactElement 
               </Pressable>
             ))}
             {round.result && (
-              <Text variant="bodyBold" color={MATCH_RESULT_COLORS[round.result]} className="py-3 pl-1">
+              <Text
+                variant="bodyBold"
+                color={MATCH_RESULT_COLORS[round.result]}
+                className="py-3 pl-1"
+              >
                 {MATCH_RESULT_LABELS[round.result]}
               </Text>
             )}

@@ -2,7 +2,13 @@ import { PAGE_SIZE } from '@/constants/limits';
 import { buildEntry, buildEntryOnDay, buildTechnique } from '@test/builders/journal';
 import { createTestDatabase } from '@test/testDatabase';
 
-import { deleteEntry, findTemplateEntry, getJournalPage } from './journalQueries';
+import {
+  deleteEntry,
+  findSession,
+  findTemplateEntry,
+  getJournalPage,
+  listUsedCategories,
+} from './journalQueries';
 
 const createJournal = (entries) => createTestDatabase({ journal_entry: entries });
 
@@ -94,9 +100,41 @@ describe('findTemplateEntry', () => {
     expect(template.id).toBe('latest friday');
   });
 
+  it.each(['2027-01-08', '2027-01-09'])('never repeats a competition on %s', async (day) => {
+    const competition = buildEntryOnDay('2027-01-01', { sessionType: 'competition' });
+
+    expect(await findTemplateEntry(await createJournal([competition]), day)).toBeNull();
+  });
+
   it('falls back to the latest entry', async () => {
     const template = await findTemplateEntry(await createJournal(entries), '2027-01-09');
 
     expect(template.id).toBe('latest');
   });
+});
+
+describe('findSession', () => {
+  const entries = ['a', 'b', 'c'].map((id) => buildEntry({ id }));
+
+  it('orders entries that share a start time as the list does', async () => {
+    const session = await findSession(await createJournal(entries), 'b');
+
+    expect(session).toEqual({ entry: entries[1], previousId: 'a', nextId: 'c' });
+  });
+
+  it('skips a deleted entry', async () => {
+    const database = await createJournal(entries);
+
+    await database.runTransaction((transaction) => deleteEntry(transaction, 'b'));
+
+    expect((await findSession(database, 'c')).previousId).toBe('a');
+  });
+});
+
+it('lists the categories of live entries only', async () => {
+  const database = await createJournal([buildEntry(), buildEntry({ id: 'mma', category: 'mma' })]);
+
+  await database.runTransaction((transaction) => deleteEntry(transaction, 'mma'));
+
+  expect(await listUsedCategories(database)).toEqual(['gi']);
 });

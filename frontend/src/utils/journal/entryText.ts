@@ -10,8 +10,8 @@ import { listEntryPartners } from './partners';
 
 /** More than two lines of a card hold. */
 const MAX_PREVIEW_LENGTH = 140;
-/** The code units that emoji sequences consist of: surrogates, joiners, symbols and selectors. */
-const TRAILING_EMOJI_UNITS = /[\ud800-\udfff\u2190-\u2bff\ufe0f\u200d]+$/;
+/** The code units that can continue an emoji: surrogates, symbols, the joiner and the selector. */
+const EMOJI_CONTINUATION = /[\ud800-\udfff]|[\u20e3-\u2bff]|\u200d|\ufe0f/;
 
 /** Returns a competition's event name, else the label of the session type. */
 export function getEntryTitle({ sessionType, eventName }: JournalEntry): string {
@@ -44,11 +44,9 @@ export function listEntryDetails(entry: JournalEntry): string[] {
 
 /** Returns the start of `notes` as one line. It never ends inside an emoji. */
 export function getNotesPreview(notes: string): string {
-  const preview =
-    notes.length > MAX_PREVIEW_LENGTH
-      ? `${notes.slice(0, MAX_PREVIEW_LENGTH).replace(TRAILING_EMOJI_UNITS, '')}…`
-      : notes;
-  return preview.replace(/\s+/g, ' ');
+  let endIndex = MAX_PREVIEW_LENGTH;
+  while (EMOJI_CONTINUATION.test(notes.charAt(endIndex))) endIndex += 1;
+  return notes.slice(0, endIndex).replace(/\s+/g, ' ') + (endIndex < notes.length ? '…' : '');
 }
 
 /** "6:30 PM – 8:00 PM". */

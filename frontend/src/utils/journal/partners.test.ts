@@ -1,4 +1,9 @@
-import { addPartnerName, splitPartnerNames, suggestPartnerNames } from './partners';
+import {
+  addPartnerName,
+  completePartnerName,
+  splitPartnerNames,
+  suggestPartnerNames,
+} from './partners';
 
 const KNOWN_NAMES = ['Sam', 'João', 'Priya'];
 
@@ -32,4 +37,12 @@ it('suggests every known name after a new one', () => {
 
 it('completes a name from its second word', () => {
   expect(addPartnerName('le', 'Sam Lee', ['Sam Lee'])).toBe('Sam Lee');
+});
+
+it.each([
+  ['', ['Sam', 'Samira', 'Zoë']],
+  ['sa', ['Sam', 'Samira']],
+  ['zoe', []],
+])('completes a round’s partner "%s" as %j', (partialName, expectedNames) => {
+  expect(completePartnerName(partialName, ['Sam', 'Samira', 'Zoë'])).toEqual(expectedNames);
 });

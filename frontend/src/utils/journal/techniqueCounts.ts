@@ -1,4 +1,7 @@
+import { partition } from 'es-toolkit/array/partition';
+
 import { MAX_SUBMISSION_COUNT, MAX_TECHNIQUES_PER_ENTRY } from '@/constants/limits';
+import { GENERAL_TECHNIQUE_NAMES } from '@/constants/techniques';
 import type { ColorName } from '@/constants/theme';
 
 import type { EntryTechnique, JournalEntry } from './journalEntry';
@@ -76,7 +79,7 @@ export function suggestTechniqueNames(
   );
 }
 
-/** Returns the badges of the landed, then the conceded, then the drilled `techniques`. */
+/** Returns badges in the order landed, conceded, drilled, with the general names last. */
 export function listTechniqueBadges(techniques: EntryTechnique[]): TechniqueBadge[] {
   const landed: TechniqueBadge[] = [];
   const conceded: TechniqueBadge[] = [];
@@ -88,5 +91,8 @@ export function listTechniqueBadges(techniques: EntryTechnique[]): TechniqueBadg
     }
     if (landedCount + concededCount === 0) drilled.push({ name, label: name, color: 'gray' });
   }
-  return [...landed, ...conceded, ...drilled];
+  return partition(
+    [...landed, ...conceded, ...drilled],
+    ({ name }) => !GENERAL_TECHNIQUE_NAMES.includes(name),
+  ).flat();
 }
