@@ -11,7 +11,7 @@ async function startCustomChallenge(page) {
   await pressButton(page, /^Challenges/);
   await pressButton(page, 'Choose a challenge');
   await pressTab(page, 'Your own');
-  await pressButton(page, /^Submission:/);
+  await pressButton(page, /^Technique:/);
   await pressButton(page, 'Armbar');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await getTextbox(page, 'Target').fill('3');
@@ -82,7 +82,7 @@ test.describe('on a small phone', () => {
     await openAndCheckAccessibility(page, 'New challenge', 'Beginner');
     await openAndCheckAccessibility(page, /^First taps/, 'Pinch your knees');
     await openAndCheckAccessibility(page, 'Change the numbers', 'Target');
-    await openAndCheckAccessibility(page, 'Start challenge', 'No taps yet');
+    await openAndCheckAccessibility(page, 'Start challenge', 'None landed yet');
   });
 
   test('an active challenge and its sheets are accessible', async ({ page }) => {

@@ -7,7 +7,7 @@ import { renderApp } from '@test/testDevice';
 async function renderCustomForm() {
   const device = await renderApp('/challenges/new');
   await pressTab('Your own');
-  await pressButton(/^Submission:/);
+  await pressButton(/^Technique:/);
   await pressButton('Kimura');
   return device;
 }
@@ -50,7 +50,25 @@ it('keeps the form while the templates show', async () => {
   await pressTab('Ready-made');
   await pressTab('Your own');
 
-  expect(screen.getByRole('button', { name: 'Submission: Kimura' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Technique: Kimura' })).toBeOnTheScreen();
+});
+
+it('opens the form on the technique in the link, worded by its kind', async () => {
+  await renderApp('/challenges/new?technique=knee%20slice');
+
+  await pressButton('Start challenge');
+
+  expect(screen.getByText('10 passes in 30 days · last day Feb 7')).toBeOnTheScreen();
+});
+
+it('does not offer a position as a custom name', async () => {
+  await renderApp('/challenges/new?technique=Armbar');
+  await pressButton(/^Technique:/);
+
+  await enterText('Search or type your own', 'Half guard');
+
+  expect(screen.getByText(/isn’t something you can land/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Use “)?Half guard”?$/ })).toBeNull();
 });
 
 it('blocks a target above the limit', async () => {
@@ -59,7 +77,7 @@ it('blocks a target above the limit', async () => {
 
   await pressButton('Start challenge');
 
-  expect(screen.getByText('The target must be 1–1,000 submissions')).toBeOnTheScreen();
+  expect(screen.getByText('The target must be 1–1,000')).toBeOnTheScreen();
 });
 
 it('creates one challenge on a double tap of Start', async () => {

@@ -59,8 +59,10 @@ describe('a session opened from the log', () => {
   });
 
   it('updates the count when edited', async () => {
+    await pressButton('Edit session');
     await pressButton('Increase Armbar landed');
     await pressButton('Save session');
+    await pressButton('Back');
 
     expect(screen.getByLabelText('2 of 3')).toBeOnTheScreen();
   });
@@ -70,6 +72,14 @@ describe('a session opened from the log', () => {
 
     expect(screen.getByLabelText('0 of 3')).toBeOnTheScreen();
   });
+});
+
+it('opens the page of the technique', async () => {
+  await renderChallenge();
+
+  await pressButton('Open Armbar technique');
+
+  expect(routerScreen).toHavePathnameWithParams('/technique?name=Armbar');
 });
 
 it('opens the feed searched for the technique', async () => {

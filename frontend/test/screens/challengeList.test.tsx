@@ -93,7 +93,7 @@ describe('list', () => {
 
 describe('More card', () => {
   it.each([
-    ['Pick a submission and hunt it', {}],
+    ['Pick a technique and hunt it', {}],
     ['Armbar 2/3 · 3 days left', buildChallengeRecords({ deltas: [1, 1] })],
     [
       'Armbar 3/3 · Completed',

@@ -11,7 +11,7 @@ import { getLastDay } from '@/utils/challenges/challenge';
 import { formatPace } from '@/utils/challenges/challengeText';
 import { getChallengeStatus } from '@/utils/challenges/progress';
 import { addDaysToDay } from '@/utils/dates';
-import { formatCount } from '@/utils/numberFormat';
+import { formatNumber } from '@/utils/numberFormat';
 
 import { Confetti } from './Confetti';
 import type { ProgressProps } from './progressProps';
@@ -36,7 +36,7 @@ function CelebrationOverlay({ progress, today }: ProgressProps): ReactElement | 
                 Challenge complete. Oss!
               </Text>
               <Text color="background">
-                {formatCount(progress.count, 'tap')} · {formatPace(progress, today)}
+                {formatNumber(progress.count)} landed · {formatPace(progress, today)}
               </Text>
             </View>
           </View>

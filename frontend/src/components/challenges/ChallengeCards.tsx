@@ -7,6 +7,7 @@ import {
   CHALLENGE_STATUS_LABELS,
   type ChallengeStatus,
 } from '@/constants/challenges';
+import { useTechniqueKinds } from '@/hooks/journal/useTechniqueKinds';
 import { useToday } from '@/hooks/useToday';
 import {
   formatGoal,
@@ -43,6 +44,7 @@ export const ActiveChallengeCard = memo(function ActiveChallengeCard({
   progress,
 }: ChallengeCardProps): ReactElement {
   const today = useToday();
+  const getKind = useTechniqueKinds();
   const { challenge, count } = progress;
   return (
     <PressableCard
@@ -55,7 +57,7 @@ export const ActiveChallengeCard = memo(function ActiveChallengeCard({
             {challenge.technique}
           </Text>
           <Text variant="caption" color="secondary">
-            {formatGoal(challenge)}
+            {formatGoal(challenge, getKind(challenge.technique))}
           </Text>
         </View>
         <CountText progress={progress} color="brand" fontSize={36} />

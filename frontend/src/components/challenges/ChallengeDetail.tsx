@@ -11,36 +11,41 @@ import { PaceCard } from './PaceCard';
 import { ProgressCard } from './ProgressCard';
 import { RestartButton } from './RestartButton';
 import type { ProgressProps } from './progressProps';
-import { Card, PressableCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { openTechnique } from '../techniques/openTechnique';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
 import { List } from '../ui/List';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 
-function FindVideosCard({ technique }: { technique: string }): ReactElement {
-  const label = `Find ${technique} videos`;
+function TechniqueButtons({ technique }: { technique: string }): ReactElement {
   return (
-    <PressableCard
-      aria-label={label}
-      onPress={() => router.navigate({ pathname: '/videos', params: { technique } })}
-      contentClassName="flex-row items-center gap-3 p-4"
-    >
-      <Icon name="play-circle" size={22} color="brand" />
-      <Text variant="bodyBold" numberOfLines={2} className="flex-1">
-        {label}
-      </Text>
-      <Icon name="chevron-forward" size={18} color="secondary" />
-    </PressableCard>
+    <View className="flex-row gap-2">
+      <Chip
+        icon="book"
+        label="Technique"
+        accessibleLabel={`Open ${technique} technique`}
+        className="flex-1"
+        onPress={() => openTechnique(technique)}
+      />
+      <Chip
+        icon="play-circle"
+        label="Videos"
+        accessibleLabel={`Find ${technique} videos`}
+        className="flex-1"
+        onPress={() => router.navigate({ pathname: '/videos', params: { technique } })}
+      />
+    </View>
   );
 }
 
 function EmptyLog({ isActive }: { isActive: boolean }): ReactElement {
   return (
     <Card className="gap-1 p-4">
-      <Text variant="bodyBold">{isActive ? 'No taps yet' : 'Nothing was logged'}</Text>
+      <Text variant="bodyBold">{isActive ? 'None landed yet' : 'Nothing was logged'}</Text>
       <Text variant="caption" color="secondary">
         {isActive
-          ? 'Submissions you mark as landed in your journal count by themselves. Use +1 for any others.'
+          ? 'What you mark as landed in your journal counts by itself. Use +1 for any others.'
           : 'A journal session from these dates still counts if you add it now.'}
       </Text>
     </Card>
@@ -70,7 +75,7 @@ export function ChallengeDetail({ progress, today }: ProgressProps): ReactElemen
           <ProgressCard progress={progress} today={today} />
           {isChallengeOpen(challenge, today) && <CountButtons progress={progress} today={today} />}
           {!isActive && <RestartButton goal={challenge} />}
-          <FindVideosCard technique={challenge.technique} />
+          <TechniqueButtons technique={challenge.technique} />
           {events.length > 0 && <PaceCard progress={progress} today={today} />}
           <SectionHeader title="Log">
             {count > 0 && (

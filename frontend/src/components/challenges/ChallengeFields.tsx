@@ -2,8 +2,12 @@ import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useTechniqueKinds } from '@/hooks/journal/useTechniqueKinds';
 import type { ChallengeGoal } from '@/utils/challenges/challenge';
-import { challengeFormSchema, type ChallengeFormValues } from '@/utils/challenges/challengeForm';
+import {
+  type ChallengeFormValues,
+  createChallengeFormSchema,
+} from '@/utils/challenges/challengeForm';
 
 import { GoalCard } from './GoalCard';
 import { TechniquePickerSheet } from '../techniques/TechniquePickerSheet';
@@ -12,7 +16,7 @@ import { SheetField } from '../ui/SheetField';
 import { TextField } from '../ui/TextField';
 
 const NUMBER_FIELDS = {
-  targetCount: { label: 'Target', unit: 'submissions', quickValues: ['3', '5', '10', '25', '50'] },
+  targetCount: { label: 'Target', unit: 'times', quickValues: ['3', '5', '10', '25', '50'] },
   days: { label: 'Days', unit: 'days', quickValues: ['7', '14', '30', '60', '90'] },
 };
 
@@ -28,14 +32,12 @@ function TechniqueField({ control }: FieldProps): ReactElement {
 
   return (
     <SheetField
-      label="Submission"
+      label="Technique"
       icon="search"
       valueText={value || 'Choose one'}
       error={error?.message}
     >
-      {(sheetProps) => (
-        <TechniquePickerSheet {...sheetProps} fixedKind="submission" onSelect={onChange} />
-      )}
+      {(sheetProps) => <TechniquePickerSheet {...sheetProps} isCountableOnly onSelect={onChange} />}
     </SheetField>
   );
 }
@@ -54,14 +56,7 @@ function NumberField({
 
   return (
     <View className="gap-2">
-      <TextField
-        control={control}
-        name={name}
-        label={label}
-        inputMode="numeric"
-        isMonospaced
-        selectTextOnFocus
-      />
+      <TextField control={control} name={name} label={label} inputMode="numeric" isMonospaced />
       <ChoiceChips
         label={`Usual numbers of ${unit}`}
         options={options}
@@ -73,7 +68,8 @@ function NumberField({
 }
 
 function GoalPreview({ control }: FieldProps): ReactElement | null {
-  const { data: goal } = challengeFormSchema.safeParse(useWatch({ control }));
+  const schema = createChallengeFormSchema(useTechniqueKinds());
+  const { data: goal } = schema.safeParse(useWatch({ control }));
   return goal ? <GoalCard goal={goal} color="brand" /> : null;
 }
 

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useAbandonChallenge, useDeleteChallenge } from '@/hooks/challenges/useChallengeMutations';
+import { useTechniqueKinds } from '@/hooks/journal/useTechniqueKinds';
 import { useShareText } from '@/hooks/useShareText';
 import { formatShareText } from '@/utils/challenges/challengeText';
 import { getChallengeStatus } from '@/utils/challenges/progress';
@@ -15,6 +16,7 @@ export function ChallengeMenu({ progress, today }: ProgressProps): ReactElement 
   const { id, technique } = progress.challenge;
   const [visibleSheet, setVisibleSheet] = useState<'menu' | 'abandon' | 'delete' | null>(null);
   const shareText = useShareText();
+  const getKind = useTechniqueKinds();
   const abandonChallenge = useAbandonChallenge(id);
   const deleteChallenge = useDeleteChallenge(id);
   const closeSheet = (): void => setVisibleSheet(null);
@@ -23,7 +25,7 @@ export function ChallengeMenu({ progress, today }: ProgressProps): ReactElement 
   const shareAction: SheetAction = {
     label: 'Share progress',
     icon: 'share-outline',
-    onPress: () => shareText(formatShareText(progress, today)),
+    onPress: () => shareText(formatShareText(progress, getKind(technique), today)),
   };
   const abandonAction: SheetAction = {
     label: 'Abandon challenge',

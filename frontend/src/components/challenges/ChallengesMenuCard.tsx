@@ -13,7 +13,7 @@ import { MenuCard } from '../ui/MenuCard';
 import { ProgressBar } from '../ui/ProgressBar';
 
 function formatIdleSummary(finishedCount: number): string {
-  if (finishedCount === 0) return 'Pick a submission and hunt it';
+  if (finishedCount === 0) return 'Pick a technique and hunt it';
   return `${formatNumber(finishedCount)} finished · start the next one`;
 }
 

@@ -56,7 +56,7 @@ export function ChallengesScreen(): ReactElement {
                   icon="trophy"
                   color="orange"
                   title="No challenges yet"
-                  description="Pick a submission, set a number and a deadline, and go hunting."
+                  description="Pick a technique, set a number and a deadline, and go hunting."
                   action={{ label: 'Choose a challenge', onPress: openNewChallenge }}
                 />
               )

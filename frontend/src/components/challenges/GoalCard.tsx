@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
+import { useTechniqueKinds } from '@/hooks/journal/useTechniqueKinds';
 import { useToday } from '@/hooks/useToday';
 import type { ChallengeGoal } from '@/utils/challenges/challenge';
 import { formatGoal, formatStartNotice } from '@/utils/challenges/challengeText';
@@ -13,6 +14,7 @@ import { Text } from '../ui/Text';
 /** Previews a challenge that is about to start. */
 export function GoalCard({ goal, color }: { goal: ChallengeGoal; color: ColorName }): ReactElement {
   const today = useToday();
+  const getKind = useTechniqueKinds();
   return (
     <Card>
       <View className="flex-row items-center gap-3.5">
@@ -21,12 +23,12 @@ export function GoalCard({ goal, color }: { goal: ChallengeGoal; color: ColorNam
           <Text variant="heading" numberOfLines={2}>
             {goal.technique}
           </Text>
-          <Text color={color}>{formatGoal(goal)}</Text>
+          <Text color={color}>{formatGoal(goal, getKind(goal.technique))}</Text>
         </View>
       </View>
       <Text variant="caption" color="secondary">
-        {formatStartNotice(goal.days, today)} Submissions you mark as landed in your journal count
-        by themselves.
+        {formatStartNotice(goal.days, today)} What you mark as landed in your journal counts by
+        itself.
       </Text>
     </Card>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +6,8 @@ import type { ChallengeEvent } from '@/utils/challenges/progress';
 import { formatRelativeDay } from '@/utils/dateFormat';
 import type { Day } from '@/utils/dates';
 
+import { openSession } from '../session/openSession';
+import { CardRow } from '../ui/CardRow';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -18,7 +19,6 @@ interface LogRowProps {
   isLast: boolean;
 }
 
-/** The rows of a virtualised list have no common parent, so each draws its part of the card. */
 export const LogRow = memo(function LogRow({
   event,
   today,
@@ -26,8 +26,6 @@ export const LogRow = memo(function LogRow({
   isLast,
 }: LogRowProps): ReactElement {
   const { day, delta, session } = event;
-  const topClassName = isFirst ? 'rounded-t-card border-t-2 pt-1.5' : '';
-  const bottomClassName = isLast ? 'rounded-b-card border-b-6 pb-1.5' : '';
   const deltaText = (
     <Text variant="number" color={delta > 0 ? 'brand' : 'destructive'} className="min-w-6">
       {delta > 0 ? `+${delta}` : `−${-delta}`}
@@ -40,7 +38,7 @@ export const LogRow = memo(function LogRow({
   );
 
   return (
-    <View className={`border-x-2 border-border bg-card px-4 ${topClassName} ${bottomClassName}`}>
+    <CardRow isFirst={isFirst} isLast={isLast}>
       {session ? (
         <ListRow
           role="link"
@@ -52,7 +50,7 @@ export const LogRow = memo(function LogRow({
               <Icon name="chevron-forward" size={16} color="secondary" />
             </View>
           }
-          onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id: session.id } })}
+          onPress={() => openSession(session.id)}
         />
       ) : (
         <View accessible className="min-h-11 flex-row items-center gap-3 pr-4">
@@ -61,6 +59,6 @@ export const LogRow = memo(function LogRow({
           {dayText}
         </View>
       )}
-    </View>
+    </CardRow>
   );
 });

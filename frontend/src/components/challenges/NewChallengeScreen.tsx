@@ -3,11 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useStartChallenge } from '@/hooks/challenges/useChallengeMutations';
+import { useTechniqueKinds } from '@/hooks/journal/useTechniqueKinds';
 import type { ChallengeGoal } from '@/utils/challenges/challenge';
 import {
-  challengeFormSchema,
   type ChallengeFormValues,
   convertGoalToFormValues,
+  createChallengeFormSchema,
   DEFAULT_CHALLENGE_FORM_VALUES,
 } from '@/utils/challenges/challengeForm';
 import { buildOptions } from '@/utils/options';
@@ -27,12 +28,17 @@ const MODE_OPTIONS = buildOptions<Mode>(['template', 'custom'], {
 });
 
 /** Opens on the templates if `initialTechnique` is empty, otherwise on the form. */
-export function NewChallengeScreen({ initialTechnique }: { initialTechnique: string }): ReactElement {
+export function NewChallengeScreen({
+  initialTechnique,
+}: {
+  initialTechnique: string;
+}): ReactElement {
   const [mode, setMode] = useState<Mode>(initialTechnique ? 'custom' : 'template');
   const startMutation = useStartChallenge();
+  const getKind = useTechniqueKinds();
   // Held here, so that a look at the templates keeps what was entered.
   const form = useForm<ChallengeFormValues, unknown, ChallengeGoal>({
-    resolver: zodResolver(challengeFormSchema),
+    resolver: zodResolver(createChallengeFormSchema(getKind)),
     defaultValues: { ...DEFAULT_CHALLENGE_FORM_VALUES, technique: initialTechnique },
   });
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CHALLENGE_STATUS_COLORS, CHALLENGE_STATUS_LABELS } from '@/constants/challenges';
+import { useTechniqueKinds } from '@/hooks/journal/useTechniqueKinds';
 import { getLastDay } from '@/utils/challenges/challenge';
 import { formatGoal, formatTimeframe } from '@/utils/challenges/challengeText';
 import { getChallengeStatus } from '@/utils/challenges/progress';
@@ -22,6 +23,8 @@ const MAX_LARGE_TARGET_COUNT = 99;
 /** Its height does not depend on the status, so completion does not move the buttons below it. */
 export function ProgressCard({ progress, today }: ProgressProps): ReactElement {
   const { challenge, count } = progress;
+  const getKind = useTechniqueKinds();
+  const goalText = formatGoal(challenge, getKind(challenge.technique));
   const status = getChallengeStatus(progress, today);
   const color = CHALLENGE_STATUS_COLORS[status];
   const titleVariant = challenge.technique.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
@@ -45,7 +48,7 @@ export function ProgressCard({ progress, today }: ProgressProps): ReactElement {
           </View>
         </View>
         <Text variant="caption" color="secondary">
-          {formatGoal(challenge)} · last day {formatShortDay(getLastDay(challenge), today)}
+          {goalText} · last day {formatShortDay(getLastDay(challenge), today)}
         </Text>
       </View>
       <View className="flex-row items-center justify-between gap-3">

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useStartChallenge } from '@/hooks/challenges/useChallengeMutations';
+import { useTechniqueKinds } from '@/hooks/journal/useTechniqueKinds';
 import { useToday } from '@/hooks/useToday';
 import type { ChallengeGoal } from '@/utils/challenges/challenge';
 import { formatGoal, formatStartNotice } from '@/utils/challenges/challengeText';
@@ -10,6 +11,7 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 export function RestartButton({ goal }: { goal: ChallengeGoal }): ReactElement {
   const today = useToday();
+  const getKind = useTechniqueKinds();
   const startMutation = useStartChallenge();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -26,7 +28,7 @@ export function RestartButton({ goal }: { goal: ChallengeGoal }): ReactElement {
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         title="Restart as a new challenge?"
-        message={`${formatGoal(goal)}. ${formatStartNotice(goal.days, today)} This one stays under Finished.`}
+        message={`${formatGoal(goal, getKind(goal.technique))}. ${formatStartNotice(goal.days, today)} This one stays under Finished.`}
         confirmLabel="Start challenge"
         confirmVariant="primary"
         onConfirm={() => startMutation.mutate(goal)}

@@ -46,7 +46,7 @@ function TemplateCard({
   const color = CHALLENGE_LEVEL_COLORS[level];
   return (
     <PressableCard
-      aria-label={`${title}: ${technique}, ${formatGoal(template)}`}
+      aria-label={`${title}: ${technique}, ${formatGoal(template, 'submission')}`}
       onPress={onPress}
       className="grow basis-[45%]"
       contentClassName="p-3"

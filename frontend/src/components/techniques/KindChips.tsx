@@ -6,17 +6,18 @@ import { buildOptions } from '@/utils/options';
 import { ChoiceChips } from '../ui/ChoiceChips';
 
 interface KindChipsProps {
+  kinds?: readonly TechniqueKind[];
   value: TechniqueKind | null;
   onChange(kind: TechniqueKind): void;
 }
 
 /** Chooses the kind of a custom technique. */
-export function KindChips(props: KindChipsProps): ReactElement {
+export function KindChips({ kinds = TECHNIQUE_KINDS, ...props }: KindChipsProps): ReactElement {
   return (
     <ChoiceChips
       label="Kind"
       layout="threeColumns"
-      options={buildOptions(TECHNIQUE_KINDS, TECHNIQUE_KIND_LABELS)}
+      options={buildOptions(kinds, TECHNIQUE_KIND_LABELS)}
       {...props}
     />
   );

@@ -1,6 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { TECHNIQUE_KIND_LABELS, TECHNIQUE_KINDS, type TechniqueKind } from '@/constants/techniques';
+import {
+  COUNTABLE_KINDS,
+  TECHNIQUE_KIND_LABELS,
+  TECHNIQUE_KINDS,
+  type TechniqueKind,
+} from '@/constants/techniques';
 import { buildOptions, prependAllOption } from '@/utils/options';
 
 import { TechniqueResults } from './TechniqueResults';
@@ -8,11 +13,9 @@ import { ChoiceChips } from '../ui/ChoiceChips';
 import { SearchField } from '../ui/SearchField';
 import { Sheet, type SheetVisibilityProps } from '../ui/Sheet';
 
-const KIND_OPTIONS = prependAllOption(buildOptions(TECHNIQUE_KINDS, TECHNIQUE_KIND_LABELS));
-
 interface TechniquePickerSheetProps extends SheetVisibilityProps {
-  /** Offers only this kind, and hides the kind filter. */
-  fixedKind?: TechniqueKind;
+  /** Offers only the techniques of `COUNTABLE_KINDS`. */
+  isCountableOnly?: boolean;
   /** Receives a catalogue name or a custom one. The sheet then closes. */
   onSelect(name: string): void;
   /** Called once the sheet has closed, when another sheet can open. */
@@ -20,13 +23,14 @@ interface TechniquePickerSheetProps extends SheetVisibilityProps {
 }
 
 export function TechniquePickerSheet({
-  fixedKind,
+  isCountableOnly,
   onSelect,
   onHidden,
   ...props
 }: TechniquePickerSheetProps): ReactElement {
   const [query, setQuery] = useState('');
   const [selectedKind, setSelectedKind] = useState<TechniqueKind | null>(null);
+  const kinds = isCountableOnly ? COUNTABLE_KINDS : TECHNIQUE_KINDS;
 
   function handleHidden(): void {
     setQuery('');
@@ -54,18 +58,18 @@ export function TechniquePickerSheet({
         />
       }
     >
-      {!fixedKind && query === '' && (
+      {query === '' && (
         <ChoiceChips
           label="Kind of technique"
           layout="scroll"
-          options={KIND_OPTIONS}
+          options={prependAllOption(buildOptions(kinds, TECHNIQUE_KIND_LABELS))}
           value={selectedKind}
           onChange={setSelectedKind}
         />
       )}
       <TechniqueResults
         query={query.trim()}
-        kind={fixedKind ?? (query === '' ? selectedKind : null)}
+        kinds={query === '' && selectedKind ? [selectedKind] : kinds}
         onSelect={selectTechnique}
       />
     </Sheet>

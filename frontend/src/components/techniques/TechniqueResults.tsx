@@ -5,14 +5,12 @@ import { TECHNIQUE_KIND_LABELS, type TechniqueKind } from '@/constants/technique
 import { updateTechniqueNote } from '@/db/techniques/noteQueries';
 import { useCustomTechniqueNames } from '@/hooks/journal/useCustomTechniqueNames';
 import { useRecentNames } from '@/hooks/journal/useRecentNames';
-import { useTechniqueNotes } from '@/hooks/techniques/useTechniques';
+import { useTechniqueKinds } from '@/hooks/journal/useTechniqueKinds';
 import { useDatabaseMutation } from '@/hooks/useDatabase';
 import {
   findCatalogueTechnique,
   findKnownName,
-  getTechniqueId,
   getTechniqueKey,
-  getTechniqueKind,
   searchTechniqueNames,
 } from '@/utils/techniques/names';
 
@@ -28,8 +26,8 @@ const ROWS_PER_BATCH = 40;
 
 interface TechniqueResultsProps {
   query: string;
-  /** Offers only this kind, which a new custom name then takes without a question. */
-  kind: TechniqueKind | null;
+  /** Offers only these kinds, also for a new custom name. */
+  kinds: readonly TechniqueKind[];
   onSelect(name: string): void;
 }
 
@@ -39,12 +37,10 @@ function describeTechnique(name: string, kind: TechniqueKind): string {
 }
 
 /** Lists the techniques that match `query`. A new custom name is selected once it has a kind. */
-export function TechniqueResults({ query, kind, onSelect }: TechniqueResultsProps): ReactElement {
+export function TechniqueResults({ query, kinds, onSelect }: TechniqueResultsProps): ReactElement {
   const { techniqueNames } = useRecentNames();
   const customNames = useCustomTechniqueNames() ?? [];
-  const { data: notes } = useTechniqueNotes();
-  const getKind = (name: string): TechniqueKind =>
-    getTechniqueKind(name, notes?.find(({ id }) => id === getTechniqueId(name))?.kind);
+  const getKind = useTechniqueKinds();
   const [rowLimit, setRowLimit] = useState(ROWS_PER_BATCH);
   const [newName, setNewName] = useState<string | null>(null);
   const createMutation = useDatabaseMutation(updateTechniqueNote);
@@ -57,14 +53,14 @@ export function TechniqueResults({ query, kind, onSelect }: TechniqueResultsProp
     return (
       <>
         <Text variant="bodyBold">What kind of technique is “{query}”?</Text>
-        <KindChips value={null} onChange={createTechnique} />
+        <KindChips kinds={kinds} value={null} onChange={createTechnique} />
       </>
     );
   }
 
   const recentKeys = techniqueNames.slice(0, MAX_RECENT_COUNT).map(getTechniqueKey);
-  const names = searchTechniqueNames(query, [...techniqueNames, ...customNames]).filter(
-    (name) => kind === null || getKind(name) === kind,
+  const names = searchTechniqueNames(query, [...techniqueNames, ...customNames]).filter((name) =>
+    kinds.includes(getKind(name)),
   );
   const isNewName = getTechniqueKey(query) !== '' && !findKnownName(query, customNames);
 
@@ -94,13 +90,12 @@ export function TechniqueResults({ query, kind, onSelect }: TechniqueResultsProp
           color="brand"
           onPress={() => {
             Keyboard.dismiss();
-            if (kind) createTechnique(kind);
-            else setNewName(query);
+            setNewName(query);
           }}
         />
       )}
       {!isNewName && names.length === 0 && (
-        <Text color="secondary">No technique of this kind matches.</Text>
+        <Text color="secondary">“{query}” isn’t something you can land and count.</Text>
       )}
     </>
   );

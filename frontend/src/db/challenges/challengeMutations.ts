@@ -1,32 +1,63 @@
 import { eq } from 'drizzle-orm';
+import { intersection } from 'es-toolkit/array/intersection';
 
-import type { ChallengeGoal } from '@/utils/challenges/challenge';
+import type { Challenge, ChallengeGoal } from '@/utils/challenges/challenge';
 import { getNextLogTimestamp, type LogDelta } from '@/utils/challenges/manualLogs';
 import { canApplyDelta, getChallengeStatus } from '@/utils/challenges/progress';
 import { getLocalDay } from '@/utils/dates';
+import { getTechniqueKey } from '@/utils/techniques/names';
 
-import { findChallengeProgress, listManualLogs } from './challengeQueries';
-import type { Transaction } from '../database';
+import {
+  findChallengeProgress,
+  listLandedSessions,
+  listManualLogs,
+  listUnexpiredChallenges,
+} from './challengeQueries';
+import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
 import { challengeLogs, challenges } from '../schema/challenges';
 import { deleteRecords, saveRecords } from '../syncedRecords';
 
-export function startChallenge(
+/** The server rejects a longer `excludedEntryIds`. */
+const MAX_EXCLUDED_ENTRY_COUNT = 200;
+
+/**
+ * Returns the sessions in the range of `challenge` that a finished challenge with its technique
+ * has counted or excluded. The latter keeps a chain of restarts intact if one of them is deleted.
+ */
+async function listUsedEntryIds(reader: Reader, challenge: Challenge): Promise<string[]> {
+  const { id, technique, startDate } = challenge;
+  const usedIds = (await listUnexpiredChallenges(reader, startDate))
+    .filter(
+      (other) =>
+        other.challenge.id !== id &&
+        getTechniqueKey(other.challenge.technique) === getTechniqueKey(technique) &&
+        getChallengeStatus(other, startDate) !== 'active',
+    )
+    .flatMap((other) => [
+      ...other.challenge.excludedEntryIds,
+      ...other.events.map((event) => event.id),
+    ]);
+  const sessionIds = (await listLandedSessions(reader, challenge)).map((session) => session.id);
+  return intersection(sessionIds, usedIds).slice(0, MAX_EXCLUDED_ENTRY_COUNT);
+}
+
+export async function startChallenge(
   transaction: Transaction,
   { id, technique, targetCount, days }: ChallengeGoal & { id: string },
   now: Date,
 ): Promise<void> {
-  return saveRecords(transaction, ENTITIES.challenge, [
-    {
-      id,
-      technique,
-      targetCount,
-      days,
-      startDate: getLocalDay(now),
-      abandonedAt: null,
-      excludedEntryIds: [],
-    },
-  ]);
+  const challenge: Challenge = {
+    id,
+    technique,
+    targetCount,
+    days,
+    startDate: getLocalDay(now),
+    abandonedAt: null,
+    excludedEntryIds: [],
+  };
+  const excludedEntryIds = await listUsedEntryIds(transaction, challenge);
+  await saveRecords(transaction, ENTITIES.challenge, [{ ...challenge, excludedEntryIds }]);
 }
 
 /** Does nothing unless the stored rows allow `delta`: presses can arrive faster than renders. */

@@ -5,7 +5,7 @@ import {
   buildLog,
   CHALLENGE_ID,
 } from '@test/builders/challenges';
-import { buildEntry, buildTechnique } from '@test/builders/journal';
+import { buildEntry, buildRound, buildTechnique } from '@test/builders/journal';
 import { createTestDatabase, saveTestRecords } from '@test/testDatabase';
 
 import {
@@ -41,6 +41,7 @@ describe('findChallengeProgress', () => {
     ['Rear naked choke', 'mata leao'],
     ['RNC', 'Rear naked choke'],
     ['Worm choke', 'worm-CHOKE'],
+    ['Sweep', 'Butterfly sweep'],
   ])('matches the technique "%s" to "%s"', async (technique, loggedName) => {
     const entries = [buildLandedEntry('2027-01-05', 2, loggedName)];
 
@@ -57,6 +58,16 @@ describe('findChallengeProgress', () => {
     const { events } = await loadProgress({ entries: [buildEntry({ techniques })] });
 
     expect(events).toMatchObject([{ delta: 3 }]);
+  });
+
+  it('counts the own and the round counts of a session once each', async () => {
+    const techniques = [buildTechnique('Armbar', { landedCount: 1 })];
+    const rounds = ['Sam', 'Sam', 'Marcus', null].map((name) => buildRound(name, techniques));
+    const entry = buildEntry({ techniques, rounds, partner: 'Sam', notes: 'Armbar all night' });
+
+    const { events } = await loadProgress({ entries: [entry] });
+
+    expect(events).toMatchObject([{ delta: 5 }]);
   });
 
   it('omits a session in which the technique was only conceded', async () => {

@@ -1,6 +1,7 @@
-import { and, count, desc, eq, inArray, not, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, not, type SQL, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
 
+import { GENERAL_TECHNIQUE_NAMES } from '@/constants/techniques';
 import { type Challenge, getCountedRange } from '@/utils/challenges/challenge';
 import type { ChallengeOverview } from '@/utils/challenges/challengeList';
 import type { ManualLog } from '@/utils/challenges/manualLogs';
@@ -10,10 +11,11 @@ import {
   type LandedSession,
 } from '@/utils/challenges/progress';
 import type { Day } from '@/utils/dates';
+import { findCatalogueTechnique } from '@/utils/techniques/names';
 
 import { isLive } from '../conditions';
 import type { Reader } from '../database';
-import { matchesTechniqueRow } from '../journal/journalFilter';
+import { type JournalFilter, matchesTechniqueRow } from '../journal/journalFilter';
 import { getRecordColumns } from '../recordColumns';
 import { challengeLogs, challenges } from '../schema/challenges';
 import { journalEntries } from '../schema/journal';
@@ -30,7 +32,17 @@ function isOpenOn(today: Day): SQL {
   return sql`(${challenges.abandonedAt} is null and ${lastDay} >= ${today})`;
 }
 
-async function listLandedSessions(reader: Reader, challenge: Challenge): Promise<LandedSession[]> {
+/** A general name, such as "Sweep", counts every technique of its kind. */
+function getTechniqueFilter(techniqueName: string): JournalFilter {
+  const technique = findCatalogueTechnique(techniqueName);
+  const isGeneral = technique && GENERAL_TECHNIQUE_NAMES.includes(technique.name);
+  return isGeneral ? { kind: technique.kind } : { techniqueName };
+}
+
+export async function listLandedSessions(
+  reader: Reader,
+  challenge: Challenge,
+): Promise<LandedSession[]> {
   return reader
     .select({
       id: journalEntries.id,
@@ -44,7 +56,7 @@ async function listLandedSessions(reader: Reader, challenge: Challenge): Promise
     .where(
       matchesTechniqueRow({
         range: getCountedRange(challenge),
-        techniqueName: challenge.technique,
+        ...getTechniqueFilter(challenge.technique),
         outcome: 'landed',
       }),
     )
@@ -92,6 +104,18 @@ export async function listOpenChallenges(reader: Reader, day: Day): Promise<Chal
     .from(challenges)
     .where(and(isLive(challenges), isOpenOn(day)))
     .orderBy(lastDay, challenges.id);
+  return listProgress(reader, rows);
+}
+
+/** Returns the challenges whose last day is not before `day`, including abandoned ones. */
+export async function listUnexpiredChallenges(
+  reader: Reader,
+  day: Day,
+): Promise<ChallengeProgress[]> {
+  const rows = await reader
+    .select(challengeColumns)
+    .from(challenges)
+    .where(and(isLive(challenges), gte(lastDay, day)));
   return listProgress(reader, rows);
 }
 

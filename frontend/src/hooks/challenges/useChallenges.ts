@@ -10,9 +10,8 @@ import {
   listClosedChallenges,
   listOpenChallenges,
 } from '@/db/challenges/challengeQueries';
+import { JOURNAL_TABLES } from '@/db/journal/journalFilter';
 import { challengeLogs, challenges } from '@/db/schema/challenges';
-import { journalEntries } from '@/db/schema/journal';
-import { entryTechniques } from '@/db/schema/journalIndex';
 import {
   buildChallengeListItems,
   type ChallengeListItem,
@@ -25,7 +24,7 @@ import { useDatabaseQuery } from '../useDatabase';
 import { type PagedRows, usePagedRows } from '../usePagedRows';
 import { useToday } from '../useToday';
 
-const PROGRESS_TABLES = [challenges, challengeLogs, journalEntries, entryTechniques];
+const PROGRESS_TABLES = [challenges, challengeLogs, ...JOURNAL_TABLES];
 
 interface ChallengeListQuery {
   data: ChallengeListItem[] | undefined;

@@ -1,17 +1,27 @@
 import { CHALLENGE_TEMPLATES } from '@/constants/challengeTemplates';
 
-import { challengeFormSchema, convertGoalToFormValues } from './challengeForm';
-import { findCatalogueTechnique } from '../techniques/names';
+import { convertGoalToFormValues, createChallengeFormSchema } from './challengeForm';
+import { findCatalogueTechnique, getTechniqueKind } from '../techniques/names';
 
 const parseForm = (overrides) =>
-  challengeFormSchema.safeParse({ technique: 'Armbar', targetCount: '3', days: '7', ...overrides });
+  createChallengeFormSchema(getTechniqueKind).safeParse({
+    technique: 'Armbar',
+    targetCount: '3',
+    days: '7',
+    ...overrides,
+  });
 
 it.each([
   ['targetCount', '1'],
   ['targetCount', '1000'],
   ['days', '1'],
   ['days', '365'],
+  ['days', '٣٠'],
   ['technique', 'Lapel worm choke'],
+  ['technique', 'Butterfly sweep'],
+  ['technique', 'Knee cut'],
+  ['technique', 'Single leg'],
+  ['technique', 'Elbow escape'],
 ])('accepts %s "%s"', (name, value) => {
   expect(parseForm({ [name]: value }).success).toBe(true);
 });

@@ -2,20 +2,19 @@ import * as z from 'zod/mini';
 
 import { MAX_CHALLENGE_DAYS, MAX_TARGET_COUNT } from '@/constants/challenges';
 import { MAX_SINGLE_LINE_LENGTH } from '@/constants/limits';
+import type { TechniqueKind } from '@/constants/techniques';
 
 import type { ChallengeGoal } from './challenge';
 import { createIntegerTextSchema, createRequiredTextSchema } from '../fieldSchemas';
 import { formatNumber } from '../numberFormat';
-import { canBeSubmission } from '../techniques/names';
+import { isCountableKind } from '../techniques/names';
 
-export const challengeFormSchema = z.object({
-  technique: createRequiredTextSchema(MAX_SINGLE_LINE_LENGTH, 'Choose a submission').check(
-    z.refine(canBeSubmission, 'Challenges count submissions. Choose a choke or a lock.'),
-  ),
+const challengeFormSchema = z.object({
+  technique: createRequiredTextSchema(MAX_SINGLE_LINE_LENGTH, 'Choose a technique'),
   targetCount: createIntegerTextSchema(
     1,
     MAX_TARGET_COUNT,
-    `The target must be 1–${formatNumber(MAX_TARGET_COUNT)} submissions`,
+    `The target must be 1–${formatNumber(MAX_TARGET_COUNT)}`,
   ),
   days: createIntegerTextSchema(
     1,
@@ -25,6 +24,20 @@ export const challengeFormSchema = z.object({
 });
 
 export type ChallengeFormValues = z.input<typeof challengeFormSchema>;
+
+/** Also requires a countable technique. `getKind` knows the kinds of the user's own techniques. */
+export function createChallengeFormSchema(
+  getKind: (name: string) => TechniqueKind,
+): typeof challengeFormSchema {
+  return z.extend(challengeFormSchema, {
+    technique: challengeFormSchema.shape.technique.check(
+      z.refine(
+        (name) => isCountableKind(getKind(name)),
+        'Choose a submission, sweep, pass, takedown or escape',
+      ),
+    ),
+  });
+}
 
 export const DEFAULT_CHALLENGE_FORM_VALUES: ChallengeFormValues = {
   technique: '',

@@ -1,5 +1,6 @@
 import { CHALLENGE_STATUS_LABELS } from '@/constants/challenges';
 import { CATEGORY_LABELS, SESSION_TYPE_LABELS } from '@/constants/journal';
+import type { TechniqueKind } from '@/constants/techniques';
 
 import { type ChallengeGoal, getCountedRange, getLastDay } from './challenge';
 import { calculatePaceDifference, getDayIndex } from './pace';
@@ -14,14 +15,15 @@ import { countDays, type Day } from '../dates';
 import { formatCount, formatNumber } from '../numberFormat';
 
 /** "10 submissions in 30 days". */
-export function formatGoal({ targetCount, days }: ChallengeGoal): string {
-  return `${formatCount(targetCount, 'submission')} in ${formatCount(days, 'day')}`;
+export function formatGoal({ targetCount, days }: ChallengeGoal, kind: TechniqueKind): string {
+  const targetText = formatCount(targetCount, kind, kind === 'pass' ? 'passes' : undefined);
+  return `${targetText} in ${formatCount(days, 'day')}`;
 }
 
 /** Describes the dates of a challenge of `days` that starts `today`. */
 export function formatStartNotice(days: number, today: Day): string {
   const lastDayText = formatShortDay(getLastDay({ startDate: today, days }), today);
-  return `Starts today, and today’s sessions count. The last day is ${lastDayText}.`;
+  return `Starts today, and the last day is ${lastDayText}. Today’s sessions count, unless they counted for a finished challenge with this technique.`;
 }
 
 /** "12 days left" or "Last day" while active, otherwise the dates: "1 Dec – 31 Dec". */
@@ -35,6 +37,9 @@ export function formatTimeframe(progress: ChallengeProgress, today: Day): string
 /** "2 ahead of pace" while active, otherwise the margin: "4 days to spare", "3 short". */
 export function formatPace(progress: ChallengeProgress, today: Day): string {
   const { challenge, count } = progress;
+  const status = getChallengeStatus(progress, today);
+  // Another device can add the last +1 before it receives the abandonment.
+  if (status === 'abandoned' && count >= challenge.targetCount) return 'Stopped early';
   const completionDay = findCompletionDay(progress);
   if (completionDay !== null) {
     const spareDayCount = challenge.days - getDayIndex(challenge, completionDay);
@@ -42,7 +47,7 @@ export function formatPace(progress: ChallengeProgress, today: Day): string {
       ? 'On the last day'
       : `${formatCount(spareDayCount, 'day')} to spare`;
   }
-  if (getChallengeStatus(progress, today) !== 'active') {
+  if (status !== 'active') {
     return `${formatNumber(challenge.targetCount - count)} short`;
   }
   const difference = calculatePaceDifference(progress, today);
@@ -59,9 +64,13 @@ export function formatProgressSummary(progress: ChallengeProgress, today: Day): 
   return `${challenge.technique} ${count}/${challenge.targetCount} · ${statusText}`;
 }
 
-export function formatShareText(progress: ChallengeProgress, today: Day): string {
+export function formatShareText(
+  progress: ChallengeProgress,
+  kind: TechniqueKind,
+  today: Day,
+): string {
   return [
-    `My Underhook challenge: ${formatGoal(progress.challenge)}`,
+    `My Underhook challenge: ${formatGoal(progress.challenge, kind)}`,
     `${formatProgressSummary(progress, today)} · ${formatPace(progress, today)}`,
   ].join('\n');
 }

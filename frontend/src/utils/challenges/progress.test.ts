@@ -1,4 +1,5 @@
-import { buildChallenge, buildLog, buildProgress } from '@test/builders/challenges';
+import { buildChallenge, buildLog, buildLogs, buildProgress } from '@test/builders/challenges';
+import { buildEntryOnDay } from '@test/builders/journal';
 
 import {
   calculateProgress,
@@ -26,9 +27,36 @@ describe('calculateProgress', () => {
     const { events } = buildProgress({
       landedCounts: { '2027-01-06': 3, '2027-01-04': 2 },
       deltas: [1],
+      targetCount: 10,
     });
 
     expect(events.map(({ delta }) => delta)).toEqual([2, 1, 3]);
+  });
+
+  it('omits the sessions after the one that reached the target', () => {
+    expect(buildProgress({ landedCounts: { '2027-01-04': 4, '2027-01-06': 1 } }).count).toBe(4);
+  });
+
+  it('counts a session after a completion that a later −1 undid', () => {
+    const logs = [...buildLogs([1, 1, 1]), buildLog({ at: '2027-01-08T12:00:00.000Z', delta: -1 })];
+    const session = buildEntryOnDay('2027-01-06', { landedCount: 1 });
+
+    expect(calculateProgress(buildChallenge(), [session], logs).count).toBe(3);
+  });
+
+  it.each([
+    ['2027-01-06T19:00:00.000Z', 1],
+    ['2027-01-06T18:00:00.000Z', 0],
+  ])('counts a session at 18:30 with abandonedAt %s as %i', (abandonedAt, expectedCount) => {
+    const { count } = buildProgress({ landedCounts: { '2027-01-06': 1 }, abandonedAt });
+
+    expect(count).toBe(expectedCount);
+  });
+
+  it('omits a session that would take an abandoned challenge to its target', () => {
+    const landedCounts = { '2027-01-04': 1, '2027-01-05': 2 };
+
+    expect(buildProgress({ landedCounts, abandonedAt }).count).toBe(1);
   });
 
   it('dates a manual log in the time zone of the device', () => {

@@ -49,19 +49,50 @@ function compareEvents(first: ChallengeEvent, second: ChallengeEvent): number {
   return first.day < second.day ? -1 : 1;
 }
 
+/**
+ * Returns `events` without the sessions that no longer count. A completed challenge leaves later
+ * sessions to its restart, and a session that is logged late cannot complete an abandoned one.
+ */
+function omitSurplusSessions(
+  { targetCount, abandonedAt }: Challenge,
+  events: ChallengeEvent[],
+  manualCount: number,
+): ChallengeEvent[] {
+  const countedEvents: ChallengeEvent[] = [];
+  let runningCount = 0;
+  // Includes the later manual logs, because a −1 reopens the challenge.
+  let finalCount = manualCount;
+  for (const event of events) {
+    if (event.session) {
+      if (Math.min(runningCount, finalCount) >= targetCount) continue;
+      if (abandonedAt !== null && finalCount + event.delta >= targetCount) continue;
+      finalCount += event.delta;
+    }
+    runningCount += event.delta;
+    countedEvents.push(event);
+  }
+  return countedEvents;
+}
+
+function isSessionEligible({ id, startedAt }: LandedSession, challenge: Challenge): boolean {
+  const { excludedEntryIds, abandonedAt } = challenge;
+  if (excludedEntryIds.includes(id)) return false;
+  return abandonedAt === null || Date.parse(startedAt) <= Date.parse(abandonedAt);
+}
+
 export function calculateProgress(
   challenge: Challenge,
   sessions: LandedSession[],
   logs: ManualLog[],
 ): ChallengeProgress {
   const manualEvents = listEffectiveLogs(logs).map(convertLogToEvent);
-  const events = [...sessions.map(convertSessionToEvent), ...manualEvents].sort(compareEvents);
-  return {
-    challenge,
-    count: sumBy(events, ({ delta }) => delta),
-    manualCount: sumBy(manualEvents, ({ delta }) => delta),
-    events,
-  };
+  const manualCount = sumBy(manualEvents, ({ delta }) => delta);
+  const sessionEvents = sessions
+    .filter((session) => isSessionEligible(session, challenge))
+    .map(convertSessionToEvent);
+  const sortedEvents = [...sessionEvents, ...manualEvents].sort(compareEvents);
+  const events = omitSurplusSessions(challenge, sortedEvents, manualCount);
+  return { challenge, count: sumBy(events, ({ delta }) => delta), manualCount, events };
 }
 
 export function getChallengeStatus(
