@@ -3,6 +3,7 @@ import { SYNCED_TABLES } from '@/db/entities';
 import { savePreferences } from '@/db/preferenceQueries';
 import type { SqliteConnection } from '@/db/sqliteConnection';
 
+import { insertBeltSample } from './beltSample';
 import { insertChallengeSample } from './challengeSample';
 import { insertCoachSample } from './coachSample';
 import { insertJournalSample } from './journalSample';
@@ -26,6 +27,7 @@ export async function loadSampleData(
     // A custom name that is added after the entries would make the app index them again.
     await insertTechniqueSample(transaction);
     await insertJournalSample(transaction, context);
+    await insertBeltSample(transaction);
     await insertPlaylistSample(transaction, context);
     await insertChallengeSample(transaction, context);
     await insertCoachSample(transaction, context);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 
+import { buildPromotion } from '@test/builders/belt';
 import { buildChallenge, CHALLENGE_ID } from '@test/builders/challenges';
 import {
   ANA,
@@ -26,6 +27,7 @@ const RECORDS = {
   ],
   playlist: [buildPlaylist()],
   playlist_item: [buildPlaylistItem()],
+  promotion: [buildPromotion('2026-10-06', 'blue', 2)],
   challenge: [buildChallenge()],
   trainer: [ANA],
   lesson_plan: [buildLessonPlan()],
@@ -43,6 +45,7 @@ const ROUTES = [
   ['(tabs)/timer', '/timer', 'Sparring 5×5'],
   ['(tabs)/more', '/more', 'Playlists'],
   ['+not-found', '/no-such-screen', 'Not found'],
+  ['belt', '/belt', 'Your story'],
   ['challenges/index', '/challenges', /armbar/i],
   ['challenges/new', '/challenges/new', 'New challenge'],
   ['challenges/[id]', `/challenges/${CHALLENGE_ID}`, /Armbar/],

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BeltMenuCard } from '@/components/belt/BeltMenuCard';
 import { ChallengesMenuCard } from '@/components/challenges/ChallengesMenuCard';
 import { CoachMenuCard } from '@/components/coach/CoachMenuCard';
 import { PlaylistsMenuCard } from '@/components/playlists/PlaylistsMenuCard';
@@ -17,6 +18,7 @@ export default function MoreRoute(): ReactElement {
         <TechniquesMenuCard />
         <ChallengesMenuCard />
         <StatsMenuCard />
+        <BeltMenuCard />
         <CoachMenuCard />
         <SettingsMenuCard />
       </ScrollBody>

@@ -1,14 +1,18 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { useCurrentRank } from '@/hooks/belt/useBelt';
 import { useDayTotals } from '@/hooks/stats/useStats';
 import { useToday } from '@/hooks/useToday';
 import { usePreferencesStore } from '@/store/preferencesStore';
+import { formatRank } from '@/utils/belt/ranks';
 import { formatDay } from '@/utils/dateFormat';
 import { type Day, getWeekRange, getWeekStart, listWeekDays } from '@/utils/dates';
-import { formatMinutes, pluralizeNoun } from '@/utils/numberFormat';
+import { formatCount, formatMinutes, pluralizeNoun } from '@/utils/numberFormat';
 
+import { BeltIcon } from '../belt/BeltIcon';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -39,6 +43,28 @@ function DayMarker({ day, isToday, hasSession }: DayMarkerProps): ReactElement {
         {hasSession && <Icon name="checkmark" size={18} color="background" />}
       </View>
     </View>
+  );
+}
+
+function CurrentRankRow(): ReactElement | null {
+  const { data: currentRank } = useCurrentRank();
+  if (!currentRank) return null;
+  const { promotion, sessionCount } = currentRank;
+  const promotionText =
+    promotion.stripeCount > 0 ? 'last stripe' : formatRank(promotion).toLowerCase();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.navigate('/belt')}
+      className="-mb-3 mt-1 min-h-12 flex-row items-center gap-2.5 border-t border-border active:opacity-50"
+    >
+      <BeltIcon belt={promotion.belt} stripeCount={promotion.stripeCount} width={60} />
+      <Text variant="caption" color="secondary" className="flex-1">
+        <Text variant="captionBold">{formatCount(sessionCount, 'session')}</Text>
+        {` since your ${promotionText}`}
+      </Text>
+      <Icon name="chevron-forward" size={16} color="secondary" />
+    </Pressable>
   );
 }
 
@@ -77,6 +103,7 @@ export function WeekCard(): ReactElement {
           />
         ))}
       </View>
+      <CurrentRankRow />
     </Card>
   );
 }

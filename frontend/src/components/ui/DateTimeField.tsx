@@ -18,7 +18,8 @@ type PickerMode = DateTimePickerProps['mode'];
 interface DateTimeFieldProps {
   label?: string;
   error?: string;
-  day?: { value: Day | null; onChange(day: Day): void; maximum?: Day };
+  /** Its `label` replaces "Date" for screen readers, in a form with several dates. */
+  day?: { value: Day | null; onChange(day: Day): void; maximum?: Day; label?: string };
   time?: { value: ClockTime; onChange(time: ClockTime): void };
 }
 
@@ -51,7 +52,7 @@ export function DateTimeField({ label, error, day, time }: DateTimeFieldProps): 
       <View className="flex-row flex-wrap gap-2">
         {day && (
           <PickerButton
-            label="Date"
+            label={day.label ?? 'Date'}
             icon="calendar-outline"
             valueText={formatSelectedDay(day.value, today)}
             onPress={() => togglePicker('date')}

@@ -8,6 +8,7 @@ import type { Day } from '@/utils/dates';
 import { formatBlocks } from '@/utils/timer/timerFormat';
 
 import type { MainAction } from './classActions';
+import { BeltIcon } from '../../belt/BeltIcon';
 import { Badge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -17,7 +18,6 @@ import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import type { Action } from '../../ui/TextButton';
-import { BeltIcon } from '../common/BeltIcon';
 import { openLesson, openTaughtClass } from '../common/navigation';
 
 interface ClassCardProps extends Pick<ViewProps, 'onLayout'> {

@@ -6,9 +6,9 @@ import { useWeekStartsOn } from '@/store/preferencesStore';
 import { formatWeeklyClasses, type TrainerSummary } from '@/utils/coach/trainerSummary';
 import { formatNumber, pluralizeNoun } from '@/utils/numberFormat';
 
+import { BeltIcon } from '../../belt/BeltIcon';
 import { PressableCard } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { BeltIcon } from '../common/BeltIcon';
 import { openTrainer } from '../common/navigation';
 
 export function TrainerCard({ trainer }: { trainer: TrainerSummary }): ReactElement {

@@ -4,11 +4,11 @@ import { useTrainers } from '@/hooks/coach/useTrainers';
 import type { Trainer } from '@/utils/coach/records';
 import { formatTrainerLabel } from '@/utils/coach/trainerSummary';
 
+import { BeltIcon } from '../../belt/BeltIcon';
 import { CheckRow } from '../../ui/CheckRow';
 import { QueryView } from '../../ui/QueryView';
 import { Sheet, type SheetVisibilityProps } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { BeltIcon } from '../common/BeltIcon';
 
 interface TrainerPickerSheetProps extends SheetVisibilityProps {
   title: string;

@@ -12,9 +12,9 @@ import { useSubstitutions } from '@/hooks/coach/useTrainers';
 import { formatSubstituteRemoval } from '@/utils/coach/trainerSummary';
 import { buildOptions } from '@/utils/options';
 
+import { BeltIcon } from '../../belt/BeltIcon';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { TextField } from '../../ui/TextField';
-import { BeltIcon } from '../common/BeltIcon';
 import { DraftFormBody } from '../common/DraftFormBody';
 import { RecordScreen } from '../common/RecordScreen';
 

@@ -1,0 +1,1 @@
+export { BeltScreen as default } from '@/components/belt/BeltScreen';

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { BELT_LABELS } from '@/constants/coach';
+import type { ColorName } from '@/constants/theme';
+import { formatElapsedTime, formatMatTime } from '@/utils/belt/beltText';
+import type { Period } from '@/utils/belt/periods';
+import { formatRank, type Rank } from '@/utils/belt/ranks';
+import type { DayRange } from '@/utils/dates';
+import { formatNumber } from '@/utils/numberFormat';
+
+import { BeltIcon } from './BeltIcon';
+import { PeriodRow } from './PeriodRow';
+import { openSessions } from '../stats/openSessions';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+interface FigureButtonProps {
+  label: string;
+  valueText: string;
+  color: ColorName;
+  /** The days of the sessions behind the figure. Undefined means all time. */
+  range?: DayRange;
+}
+
+function FigureButton({ label, valueText, color, range }: FigureButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${valueText}`}
+      onPress={() => openSessions({ range })}
+      className="grow active:opacity-50"
+    >
+      <Text variant="numberLarge" color={color}>
+        {valueText}
+      </Text>
+      <Text variant="label" color="secondary">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface CurrentBeltCardProps {
+  rank: Rank;
+  period: Period;
+  lifetimeMin: number;
+}
+
+export function CurrentBeltCard({ rank, period, lifetimeMin }: CurrentBeltCardProps): ReactElement {
+  const { range, untilDay, sessionCount, totalMin } = period;
+  return (
+    <Card>
+      <BeltIcon belt={rank.belt} stripeCount={rank.stripeCount} width="100%" />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text role="heading" aria-level={2} variant="title">
+          {formatRank(rank)}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {formatElapsedTime(range.startDay, untilDay)}
+        </Text>
+      </View>
+      <View className="-mt-2 flex-row flex-wrap gap-x-2 gap-y-1">
+        <FigureButton
+          label="Sessions"
+          valueText={formatNumber(sessionCount)}
+          color="brand"
+          range={range}
+        />
+        <FigureButton
+          label={`At ${BELT_LABELS[rank.belt].toLowerCase()}`}
+          valueText={formatMatTime(totalMin)}
+          color="orange"
+          range={range}
+        />
+        <FigureButton label="Lifetime" valueText={formatMatTime(lifetimeMin)} color="foreground" />
+      </View>
+    </Card>
+  );
+}
+
+export function EarlierBeltsCard({ periods }: { periods: Period[] }): ReactElement | null {
+  if (!periods.some(({ belt }) => belt)) return null;
+  return (
+    <Card className="gap-2 px-4 py-2.5">
+      {periods.map(
+        (period, index) =>
+          period.belt && (
+            <PeriodRow
+              key={index}
+              label={BELT_LABELS[period.belt]}
+              period={period}
+              leading={<BeltIcon belt={period.belt} width={50} />}
+              onPress={() => openSessions({ range: period.range })}
+            />
+          ),
+      )}
+    </Card>
+  );
+}

@@ -1,1 +1,0 @@
-export { BeltIcon } from '../../belt/BeltIcon';
