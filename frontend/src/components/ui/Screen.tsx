@@ -70,7 +70,10 @@ export function StackScreen({ title, actions, isForm, children }: StackScreenPro
           role="heading"
           aria-level={1}
           variant="title"
-          numberOfLines={2}
+          // A single word shrinks to fit instead of breaking.
+          numberOfLines={title.includes(' ') ? 2 : 1}
+          adjustsFontSizeToFit={!title.includes(' ')}
+          minimumFontScale={0.7}
           className="ml-1 min-w-0 flex-1"
         >
           {title}
