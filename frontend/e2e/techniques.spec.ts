@@ -1,10 +1,19 @@
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { getTextbox, pressButton } from './support/interactions';
+import { getTextbox, pressButton, selectOption } from './support/interactions';
+
+async function renameTechnique(page, newName) {
+  await pressButton(page, 'Technique options');
+  await pressButton(page, 'Rename or merge');
+  await getTextbox(page, 'Name').fill(newName);
+  await pressButton(page, 'Rename');
+  await page.getByRole('heading', { name: newName }).waitFor();
+}
 
 test('plain notes fill a technique page', async ({ page }) => {
   await page.goto('/journal');
   await pressButton(page, 'Add session');
+  await selectOption(page, 'No-Gi');
   await getTextbox(page, 'Notes').fill('Worked the knee slice from half guard.');
   await pressButton(page, 'Save session');
 
@@ -12,6 +21,26 @@ test('plain notes fill a technique page', async ({ page }) => {
   await pressButton(page, /^Knee cut,/);
 
   await expect(page.getByRole('button', { name: 'Sessions: 1' })).toBeVisible();
+});
+
+test('a renamed technique keeps its key details', async ({ page }) => {
+  await page.goto('/technique?name=Houdini&sample=20');
+
+  await renameTechnique(page, 'Vanish');
+
+  await expect(page.getByText('Shoulder under first.')).toBeVisible();
+});
+
+test('search works after a rename has removed its only match', async ({ page }) => {
+  await page.goto('/techniques?sample=20');
+  await page.getByRole('searchbox').fill('Houdini');
+  await pressButton(page, /^Houdini,/);
+  await renameTechnique(page, 'Vanish');
+  await pressButton(page, 'Back');
+
+  await page.getByRole('searchbox').fill('Vanish');
+
+  await expect(page.getByRole('button', { name: /^Vanish,/ })).toBeVisible();
 });
 
 test.describe('accessibility on a small phone', () => {

@@ -9,7 +9,7 @@ import { buildEntry, buildTechnique } from '@test/builders/journal';
 import { buildPlaylist, buildPlaylistItem } from '@test/builders/playlists';
 import { buildFocusNotes, buildTechniqueNote } from '@test/builders/techniques';
 import { enterText, pressButton } from '@test/interactions';
-import { renderApp } from '@test/testDevice';
+import { createTestDevice, renderApp } from '@test/testDevice';
 
 describe('a journal of plain notes from release 1.0.0', () => {
   const buildInsert = ([day, notes]) => `
@@ -54,7 +54,7 @@ describe('a journal of plain notes from release 1.0.0', () => {
 
     await pressButton('Sessions: 2');
 
-    expect(screen.getByText('Oct 15, 2026 – Jan 7 · 2 sessions')).toBeOnTheScreen();
+    expect(screen.getByText('Oct 15, 2026 – Jan 7, 2027 · 2 sessions')).toBeOnTheScreen();
   });
 });
 
@@ -179,4 +179,18 @@ describe('Working on', () => {
 
     expect(screen.getByRole('button', { name: 'Remove from Working on' })).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['/technique?name=Kimura', 'Not in your journal yet'],
+  ['/techniques', 'None in your journal yet'],
+])('loads %s on Retry after a failed query', async (url, expectedText) => {
+  const device = await createTestDevice();
+  device.connection.failurePattern = /from "entry_technique"/;
+  await device.launchApp(url);
+  device.connection.failurePattern = null;
+
+  await pressButton('Retry');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -16,8 +16,13 @@ import { Sheet, type SheetVisibilityProps } from '../ui/Sheet';
 
 type SheetName = 'menu' | 'kind' | 'rename';
 
+interface CustomTechniqueMenuProps {
+  summary: TechniqueSummary;
+  disabled: boolean;
+}
+
 /** Has no button for a catalogue technique, but lets the sheet of a merge into one finish closing. */
-export function CustomTechniqueMenu({ summary }: { summary: TechniqueSummary }): ReactElement {
+export function CustomTechniqueMenu({ summary, disabled }: CustomTechniqueMenuProps): ReactElement {
   const { note, kind, isDeletable } = summary;
   const { target, isVisible, openSheet, closeSheet } = useSheetTarget<SheetName>();
   const closeScreen = useCloseScreen();
@@ -52,6 +57,7 @@ export function CustomTechniqueMenu({ summary }: { summary: TechniqueSummary }):
         <IconButton
           icon="ellipsis-horizontal"
           label="Technique options"
+          disabled={disabled}
           onPress={() => openSheet('menu')}
         />
       )}

@@ -17,7 +17,7 @@ export function FocusButton({ note: { name, isFocus } }: { note: TechniqueNote }
   const addMutation = useDatabaseMutation(addFocus, {
     onSuccess(replaceableNames) {
       if (replaceableNames) replaceSheet.openSheet(replaceableNames);
-      else showToast('Added to Working on, at the top of your Journal');
+      else showToast('Added to Working on in your Journal');
     },
   });
 

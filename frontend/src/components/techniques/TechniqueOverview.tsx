@@ -19,8 +19,6 @@ import { EmptyState } from '../ui/EmptyState';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 
-const MAX_ALIAS_COUNT = 2;
-
 /** Null for the kinds that nobody defends against. */
 const DEFENCE_LABELS: Record<TechniqueKind, string | null> = {
   submission: 'Defences',
@@ -80,16 +78,16 @@ export const TechniqueOverview = memo(function TechniqueOverview({
   today,
 }: TechniqueOverviewProps): ReactElement {
   const { note, kind, span, sessionCount } = summary;
-  const aliases = findCatalogueTechnique(note.name)?.aliases.slice(0, MAX_ALIAS_COUNT);
-  const details = [...(aliases ?? ['Your own']), formatLastTrained(span?.endDay ?? null, today)];
+  const aliasText = findCatalogueTechnique(note.name)?.aliases.join(' · ') ?? 'Your own technique';
 
   return (
     <View className="gap-2.5 pb-2.5">
       <View className="flex-row items-center gap-2">
         <Badge label={TECHNIQUE_KIND_LABELS[kind]} color="purple" />
-        <Text variant="caption" color="secondary" className="flex-1">
-          {details.join(' · ')}
-        </Text>
+<View className="flex-1">
+<Text variant="caption">{formatLastTrained(span?.endDay ?? null, today)}</Text>
+{aliasText !== '' && <Text variant="caption" color="secondary" numberOfLines={1}>{aliasText}</Text>}
+</View>
       </View>
       {span && <TechniqueFigures summary={summary} span={span} today={today} />}
       <KeyDetailsCard note={note} />

@@ -18,20 +18,20 @@ export function TechniqueScreen({ name }: { name: string }): ReactElement {
   const customNames = useCustomTechniqueNames();
   const summaryQuery = useTechniqueSummary(name);
   const entriesQuery = useTechniqueEntries(name);
+  // After a rename, the placeholder has the old name, and an edit to it would create that again.
+  const currentSummary = summaryQuery.isPlaceholderData ? undefined : summaryQuery.data;
 
   return (
     <StackScreen
-      title={getCanonicalTechniqueName(summaryQuery.data?.note.name ?? name)}
+      title={getCanonicalTechniqueName(currentSummary?.note.name ?? name)}
       actions={
-        summaryQuery.data && (
-          <>
-            <FocusButton note={summaryQuery.data.note} />
-            <CustomTechniqueMenu summary={summaryQuery.data} />
-          </>
-        )
+<>
+{currentSummary && <FocusButton note={currentSummary.note} />}
+{summaryQuery.data && <CustomTechniqueMenu summary={summaryQuery.data} disabled={!currentSummary} />}
+</>
       }
     >
-      <QueryView query={summaryQuery} errorTitle="Couldn’t load this technique">
+      <QueryView query={{ isError: summaryQuery.isError, refetch: summaryQuery.refetch, data: currentSummary }} errorTitle="Couldn’t load this technique">
         {(summary) => (
           <List
             data={entriesQuery.data}

@@ -85,6 +85,7 @@ export function TechniquesScreen(): ReactElement {
   const [kind, setKind] = useState<TechniqueKind | null>(null);
   const query = searchText.trim();
   const filter = { query, scope, kind };
+  const items = listLibraryItems(libraryQuery.data ?? [], filter, today);
 
   function showCatalogue(): void {
     setSearchText('');
@@ -115,9 +116,11 @@ export function TechniquesScreen(): ReactElement {
     <StackScreen title="Techniques">
       <SearchField label="Search all techniques" value={searchText} onChangeText={setSearchText} />
       <QueryView query={libraryQuery} errorTitle="Couldn’t load your techniques">
-        {(library) => (
+        {() => (
           <List
-            data={listLibraryItems(library, filter, today)}
+            // A list that empties under another screen keeps a row height of 0 and stays blank.
+            key={items.length === 0 ? 'empty' : 'filled'}
+            data={items}
             renderItem={renderItem}
             keyExtractor={(item) => (typeof item === 'string' ? `title:${item}` : item.name)}
             getItemType={(item) => typeof item}
