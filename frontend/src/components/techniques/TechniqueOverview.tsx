@@ -84,10 +84,14 @@ export const TechniqueOverview = memo(function TechniqueOverview({
     <View className="gap-2.5 pb-2.5">
       <View className="flex-row items-center gap-2">
         <Badge label={TECHNIQUE_KIND_LABELS[kind]} color="purple" />
-<View className="flex-1">
-<Text variant="caption">{formatLastTrained(span?.endDay ?? null, today)}</Text>
-{aliasText !== '' && <Text variant="caption" color="secondary" numberOfLines={1}>{aliasText}</Text>}
-</View>
+        <View className="flex-1">
+          <Text variant="caption">{formatLastTrained(span?.endDay ?? null, today)}</Text>
+          {aliasText !== '' && (
+            <Text variant="caption" color="secondary" numberOfLines={1}>
+              {aliasText}
+            </Text>
+          )}
+        </View>
       </View>
       {span && <TechniqueFigures summary={summary} span={span} today={today} />}
       <KeyDetailsCard note={note} />

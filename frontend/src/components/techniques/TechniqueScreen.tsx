@@ -25,13 +25,22 @@ export function TechniqueScreen({ name }: { name: string }): ReactElement {
     <StackScreen
       title={getCanonicalTechniqueName(currentSummary?.note.name ?? name)}
       actions={
-<>
-{currentSummary && <FocusButton note={currentSummary.note} />}
-{summaryQuery.data && <CustomTechniqueMenu summary={summaryQuery.data} disabled={!currentSummary} />}
-</>
+        <>
+          {currentSummary && <FocusButton note={currentSummary.note} />}
+          {summaryQuery.data && (
+            <CustomTechniqueMenu summary={summaryQuery.data} disabled={!currentSummary} />
+          )}
+        </>
       }
     >
-      <QueryView query={{ isError: summaryQuery.isError, refetch: summaryQuery.refetch, data: currentSummary }} errorTitle="Couldn’t load this technique">
+      <QueryView
+        query={{
+          isError: summaryQuery.isError,
+          refetch: summaryQuery.refetch,
+          data: currentSummary,
+        }}
+        errorTitle="Couldn’t load this technique"
+      >
         {(summary) => (
           <List
             data={entriesQuery.data}

@@ -71,7 +71,7 @@ CREATE TABLE `entry_technique` (
 	PRIMARY KEY(`entry_id`, `technique_id`, `partner_key`)
 );
 --> statement-breakpoint
-CREATE INDEX `entry_technique_by_technique` ON `entry_technique` (`technique_id`,`started_at`,`entry_id`);--> statement-breakpoint
+CREATE INDEX `entry_technique_by_technique` ON `entry_technique` (`technique_id`,`started_at`,`entry_id`,`landed_count`,`conceded_count`);--> statement-breakpoint
 CREATE INDEX `entry_technique_by_partner` ON `entry_technique` (`partner_key`,`started_at`);--> statement-breakpoint
 CREATE INDEX `entry_technique_timeline` ON `entry_technique` (`started_at`);--> statement-breakpoint
 CREATE INDEX `entry_technique_custom` ON `entry_technique` (`technique_id`,`name`) WHERE catalogue_kind is null and is_logged = 1;--> statement-breakpoint

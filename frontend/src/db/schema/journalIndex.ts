@@ -34,7 +34,14 @@ export const entryTechniques = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.entryId, table.techniqueId, table.partnerKey] }),
-    index('entry_technique_by_technique').on(table.techniqueId, table.startedAt, table.entryId),
+    // Covers a technique's totals, so that they read no table row.
+    index('entry_technique_by_technique').on(
+      table.techniqueId,
+      table.startedAt,
+      table.entryId,
+      table.landedCount,
+      table.concededCount,
+    ),
     index('entry_technique_by_partner').on(table.partnerKey, table.startedAt),
     index('entry_technique_timeline').on(table.startedAt),
     index('entry_technique_custom')
