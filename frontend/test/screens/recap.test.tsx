@@ -15,7 +15,7 @@ it('reaches the previous year from Stats', async () => {
   await pressTab('Year');
   await pressButton('Previous year');
 
-  expect(screen.getByText('2 h')).toBeOnTheScreen();
+  expect(screen.getByLabelText('2 training days')).toBeOnTheScreen();
 });
 
 it('shares the captured image', async () => {

@@ -59,6 +59,14 @@ it('shows the streak', async () => {
   expect(screen.getByText('2 week streak · best 2')).toBeOnTheScreen();
 });
 
+it('opens the Belt page from the streak', async () => {
+  await renderStats([buildEntry()]);
+
+  await pressButton(/week streak/);
+
+  expect(screen.getByRole('heading', { name: 'Belt' })).toBeOnTheScreen();
+});
+
 it('counts lifetime hours outside the range', async () => {
   await renderStats([buildEntryOnDay('2020-01-06', { durationMin: 600 }), buildEntry()]);
 

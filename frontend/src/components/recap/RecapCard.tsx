@@ -5,7 +5,6 @@ import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { COLORS, SCREEN_GUTTER } from '@/constants/theme';
 import type { Recap } from '@/db/recap/recapQueries';
-import { formatRank } from '@/utils/belt/ranks';
 import { formatNumber } from '@/utils/numberFormat';
 import { formatRecapPeriod } from '@/utils/recap/recapPeriod';
 
@@ -82,22 +81,20 @@ export function RecapCard({ recap, ref }: { recap: Recap; ref: Ref<View> }): Rea
           <ImageText variant="label" color="brand">
             {formatRecapPeriod(period)}
           </ImageText>
-          {rank && (
-            <View accessible role="img" aria-label={formatRank(rank)}>
-              <BeltIcon {...rank} width={64} />
-            </View>
-          )}
+          {rank && <BeltIcon {...rank} width={64} />}
         </View>
-        <ImageText
-          variant="numberDisplay"
-          color="brand"
-          style={{ fontSize, lineHeight: fontSize * 1.25 }}
-        >
-          {formatNumber(hours < 100 ? hours : Math.floor(hours))}
-          <ImageText variant="numberLarge" color="brand">
-            {' h'}
+        <View accessible className="flex-row items-baseline gap-2">
+          <ImageText
+            variant="numberDisplay"
+            color="brand"
+            style={{ fontSize, lineHeight: fontSize * 1.25 }}
+          >
+            {formatNumber(hours < 100 ? hours : Math.floor(hours))}
           </ImageText>
-        </ImageText>
+          <ImageText variant="numberLarge" color="brand">
+            h
+          </ImageText>
+        </View>
         <ImageText variant="title">on the mat</ImageText>
       </View>
       <RecapCalendar recap={recap} width={size.width - 2 * padding} />

@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { useLifetimeStats } from '@/hooks/belt/useBelt';
 import { useChartPage } from '@/hooks/charts/useChartPage';
@@ -24,12 +25,18 @@ const Streak = memo(function Streak(): ReactElement | null {
   if (!streaks) return null;
   const { currentWeekCount, bestWeekCount } = streaks;
   return (
-    <View className="flex-row items-center gap-1">
+    <Pressable
+      role="button"
+      accessibilityHint="Opens your belt and breaks"
+      onPress={() => router.navigate('/belt')}
+      className="min-h-11 flex-row items-center gap-1 active:opacity-50"
+    >
       <Icon name="flame" size={18} color={currentWeekCount > 0 ? 'destructive' : 'secondary'} />
       <Text variant="caption" color="secondary">
         <Text variant="number">{currentWeekCount}</Text> week streak · best {bestWeekCount}
       </Text>
-    </View>
+      <Icon name="chevron-forward" size={16} color="secondary" />
+    </Pressable>
   );
 });
 
@@ -41,7 +48,7 @@ export function ConsistencyCard({ range }: { range: DayRange }): ReactElement {
   const query = useHeatMapDays(page.range);
 
   return (
-    <Card className="gap-2 p-4">
+    <Card className="gap-1.5 px-4 pb-4 pt-2">
       <SectionHeader title="Consistency">
         <Streak />
       </SectionHeader>

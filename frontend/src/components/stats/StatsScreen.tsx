@@ -49,19 +49,12 @@ const StatsCards = memo(function StatsCards({ stats }: { stats: RangeStats }): R
   );
 });
 
-export function StatsScreen(): ReactElement {
+function StatsBody(): ReactElement {
   const [selectedPeriod, setSelectedPeriod] = useState<StatsPeriod | null>(null);
   const query = useRangeStats(selectedPeriod);
 
   return (
-    <StackScreen
-      title="Stats"
-      actions={
-        query.data && (
-          <IconButton icon="share-outline" label="Recap" onPress={() => router.push('/recap')} />
-        )
-      }
-    >
+    <>
       <PeriodChips
         value={selectedPeriod ?? query.data?.period ?? null}
         onChange={setSelectedPeriod}
@@ -81,6 +74,22 @@ export function StatsScreen(): ReactElement {
           }
         </QueryView>
       </ScrollBody>
+    </>
+  );
+}
+
+export function StatsScreen(): ReactElement {
+  const hasSessions = Boolean(useRangeStats(null).data);
+  return (
+    <StackScreen
+      title="Stats"
+      actions={
+        hasSessions && (
+          <IconButton icon="share-outline" label="Recap" onPress={() => router.push('/recap')} />
+        )
+      }
+    >
+      <StatsBody />
     </StackScreen>
   );
 }
