@@ -74,6 +74,17 @@ it.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
+it('warns of an incomplete restore before a sign-out', async () => {
+  await renderSignedIn({
+    entries: [buildEntry({ imageKey: 'photo' })],
+    prepareServices: ({ api }) => (api.media.downloadImage = () => new Promise(() => undefined)),
+  });
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/hasn’t downloaded 1 photo yet/)).toBeOnTheScreen();
+});
+
 it('says that backup has stopped after a sign-out', async () => {
   await renderSignedIn();
 

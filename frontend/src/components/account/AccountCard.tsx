@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { useAccountActions } from '@/hooks/account/useAccountActions';
 import { useBackupSummary } from '@/hooks/account/useBackupStatus';
-import { countPendingChanges } from '@/utils/account/backupStatus';
+import type { BackupSummary } from '@/types/sync';
+import { countPendingChanges, describePendingDownloads } from '@/utils/account/backupStatus';
 import { formatCount } from '@/utils/numberFormat';
 
 import { Card } from '../ui/Card';
@@ -12,13 +13,21 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
+function describeSignOut(summary?: BackupSummary | null): string {
+  const pendingCount = summary ? countPendingChanges(summary) : 0;
+  const uploadWarning =
+    pendingCount > 0 ? `, with ${formatCount(pendingCount, 'change')} not synced yet` : '';
+  const downloads = summary && describePendingDownloads(summary);
+  const result = downloads
+    ? `Nothing is removed, but this phone hasn’t downloaded ${downloads} yet.`
+    : 'Everything stays on this phone.';
+  return `Backup stops${uploadWarning}. ${result}`;
+}
+
 export function AccountCard({ email }: { email: string }): ReactElement {
   const [visibleSheet, setVisibleSheet] = useState<'signOut' | 'deletion' | null>(null);
   const { signOut, deleteAccount } = useAccountActions();
   const summary = useBackupSummary().data;
-  const pendingCount = summary ? countPendingChanges(summary) : 0;
-  const pendingWarning =
-    pendingCount > 0 ? `, with ${formatCount(pendingCount, 'change')} not synced yet` : '';
 
   return (
     <>
@@ -45,7 +54,7 @@ export function AccountCard({ email }: { email: string }): ReactElement {
         isVisible={visibleSheet === 'signOut'}
         onClose={() => setVisibleSheet(null)}
         title="Sign out?"
-        message={`Backup stops${pendingWarning}. Everything stays on this phone.`}
+        message={describeSignOut(summary)}
         confirmLabel="Sign out now"
         confirmVariant="primary"
         onConfirm={signOut}
