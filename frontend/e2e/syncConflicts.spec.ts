@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 
 import { saveTaughtClass } from '@/db/coach/historyQueries';
 import { deleteLessonPlan } from '@/db/coach/lessonPlanQueries';
-import { assignLessonPlan, changeClass } from '@/db/coach/scheduleQueries';
+import { assignLesson, changeClass } from '@/db/coach/scheduleQueries';
 import { deleteSlot } from '@/db/coach/slotQueries';
 import { deleteTrainer } from '@/db/coach/trainerQueries';
 import { deleteEntry, saveEntries } from '@/db/journal/journalQueries';
@@ -30,6 +30,7 @@ const initialRecords = {
   playlist: [{ ...records.playlist[0], pinned: false }],
   playlist_item: [{ ...item, id: 'playlist:first', videoId: 'first', sortIndex: 0 }, item],
   class_slot: [{ ...records.class_slot[0], trainerId: 'trainer' }],
+  lesson_plan: [{ ...records.lesson_plan[0], plannedFor: '2027-01-11' }],
   class_override: [],
   taught_class: [taughtClass],
   curriculum: [],
@@ -37,6 +38,9 @@ const initialRecords = {
 
 const editEntry = (changes) => (transaction) =>
   saveEntries(transaction, [{ ...entry, ...changes }]);
+
+const planLesson = (lessonPlanId) => (transaction) =>
+  assignLesson(transaction, [CLASS_ID], { lessonPlanId, hasNoLesson: false });
 
 let deviceA;
 let deviceB;
@@ -122,15 +126,23 @@ test('a class stays cancelled when another device plans its lesson', async () =>
   await writeAndSync(deviceA, (transaction) =>
     changeClass(transaction, CLASS_ID, { cancelled: true }),
   );
-  await writeOffline(deviceB, (transaction) => assignLessonPlan(transaction, [CLASS_ID], 'plan'));
+  await writeOffline(deviceB, planLesson('plan'));
 
   expect(await listConvergedRows('class_override')).toMatchObject([
     { cancelled: true, lessonPlanId: 'plan' },
   ]);
 });
 
+test('a lesson plan stays deleted when another device removes it from a class', async () => {
+  await writeAndSync(deviceB, planLesson('plan'));
+  await writeAndSync(deviceA, (transaction) => deleteLessonPlan(transaction, 'plan'));
+  await writeOffline(deviceB, planLesson(null));
+
+  expect(await listConvergedRows('lesson_plan')).toEqual([]);
+});
+
 test('a class keeps its lesson when another device cancels and reinstates it', async () => {
-  await writeOffline(deviceB, (transaction) => assignLessonPlan(transaction, [CLASS_ID], 'plan'));
+  await writeOffline(deviceB, planLesson('plan'));
   for (const cancelled of [true, false]) {
     await writeAndSync(deviceA, (transaction) => changeClass(transaction, CLASS_ID, { cancelled }));
   }

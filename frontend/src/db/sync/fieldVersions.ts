@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { EPOCH } from '../schema/syncColumns';
 
 /** A change to these fields alone does not restore a record that another device deleted. */
-const ORDERING_FIELDS = ['pinned', 'sortIndex'];
+const NON_RESTORING_FIELDS = ['pinned', 'sortIndex', 'plannedFor'];
 
 interface Timestamps {
   updatedAt: string;
@@ -78,7 +78,7 @@ export function editVersion(
   const changedFields = Object.keys(data).filter(
     (field) => !isEqual(data[field], stored.data[field]),
   );
-  if (stored.deleted || changedFields.some((field) => !ORDERING_FIELDS.includes(field))) {
+  if (stored.deleted || changedFields.some((field) => !NON_RESTORING_FIELDS.includes(field))) {
     changedFields.push('deleted');
   }
   if (changedFields.length === 0) return null;
