@@ -47,6 +47,7 @@ const editArbitrary = fc.record({
 });
 const syncArbitrary = fc.record({
   fault: fc.constantFrom('none', 'none', 'offline', 'lost_response'),
+  purgesDeletions: fc.boolean(),
   concurrentEdits: fc.array(editArbitrary, { maxLength: 3 }),
 });
 const historyArbitrary = fc.record({
@@ -114,7 +115,9 @@ async function runHistory(devices, { clockSkewsMs, steps }) {
     if (edit) {
       await applyEdit(deviceIndex, edit);
     } else {
-      await syncWithFault(devices[deviceIndex], sync.fault, async () => {
+      const device = devices[deviceIndex];
+      if (sync.purgesDeletions) await device.database.runTransaction(purgeSyncedDeletions);
+      await syncWithFault(device, sync.fault, async () => {
         for (const concurrentEdit of sync.concurrentEdits)
           await applyEdit(deviceIndex, concurrentEdit);
       });
