@@ -92,6 +92,18 @@ it('keeps an unsent field that a newer record omits', async () => {
   expect(await listRows(database)).toMatchObject([{ notes: 'Remote', medal: 'gold', dirty: true }]);
 });
 
+it('sends a synced field again if an earlier app restores the record without it', async () => {
+  const database = await createTestDatabase();
+  await applyRecords(database, buildSyncRecord({ ...localEntry, medal: 'gold' }));
+
+  await applyRecords(
+    database,
+    buildSyncRecord(omit(remoteEntry, ['medal']), { updatedAt: FUTURE }),
+  );
+
+  expect(await listRows(database)).toMatchObject([{ notes: 'Remote', medal: 'gold', dirty: true }]);
+});
+
 it('merges a newer field into a row with an unsent change', async () => {
   const database = await createTestDatabase({ journal_entry: [localEntry] });
   const timestamps = { updatedAt: FUTURE, fieldUpdatedAt: { notes: PAST } };

@@ -23,6 +23,13 @@ import { syncState } from '../schema/sync';
 import { EPOCH } from '../schema/syncColumns';
 import { getDefaultData, purgeRows, type SyncedEntity, upsertRows } from '../syncedRecords';
 
+/** A restored dump loses a version. Undo in an earlier app loses the fields that it does not know. */
+function hasServerLostChange(local: RecordVersion, remote: RecordVersion): boolean {
+  const isLostField = (field: string): boolean =>
+    getFieldUpdatedAt(remote, field) === EPOCH && getFieldUpdatedAt(local, field) > EPOCH;
+  return local.updatedAt > remote.updatedAt || Object.keys(remote.data).some(isLostField);
+}
+
 /** Returns the version to store and upload, or null if the device adopts `remote`. */
 function resolveConflict(
   local: StoredVersion,
@@ -36,9 +43,7 @@ function resolveConflict(
     const time = { nowMs: Date.now(), deletedAt: remote.updatedAt };
     return editVersion({ ...local, deleted: true }, local.data, time);
   }
-  // A clean row is later than `remote` only if the server has lost a version that it acknowledged.
-  const hasUnsentChange = local.dirty || local.updatedAt > remote.updatedAt;
-  return hasUnsentChange ? mergeVersions(local, remote) : null;
+  return local.dirty || hasServerLostChange(local, remote) ? mergeVersions(local, remote) : null;
 }
 
 /** Returns the deletion to upload again if the server has lost its tombstone of `deletedAt`. */

@@ -113,7 +113,7 @@ export function createAccountService(
     if (state.isAccountDeleted) return endSession({ status: 'deleted', email });
     if (!state.isSignedIn) return endSession({ status: 'signed_out', email });
 
-    // A phone restored from a system backup has the database, but no readable token.
+    // A device restored from a system backup has the database, but no readable token.
     const token = await tokenStore
       .getToken()
       .catch((error: unknown) => logError('getToken', error));
