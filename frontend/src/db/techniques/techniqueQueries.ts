@@ -19,7 +19,7 @@ import {
 import type { Reader } from '../database';
 import { matchesTechniqueRow } from '../journal/journalFilter';
 import { listCustomTechniqueNames } from '../journal/journalIndex';
-import { listEntries } from '../journal/journalQueries';
+import { getRecordColumns } from '../recordColumns';
 import { journalEntries } from '../schema/journal';
 import { entryTechniques } from '../schema/journalIndex';
 import { matchesIds } from '../sync/rowVersions';
@@ -122,7 +122,12 @@ export async function getTechniqueEntryPage(
     .orderBy(desc(startedAt), desc(entryId))
     .limit(PAGE_SIZE)
     .offset(offset);
-  return listEntries(reader, { condition: matchesIds(journalEntries, rows) });
+  // Indexed entries are live. A condition on `deleted` would make SQLite scan the timeline index.
+  return reader
+    .select(getRecordColumns(journalEntries))
+    .from(journalEntries)
+    .where(matchesIds(journalEntries, rows))
+    .orderBy(desc(journalEntries.startedAt), desc(journalEntries.id));
 }
 
 /** Returns the count of every month that overlaps `range`, oldest first. */
