@@ -32,7 +32,7 @@ test.describe('on a small phone', () => {
       '/more?sample',
       [
         [/^Belt/, 'Your story'],
-        [/^Second stripe/, 'At this rank'],
+        [/^Blue belt/, 'At this rank'],
         ['Edit promotion', 'Save promotion'],
       ],
     ],
