@@ -32,7 +32,7 @@ test.describe('on a small phone', () => {
       '/more?sample',
       [
         [/^Belt/, 'Your story'],
-        [/^Blue belt/, 'At this rank'],
+        [/^Blue belt/, 'With no stripes'],
         ['Edit promotion', 'Save promotion'],
       ],
     ],

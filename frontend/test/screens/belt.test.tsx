@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 
+import { usePendingToastStore } from '@/store/toastStore';
 import { buildBreak, buildPromotion } from '@test/builders/belt';
 import { buildEntryOnDay } from '@test/builders/journal';
 import { enterText, pickDateTime, pressButton, selectOption } from '@test/interactions';
@@ -70,6 +71,15 @@ describe('the form of a stored promotion', () => {
     await pressButton('Undo');
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('From Ana');
+  });
+
+  it('withdraws that Undo when another sheet replaces the form', async () => {
+    await enterText('Notes', 'From Ana');
+    await pressButton('Close');
+
+    await pressButton('Add to your story');
+
+    expect(usePendingToastStore.getState().pendingToast).toBeNull();
   });
 });
 

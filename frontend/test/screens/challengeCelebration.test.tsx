@@ -58,6 +58,7 @@ it('plays on return from the session edit that completes the challenge', async (
   await renderApp(CHALLENGE_URL, { records: buildChallengeRecords({ entries }) });
   await pressElement(screen.getByRole('link', { name: /Gi class/ }));
 
+  await pressButton('Edit session');
   await pressButton('Increase Armbar landed');
   await pressButton('Save session');
 

@@ -65,10 +65,10 @@ it('does not offer a position as a custom name', async () => {
   await renderApp('/challenges/new?technique=Armbar');
   await pressButton(/^Technique:/);
 
-  await enterText('Search or type your own', 'Half guard');
+  await enterText('Search or type your own', 'Spider guard');
 
   expect(screen.getByText(/isn’t something you can land/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^(Use “)?Half guard”?$/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Use “)?Spider guard”?$/ })).toBeNull();
 });
 
 it('blocks a target above the limit', async () => {

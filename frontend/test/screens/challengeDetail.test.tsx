@@ -62,7 +62,6 @@ describe('a session opened from the log', () => {
     await pressButton('Edit session');
     await pressButton('Increase Armbar landed');
     await pressButton('Save session');
-    await pressButton('Back');
 
     expect(screen.getByLabelText('2 of 3')).toBeOnTheScreen();
   });

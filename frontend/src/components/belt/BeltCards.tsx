@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { BELT_LABELS } from '@/constants/coach';
 import type { ColorName } from '@/constants/theme';
@@ -15,15 +15,25 @@ import { openSessions } from '../stats/openSessions';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
+/** The window width that large figures need for each character of the lifetime hours. */
+const LARGE_FIGURE_WIDTH_PER_CHARACTER = 70;
+
 interface FigureButtonProps {
   label: string;
   valueText: string;
   color: ColorName;
+  isLarge: boolean;
   /** The days of the sessions behind the figure. Undefined means all time. */
   range?: DayRange;
 }
 
-function FigureButton({ label, valueText, color, range }: FigureButtonProps): ReactElement {
+function FigureButton({
+  label,
+  valueText,
+  color,
+  isLarge,
+  range,
+}: FigureButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -31,7 +41,7 @@ function FigureButton({ label, valueText, color, range }: FigureButtonProps): Re
       onPress={() => openSessions({ range })}
       className="grow active:opacity-50"
     >
-      <Text variant="numberLarge" color={color}>
+      <Text variant={isLarge ? 'numberLarge' : 'numberMedium'} color={color}>
         {valueText}
       </Text>
       <Text variant="label" color="secondary">
@@ -49,6 +59,9 @@ interface CurrentBeltCardProps {
 
 export function CurrentBeltCard({ rank, period, lifetimeMin }: CurrentBeltCardProps): ReactElement {
   const { range, untilDay, sessionCount, totalMin } = period;
+  const lifetimeText = formatMatTime(lifetimeMin);
+  const isLarge =
+    useWindowDimensions().width >= lifetimeText.length * LARGE_FIGURE_WIDTH_PER_CHARACTER;
   return (
     <Card>
       <BeltIcon belt={rank.belt} stripeCount={rank.stripeCount} width="100%" />
@@ -65,15 +78,22 @@ export function CurrentBeltCard({ rank, period, lifetimeMin }: CurrentBeltCardPr
           label="Sessions"
           valueText={formatNumber(sessionCount)}
           color="brand"
+          isLarge={isLarge}
           range={range}
         />
         <FigureButton
           label={`At ${BELT_LABELS[rank.belt].toLowerCase()}`}
           valueText={formatMatTime(totalMin)}
           color="orange"
+          isLarge={isLarge}
           range={range}
         />
-        <FigureButton label="Lifetime" valueText={formatMatTime(lifetimeMin)} color="foreground" />
+        <FigureButton
+          label="Lifetime"
+          valueText={lifetimeText}
+          color="foreground"
+          isLarge={isLarge}
+        />
       </View>
     </Card>
   );

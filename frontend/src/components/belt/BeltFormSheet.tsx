@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import type { Transaction } from '@/db/database';
 import { useDatabaseMutation } from '@/hooks/useDatabase';
 import { playHaptic } from '@/services/haptics';
-import { showToast } from '@/store/toastStore';
+import { hideToast, showToast, usePendingToastStore } from '@/store/toastStore';
 
 import { Sheet, type SheetVisibilityProps } from '../ui/Sheet';
 import { SubmitButton } from '../ui/SubmitButton';
@@ -34,12 +35,23 @@ export function BeltFormSheet<Values extends FieldValues, Output>(
     onSuccess() {
       playHaptic('success');
       onClose();
+      // The row can be out of view, because the timeline is ordered by date.
+      showToast(`${upperFirst(noun)} saved`);
     },
   });
+  const discardMessage = `Unsaved ${noun} discarded`;
+
+  // Once `form` is unmounted, Undo has no values to restore.
+  useEffect(
+    () => () => {
+      if (usePendingToastStore.getState().pendingToast?.message === discardMessage) hideToast();
+    },
+    [discardMessage],
+  );
 
   function discardChanges(): void {
     onClose();
-    if (isDirty) showToast(`Unsaved ${noun} discarded`, { label: 'Undo', onPress: onReopen });
+    if (isDirty) showToast(discardMessage, { label: 'Undo', onPress: onReopen });
   }
 
   return (

@@ -5,6 +5,7 @@ import type { Period } from '@/utils/belt/periods';
 import { formatRank } from '@/utils/belt/ranks';
 import type { PromotionDetails } from '@/utils/belt/timeline';
 import { formatDay } from '@/utils/dateFormat';
+import { formatCount } from '@/utils/numberFormat';
 
 import { BeltIcon } from './BeltIcon';
 import { PeriodRow } from './PeriodRow';
@@ -23,6 +24,8 @@ interface PromotionSheetProps extends SheetVisibilityProps {
 export function PromotionSheet({ details, onEdit, ...props }: PromotionSheetProps): ReactElement {
   const { promotion, period, previousPeriod } = details;
   const { closeAndRun, runPendingAction } = useDeferredSheetAction(props.onClose);
+  const { stripeCount } = promotion;
+  const stripesText = stripeCount === 0 ? 'no stripes' : formatCount(stripeCount, 'stripe');
   const openPeriod = ({ range }: Period): void => closeAndRun(() => openSessions({ range }));
 
   return (
@@ -39,13 +42,17 @@ export function PromotionSheet({ details, onEdit, ...props }: PromotionSheetProp
         />
       }
     >
-      <BeltIcon belt={promotion.belt} stripeCount={promotion.stripeCount} width="100%" />
+      <BeltIcon belt={promotion.belt} stripeCount={stripeCount} width="100%" />
       <Text variant="label" color="secondary">
         {formatDay(promotion.date, 'dayMonthYear')}
       </Text>
       {promotion.notes ? <Text selectable>{promotion.notes}</Text> : null}
       <Card className="gap-2 px-4 py-3">
-        <PeriodRow label="At this rank" period={period} onPress={() => openPeriod(period)} />
+        <PeriodRow
+          label={`With ${stripesText}`}
+          period={period}
+          onPress={() => openPeriod(period)}
+        />
         {previousPeriod && (
           <PeriodRow
             label="Leading up to it"

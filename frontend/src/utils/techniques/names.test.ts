@@ -1,5 +1,4 @@
 import {
-  canBeSubmission,
   getCanonicalTechniqueName,
   getTechniqueId,
   getTechniqueKind,
@@ -18,11 +17,11 @@ it('keeps a custom name', () => {
 });
 
 it.each([
-  ['Armbar', true],
-  ['Sam’s special', true],
-  ['Half guard', false],
-])('decides whether "%s" can be a submission', (name, expectedResult) => {
-  expect(canBeSubmission(name)).toBe(expectedResult);
+  ['Armbar', 'submission'],
+  ['Sam’s special', 'submission'],
+  ['Half guard', 'position'],
+])('gives "%s" the kind %s without a note', (name, expectedKind) => {
+  expect(getTechniqueKind(name)).toBe(expectedKind);
 });
 
 it('lists recent techniques first', () => {

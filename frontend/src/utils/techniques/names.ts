@@ -74,11 +74,6 @@ export function isCountableKind(kind: TechniqueKind): boolean {
   return COUNTABLE_KINDS.includes(kind);
 }
 
-/** A custom technique has no known kind, so it may be a submission. */
-export function canBeSubmission(name: string): boolean {
-  return getTechniqueKind(name) === 'submission';
-}
-
 /** Returns the names that match `query`: an exact match, then `recentNames`, then the catalogue. */
 export function searchTechniqueNames(query: string, recentNames: string[] = []): string[] {
   const queryKeys = query.split(/\s+/).map(getSpellingKey);
