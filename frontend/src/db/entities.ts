@@ -73,7 +73,10 @@ export const ENTITIES: { [Name in EntityName]: SyncedEntity<EntityRecord<Name>> 
   promotion: { table: promotions, enumValues: { belt: BELTS } },
   training_break: { table: trainingBreaks },
   playlist: { table: playlists, enumValues: { gameplanCategory: GAMEPLAN_CATEGORIES } },
-  playlist_item: { table: playlistItems },
+  playlist_item: {
+    table: playlistItems,
+    cachedFields: ['title', 'channelName', 'thumbnailUrl', 'durationSec'],
+  },
   timer_preset: { table: timerPresets },
   challenge: { table: challenges },
   challenge_log: { table: challengeLogs },

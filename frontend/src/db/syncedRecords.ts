@@ -28,6 +28,8 @@ export interface SyncedEntity<EntityRecord extends { id: string } = { id: string
   table: SyncedTable;
   /** The values that this version of the app can show, by property. */
   enumValues?: Record<string, readonly unknown[]>;
+  /** Fields that the app updates by itself. A change to only these restores no deleted record. */
+  cachedFields?: string[];
   /** Computes the columns that exist only on this device, such as normalised search text. */
   deriveColumns?(record: EntityRecord): Record<string, unknown>;
   /** Runs after each write to the rows `ids`. `liveRecords` holds those that are not deleted. */
@@ -125,7 +127,7 @@ export async function saveRecords<EntityRecord extends { id: string }>(
       const values: Record<string, unknown> = { ...(stored?.data ?? defaults), ...record };
       const data = pick(values, fields);
       const version = stored
-        ? editVersion(stored, data, { nowMs, deletedAt })
+        ? editVersion(stored, data, { nowMs, deletedAt, cachedFields: entity.cachedFields })
         : createVersion({ id: record.id, data }, { hasDerivedId, nowMs, deletedAt });
       return version ? { ...version, dirty: true } : [];
     });

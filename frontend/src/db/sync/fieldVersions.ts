@@ -73,12 +73,13 @@ export function createVersion(
 export function editVersion(
   stored: RecordVersion,
   data: RecordVersion['data'],
-  { nowMs, deletedAt = EPOCH }: WriteTime,
+  { nowMs, deletedAt = EPOCH, cachedFields = [] }: WriteTime & { cachedFields?: string[] },
 ): RecordVersion | null {
+  const nonRestoringFields = [...NON_RESTORING_FIELDS, ...cachedFields];
   const changedFields = Object.keys(data).filter(
     (field) => !isEqual(data[field], stored.data[field]),
   );
-  if (stored.deleted || changedFields.some((field) => !NON_RESTORING_FIELDS.includes(field))) {
+  if (stored.deleted || changedFields.some((field) => !nonRestoringFields.includes(field))) {
     changedFields.push('deleted');
   }
   if (changedFields.length === 0) return null;
