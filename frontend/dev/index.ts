@@ -10,9 +10,11 @@ import { FakeVideoPlayer } from './browser/FakeVideoPlayer';
 import { browserDocumentAccess } from './browser/browserDocumentAccess';
 import { browserImageSharing } from './browser/browserImageSharing';
 import { browserImageStore } from './browser/browserImageStore';
+import { createBrowserShareReceiver } from './browser/browserShareReceiver';
 import { browserTimerAudio } from './browser/browserTimerAudio';
 import { browserTokenStore } from './browser/browserTokenStore';
 import { scriptedSpeechRecognizer } from './browser/scriptedSpeechRecognizer';
+import { createFakeOEmbedApi } from './fakeApi/fakeOEmbedApi';
 import { loadSampleData } from './sample/loadSampleData';
 
 const searchParams = new URLSearchParams(location.search);
@@ -27,12 +29,14 @@ registerRootComponent(
       return connection;
     },
     api: createApiClient(apiUrl),
+    oEmbedApi: createFakeOEmbedApi(apiUrl, () => navigator.onLine),
     tokenStore: browserTokenStore,
     imageStore: browserImageStore,
     speechRecognizer: scriptedSpeechRecognizer,
     timerAudio: browserTimerAudio,
     documentAccess: browserDocumentAccess,
     imageSharing: browserImageSharing,
+    shareReceiver: createBrowserShareReceiver(searchParams),
     VideoPlayer: FakeVideoPlayer,
     DateTimePicker: BrowserDateTimePicker,
   }),

@@ -123,44 +123,73 @@ test('a tap on a drag handle leaves the list usable', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Armbars' })).toBeVisible();
 });
 
-test('videos in a 500-video playlist are dragged and removed', async ({ page }) => {
-  await page.goto('/playlists?sample&playlists=200&playlistVideos=500');
-  await getButton(page, 'Watch later, pinned').click();
-  await getButton(page, 'Watch 3. ').waitFor();
-  const [first, second, third] = await listRowNames(page);
+test.describe('a playlist of 500 videos', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/playlists?sample&playlists=200&playlistVideos=500');
+    await getButton(page, 'Watch later, pinned').click();
+    await getButton(page, 'Watch 3. ').waitFor();
+  });
 
-  await dragRow(page, first, third);
-  await expectFirstRows(page, [second, third, first]);
+  test('keeps a dragged order after a restart', async ({ page }) => {
+    const [first, second, third] = await listRowNames(page);
 
-  await swipeRow(page, third);
-  await pressButton(page, 'Remove');
-  await expect(page.getByRole('heading', { name: '499 videos' })).toBeVisible();
-  await page.reload();
-  await expectFirstRows(page, [second, first]);
+    await dragRow(page, first, third);
+
+    await expectFirstRows(page, [second, third, first]);
+    // The menu's actions derive from the stored order, so this waits for the commit.
+    await getMenuButton(page, first).click();
+    await expect(getButton(page, 'Move to top')).toBeVisible();
+    await page.reload();
+    await expectFirstRows(page, [second, third, first]);
+  });
+
+  test('keeps a swiped video removed after a restart', async ({ page }) => {
+    const [first, second, third] = await listRowNames(page);
+
+    await swipeRow(page, second);
+    await pressButton(page, 'Remove');
+
+    await expect(page.getByRole('heading', { name: '499 videos' })).toBeVisible();
+    await page.reload();
+    await expectFirstRows(page, [first, third]);
+  });
 });
 
-test('the playlist screens and sheets are accessible on a small phone', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await page.goto('/playlists?sample');
-  await swipeRow(page, 'Half guard');
-  await expectAccessibleScreen(page);
-
-  const steps = [
-    ['Rename', 'Save playlist'],
-    ['Save playlist', 'Back attacks, pinned'],
-    ['Back attacks, pinned', 'Share playlist'],
-    ['Playlist options', /^Delete$/],
-    [/^Delete$/, 'Delete playlist'],
-    ['Cancel', 'Share playlist'],
-    ['Options for Rear naked choke', 'Move down'],
-    ['Note and start time', /^Save$/],
-    [/^Save$/, 'Watch Rear naked choke'],
-    ['Watch Rear naked choke', 'In 1 playlist'],
-    ['In 1 playlist', 'New playlist'],
+test.describe('on a small screen', () => {
+  const PLAYLIST = 'Half guard, pinned';
+  const VIDEO = 'Watch Half guard knee shield';
+  const VIDEO_MENU = 'Options for Half guard knee shield';
+  // A view, the buttons that open it, and a button that it shows.
+  const VIEWS = [
+    ['the playlist form', ['New playlist'], 'Create playlist'],
+    ['the link form', ['Add link'], 'Choose playlist'],
+    ['a playlist', [PLAYLIST], 'Share playlist'],
+    ['the notes form', [PLAYLIST, 'Edit notes'], 'Save notes'],
+    ['the playlist menu', [PLAYLIST, 'Playlist options'], /^Delete$/],
+    ['the deletion prompt', [PLAYLIST, 'Playlist options', /^Delete$/], 'Delete playlist'],
+    ['the video menu', [PLAYLIST, VIDEO_MENU], 'Move down'],
+    ['the clip form', [PLAYLIST, VIDEO_MENU, 'Note and clip'], /^Save$/],
+    ['a saved video', [PLAYLIST, VIDEO], 'Start here'],
+    ['the playlist checklist', [PLAYLIST, VIDEO, 'In 1 playlist'], 'New playlist'],
   ];
-  for (const [buttonName, expectedButtonName] of steps) {
-    await getButton(page, buttonName).click();
-    await getButton(page, expectedButtonName).hover();
+
+  test.beforeEach(async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.goto('/playlists?sample');
+  });
+
+  test('the swipe actions are accessible', async ({ page }) => {
+    await swipeRow(page, 'Half guard');
+
     await expectAccessibleScreen(page);
+  });
+
+  for (const [viewName, buttonNames, expectedButtonName] of VIEWS) {
+    test(`${viewName} is accessible`, async ({ page }) => {
+      for (const buttonName of buttonNames) await getButton(page, buttonName).click();
+      await getButton(page, expectedButtonName).hover();
+
+      await expectAccessibleScreen(page);
+    });
   }
 });

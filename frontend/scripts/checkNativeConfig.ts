@@ -10,13 +10,17 @@ interface ManifestElement {
   $: Record<string, string>;
 }
 
+interface Activity {
+  'intent-filter': { action: [ManifestElement]; data?: ManifestElement[] }[];
+}
+
 interface ModResults {
-  ios: { infoPlist: Record<string, unknown> };
+  ios: { infoPlist: Record<string, unknown>; entitlements: Record<string, unknown> };
   android: {
     manifest: {
       manifest: {
         'uses-permission': ManifestElement[];
-        application: [ManifestElement & { service?: ManifestElement[] }];
+        application: [ManifestElement & { activity: [Activity]; service?: ManifestElement[] }];
       };
     };
   };
@@ -112,6 +116,17 @@ test('Android requests exactly the permissions that the app uses', () => {
 
 test('Android blocks the unused permissions of its libraries', () => {
   assert.deepEqual(listAndroidPermissions({ isBlocked: true }), UNUSED_LIBRARY_PERMISSIONS);
+});
+
+test('Android offers the app as a share target for plain text only', () => {
+  const mimeTypes = manifest.application[0].activity[0]['intent-filter']
+    .filter(({ action }) => action[0].$['android:name']?.startsWith('android.intent.action.SEND'))
+    .flatMap(({ data = [] }) => data.map(({ $: attributes }) => attributes['android:mimeType']));
+  assert.deepEqual(mimeTypes, ['text/plain']);
+});
+
+test('iOS needs no App Group', () => {
+  assert.equal(ios.entitlements['com.apple.security.application-groups'], undefined);
 });
 
 /** Returns the XML resource that `attributeName` of the manifest's application element names. */

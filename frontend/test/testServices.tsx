@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 
 import { createFakeApiClient } from '@dev/fakeApi/fakeApiClient';
+import { createFakeOEmbedApi } from '@dev/fakeApi/fakeOEmbedApi';
 
 import { createFakeImageStore } from './fakes/fakeImageStore';
 import { createFakeSpeechRecognizer } from './fakes/fakeSpeechRecognizer';
 import { createFakeTimerAudio } from './fakes/fakeTimerAudio';
+import { createFakeVideoPlayer } from './fakes/fakeVideoPlayer';
 
 function createFakeTokenStore() {
   let storedToken = null;
@@ -17,9 +19,11 @@ function createFakeTokenStore() {
 
 /** The component fakes keep their props, so a test can call them with `fireEvent`. */
 export function createTestServices(connection) {
+  const api = createFakeApiClient();
   return {
     openSqliteConnection: jest.fn(async () => connection),
-    api: createFakeApiClient(),
+    api,
+    oEmbedApi: createFakeOEmbedApi('https://api.example', () => api.feed.isReachable),
     tokenStore: createFakeTokenStore(),
     imageStore: createFakeImageStore(),
     speechRecognizer: createFakeSpeechRecognizer(),
@@ -33,7 +37,8 @@ export function createTestServices(connection) {
       shareCsvFile: jest.fn(async () => undefined),
       shareText: jest.fn(async () => undefined),
     },
-    VideoPlayer: (props) => <View testID="video-player" {...props} />,
+    shareReceiver: { subscribeToText: jest.fn(() => () => undefined) },
+    VideoPlayer: createFakeVideoPlayer(),
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
   };
 }

@@ -15,10 +15,11 @@ type SampleVideo = [
   title: string,
   channelName: string,
   durationSec: number | null,
-  annotation?: ItemAnnotation,
+  annotation?: Partial<ItemAnnotation>,
 ];
 
 interface SamplePlaylist extends Pick<Playlist, 'name' | 'gameplanCategory' | 'pinned'> {
+  notes?: string;
   videos: SampleVideo[];
 }
 
@@ -28,21 +29,29 @@ const SAMPLE_PLAYLISTS: SamplePlaylist[] = [
     name: 'Half guard',
     gameplanCategory: 'position',
     pinned: true,
+    notes:
+      'Knee shield first, then win the underhook and come up. If they whizzer, roll under. If they stand, switch to the single leg.',
     videos: [
       [
         'guard-lab-10',
         'Half guard knee shield: win the underhook',
         'Guard Lab',
         250,
-        { note: 'Elbow to the hip before the knee shield comes out.', startSec: 150 },
+        { note: 'Elbow to the hip before the knee shield comes out.', startSec: 150, endSec: 190 },
       ],
-      ['takedown-room-09', 'Wrestling up from half guard', 'Takedown Room', 575],
+      [
+        'takedown-room-09',
+        'Wrestling up from half guard',
+        'Takedown Room',
+        575,
+        { startSec: 62, endSec: 75 },
+      ],
       [
         'pressure-club-11',
         'Smash the half guard: crossface and underhook',
         'Pressure Club',
         513,
-        { note: 'What they want to do to me. Block the crossface first.', startSec: null },
+        { note: 'What they want to do to me. Block the crossface first.' },
       ],
       ['ashi-academy-05', 'Kneebar from top half guard', 'Ashi Academy', 483],
       ['guard-lab-01', 'Knee cut: three details that stop the underhook', 'Guard Lab', 544],
@@ -129,7 +138,7 @@ export async function insertPlaylistSample(
     id: randomUUID(),
     sortIndex: index * SORT_INDEX_GAP,
     createdAt: new Date().toISOString(),
-    notes: '',
+    notes: sample.notes ?? '',
   }));
   const items = playlists.flatMap((playlist) =>
     playlist.videos.map(([id, title, channelName, durationSec, annotation], index) => {

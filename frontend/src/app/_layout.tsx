@@ -2,6 +2,8 @@ import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
 import { ChallengeCompletionNotifier } from '@/components/challenges/ChallengeCompletionNotifier';
+import { SavedVideoUpdater } from '@/components/playlists/SavedVideoUpdater';
+import { SharedLinkReceiver } from '@/components/playlists/SharedLinkReceiver';
 import { AppProviders } from '@/components/providers/AppProviders';
 import { FatalErrorScreen } from '@/components/providers/FatalErrorScreen';
 import { TimerLifecycle } from '@/components/timer/TimerLifecycle';
@@ -25,6 +27,8 @@ export default function RootLayout(): ReactElement {
       </Stack>
       <TimerLifecycle />
       <ChallengeCompletionNotifier />
+      <SavedVideoUpdater />
+      <SharedLinkReceiver />
     </AppProviders>
   );
 }

@@ -100,6 +100,35 @@ it('filters by gameplan category', async () => {
   expect(listRowLabels()).toEqual(['Guard, 0 videos · Position']);
 });
 
+it('clears a filter that would hide a new playlist', async () => {
+  await renderPlaylists([buildPlaylist({ gameplanCategory: 'position' })]);
+  await selectOption('Position');
+  await pressButton('New playlist');
+  await enterText('Name', 'Chokes');
+  await selectOption('None');
+
+  await pressButton('Create playlist');
+
+  expect(listRowLabels()).toEqual(['Chokes, 0 videos', 'Guard, 0 videos · Position']);
+});
+
+it('warns of a duplicate name', async () => {
+  await renderPlaylists([buildPlaylist()]);
+  await pressButton('New playlist');
+
+  await enterText('Name', ' guard ');
+
+  expect(screen.getByText('You already have a playlist called “Guard”.')).toBeOnTheScreen();
+});
+
+it('does not warn of the name of the edited playlist', async () => {
+  await renderPlaylists([buildPlaylist()]);
+
+  await selectMenuAction('Guard', 'Rename');
+
+  expect(screen.queryByText(/^You already have/)).toBeNull();
+});
+
 it('keeps a dropped order after a restart', async () => {
   const { launchApp } = await renderPlaylists(buildPlaylists(['A', 'B']));
 
@@ -162,6 +191,22 @@ describe('the bookmark on a feed card', () => {
 
     await launchApp('/playlists/guard');
     expect(screen.getByRole('button', { name: /From 2:30, Head low$/ })).toBeOnTheScreen();
+  });
+
+  it('restores the note and clip on Undo after the sheet has closed', async () => {
+    const item = buildPlaylistItem({ note: 'Head low', startSec: 150, endSec: 190 });
+    const { launchApp } = await renderFeedApp('/', {
+      records: { playlist: [buildPlaylist()], playlist_item: [item] },
+    });
+    await pressButton('Change playlists: Knee cut basics');
+    await toggleCheckbox('Guard');
+    await pressButton('Close');
+    expect(screen.getByText('Removed “Knee cut basics”')).toBeOnTheScreen();
+
+    await pressButton('Undo');
+
+    await launchApp('/playlists/guard');
+    expect(screen.getByRole('button', { name: /2:30–3:10, Head low$/ })).toBeOnTheScreen();
   });
 
   it('finds a playlist in a long list by name', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { screen as routerScreen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { buildVideo, buildVideos } from '@test/builders/feed';
@@ -41,7 +42,7 @@ it('has no follow toggle for an inactive channel', async () => {
   await renderFeedApp('/video/knee-cut', { videos: [buildVideo({ channelId: 'inactive' })] });
 
   expect(screen.getByRole('heading', { name: 'Knee cut basics' })).toBeOnTheScreen();
-  expect(screen.queryByRole('checkbox')).toBeNull();
+  expect(screen.queryByRole('checkbox', { name: /^Follow/ })).toBeNull();
 });
 
 it('expands a long description', async () => {
@@ -107,8 +108,44 @@ it('shows "unavailable" at once while offline', async () => {
   expect(screen.getByText('Video unavailable')).toBeOnTheScreen();
 });
 
-it('shows an error for an unknown video', async () => {
-  await renderFeedApp('/video/unknown');
+it('shows an error for a video that neither the feed nor oEmbed has', async () => {
+  await renderFeedApp('/video/removed');
 
   expect(screen.getByText('Couldn’t load this video’s details')).toBeOnTheScreen();
+});
+
+it('returns to the previous video on Back', async () => {
+  await renderFeedApp('/video/video-1', { videos: buildVideos(2) });
+  await pressButton(/^Video 2/);
+
+  await pressButton('Back');
+
+  expect(queryPlayer().props.videoId).toBe('video-1');
+});
+
+it('opens the page of a technique in the title', async () => {
+  await renderFeedApp('/video/knee-cut');
+
+  await pressButton('Knee cut');
+
+  expect(routerScreen).toHaveSearchParams({ name: 'Knee cut' });
+});
+
+it('shows the oEmbed title of a video outside the feed', async () => {
+  await renderFeedApp('/video/aB3_x-9QzL0');
+
+  expect(
+    screen.getByRole('heading', { name: 'Dogfight sweeps from half guard' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/^Couldn’t/)).toBeNull();
+});
+
+it.each([
+  ['90', 90],
+  ['-1', 0],
+  ['soon', 0],
+])('for startSec=%s starts at %d s', async (startSec, expectedSec) => {
+  await renderFeedApp(`/video/aB3_x-9QzL0?startSec=${startSec}`);
+
+  expect(queryPlayer().props.startSec).toBe(expectedSec);
 });

@@ -31,7 +31,7 @@ export function VideoThumbnail({
       className={`aspect-video items-center justify-center overflow-hidden bg-control ${className}`}
     >
       <Icon name="film-outline" size={28} color="placeholder" />
-      {url !== null && (
+      {url ? (
         <Image
           key={retryCount}
           source={url}
@@ -42,7 +42,7 @@ export function VideoThumbnail({
           onLoad={() => setFailedUrl(undefined)}
           onError={() => setFailedUrl(url)}
         />
-      )}
+      ) : null}
       {durationSec ? (
         <View className="absolute bottom-1.5 right-1.5 rounded-md bg-black px-1.5">
           <Text variant="number">{formatSeconds(durationSec)}</Text>

@@ -20,7 +20,7 @@ export function VideoByline({ channelName, suffix }: VideoBylineProps): ReactEle
     <View className="flex-row items-center gap-1">
       <Icon name="logo-youtube" size={13} color="secondary" />
       <Text variant="caption" color="secondary" numberOfLines={1} className="shrink">
-        {channelName}
+        {channelName || 'YouTube'}
       </Text>
       {suffix ? (
         <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.3} className="shrink-0">

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -7,87 +8,81 @@ import { annotatePlaylistItem } from '@/db/playlists/playlistItemQueries';
 import { useDatabaseMutation } from '@/hooks/useDatabase';
 import type { SheetTarget } from '@/hooks/useSheetTarget';
 import type { PlaylistItem } from '@/utils/playlists/playlist';
-import {
-  convertItemToFormValues,
-  createItemFormSchema,
-  type ItemAnnotation,
-} from '@/utils/playlists/playlistForms';
+import { convertItemToFormValues, createItemFormSchema } from '@/utils/playlists/playlistForms';
 
-import { Sheet, type SheetVisibilityProps } from '../ui/Sheet';
-import { SubmitButton } from '../ui/SubmitButton';
+import { FormSheet } from '../ui/FormSheet';
 import { TextField } from '../ui/TextField';
 
-const TIME_FIELDS = [
-  { name: 'minutes', label: 'Start minute' },
-  { name: 'seconds', label: 'Start second' },
+const TIME_FIELD_ROWS = [
+  [
+    { name: 'startMinutes', label: 'Start minute', placeholder: '0' },
+    { name: 'startSeconds', label: 'Start second', placeholder: '0' },
+  ],
+  [
+    { name: 'endMinutes', label: 'End minute' },
+    { name: 'endSeconds', label: 'End second' },
+  ],
 ] as const;
+
+interface ItemNoteSheetProps {
+  sheet: SheetTarget<PlaylistItem>;
+  /** Called after a save that changed the item's `startSec`. */
+  onStartChange?(startSec: number): void;
+}
 
 function ItemNoteForm({
   item,
-  ...visibilityProps
-}: SheetVisibilityProps & { item: PlaylistItem }): ReactElement {
-  const { control, handleSubmit } = useForm({
+  sheet,
+  onStartChange,
+}: ItemNoteSheetProps & { item: PlaylistItem }): ReactElement {
+  const form = useForm({
     resolver: zodResolver(createItemFormSchema(item.durationSec)),
     defaultValues: convertItemToFormValues(item),
   });
-  const saveMutation = useDatabaseMutation(
-    (transaction, annotation: ItemAnnotation) =>
-      annotatePlaylistItem(transaction, item.id, annotation),
-    { onSuccess: visibilityProps.onClose },
-  );
+  const saveMutation = useDatabaseMutation(annotatePlaylistItem, {
+    onSuccess(_result, { startSec }) {
+      sheet.closeSheet();
+      if (startSec !== undefined) onStartChange?.(startSec ?? 0);
+    },
+  });
+  const submitForm = form.handleSubmit((annotation) => {
+    // An unchanged field must not overwrite a value that sync delivered while the sheet was open.
+    const changes = pickBy(annotation, (value, field) => value !== item[field]);
+    saveMutation.mutate({ id: item.id, ...changes });
+  });
 
   return (
-    <Sheet
-      {...visibilityProps}
-      title="Note and start time"
-      footer={
-        <SubmitButton
-          control={control}
-          label="Save"
-          isSaving={saveMutation.isPending}
-          hasSaveFailed={saveMutation.isError}
-          onPress={handleSubmit((annotation) => saveMutation.mutate(annotation))}
-        />
-      }
+    <FormSheet
+      title="Note and clip"
+      isVisible={sheet.isVisible}
+      onClose={sheet.closeSheet}
+      form={form}
+      submitLabel="Save"
+      mutation={saveMutation}
+      onSubmit={submitForm}
     >
       <TextField
-        control={control}
+        control={form.control}
         name="note"
         label="Note"
         placeholder="The detail you want to remember"
         multiline
       />
-      <View className="flex-row gap-2.5">
-        {TIME_FIELDS.map((field) => (
-          <View key={field.name} className="flex-1">
-            <TextField
-              {...field}
-              control={control}
-              placeholder="0"
-              inputMode="numeric"
-              isMonospaced
-              selectTextOnFocus
-            />
-          </View>
-        ))}
-      </View>
-    </Sheet>
+      {TIME_FIELD_ROWS.map((fields) => (
+        <View key={fields[0].name} className="flex-row gap-2.5">
+          {fields.map((field) => (
+            <View key={field.name} className="flex-1">
+              <TextField {...field} control={form.control} inputMode="numeric" isMonospaced />
+            </View>
+          ))}
+        </View>
+      ))}
+    </FormSheet>
   );
 }
 
-export function ItemNoteSheet({
-  sheet,
-}: {
-  sheet: SheetTarget<PlaylistItem>;
-}): ReactElement | null {
-  if (!sheet.target) return null;
-  return (
-    <ItemNoteForm
-      // Resets the form for another or a changed target. The same one keeps its unsaved text.
-      key={JSON.stringify(sheet.target)}
-      item={sheet.target}
-      isVisible={sheet.isVisible}
-      onClose={sheet.closeSheet}
-    />
-  );
+export function ItemNoteSheet(props: ItemNoteSheetProps): ReactElement | null {
+  const item = props.sheet.target;
+  // `useForm` reads `defaultValues` only when it mounts.
+  return item && <ItemNoteForm key={JSON.stringify(item)} {...props} item={item} />;
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import {
   GAMEPLAN_CATEGORIES,
@@ -10,16 +10,19 @@ import {
 } from '@/constants/playlists';
 import { addVideoToPlaylist } from '@/db/playlists/playlistItemQueries';
 import { savePlaylist } from '@/db/playlists/playlistQueries';
+import { usePlaylistSummaries } from '@/hooks/playlists/usePlaylists';
 import { useDatabaseMutation } from '@/hooks/useDatabase';
 import type { SheetTarget } from '@/hooks/useSheetTarget';
 import { showToast } from '@/store/toastStore';
 import { buildOptions } from '@/utils/options';
 import type { PlaylistDraft, VideoSnapshot } from '@/utils/playlists/playlist';
 import { playlistFormSchema, type PlaylistFormValues } from '@/utils/playlists/playlistForms';
+import { normalizeText } from '@/utils/text';
 
+import { Banner } from '../ui/Banner';
 import { ChoiceField } from '../ui/ChoiceField';
-import { Sheet, type SheetVisibilityProps } from '../ui/Sheet';
-import { SubmitButton } from '../ui/SubmitButton';
+import { FormSheet } from '../ui/FormSheet';
+import type { SheetVisibilityProps } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
 
 const CATEGORY_OPTIONS = [
@@ -44,13 +47,27 @@ export function createPlaylistDraft(
   return { id: randomUUID(), name: '', gameplanCategory };
 }
 
+function DuplicateNameWarning({
+  id,
+  name,
+}: Pick<PlaylistDraft, 'id' | 'name'>): ReactElement | null {
+  const normalizedName = normalizeText(name.trim());
+  const duplicate = usePlaylistSummaries().data?.find(
+    (playlist) => playlist.id !== id && normalizeText(playlist.name) === normalizedName,
+  );
+  if (!duplicate) return null;
+  return <Banner icon="copy" message={`You already have a playlist called “${duplicate.name}”.`} />;
+}
+
 function PlaylistForm({ draft, video, ...visibilityProps }: PlaylistFormProps): ReactElement {
   const { id, name, gameplanCategory } = draft;
   const isNew = name === '';
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(playlistFormSchema),
     defaultValues: { name, gameplanCategory },
   });
+  const { control, handleSubmit } = form;
+  const typedName = useWatch({ control, name: 'name' });
 
   const saveMutation = useDatabaseMutation(
     async (transaction, values: PlaylistFormValues) => {
@@ -67,18 +84,13 @@ function PlaylistForm({ draft, video, ...visibilityProps }: PlaylistFormProps): 
   const submitForm = handleSubmit((values) => saveMutation.mutate(values));
 
   return (
-    <Sheet
+    <FormSheet
       {...visibilityProps}
       title={isNew ? 'New playlist' : 'Edit playlist'}
-      footer={
-        <SubmitButton
-          control={control}
-          label={isNew ? 'Create playlist' : 'Save playlist'}
-          isSaving={saveMutation.isPending}
-          hasSaveFailed={saveMutation.isError}
-          onPress={submitForm}
-        />
-      }
+      form={form}
+      submitLabel={isNew ? 'Create playlist' : 'Save playlist'}
+      mutation={saveMutation}
+      onSubmit={submitForm}
     >
       <TextField
         control={control}
@@ -89,13 +101,14 @@ function PlaylistForm({ draft, video, ...visibilityProps }: PlaylistFormProps): 
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
+      <DuplicateNameWarning id={id} name={typedName} />
       <ChoiceField
         control={control}
         name="gameplanCategory"
         label="Gameplan category"
         options={CATEGORY_OPTIONS}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -104,7 +117,7 @@ export function PlaylistFormSheet({ sheet, video }: PlaylistFormSheetProps): Rea
   if (!sheet.target) return null;
   return (
     <PlaylistForm
-      // Resets the form for another or a changed target. The same one keeps its unsaved text.
+      // `useForm` reads `defaultValues` only when it mounts.
       key={JSON.stringify(sheet.target)}
       draft={sheet.target}
       video={video}

@@ -4,18 +4,22 @@ import { movePlaylistItem } from '@/db/playlists/playlistItemQueries';
 import { useRemovePlaylistItem } from '@/hooks/playlists/useRemovePlaylistItem';
 import { useDatabaseMutation } from '@/hooks/useDatabase';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
-import type { PlaylistDetail, PlaylistItem } from '@/utils/playlists/playlist';
-import { formatPlaylistSubtitle } from '@/utils/playlists/playlistFormat';
+import type { PlaylistItem } from '@/utils/playlists/playlist';
+import { formatVideoTitle } from '@/utils/playlists/playlistFormat';
 
 import { ItemNoteSheet } from './ItemNoteSheet';
 import { PlaylistItemRow } from './PlaylistItemRow';
-import { ReorderableList, type RowControls } from '../ui/ReorderableList';
-import type { RowAction } from '../ui/SwipeActions';
 import { listMoveActions } from './moveActions';
 import { ActionSheet } from '../ui/ActionSheet';
-import { SectionHeader } from '../ui/SectionHeader';
+import { ReorderableList, type RowControls } from '../ui/ReorderableList';
+import type { RowAction } from '../ui/SwipeActions';
 
-export function PlaylistItemList({ playlist, items }: PlaylistDetail): ReactElement {
+interface PlaylistItemListProps {
+  items: PlaylistItem[];
+  header: ReactElement;
+}
+
+export function PlaylistItemList({ items, header }: PlaylistItemListProps): ReactElement {
   const moveMutation = useDatabaseMutation(movePlaylistItem);
   const removeItem = useRemovePlaylistItem();
   const { target: menuTarget, openSheet: openMenu, ...menu } = useSheetTarget<PlaylistItem>();
@@ -52,18 +56,16 @@ export function PlaylistItemList({ playlist, items }: PlaylistDetail): ReactElem
     <>
       <ReorderableList
         rows={items}
-        header={
-          <SectionHeader title={formatPlaylistSubtitle(playlist.gameplanCategory, items.length)} />
-        }
+        header={header}
         renderRow={renderRow}
         onMove={(move) => moveMutation.mutateAsync(move)}
       />
       {menuTarget && (
         <ActionSheet
-          title={menuTarget.title}
+          title={formatVideoTitle(menuTarget)}
           actions={[
             ...listMoveActions(items, menuTarget.id, moveMutation.mutate),
-            ...listActions(menuTarget, 'Note and start time'),
+            ...listActions(menuTarget, 'Note and clip'),
           ]}
           isVisible={menu.isVisible}
           onClose={menu.closeSheet}

@@ -5,28 +5,30 @@ import { View } from 'react-native';
 import { useIsVideoUnavailable } from '@/store/unavailableVideoStore';
 import { formatSeconds } from '@/utils/numberFormat';
 import type { PlaylistItem } from '@/utils/playlists/playlist';
+import { formatClip, formatVideoTitle } from '@/utils/playlists/playlistFormat';
 
-import { ReorderableRow } from '../ui/ReorderableRow';
-import { areRowPropsEqual, type RowProps } from '../ui/rowProps';
 import { VideoThumbnail } from '../feed/VideoThumbnail';
 import { VideoByline } from '../feed/YouTubeAttribution';
 import { Badge } from '../ui/Badge';
+import { ReorderableRow } from '../ui/ReorderableRow';
 import { Text } from '../ui/Text';
+import { areRowPropsEqual, type RowProps } from '../ui/rowProps';
 
 export const PlaylistItemRow = memo(function PlaylistItemRow(
   props: RowProps<PlaylistItem>,
 ): ReactElement {
   const item = props.row;
-  const { playlistId, videoId, title, channelName, note } = item;
+  const { playlistId, videoId, channelName, note } = item;
+  const title = formatVideoTitle(item);
   const isUnavailable = useIsVideoUnavailable(videoId);
   const durationText = item.durationSec ? formatSeconds(item.durationSec) : undefined;
-  const startText = item.startSec ? `From ${formatSeconds(item.startSec)}` : null;
+  const clipText = formatClip(item);
   const labelParts = [
     title,
     isUnavailable && 'unavailable',
     channelName,
     durationText,
-    startText,
+    clipText,
     note,
   ];
 
@@ -51,10 +53,10 @@ export const PlaylistItemRow = memo(function PlaylistItemRow(
           <VideoByline channelName={channelName} suffix={durationText} />
         </View>
       </View>
-      {(isUnavailable || startText !== null) && (
+      {(isUnavailable || clipText !== null) && (
         <View className="flex-row flex-wrap gap-1.5">
           {isUnavailable && <Badge label="Unavailable" color="destructive" />}
-          {startText !== null && <Badge label={startText} color="brand" />}
+          {clipText !== null && <Badge label={clipText} color="brand" />}
         </View>
       )}
       {note !== '' && (

@@ -1,15 +1,19 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import {
-  GAMEPLAN_CATEGORIES,
-  GAMEPLAN_CATEGORY_LABELS,
-  type GameplanCategory,
-} from '@/constants/playlists';
+import { GAMEPLAN_CATEGORIES, GAMEPLAN_CATEGORY_LABELS } from '@/constants/playlists';
+import { usePlaylistFilter } from '@/hooks/playlists/usePlaylistFilter';
 import { usePlaylistSummaries } from '@/hooks/playlists/usePlaylists';
+import { useDeferredSheetAction } from '@/hooks/useDeferredSheetAction';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import { buildOptions, prependAllOption } from '@/utils/options';
-import type { PlaylistDraft } from '@/utils/playlists/playlist';
+import {
+  buildLinkSnapshot,
+  type PlaylistDraft,
+  type VideoSnapshot,
+} from '@/utils/playlists/playlist';
 
+import { AddLinkSheet } from './AddLinkSheet';
+import { AddToPlaylistSheet } from './AddToPlaylistSheet';
 import { createPlaylistDraft, PlaylistFormSheet } from './PlaylistFormSheet';
 import { PlaylistList } from './PlaylistList';
 import { usePlaylistActions } from './usePlaylistActions';
@@ -23,18 +27,31 @@ const CATEGORY_OPTIONS = prependAllOption(
   buildOptions(GAMEPLAN_CATEGORIES, GAMEPLAN_CATEGORY_LABELS),
 );
 
+/** Prompts for a link, and then for the playlists to save it in. */
+function AddLinkButton(): ReactElement {
+  const [isVisible, setIsVisible] = useState(false);
+  const playlistSheet = useSheetTarget<VideoSnapshot>();
+  const { closeAndRun, runPendingAction } = useDeferredSheetAction(() => setIsVisible(false));
+  return (
+    <>
+      <IconButton icon="link" label="Add link" onPress={() => setIsVisible(true)} />
+      <AddLinkSheet
+        isVisible={isVisible}
+        onClose={() => setIsVisible(false)}
+        onHidden={runPendingAction}
+        submitLabel="Choose playlist"
+        onSubmit={(link) => closeAndRun(() => playlistSheet.openSheet(buildLinkSnapshot(link)))}
+      />
+      <AddToPlaylistSheet sheet={playlistSheet} />
+    </>
+  );
+}
+
 export function PlaylistsScreen(): ReactElement {
   const query = usePlaylistSummaries();
-  const [category, setCategory] = useState<GameplanCategory | null>(null);
+  const { category, playlists, selectCategory } = usePlaylistFilter(query.data);
   const formSheet = useSheetTarget<PlaylistDraft>();
   const { listActions, sheets } = usePlaylistActions();
-
-  const playlists = useMemo(
-    () =>
-      query.data?.filter(({ gameplanCategory }) => !category || gameplanCategory === category) ??
-      [],
-    [query.data, category],
-  );
 
   function openNewPlaylistForm(): void {
     formSheet.openSheet(createPlaylistDraft(category));
@@ -43,7 +60,12 @@ export function PlaylistsScreen(): ReactElement {
   return (
     <StackScreen
       title="Playlists"
-      actions={<IconButton icon="add" label="New playlist" onPress={openNewPlaylistForm} />}
+      actions={
+        <>
+          <AddLinkButton />
+          <IconButton icon="add" label="New playlist" onPress={openNewPlaylistForm} />
+        </>
+      }
     >
       {(query.data?.length !== 0 || category !== null) && (
         <ChoiceChips
@@ -51,7 +73,7 @@ export function PlaylistsScreen(): ReactElement {
           layout="scroll"
           options={CATEGORY_OPTIONS}
           value={category}
-          onChange={setCategory}
+          onChange={selectCategory}
         />
       )}
       <QueryView query={query} errorTitle="Couldn’t load your playlists">

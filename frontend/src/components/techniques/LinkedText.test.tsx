@@ -28,3 +28,14 @@ it('opens a URL', () => {
 
   expect(openUrl).toHaveBeenCalledWith('https://example.com/a');
 });
+
+it('plays a YouTube link in the app from its start time', () => {
+  render(<LinkedText text="See https://youtu.be/aB3_x-9QzL0?t=90" />);
+
+  fireEvent.press(screen.getByRole('link'));
+
+  expect(router.push).toHaveBeenLastCalledWith({
+    pathname: '/video/[id]',
+    params: { id: 'aB3_x-9QzL0', startSec: 90 },
+  });
+});

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { type ComponentProps, type ReactElement, useMemo } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { useCustomTechniqueNames } from '@/hooks/journal/useCustomTechniqueNames';
 import { openLink } from '@/services/openLink';
+import { parseYouTubeUrl } from '@/utils/feed/videoUrl';
 import { splitTextAtLinks, type TextSegment } from '@/utils/techniques/textLinks';
 
 import { openTechnique } from './openTechnique';
@@ -12,9 +14,16 @@ interface LinkedTextProps extends Omit<ComponentProps<typeof Text>, 'children'> 
   text: string;
 }
 
+function openUrl(url: string): void {
+  const videoLink = parseYouTubeUrl(url);
+  if (!videoLink) return openLink(url);
+  const params = { id: videoLink.videoId, startSec: videoLink.startSec ?? undefined };
+  router.push({ pathname: '/video/[id]', params });
+}
+
 function openSegment({ techniqueName, url }: TextSegment): void {
   if (techniqueName) openTechnique(techniqueName);
-  else if (url) openLink(url);
+  else if (url) openUrl(url);
 }
 
 /** Shows `text` with its techniques and http(s) URLs as links. */

@@ -10,6 +10,7 @@ interface ChipProps {
   onPress(): void;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  disabled?: boolean;
   icon?: IconName;
   accessibleLabel?: string;
   /** Reduces the padding, for chips that grow to share a row. */
@@ -23,6 +24,7 @@ export function Chip({
   onPress,
   role = 'button',
   isSelected = false,
+  disabled,
   icon,
   accessibleLabel = label,
   isDense = false,
@@ -37,6 +39,7 @@ export function Chip({
       role={role}
       aria-label={accessibleLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={disabled}
       onPress={onPress}
       onLayout={onLayout}
       className={`min-h-11 min-w-11 max-w-72 ${className}`}

@@ -5,7 +5,11 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useServices } from '@/services/servicesContext';
-import type { PlaybackErrorReason } from '@/services/types/videoPlayer';
+import type {
+  PlaybackErrorReason,
+  PlaybackState,
+  VideoPlayerProps,
+} from '@/services/types/videoPlayer';
 import { setVideoUnavailable } from '@/store/unavailableVideoStore';
 
 import { VideoThumbnail } from '../feed/VideoThumbnail';
@@ -19,15 +23,20 @@ const ERROR_DESCRIPTIONS: Record<PlaybackErrorReason, string> = {
   load_failed: 'Check your connection and try again.',
 };
 
-interface PlayerFrameProps {
-  videoId: string;
+interface PlayerFrameProps extends Omit<VideoPlayerProps, 'width' | 'height' | 'onError'> {
   /** Shows until the player covers it. */
-  thumbnailUrl: string | null;
-  startSec: number;
+  thumbnailUrl: string;
+  onUnavailable(): void;
 }
 
 /** The player across the full width of the screen, or the reason why it cannot play. */
-export function PlayerFrame({ videoId, thumbnailUrl, startSec }: PlayerFrameProps): ReactElement {
+export function PlayerFrame({
+  videoId,
+  thumbnailUrl,
+  onStateChange,
+  onUnavailable,
+  ...playerProps
+}: PlayerFrameProps): ReactElement {
   const { VideoPlayer } = useServices();
   const { width } = useSafeAreaFrame();
   const height = width / ASPECT_RATIO;
@@ -39,7 +48,14 @@ export function PlayerFrame({ videoId, thumbnailUrl, startSec }: PlayerFrameProp
 
   function handleError(reason: PlaybackErrorReason): void {
     setErrorReason(reason);
-    if (reason === 'unavailable') setVideoUnavailable(videoId, true);
+    if (reason !== 'unavailable') return;
+    setVideoUnavailable(videoId, true);
+    onUnavailable();
+  }
+
+  function handleStateChange(state: PlaybackState): void {
+    if (state === 'playing') setVideoUnavailable(videoId, false);
+    onStateChange(state);
   }
 
   if (errorReason) {
@@ -73,13 +89,11 @@ export function PlayerFrame({ videoId, thumbnailUrl, startSec }: PlayerFrameProp
       {isFocused && (
         <View className="absolute inset-0">
           <VideoPlayer
-            // The player reads `startSec` only when it mounts.
-            key={startSec}
+            {...playerProps}
             videoId={videoId}
-            startSec={startSec}
             width={width}
             height={height}
-            onPlay={() => setVideoUnavailable(videoId, false)}
+            onStateChange={handleStateChange}
             onError={handleError}
           />
         </View>

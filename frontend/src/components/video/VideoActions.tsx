@@ -8,7 +8,8 @@ import { Chip } from '../ui/Chip';
 
 interface VideoActionsProps {
   url: string;
-  title: string | undefined;
+  /** Empty until the video's details have loaded. */
+  title: string;
 }
 
 export function VideoActions({ url, title }: VideoActionsProps): ReactElement {

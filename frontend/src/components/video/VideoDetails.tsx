@@ -31,7 +31,7 @@ function RelatedVideos({ video }: { video: Video }): ReactElement | null {
           title={title}
           subtitle={formatAge(publishedAt, new Date())}
           leading={<VideoThumbnail url={thumbnailUrl} className="w-28 rounded-[10px]" />}
-          onPress={() => router.replace({ pathname: '/video/[id]', params: { id } })}
+          onPress={() => router.navigate({ pathname: '/video/[id]', params: { id } })}
         />
       ))}
     </View>

@@ -1,42 +1,41 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { usePlaylistIdsWithVideo } from '@/hooks/playlists/usePlaylists';
+import { useCustomTechniqueNames } from '@/hooks/journal/useCustomTechniqueNames';
 import { formatAge } from '@/utils/dateFormat';
-import { formatCount } from '@/utils/numberFormat';
-import type { VideoSnapshot } from '@/utils/playlists/playlist';
+import type { VideoMetadata } from '@/utils/playlists/playlist';
+import { formatVideoTitle } from '@/utils/playlists/playlistFormat';
+import { listMentionedNames } from '@/utils/techniques/mentions';
 
 import { VideoByline } from '../feed/YouTubeAttribution';
-import { Button } from '../ui/Button';
+import { openTechnique } from '../techniques/openTechnique';
+import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 
 interface VideoHeaderProps {
-  video: VideoSnapshot & { publishedAt?: string };
-  onAddToPlaylist(video: VideoSnapshot): void;
+  video: VideoMetadata & { publishedAt?: string };
 }
 
-/** The title, the byline and the button that saves the video to playlists. */
-export function VideoHeader({ video, onAddToPlaylist }: VideoHeaderProps): ReactElement {
-  const playlistCount = usePlaylistIdsWithVideo(video.id).data?.length ?? 0;
-  const isSaved = playlistCount > 0;
+/** The title, the byline and a chip for each technique that the title names. */
+export function VideoHeader({ video }: VideoHeaderProps): ReactElement {
+  const techniqueNames = listMentionedNames(video.title, useCustomTechniqueNames());
 
   return (
     <View className="gap-1">
       <Text role="heading" aria-level={2} variant="heading">
-        {video.title}
+        {formatVideoTitle(video)}
       </Text>
       <VideoByline
         channelName={video.channelName}
         suffix={video.publishedAt && formatAge(video.publishedAt, new Date())}
       />
-      <Button
-        isCompact
-        variant={isSaved ? 'secondary' : 'primary'}
-        icon={isSaved ? 'bookmark' : 'bookmark-outline'}
-        label={isSaved ? `In ${formatCount(playlistCount, 'playlist')}` : 'Add to playlist'}
-        className="mt-1.5"
-        onPress={() => onAddToPlaylist(video)}
-      />
+      {techniqueNames.length > 0 && (
+        <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+          {techniqueNames.map((name) => (
+            <Chip key={name} label={name} onPress={() => openTechnique(name)} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,54 +1,64 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
 
-import { useVideo } from '@/hooks/feed/useVideo';
-import { usePlaylistDetail } from '@/hooks/playlists/usePlaylists';
+import { useItemsOfVideo, usePlaylistDetail } from '@/hooks/playlists/usePlaylists';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
-import { buildVideoUrl } from '@/utils/feed/videoUrl';
 import type { VideoSnapshot } from '@/utils/playlists/playlist';
 
-import { PlayerFrame } from './PlayerFrame';
-import { PlaylistItemCard } from './PlaylistItemCard';
-import { VideoActions } from './VideoActions';
-import { VideoDetails } from './VideoDetails';
-import { VideoHeader } from './VideoHeader';
+import { VideoContent } from './VideoContent';
 import { AddToPlaylistSheet } from '../playlists/AddToPlaylistSheet';
 import { QueryView } from '../ui/QueryView';
 import { StackScreen } from '../ui/Screen';
-import { ScrollBody } from '../ui/ScrollBody';
 
 interface VideoScreenProps {
   videoId: string;
-  /** The playlist that the video was opened from, which supplies its note and start time. */
-  playlistId?: string;
+  /** The playlist that supplies the note, the clip and the next video. */
+  playlistId: string | undefined;
+  /** The start time of a link. It takes precedence over a saved clip's. */
+  linkStartSec: number | null;
+  autoplays: boolean;
 }
 
-export function VideoScreen({ videoId, playlistId }: VideoScreenProps): ReactElement {
+/** Holds the state that outlasts one video of a playlist. */
+export function VideoScreen({
+  videoId,
+  playlistId,
+  linkStartSec,
+  autoplays,
+}: VideoScreenProps): ReactElement {
   const playlistSheet = useSheetTarget<VideoSnapshot>();
-  const videoQuery = useVideo(videoId);
+  const [playbackRate, setPlaybackRate] = useState(1);
+  const [autoplayVideoId, setAutoplayVideoId] = useState(autoplays ? videoId : null);
+  const savedItemsQuery = useItemsOfVideo(videoId);
   const { playlist, items = [] } = usePlaylistDetail(playlistId).data ?? {};
-  const itemIndex = items.findIndex((candidate) => candidate.videoId === videoId);
-  const item = items[itemIndex];
-  const snapshot = videoQuery.data ?? (item && { ...item, id: videoId });
-  const startSec = item?.startSec ?? 0;
+  const itemIndex = items.findIndex((item) => item.videoId === videoId);
+  const nextItem = itemIndex === -1 ? undefined : items[itemIndex + 1];
+
+  function playNextItem(): void {
+    if (!nextItem) return;
+    setAutoplayVideoId(nextItem.videoId);
+    router.setParams({ id: nextItem.videoId });
+  }
 
   return (
     <StackScreen title={playlist?.name ?? 'Video'}>
-      <PlayerFrame
-        videoId={videoId}
-        thumbnailUrl={snapshot?.thumbnailUrl ?? null}
-        startSec={startSec}
-      />
-      <ScrollBody>
-        {snapshot && <VideoHeader video={snapshot} onAddToPlaylist={playlistSheet.openSheet} />}
-        <VideoActions url={buildVideoUrl(videoId, startSec)} title={snapshot?.title} />
-        {item && <PlaylistItemCard item={item} nextItem={items[itemIndex + 1]} />}
-        {/* A saved video is complete without the server, so its missing details are no error. */}
-        {!(item && videoQuery.isError) && (
-          <QueryView query={videoQuery} errorTitle="Couldn’t load this video’s details">
-            {(video) => <VideoDetails video={video} />}
-          </QueryView>
+      <QueryView query={savedItemsQuery} errorTitle="Couldn’t load this video">
+        {(savedItems) => (
+          <VideoContent
+            key={videoId}
+            videoId={videoId}
+            // Outside a playlist, the first one that the video was saved in supplies the item.
+            item={savedItems.find((item) => item.playlistId === playlistId) ?? savedItems.at(-1)}
+            nextItem={nextItem}
+            linkStartSec={linkStartSec}
+            autoplays={videoId === autoplayVideoId}
+            playbackRate={playbackRate}
+            onPlaybackRateChange={setPlaybackRate}
+            onPlayNext={playNextItem}
+            onAddToPlaylist={playlistSheet.openSheet}
+          />
         )}
-      </ScrollBody>
+      </QueryView>
       <AddToPlaylistSheet sheet={playlistSheet} />
     </StackScreen>
   );

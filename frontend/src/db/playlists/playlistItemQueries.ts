@@ -23,11 +23,11 @@ import { deleteRecords, saveRecords } from '../syncedRecords';
 
 const itemColumns = getRecordColumns(playlistItems);
 
-async function listItems(reader: Reader, condition: SQL): Promise<PlaylistItem[]> {
+export async function listItems(reader: Reader, ...conditions: SQL[]): Promise<PlaylistItem[]> {
   return reader
     .select(itemColumns)
     .from(playlistItems)
-    .where(and(condition, isLive(playlistItems)))
+    .where(and(...conditions, isLive(playlistItems)))
     .orderBy(playlistItems.sortIndex, playlistItems.id);
 }
 
@@ -64,6 +64,11 @@ async function listSavedVideos(reader: Reader, condition?: SQL): Promise<SavedVi
     .orderBy(desc(playlistItems.addedAt), playlistItems.id);
 }
 
+/** Returns the item of `videoId` in each playlist that holds it, last added first. */
+export function listItemsOfVideo(reader: Reader, videoId: string): Promise<SavedVideo[]> {
+  return listSavedVideos(reader, eq(playlistItems.videoId, videoId));
+}
+
 /** Returns the items whose title or note names `techniqueName` in any spelling. */
 export async function listSavedVideosOfTechnique(
   reader: Reader,
@@ -87,24 +92,25 @@ export async function savePlaylistItem(
   }
 }
 
-/** Appends `video`, unless the playlist already holds it. */
+/** Appends `video`. If the playlist already holds it, changes nothing and returns that item. */
 export async function addVideoToPlaylist(
   transaction: Transaction,
   { playlistId, video }: { playlistId: string; video: VideoSnapshot },
-): Promise<void> {
-  if (await findItem(transaction, buildPlaylistItemId(playlistId, video.id))) return;
+): Promise<{ existingItem: PlaylistItem | null }> {
+  const existingItem = await findItem(transaction, buildPlaylistItemId(playlistId, video.id));
+  if (existingItem) return { existingItem };
   const [row] = await transaction
     .select({ maxSortIndex: max(playlistItems.sortIndex) })
     .from(playlistItems)
     .where(eq(playlistItems.playlistId, playlistId));
   const sortIndex = (row?.maxSortIndex ?? 0) + SORT_INDEX_GAP;
   await savePlaylistItem(transaction, createPlaylistItem(playlistId, video, sortIndex));
+  return { existingItem: null };
 }
 
 export async function annotatePlaylistItem(
   transaction: Transaction,
-  id: string,
-  annotation: ItemAnnotation,
+  { id, ...annotation }: { id: string } & Partial<ItemAnnotation>,
 ): Promise<void> {
   const item = await findItem(transaction, id);
   if (item) await savePlaylistItem(transaction, { ...item, ...annotation });

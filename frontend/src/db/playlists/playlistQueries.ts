@@ -62,6 +62,14 @@ export async function savePlaylist(transaction: Transaction, draft: PlaylistDraf
   await saveRecords(transaction, ENTITIES.playlist, [{ ...playlist, name, gameplanCategory }]);
 }
 
+export async function savePlaylistNotes(
+  transaction: Transaction,
+  { id, notes }: Pick<Playlist, 'id' | 'notes'>,
+): Promise<void> {
+  const playlist = await findPlaylist(transaction, id);
+  if (playlist) await saveRecords(transaction, ENTITIES.playlist, [{ ...playlist, notes }]);
+}
+
 /** `sortIndex` is kept, so that unpinning returns the playlist to its previous position. */
 export async function setPlaylistPinned(
   transaction: Transaction,

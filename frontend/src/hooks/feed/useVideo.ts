@@ -8,13 +8,19 @@ import {
 import { CACHED_VIDEOS_KEY } from '@/services/feedCache';
 import { useServices } from '@/services/servicesContext';
 import type { FeedPage, Video } from '@/types/api';
+import {
+  buildLinkSnapshot,
+  type PlaylistItem,
+  type VideoSnapshot,
+} from '@/utils/playlists/playlist';
 
 import { FEED_QUERY_DEFAULTS } from './feedQueryDefaults';
 import { useIsFeedCacheRestored } from './useFeedCache';
 import { FEED_PAGES_KEY } from './useFeedPages';
+import { useVideoMetadata } from '../playlists/useVideoMetadata';
 
 interface VideoQuery {
-  data: Video | undefined;
+  data: Video | null | undefined;
   isError: boolean;
   refetch(): unknown;
 }
@@ -33,7 +39,7 @@ function listCachedVideos(queryClient: QueryClient): Video[] {
 }
 
 /** Returns a video from a loaded page, else from the server, else from the offline cache. */
-export function useVideo(videoId: string): VideoQuery {
+function useFeedVideo(videoId: string): VideoQuery {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const isRestored = useIsFeedCacheRestored();
@@ -47,4 +53,29 @@ export function useVideo(videoId: string): VideoQuery {
   });
   const data = query.data ?? listCachedVideos(queryClient).find(hasVideoId);
   return { data, isError: query.isError && isRestored && !data, refetch: query.refetch };
+}
+
+/**
+ * `snapshot` comes from the feed, else from `item`, else from oEmbed. `detailsQuery.data` is the
+ * feed's video, or null if only another source has it. It is an error only if every source fails.
+ */
+export function useVideo(
+  videoId: string,
+  item: PlaylistItem | undefined,
+): { snapshot: VideoSnapshot; detailsQuery: VideoQuery } {
+  const feedQuery = useFeedVideo(videoId);
+  // A copy of `item.durationSec` in another playlist would outlast its expiry.
+  const savedSnapshot = item?.title ? { ...item, id: videoId, durationSec: null } : undefined;
+  const needsMetadata = feedQuery.isError && !savedSnapshot;
+  const metadataQuery = useVideoMetadata(videoId, { enabled: needsMetadata });
+  const linkSnapshot = { ...buildLinkSnapshot({ videoId, startSec: null }), ...metadataQuery.data };
+
+  return {
+    snapshot: feedQuery.data ?? savedSnapshot ?? linkSnapshot,
+    detailsQuery: {
+      data: feedQuery.isError ? null : feedQuery.data,
+      isError: needsMetadata && !metadataQuery.isPending && !metadataQuery.data,
+      refetch: () => Promise.all([feedQuery.refetch(), metadataQuery.refetch()]),
+    },
+  };
 }

@@ -17,7 +17,7 @@ interface PlaylistMembership {
   togglePlaylist(playlistId: string): void;
 }
 
-/** An item that is toggled off and on again keeps its note, start time and position. */
+/** An item that is toggled off and on again keeps its note, clip and position. */
 export function usePlaylistMembership(video: VideoSnapshot): PlaylistMembership {
   const playlistIds = usePlaylistIdsWithVideo(video.id).data ?? [];
   const removedItemsRef = useRef(new Map<string, PlaylistItem>());

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
   findPlaylistDetail,
+  listItemsOfVideo,
   listPlaylistIdsWithVideo,
   listSavedVideosOfTechnique,
 } from '@/db/playlists/playlistItemQueries';
@@ -45,5 +46,13 @@ export function useSavedVideosOfTechnique(techniqueName: string): UseQueryResult
     queryKey: ['savedVideosOfTechnique', techniqueName],
     tables: PLAYLIST_TABLES,
     queryFn: (reader) => listSavedVideosOfTechnique(reader, techniqueName),
+  });
+}
+
+export function useItemsOfVideo(videoId: string): UseQueryResult<SavedVideo[]> {
+  return useDatabaseQuery({
+    queryKey: ['itemsOfVideo', videoId],
+    tables: PLAYLIST_TABLES,
+    queryFn: (reader) => listItemsOfVideo(reader, videoId),
   });
 }

@@ -1,10 +1,11 @@
 import { removePlaylistItem, savePlaylistItem } from '@/db/playlists/playlistItemQueries';
 import { showToast } from '@/store/toastStore';
 import type { PlaylistItem } from '@/utils/playlists/playlist';
+import { formatVideoTitle } from '@/utils/playlists/playlistFormat';
 
 import { useDatabaseMutation } from '../useDatabase';
 
-/** Returns a function that removes an item and offers Undo, which also restores its note. */
+/** Returns a function that removes an item and offers Undo, which restores its note and clip. */
 export function useRemovePlaylistItem(
   onRemoved?: (item: PlaylistItem) => void,
 ): (itemId: string) => void {
@@ -12,7 +13,10 @@ export function useRemovePlaylistItem(
   return useDatabaseMutation(removePlaylistItem, {
     onSuccess(item) {
       if (!item) return;
-      showToast('Removed from playlist', { label: 'Undo', onPress: () => restoreItem(item) });
+      showToast(`Removed “${formatVideoTitle(item)}”`, {
+        label: 'Undo',
+        onPress: () => restoreItem(item),
+      });
       onRemoved?.(item);
     },
   }).mutate;

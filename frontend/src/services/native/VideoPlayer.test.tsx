@@ -1,24 +1,16 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { runInNewContext } from 'node:vm';
+
+import { loadIframeApi } from '@test/fakes/fakeYouTubePlayer';
 
 import { VideoPlayer } from './VideoPlayer';
 
-// The installed player library runs unchanged. Only the native web view beneath it is a stub.
-jest.mock('react-native-webview', () => {
-  const { useImperativeHandle } = jest.requireActual('react');
-  const { View } = jest.requireActual('react-native');
-  return {
-    WebView({ ref, ...props }) {
-      useImperativeHandle(ref, () => ({ postMessage() {}, injectJavaScript() {} }));
-      return <View testID="web-view" {...props} />;
-    },
-  };
-});
+// The installed player library runs unchanged. Only the native web view beneath it is a fake.
+jest.mock('react-native-webview', () => jest.requireActual('@test/fakes/fakeWebView'));
 
 const READY_TIMEOUT_MS = 15_000;
 
 function renderPlayer(overrides = {}) {
-  const props = { videoId: 'knee-cut', startSec: 0, onPlay: jest.fn(), onError: jest.fn() };
+  const props = { videoId: 'knee-cut', startSec: 0, onStateChange: jest.fn(), onError: jest.fn() };
   render(<VideoPlayer width={320} height={180} {...props} {...overrides} />);
   return props;
 }
@@ -29,32 +21,6 @@ const getWebViewProps = () => screen.getByTestId('web-view').props;
 function postPageMessage(eventType, data?) {
   const nativeEvent = { data: JSON.stringify({ eventType, data }) };
   act(() => getWebViewProps().onMessage({ nativeEvent }));
-}
-
-/** Runs the library's page script and the injected script against stubs of the DOM and YouTube. */
-function runPageScripts() {
-  const { source, injectedJavaScript } = getWebViewProps();
-  const [, pageScript] = /<script>(.*)<\/script>/s.exec(source.html);
-  const pauseVideo = jest.fn();
-  const listeners = {};
-  const document = {
-    hidden: false,
-    createElement: () => ({}),
-    getElementsByTagName: () => [{ parentNode: { insertBefore() {} } }],
-    addEventListener: (eventName, listener) => (listeners[eventName] = listener),
-  };
-  runInNewContext(`${pageScript}; ${injectedJavaScript}; onYouTubeIframeAPIReady();`, {
-    document,
-    window: { addEventListener() {} },
-    YT: { Player: jest.fn(() => ({ pauseVideo })) },
-  });
-  return {
-    pauseVideo,
-    setPageHidden(isHidden) {
-      document.hidden = isHidden;
-      listeners.visibilitychange();
-    },
-  };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -75,14 +41,16 @@ it('starts at startSec', () => {
 });
 
 it.each([
-  [1, 1],
-  [3, 0],
-])('for player state %d calls onPlay %d times', (state, expectedCount) => {
-  const { onPlay } = renderPlayer();
+  [0, ['ended']],
+  [1, ['playing']],
+  [2, ['paused']],
+  [3, []],
+])('for player state %d reports %j', (state, expectedStates) => {
+  const { onStateChange } = renderPlayer();
 
   postPageMessage('playerStateChange', state);
 
-  expect(onPlay).toHaveBeenCalledTimes(expectedCount);
+  expect(onStateChange.mock.calls.flat()).toEqual(expectedStates);
 });
 
 it.each([
@@ -107,34 +75,22 @@ it('reports load_failed when the player never becomes ready', () => {
   expect(onError).toHaveBeenCalledWith('load_failed');
 });
 
-it('cancels the timeout once the player is ready', () => {
+it('cancels the timeout once the player is ready', async () => {
   const { onError } = renderPlayer();
 
-  postPageMessage('playerReady');
+  await loadIframeApi();
   act(() => jest.advanceTimersByTime(READY_TIMEOUT_MS));
 
   expect(onError).not.toHaveBeenCalled();
 });
 
-it('shows a spinner until the player is ready', () => {
+it('shows a spinner until the player is ready', async () => {
   renderPlayer();
   expect(screen.getByLabelText('Loading video')).toBeOnTheScreen();
 
-  postPageMessage('playerReady');
+  await loadIframeApi();
 
   expect(screen.queryByLabelText('Loading video')).toBeNull();
-});
-
-it.each([
-  [true, 1],
-  [false, 0],
-])('when document.hidden becomes %s pauses %d times', (isHidden, expectedCount) => {
-  renderPlayer();
-  const { pauseVideo, setPageHidden } = runPageScripts();
-
-  setPageHidden(isHidden);
-
-  expect(pauseVideo).toHaveBeenCalledTimes(expectedCount);
 });
 
 it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(

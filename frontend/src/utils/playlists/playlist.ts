@@ -1,5 +1,7 @@
 import type { EntityRecord, Video } from '@/types/api';
 
+import type { VideoLink } from '../feed/videoUrl';
+
 export type Playlist = EntityRecord<'playlist'>;
 export type PlaylistItem = EntityRecord<'playlist_item'>;
 
@@ -12,11 +14,11 @@ export interface PlaylistSummary extends Playlist {
   coverUrl: string | null;
 }
 
-/** The fields of a video that a playlist item keeps. */
-export type VideoSnapshot = Pick<
-  Video,
-  'id' | 'title' | 'channelName' | 'thumbnailUrl' | 'durationSec'
->;
+/** The fields of a video that oEmbed supplies. They are empty until it has answered. */
+export type VideoMetadata = Pick<Video, 'title' | 'channelName' | 'thumbnailUrl'>;
+
+/** The fields of a video that a new playlist item keeps. */
+export type VideoSnapshot = VideoMetadata & Pick<Video, 'id' | 'durationSec'> & Partial<Clip>;
 
 /** A null `startSec` is the start of the video, and a null `endSec` is its end. */
 export type Clip = Pick<PlaylistItem, 'startSec' | 'endSec'>;
@@ -34,9 +36,13 @@ export function buildPlaylistItemId(playlistId: string, videoId: string): string
   return `${playlistId}:${videoId}`;
 }
 
+export function buildLinkSnapshot({ videoId, startSec }: VideoLink): VideoSnapshot {
+  return { id: videoId, startSec, title: '', channelName: '', thumbnailUrl: '', durationSec: null };
+}
+
 export function createPlaylistItem(
   playlistId: string,
-  { id: videoId, title, channelName, thumbnailUrl, durationSec }: VideoSnapshot,
+  { id: videoId, title, channelName, thumbnailUrl, durationSec, startSec, endSec }: VideoSnapshot,
   sortIndex: number,
 ): PlaylistItem {
   return {
@@ -46,8 +52,8 @@ export function createPlaylistItem(
     sortIndex,
     addedAt: new Date().toISOString(),
     note: '',
-    startSec: null,
-    endSec: null,
+    startSec: startSec ?? null,
+    endSec: endSec ?? null,
     title,
     channelName,
     thumbnailUrl,

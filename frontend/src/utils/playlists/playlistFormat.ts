@@ -24,12 +24,18 @@ export function formatClip({ startSec, endSec }: Clip): string | null {
   return startSec ? `From ${formatSeconds(startSec)}` : null;
 }
 
-/** Lists each video with its note and a link that opens at its start time. */
+/** Lists the playlist's notes, then each video with its note and a link that opens at `startSec`. */
 export function formatPlaylistShareText({ playlist, items }: PlaylistDetail): string {
-  const paragraphs = items.map(({ title, channelName, note, videoId, startSec }, index) =>
-    [`${index + 1}. ${title} (${channelName})`, note, buildVideoUrl(videoId, startSec)]
+  const paragraphs = items.map((item, index) => {
+    const channelSuffix = item.channelName && ` (${item.channelName})`;
+    return [
+      `${index + 1}. ${formatVideoTitle(item)}${channelSuffix}`,
+      item.endSec && formatClip(item),
+      item.note,
+      buildVideoUrl(item.videoId, item.startSec),
+    ]
       .filter(Boolean)
-      .join('\n'),
-  );
-  return [playlist.name, ...paragraphs].join('\n\n');
+      .join('\n');
+  });
+  return [playlist.name, playlist.notes, ...paragraphs].filter(Boolean).join('\n\n');
 }

@@ -1,8 +1,13 @@
 import { convertItemToFormValues, createItemFormSchema, playlistFormSchema } from './playlistForms';
 
 const parseName = (name) => playlistFormSchema.safeParse({ name, gameplanCategory: null });
-const parseStart = (minutes, seconds, durationSec = 544) =>
-  createItemFormSchema(durationSec).safeParse({ note: '', minutes, seconds });
+const parseItem = (values, durationSec = 544) =>
+  createItemFormSchema(durationSec).safeParse({
+    ...convertItemToFormValues({ note: '' }),
+    ...values,
+  });
+const parseStart = (startMinutes, startSeconds, durationSec?) =>
+  parseItem({ startMinutes, startSeconds }, durationSec);
 const listMessages = ({ error }) => error.issues.map(({ message }) => message);
 
 it('trims a name before checking its length', () => {
@@ -18,6 +23,8 @@ it.each([
 
 it.each([
   ['2', '30', 150],
+  ['٢', '۳۰', 150],
+  ['２', '３０', 150],
   ['', '45', 45],
   ['', '', null],
 ])('reads "%s" minutes and "%s" seconds as %s', (minutes, seconds, expectedSec) => {
@@ -38,7 +45,18 @@ it('accepts a late start when the duration is unknown', () => {
 
 it('splits a saved start time into minutes and seconds', () => {
   expect(convertItemToFormValues({ note: '', startSec: 150 })).toMatchObject({
-    minutes: '2',
-    seconds: '30',
+    startMinutes: '2',
+    startSeconds: '30',
   });
+});
+
+it('accepts an end at the last second', () => {
+  expect(parseItem({ endMinutes: '9', endSeconds: '4' }).data.endSec).toBe(544);
+});
+
+it.each([
+  ['2', 'The end must come after the start'],
+  ['10', 'This video ends at 9:04'],
+])('rejects a clip from minute 2 to minute %s', (endMinutes, expectedMessage) => {
+  expect(listMessages(parseItem({ startMinutes: '2', endMinutes }))).toEqual([expectedMessage]);
 });

@@ -1,6 +1,6 @@
 /** The gap lets a move write one row, so it cannot overwrite another device's edits of others. */
 export const SORT_INDEX_GAP = 2 ** 20;
-// Far smaller than the gap, so that making room shifts only the nearest rows.
+// Far smaller than `SORT_INDEX_GAP`, so that respacing updates only the nearest rows.
 const RESPACING_STEP = 2 ** 10;
 
 interface SortableRow {

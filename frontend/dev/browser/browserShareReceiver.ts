@@ -1,0 +1,11 @@
+import type { ShareReceiver } from '@/services/types/shareReceiver';
+
+/** `?share=text` stands in for a share that launches the app. */
+export function createBrowserShareReceiver(searchParams: URLSearchParams): ShareReceiver {
+  return {
+    subscribeToText(onText) {
+      searchParams.getAll('share').forEach((text) => onText(text));
+      return () => undefined;
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { useQueries } from '@tanstack/react-query';
+import { millisecondsInDay } from 'date-fns/constants';
+import { useEffect } from 'react';
+
+import {
+  clearExpiredDurations,
+  completeItem,
+  listIncompleteItems,
+} from '@/db/playlists/videoMetadataQueries';
+import { playlistItems } from '@/db/schema/playlists';
+import { useDatabase, useDatabaseQuery } from '@/hooks/useDatabase';
+import { useToday } from '@/hooks/useToday';
+import { useServices } from '@/services/servicesContext';
+import { setVideoUnavailable } from '@/store/unavailableVideoStore';
+import { logError } from '@/utils/errorLog';
+import type { PlaylistItem, VideoMetadata } from '@/utils/playlists/playlist';
+
+/** Completes saved links from oEmbed once the device is online, and clears expired durations daily. */
+export function SavedVideoUpdater(): null {
+  const database = useDatabase();
+  const { oEmbedApi } = useServices();
+  const today = useToday();
+  const { data: incompleteItems = [] } = useDatabaseQuery({
+    queryKey: ['incompletePlaylistItems'],
+    tables: [playlistItems],
+    queryFn: listIncompleteItems,
+  });
+
+  async function loadMetadata({ id, videoId }: PlaylistItem): Promise<VideoMetadata | null> {
+    const metadata = await oEmbedApi.findMetadata(videoId);
+    setVideoUnavailable(videoId, metadata === null);
+    if (metadata) {
+      await database.runTransaction((transaction) => completeItem(transaction, id, metadata));
+    }
+    return metadata;
+  }
+
+  // By default a query waits for a connection, retries with backoff, and runs again on focus.
+  useQueries({
+    queries: incompleteItems.map((item) => ({
+      queryKey: ['playlistItemCompletion', item.id],
+      queryFn: () => loadMetadata(item),
+      staleTime: millisecondsInDay,
+      gcTime: 0,
+    })),
+  });
+
+  useEffect(() => {
+    database
+      .runTransaction((transaction) => clearExpiredDurations(transaction, new Date()))
+      .catch((error: unknown) => logError('clearExpiredDurations', error));
+  }, [database, today]);
+
+  return null;
+}
