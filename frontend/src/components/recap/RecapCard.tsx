@@ -5,7 +5,7 @@ import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { COLORS, SCREEN_GUTTER } from '@/constants/theme';
 import type { Recap } from '@/db/recap/recapQueries';
-import { formatNumber } from '@/utils/numberFormat';
+import { formatNumber, pluralizeNoun } from '@/utils/numberFormat';
 import { formatRecapPeriod } from '@/utils/recap/recapPeriod';
 
 import { RecapCalendar } from './RecapCalendar';
@@ -63,9 +63,9 @@ export function RecapCard({ recap, ref }: { recap: Recap; ref: Ref<View> }): Rea
   const fontSize = Math.round(size.width * 0.2);
   const hours = totalMin / minutesInHour;
   const figures = [
-    { label: 'Sessions', value: recap.sessionCount },
-    { label: 'Rounds', value: recap.roundCount },
-    { label: 'Subs', value: recap.landedSubmissionCount },
+    { noun: 'Session', value: recap.sessionCount },
+    { noun: 'Round', value: recap.roundCount },
+    { noun: 'Sub', value: recap.landedSubmissionCount },
   ].filter(({ value }) => value > 0);
 
   return (
@@ -99,8 +99,13 @@ export function RecapCard({ recap, ref }: { recap: Recap; ref: Ref<View> }): Rea
       </View>
       <RecapCalendar recap={recap} width={size.width - 2 * padding} />
       <View className="flex-row">
-        {figures.map((figure) => (
-          <Figure key={figure.label} {...figure} allowFontScaling={false} />
+        {figures.map(({ noun, value }) => (
+          <Figure
+            key={noun}
+            label={pluralizeNoun(value, noun)}
+            value={value}
+            allowFontScaling={false}
+          />
         ))}
       </View>
       {topSubmission && (

@@ -48,7 +48,7 @@ export function ConsistencyCard({ range }: { range: DayRange }): ReactElement {
   const query = useHeatMapDays(page.range);
 
   return (
-    <Card className="gap-1.5 px-4 pb-4 pt-2">
+    <Card className="gap-1.5 px-4 pb-4 pt-3">
       <SectionHeader title="Consistency">
         <Streak />
       </SectionHeader>

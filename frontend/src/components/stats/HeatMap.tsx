@@ -21,9 +21,9 @@ const GRID_LEFT = 18;
 const GRID_TOP = 20;
 const ROW_HEIGHT = 20;
 const CELL_GAP = 3;
-const MIN_COLUMN_COUNT = 5;
 
 const LEVELS: { level: HeatLevel; color: string; label?: string }[] = [
+  { level: 'outside', color: COLORS.control },
   { level: 'none', color: COLORS.border },
   { level: 'short', color: COLORS.brandBorder, label: 'Under 2 h' },
   { level: 'long', color: COLORS.brand, label: '2 h or more' },
@@ -54,7 +54,7 @@ export const HeatMap = memo(function HeatMap({ range, dayTotals }: HeatMapProps)
   const width = useChartWidth();
   const grid = buildHeatMapGrid(range, dayTotals, useWeekStartsOn());
   const height = GRID_TOP + DAYS_PER_WEEK * ROW_HEIGHT;
-  const columnWidth = (width - GRID_LEFT + CELL_GAP) / Math.max(MIN_COLUMN_COUNT, grid.columnCount);
+  const columnWidth = (width - GRID_LEFT + CELL_GAP) / grid.columnCount;
   const summary = formatCount(dayTotals.length, 'training day');
   const getX = (column: number): number => GRID_LEFT + column * columnWidth;
   const getY = (row: number): number => GRID_TOP + row * ROW_HEIGHT;

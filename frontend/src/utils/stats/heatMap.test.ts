@@ -12,7 +12,9 @@ function findCell({ totalMin = 60, weekStartsOn = MONDAY } = {}) {
 }
 
 it('has one cell for each day of the range', () => {
-  expect(buildHeatMapGrid(RANGE, [], MONDAY).cells).toHaveLength(27);
+  const { cells } = buildHeatMapGrid(RANGE, [], MONDAY);
+
+  expect(cells.filter(({ level }) => level !== 'outside')).toHaveLength(27);
 });
 
 it.each(TIME_ZONES)('positions a Sunday after a DST change in %s', (timeZone) => {

@@ -6,9 +6,11 @@ import { getMonthStart, listMonths } from './months';
 import type { DayTotal } from './totals';
 
 const LONG_DAY_MINUTES = 120;
+const MIN_COLUMN_COUNT = 5;
 const COLUMNS_PER_MONTH_LABEL = 3;
 
-export type HeatLevel = 'none' | 'short' | 'long';
+/** `outside` is a cell that only completes the grid. */
+export type HeatLevel = 'outside' | 'none' | 'short' | 'long';
 
 export interface HeatMapGrid {
   /** The first day of the first column, which can precede the range. */
@@ -40,14 +42,18 @@ export function buildHeatMapGrid(
     .map(getMonthStart)
     .map((day) => ({ day, column: getColumn(getIndex(day)) }));
   const firstMonthColumnCount = monthStarts[1]?.column ?? Infinity;
+  const startIndex = getIndex(range.startDay);
+  const endIndex = getIndex(range.endDay);
+  const columnCount = Math.max(MIN_COLUMN_COUNT, getColumn(endIndex) + 1);
 
   return {
     startDay,
-    columnCount: getColumn(getIndex(range.endDay)) + 1,
-    cells: listIntegers(getIndex(range.startDay), getIndex(range.endDay) + 1).map((index) => ({
+    columnCount,
+    cells: listIntegers(columnCount * DAYS_PER_WEEK).map((index) => ({
       column: getColumn(index),
       row: index % DAYS_PER_WEEK,
-      level: getHeatLevel(totalsByIndex.get(index)),
+      level:
+        index < startIndex || index > endIndex ? 'outside' : getHeatLevel(totalsByIndex.get(index)),
       trainingDay: totalsByIndex.get(index)?.day,
     })),
     monthLabels: monthStarts.slice(firstMonthColumnCount < COLUMNS_PER_MONTH_LABEL ? 1 : 0),
