@@ -75,6 +75,7 @@ const ROUTES = [
   ['playlists/[id]', '/playlists/guard', 'Knee cut basics'],
   ['privacy', '/privacy', 'Deleting your data'],
   ['recap', '/recap?period=2027-01', 'Most landed'],
+  ['session/[id]', '/session/entry', '+1 Armbar'],
   ['sessions', '/sessions?partnerName=Sam', 'January 2027'],
   ['settings', '/settings', 'Weekly goal'],
   ['sign-in', '/sign-in', 'Sign in'],

@@ -102,7 +102,7 @@ export const EntryCard = memo(function EntryCard(props: EntryCardProps): ReactEl
   return (
     <View>
       {card}
-      <EntryPhoto imageKey={entry.imageKey} className="absolute left-2.5 top-16 h-11 w-11" />
+      <EntryPhoto imageKey={entry.imageKey} className="absolute bottom-3.5 left-2.5 h-11 w-11" />
     </View>
   );
 }, isEqual);

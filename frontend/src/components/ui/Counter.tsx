@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import type { ColorName } from '@/constants/theme';
-
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -12,11 +10,10 @@ interface CounterProps {
   value: number;
   max: number;
   onChange(value: number): void;
-  color?: ColorName;
 }
 
 /** Minus and plus buttons around an integer from 0 to `max`. */
-export function Counter({ label, value, max, onChange, color }: CounterProps): ReactElement {
+export function Counter({ label, value, max, onChange }: CounterProps): ReactElement {
   function changeValue(nextValue: number): void {
     onChange(nextValue);
     AccessibilityInfo.announceForAccessibility(String(nextValue));
@@ -34,7 +31,7 @@ export function Counter({ label, value, max, onChange, color }: CounterProps): R
         role="status"
         aria-label={`${label}: ${value}`}
         variant="numberMedium"
-        color={value === 0 ? 'secondary' : color}
+        color={value === 0 ? 'secondary' : 'foreground'}
         className="min-w-8 text-center"
       >
         {value}
