@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { listSlots, listTaughtClasses } from '@/db/coach/liveRecords';
 import { listScheduledClasses } from '@/db/coach/scheduleQueries';
+import { listDays } from '@/utils/coach/classTimes';
 import { listWeekDays } from '@/utils/dates';
 import { buildSlot, buildWrestlingSlot } from '@test/builders/coach';
 import { chooseMenuAction, countTaps, renderSchedule, toggleCheckbox } from '@test/coachDevice';
@@ -110,6 +111,36 @@ describe('an edit of a weekly class', () => {
       { trainerName: 'Marcus' },
       { trainerName: 'Marcus' },
     ]);
+  });
+});
+
+describe('a weekly class opened on next week', () => {
+  const listTwoWeeks = (database) => listScheduledClasses(database, listDays('2027-01-04', 14));
+
+  async function editNextFridayClass() {
+    const device = await renderSchedule({ class_slot: [buildSlot({ weekday: 5 })] });
+    await pressButton('Next week');
+    await chooseMenuAction('Edit weekly class');
+    return device;
+  }
+
+  it('moves to an earlier weekday of that week', async () => {
+    const { database } = await editNextFridayClass();
+
+    await selectOption('Thursday');
+    await pressButton('Save class');
+
+    expect(await listTwoWeeks(database)).toMatchObject([{ weekday: 5 }, { weekday: 4 }]);
+  });
+
+  it('is deleted from that week on', async () => {
+    const { database } = await editNextFridayClass();
+
+    await pressButton('Delete class');
+    expect(screen.getByText('Delete this class from Jan 11 on?')).toBeOnTheScreen();
+    await pressButton('Delete');
+
+    expect(await listTwoWeeks(database)).toMatchObject([{ date: '2027-01-08' }]);
   });
 });
 

@@ -3,7 +3,6 @@ import {
   between,
   desc,
   eq,
-  exists,
   gt,
   gte,
   inArray,
@@ -11,22 +10,23 @@ import {
   lt,
   max,
   notInArray,
-  or,
   type SQL,
   sql,
 } from 'drizzle-orm';
 
 import { PAGE_SIZE } from '@/constants/limits';
 import type { LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
+import { hasSlotEnded } from '@/utils/coach/slotVersions';
 import type { Day, DayRange } from '@/utils/dates';
 import { compareNames } from '@/utils/text';
 
 import { isLive } from '../conditions';
 import type { Reader } from '../database';
 import { getRecordColumns } from '../recordColumns';
+import { listSlots } from './liveRecords';
 import { buildPlanSearchCondition } from './searchCondition';
 import { listUpcomingLessons } from './upcomingLessons';
-import { classOverrides, classSlots, lessonPlans, taughtClasses } from '../schema/coach';
+import { classOverrides, lessonPlans, taughtClasses } from '../schema/coach';
 
 export interface LessonPlanFilter {
   searchQuery: string;
@@ -139,21 +139,11 @@ export async function getLessonPlanPage(
   offset = 0,
 ): Promise<LessonPlanSummary[]> {
   const pageKeys = await listPageKeys(reader, filter, offset);
-  const linkedSlots = reader
-    .select({ id: classSlots.id })
-    .from(classSlots)
-    .where(
-      and(
-        eq(classSlots.lessonPlanId, lessonPlans.id),
-        isLive(classSlots),
-        or(isNull(classSlots.endDate), gte(classSlots.endDate, filter.today)),
-      ),
-    );
+  const slots = (await listSlots(reader)).filter((slot) => !hasSlotEnded(slot, filter.today));
   const plans = await reader
     .select({
       ...getRecordColumns(lessonPlans),
       lastTaughtDate: buildLastTaughtDate(reader),
-      isWeekly: exists(linkedSlots).mapWith(Boolean),
     })
     .from(lessonPlans)
     .where(
@@ -165,6 +155,7 @@ export async function getLessonPlanPage(
 
   return pageKeys.flatMap(({ id, nextDate, pastDate }) => {
     const plan = plans.find((candidate) => candidate.id === id);
-    return plan ? { ...plan, nextDate, pastDate } : [];
+    const isWeekly = slots.some(({ lessonPlanId }) => lessonPlanId === id);
+    return plan ? { ...plan, nextDate, pastDate, isWeekly } : [];
   });
 }

@@ -9,6 +9,7 @@ import type {
   TaughtClass,
   Trainer,
 } from '@/utils/coach/records';
+import { resolveSlotDates } from '@/utils/coach/slotVersions';
 import { compareNames } from '@/utils/text';
 
 import { isLive } from '../conditions';
@@ -40,11 +41,16 @@ export async function listLessonPlans(reader: Reader, condition?: SQL): Promise<
     .where(and(isLive(lessonPlans), condition));
 }
 
-export async function listSlots(reader: Reader, condition?: SQL): Promise<ClassSlot[]> {
+export async function listStoredSlots(reader: Reader, condition?: SQL): Promise<ClassSlot[]> {
   return reader
     .select(getRecordColumns(classSlots))
     .from(classSlots)
     .where(and(isLive(classSlots), condition));
+}
+
+/** Returns every slot with the dates on which it applies. */
+export async function listSlots(reader: Reader): Promise<ClassSlot[]> {
+  return resolveSlotDates(await listStoredSlots(reader));
 }
 
 export async function listOverrides(reader: Reader, condition?: SQL): Promise<ClassOverride[]> {

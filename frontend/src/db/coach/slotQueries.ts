@@ -1,31 +1,32 @@
-import { and, eq, gte, isNotNull } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNotNull } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
-import { getWeekday, moveToWeekday } from '@/utils/coach/classTimes';
+import { getLatestDay, getWeekday, moveToWeekday } from '@/utils/coach/classTimes';
 import { OverlapError } from '@/utils/coach/overlapError';
 import { buildClassId, type ClassSlot } from '@/utils/coach/records';
 import { findOverlappingClass, listAdjacentDates } from '@/utils/coach/schedule';
 import { findOverlappingSlot } from '@/utils/coach/slotOverlap';
 import {
+  findRetainedDate,
   getSeriesId,
   hasSlotEnded,
-  shareDates,
-  type SlotChanges,
-  splitSlot,
+  isSlotActive,
+  shareUpcomingDate,
 } from '@/utils/coach/slotVersions';
-import { type Day, addDaysToDay, DAYS_PER_WEEK, type WeekdayIndex } from '@/utils/dates';
+import { type Day, addDaysToDay, getWeekStart, type WeekdayIndex } from '@/utils/dates';
 
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
 import { classOverrides, classSlots, taughtClasses } from '../schema/coach';
 import { deleteRecords, saveRecords } from '../syncedRecords';
 import { findLessonPlan } from './lessonPlanQueries';
-import { listOverrides, listSlots, listTaughtClasses } from './liveRecords';
+import { listOverrides, listSlots, listStoredSlots, listTaughtClasses } from './liveRecords';
 import { DEFAULT_CLASS_SETTINGS, listScheduledClasses, updateOverride } from './scheduleQueries';
 import { findTrainer } from './trainerQueries';
 
 interface TimetableChange {
   seriesId: string;
-  changes: SlotChanges;
+  changes: Partial<Omit<ClassSlot, 'id' | 'startDate' | 'endDate'>>;
   fromDate: Day;
 }
 
@@ -38,6 +39,17 @@ async function listSeriesSlots(reader: Reader, seriesId: string): Promise<ClassS
   return (await listSlots(reader)).filter((slot) => getSeriesId(slot) === seriesId);
 }
 
+/** Applies `changes` to the stored slots `ids`, whose dates can differ from those of `listSlots`. */
+export async function updateSlots(
+  transaction: Transaction,
+  ids: string[],
+  changes: Partial<ClassSlot>,
+): Promise<void> {
+  const slots = await listStoredSlots(transaction, inArray(classSlots.id, ids));
+  const changedSlots = slots.map((slot) => ({ ...slot, ...changes }));
+  await saveRecords(transaction, ENTITIES.class_slot, changedSlots);
+}
+
 /** Returns `slot` with null for each link whose record has been deleted. */
 export async function resolveSlotLinks(reader: Reader, slot: ClassSlot): Promise<ClassSlot> {
   const trainer = slot.trainerId ? await findTrainer(reader, slot.trainerId) : null;
@@ -47,10 +59,7 @@ export async function resolveSlotLinks(reader: Reader, slot: ClassSlot): Promise
 
 async function assertNoWeeklyOverlap(reader: Reader, slot: ClassSlot, today: Day): Promise<void> {
   const concurrentSlots = (await listSlots(reader)).filter(
-    (other) =>
-      getSeriesId(other) !== getSeriesId(slot) &&
-      !hasSlotEnded(other, today) &&
-      shareDates(slot, other),
+    (other) => getSeriesId(other) !== getSeriesId(slot) && shareUpcomingDate(slot, other, today),
   );
   const otherSlot = findOverlappingSlot(slot, concurrentSlots);
   if (!otherSlot?.trainerId) return;
@@ -125,36 +134,45 @@ export async function changeWeeklyClass(
   { today, weekStartsOn }: Calendar,
 ): Promise<void> {
   for (const slot of await listSeriesSlots(transaction, seriesId)) {
-    const versions = splitSlot(slot, changes, fromDate, weekStartsOn);
-    const [changedSlot] = versions;
-    if (!changedSlot) continue;
+    const weekday = changes.weekday ?? slot.weekday;
+    const endDate =
+      findRetainedDate(slot.weekday, weekday, fromDate, weekStartsOn) ?? addDaysToDay(fromDate, -1);
+    const startDate = getLatestDay(addDaysToDay(endDate, 1), [slot.startDate]);
+    if (hasSlotEnded(slot, startDate) || isEqual({ ...slot, ...changes }, slot)) continue;
+
+    const changedSlot = { ...slot, ...changes, startDate };
     await assertNoWeeklyOverlap(transaction, changedSlot, today);
-    await saveRecords(transaction, ENTITIES.class_slot, versions);
-    if (changedSlot.weekday !== slot.weekday) {
+    if (isSlotActive(slot, endDate)) {
+      const earlierSlot = { ...slot, id: `${seriesId}.${endDate}`, startDate: null, endDate };
+      await saveRecords(transaction, ENTITIES.class_slot, [earlierSlot]);
+    }
+    await updateSlots(transaction, [slot.id], changes);
+    if (weekday !== slot.weekday) {
       await moveOverrides(transaction, changedSlot, slot.weekday, weekStartsOn);
     }
   }
   await assertNoSubstituteOverlap(transaction, seriesId, today);
 }
 
-export function deleteSlot(transaction: Transaction, id: string): Promise<void> {
-  return deleteRecords(transaction, ENTITIES.class_slot, eq(classSlots.id, id));
+/** Deletes every slot of the series. */
+export async function deleteSlot(transaction: Transaction, seriesId: string): Promise<void> {
+  const ids = (await listStoredSlots(transaction))
+    .filter((slot) => getSeriesId(slot) === seriesId)
+    .map(({ id }) => id);
+  await deleteRecords(transaction, ENTITIES.class_slot, inArray(classSlots.id, ids));
 }
 
-/** Removes a weekly class from `today` on. One that started within the last week is removed whole. */
+/** Removes a weekly class from `fromDate` on. One with no earlier week is deleted whole. */
 export async function endWeeklyClass(
   transaction: Transaction,
   seriesId: string,
-  today: Day,
+  { fromDate, weekStartsOn }: { fromDate: Day; weekStartsOn: WeekdayIndex },
 ): Promise<void> {
-  const slots = await listSeriesSlots(transaction, seriesId);
-  const endDate = addDaysToDay(today, -1);
-  const startsAfter = ({ startDate }: ClassSlot, day: Day): boolean => (startDate ?? '') > day;
-  const isRecent = slots.every((slot) => startsAfter(slot, addDaysToDay(today, -DAYS_PER_WEEK)));
-  for (const slot of slots) {
-    if (isRecent || startsAfter(slot, endDate)) await deleteSlot(transaction, slot.id);
-    else if (!hasSlotEnded(slot, today)) {
-      await saveRecords(transaction, ENTITIES.class_slot, [{ ...slot, endDate }]);
-    }
+  const [slot] = await listStoredSlots(transaction, eq(classSlots.id, seriesId));
+  if (!slot || hasSlotEnded(slot, fromDate)) return;
+  if ((slot.startDate ?? '') >= getWeekStart(fromDate, weekStartsOn)) {
+    await deleteSlot(transaction, seriesId);
+  } else {
+    await updateSlots(transaction, [seriesId], { endDate: addDaysToDay(fromDate, -1) });
   }
 }

@@ -1,6 +1,6 @@
 import { and, gte, max } from 'drizzle-orm';
 
-import { listDays } from '@/utils/coach/classTimes';
+import { getLatestDay, listDays } from '@/utils/coach/classTimes';
 import { resolveClasses, type ScheduledClass } from '@/utils/coach/schedule';
 import { countDays, type Day, DAYS_PER_WEEK } from '@/utils/dates';
 
@@ -29,11 +29,11 @@ export async function countLookaheadDays(
     .select({ date: max(classOverrides.date) })
     .from(classOverrides)
     .where(and(isLive(classOverrides), gte(classOverrides.date, today)));
-  const lastRecordDate = [
+  const lastRecordDate = getLatestDay(today, [
     lastOverride?.date,
     ...closures.map(({ endDate }) => endDate),
     ...[...slots, ...curricula].map(({ startDate }) => startDate),
-  ].reduce<Day>((latest, date) => (date && date > latest ? date : latest), today);
+  ]);
   const weekCount = Math.max(1, ...curricula.map(({ lessonPlanIds }) => lessonPlanIds.length));
   const dayCount =
     countDays({ startDay: today, endDay: lastRecordDate }) + (weekCount + 1) * DAYS_PER_WEEK;

@@ -32,7 +32,7 @@ export const classSlots = sqliteTable('class_slot', {
   title: text('title').notNull(),
   trainerId: text('trainer_id'),
   lessonPlanId: text('lesson_plan_id'),
-  /** The first and last days on which the slot applies. Null is unbounded. */
+  /** Null is unbounded. `utils/coach/slotVersions.ts` derives the days on which a slot applies. */
   startDate: text('start_date'),
   endDate: text('end_date'),
   requiresLesson: integer('requires_lesson', { mode: 'boolean' }).notNull().default(true),

@@ -6,6 +6,8 @@ import { endWeeklyClass } from '@/db/coach/slotQueries';
 import { deleteTrainer } from '@/db/coach/trainerQueries';
 import type { Transaction } from '@/db/database';
 import { coachDraftStore } from '@/store/draftStore';
+import { useWeekStartsOn } from '@/store/preferencesStore';
+import type { Day } from '@/utils/dates';
 
 import { useDatabaseMutation } from '../useDatabase';
 import { useToday } from '../useToday';
@@ -21,11 +23,21 @@ const DELETE_FUNCTIONS = {
 
 export type RecordKind = keyof typeof DELETE_FUNCTIONS;
 
+export interface DeleteOptions {
+  /** The first day without a weekly class. Defaults to today. */
+  fromDate?: Day;
+  onDeleted?(): void;
+}
+
 /** Returns a function that deletes a record of `kind` and its draft. */
-export function useDeleteRecord(kind: RecordKind, onDeleted?: () => void): (id: string) => void {
+export function useDeleteRecord(
+  kind: RecordKind,
+  { fromDate, onDeleted }: DeleteOptions,
+): (id: string) => void {
   const today = useToday();
+  const scope = { fromDate: fromDate ?? today, weekStartsOn: useWeekStartsOn() };
   return useDatabaseMutation(
-    (transaction, id: string) => DELETE_FUNCTIONS[kind](transaction, id, today),
+    (transaction, id: string) => DELETE_FUNCTIONS[kind](transaction, id, scope),
     {
       onSuccess(_result, id) {
         coachDraftStore.discardDraft(id);

@@ -11,7 +11,7 @@ import type { Reader } from '@/db/database';
 import { coachDraftStore } from '@/store/draftStore';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import { selectScheduleDay } from '@/store/scheduleDayStore';
-import { getWeekday, getWeekdayOffset } from '@/utils/coach/classTimes';
+import { getLatestDay, getWeekday, getWeekdayOffset } from '@/utils/coach/classTimes';
 import {
   slotFormSchema,
   type SlotFormValues,
@@ -56,10 +56,11 @@ function buildNewSlotSource(selectedWeekday: number, weekStart: Day): SlotFormSo
 async function loadSavedSlotSource(
   reader: Reader,
   id: string,
+  date: Day,
   fromDate: Day,
 ): Promise<SlotFormSource | null> {
   const slots = await listSlots(reader);
-  const storedSlot = findCurrentSlot(slots, id, fromDate);
+  const storedSlot = findCurrentSlot(slots, id, date);
   if (!storedSlot) return null;
   const savedSlot = await resolveSlotLinks(reader, storedSlot);
   const initialValues = {
@@ -69,7 +70,7 @@ async function loadSavedSlotSource(
     fromDate,
     includesSiblings: false,
   };
-  const siblingSlots = listSiblingSlots(savedSlot, slots, fromDate);
+  const siblingSlots = listSiblingSlots(savedSlot, slots, date);
   return { id, isNew: false, draftKey: id, initialValues, savedSlot, siblingSlots };
 }
 
@@ -80,7 +81,9 @@ export function useSlotFormSource(target: SlotFormTarget): UseQueryResult<SlotFo
     if ('weekday' in target)
       return buildNewSlotSource(target.weekday, getWeekStart(today, weekStartsOn));
     const date = daySchema.safeParse(target.date).data ?? today;
-    return loadSavedSlotSource(reader, target.id, date > today ? date : today);
+    // From the start of its week, so that a later class can move to an earlier weekday.
+    const fromDate = getLatestDay(today, [getWeekStart(date, weekStartsOn)]);
+    return loadSavedSlotSource(reader, target.id, getLatestDay(today, [date]), fromDate);
   });
 }
 

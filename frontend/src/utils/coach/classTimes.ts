@@ -43,6 +43,10 @@ export function listDays(startDay: Day, dayCount: number): Day[] {
   return Array.from({ length: dayCount }, (_, index) => addDaysToDay(startDay, index));
 }
 
+export function getLatestDay(day: Day, otherDays: (Day | null | undefined)[]): Day {
+  return otherDays.reduce<Day>((latest, other) => (other && other > latest ? other : latest), day);
+}
+
 /** Returns the day with `weekday` in the week of `day`. */
 export function moveToWeekday(day: Day, weekday: number, weekStartsOn: WeekdayIndex): Day {
   const currentOffset = getWeekdayOffset(getWeekday(day), weekStartsOn);

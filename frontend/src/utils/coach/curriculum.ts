@@ -1,7 +1,7 @@
 import { addDaysToDay, countDays, type Day, DAYS_PER_WEEK } from '../dates';
 import { getWeekday, getWeekdayOffset } from './classTimes';
 import { buildClassId, type ClassSlot, type Curriculum, type GymClosure } from './records';
-import { getSeriesId, listActiveSlots } from './slotVersions';
+import { getSeriesId, isSlotActive } from './slotVersions';
 
 /** The records that decide whether a class takes place. */
 interface Timetable {
@@ -42,7 +42,7 @@ export function listWeeksWithoutClasses(
     return (
       !findClosure(closures, date) &&
       !cancelledClassIds.has(buildClassId(getSeriesId(slot), date)) &&
-      listActiveSlots(curriculumSlots, date).includes(slot)
+      isSlotActive(slot, date)
     );
   }
 

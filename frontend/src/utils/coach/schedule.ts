@@ -19,7 +19,7 @@ import {
   type Trainer,
 } from './records';
 import { findOverlappingSlot } from './slotOverlap';
-import { getSeriesId, listActiveSlots } from './slotVersions';
+import { getSeriesId, isSlotActive } from './slotVersions';
 
 /** The live records that define the classes of a range of days. */
 export interface ScheduleRecords {
@@ -64,7 +64,7 @@ export interface WeekSchedule extends Pick<ScheduleRecords, 'slots' | 'closures'
 type IdMap<Item> = Map<string | null | undefined, Item>;
 
 interface RecordIndex {
-  slots: IdMap<ClassSlot>;
+  seriesIds: Set<string | null>;
   overrides: IdMap<ClassOverride>;
   trainers: IdMap<Trainer>;
   lessonPlans: IdMap<LessonPlan>;
@@ -85,7 +85,7 @@ function resolveTaughtClass(index: RecordIndex, taughtClass: TaughtClass): Sched
   const plan = index.lessonPlans.get(taughtClass.lessonPlanId);
   return {
     ...taughtClass,
-    slotId: index.slots.get(taughtClass.slotId)?.id ?? null,
+    slotId: index.seriesIds.has(taughtClass.slotId) ? taughtClass.slotId : null,
     trainerId: trainer?.id ?? null,
     trainerName: trainer?.name ?? taughtClass.trainerName,
     lessonPlanId: plan?.id ?? null,
@@ -144,7 +144,7 @@ function resolveSlot(index: RecordIndex, slot: ClassSlot, day: ScheduleDay): Sch
  */
 export function resolveClasses(records: ScheduleRecords, dates: Day[]): ScheduledClass[] {
   const index: RecordIndex = {
-    slots: indexById(records.slots),
+    seriesIds: new Set(records.slots.map(getSeriesId)),
     overrides: indexById(records.overrides),
     trainers: indexById(records.trainers),
     lessonPlans: indexById(records.lessonPlans),
@@ -159,8 +159,8 @@ export function resolveClasses(records: ScheduleRecords, dates: Day[]): Schedule
     const taughtClasses = records.taughtClasses
       .filter((taughtClass) => taughtClass.date === date)
       .map((taughtClass) => resolveTaughtClass(index, taughtClass));
-    const slotClasses = listActiveSlots(records.slots, date)
-      .filter((slot) => slot.weekday === weekday)
+    const slotClasses = records.slots
+      .filter((slot) => slot.weekday === weekday && isSlotActive(slot, date))
       .map((slot) => resolveSlot(index, slot, day));
     return uniqBy([...taughtClasses, ...slotClasses], ({ id }) => id).sort(
       (first, second) =>

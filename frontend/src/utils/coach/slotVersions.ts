@@ -1,15 +1,14 @@
-// A weekly class is a series of slots, one for each timetable change. The first slot's id is the
-// series id, and a later slot's id is `seriesId.startDate`. Overrides, taught classes and curricula
-// link to the series id, so that a timetable change leaves them attached.
+// A weekly class is a series of slots. The slot with the series id holds the latest values, and the
+// first and last days of the whole series. A timetable change edits it, so that changes from two
+// devices merge by field, and keeps the previous values in a slot with the id `seriesId.endDate`.
+// Overrides, taught classes and curricula link to the series id.
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { addDaysToDay, type Day, type WeekdayIndex } from '../dates';
-import { moveToWeekday } from './classTimes';
+import { getLatestDay, getWeekday, getWeekdayOffset, moveToWeekday } from './classTimes';
 import type { ClassSlot } from './records';
-
-export type SlotChanges = Partial<Omit<ClassSlot, 'id' | 'startDate' | 'endDate'>>;
 
 export function getSeriesId({ id }: Pick<ClassSlot, 'id'>): string {
   return id.split('.')[0] ?? id;
@@ -19,26 +18,39 @@ export function hasSlotEnded({ endDate }: ClassSlot, date: Day): boolean {
   return endDate !== null && endDate < date;
 }
 
-/**
- * Returns the slot of each series that applies on `date`, whatever its weekday. Changes on two
- * devices can leave two, of which the one with the later `startDate` applies.
- */
-export function listActiveSlots(slots: ClassSlot[], date: Day): ClassSlot[] {
-  const latestSlots = new Map<string, ClassSlot>();
-  for (const slot of slots) {
-    const seriesId = getSeriesId(slot);
-    const startDate = slot.startDate ?? '';
-    const isLatest = startDate >= (latestSlots.get(seriesId)?.startDate ?? '');
-    if (startDate <= date && isLatest) latestSlots.set(seriesId, slot);
+function resolveSeriesDates(seriesSlots: ClassSlot[]): ClassSlot[] {
+  const latestSlot = seriesSlots.find((slot) => slot.id === getSeriesId(slot));
+  if (!latestSlot) return [];
+  const earlierSlots = seriesSlots.filter((slot) => slot !== latestSlot);
+
+  const slots: ClassSlot[] = [];
+  let { startDate } = latestSlot;
+  for (const slot of [...sortBy(earlierSlots, ['endDate']), latestSlot]) {
+    const { endDate } = hasSlotEnded(latestSlot, slot.endDate ?? '') ? latestSlot : slot;
+    if (startDate !== null && endDate !== null && endDate < startDate) continue;
+    slots.push({ ...slot, startDate, endDate });
+    if (endDate !== null) startDate = addDaysToDay(endDate, 1);
   }
-  return [...latestSlots.values()].filter((slot) => !hasSlotEnded(slot, date));
+  return slots;
+}
+
+/**
+ * Gives each of `storedSlots` the dates on which it applies, and omits one that has none. The slots
+ * of a series are returned in chronological order and share no date.
+ */
+export function resolveSlotDates(storedSlots: ClassSlot[]): ClassSlot[] {
+  return Object.values(groupBy(storedSlots, getSeriesId)).flatMap(resolveSeriesDates);
+}
+
+/** Returns whether `date` is within the dates of `slot`, whatever its weekday. */
+export function isSlotActive(slot: ClassSlot, date: Day): boolean {
+  return (slot.startDate ?? '') <= date && !hasSlotEnded(slot, date);
 }
 
 /** Returns the slot of each series that applies on `date` or is the next to start. */
 export function listCurrentSlots(slots: ClassSlot[], date: Day): ClassSlot[] {
-  const laterSlots = slots.filter(({ startDate }) => startDate !== null && startDate > date);
   return uniqBy(
-    [...listActiveSlots(slots, date), ...sortBy(laterSlots, ['startDate'])],
+    slots.filter((slot) => !hasSlotEnded(slot, date)),
     getSeriesId,
   );
 }
@@ -71,30 +83,9 @@ export function findRetainedDate(
   return newDate < fromDate && fromDate <= oldDate ? oldDate : null;
 }
 
-/**
- * Returns the slots to save so that `changes` apply to `slot` from `fromDate` on: none if nothing
- * changes, otherwise the changed slot, followed by the ended `slot` if it has earlier dates.
- */
-export function splitSlot(
-  slot: ClassSlot,
-  changes: SlotChanges,
-  fromDate: Day,
-  weekStartsOn: WeekdayIndex,
-): ClassSlot[] {
-  const changedSlot = { ...slot, ...changes };
-  const retainedDate = findRetainedDate(slot.weekday, changedSlot.weekday, fromDate, weekStartsOn);
-  const startDate = retainedDate ? addDaysToDay(retainedDate, 1) : fromDate;
-  if (isEqual(changedSlot, slot) || hasSlotEnded(slot, startDate)) return [];
-  if (slot.startDate !== null && slot.startDate >= startDate) return [changedSlot];
-  return [
-    { ...changedSlot, id: `${getSeriesId(slot)}.${startDate}`, startDate },
-    { ...slot, endDate: addDaysToDay(startDate, -1) },
-  ];
-}
-
-/** Returns whether the date ranges of both slots share a day. */
-export function shareDates(first: ClassSlot, second: ClassSlot): boolean {
-  return (
-    !hasSlotEnded(first, second.startDate ?? '') && !hasSlotEnded(second, first.startDate ?? '')
-  );
+/** Returns whether `slot` has a class from `today` on while `otherSlot` is active. */
+export function shareUpcomingDate(slot: ClassSlot, otherSlot: ClassSlot, today: Day): boolean {
+  const startDate = getLatestDay(today, [slot.startDate, otherSlot.startDate]);
+  const date = addDaysToDay(startDate, getWeekdayOffset(slot.weekday, getWeekday(startDate)));
+  return isSlotActive(slot, date) && isSlotActive(otherSlot, date);
 }

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { type RecordKind, useDeleteRecord } from '@/hooks/coach/useDeleteRecord';
+import {
+  type DeleteOptions,
+  type RecordKind,
+  useDeleteRecord,
+} from '@/hooks/coach/useDeleteRecord';
+import { formatDay } from '@/utils/dateFormat';
 
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import type { SheetVisibilityProps } from '../../ui/Sheet';
@@ -15,7 +20,7 @@ export const RECORD_NOUNS: Record<RecordKind, string> = {
 };
 
 const MESSAGES: Record<RecordKind, string> = {
-  slot: 'It comes off this weekday from today on. Your lesson plans and History stay as they are.',
+  slot: 'It comes off this weekday. Your lesson plans and History stay as they are.',
   lessonPlan: 'It comes off the classes that use it. History keeps what was taught.',
   trainer: 'Their classes stay on the schedule without them. History keeps their name.',
   taughtClass: 'The class and its notes leave History, and it no longer counts as taught.',
@@ -23,26 +28,27 @@ const MESSAGES: Record<RecordKind, string> = {
   closure: 'The classes on these days go ahead, and lessons that moved back return to their weeks.',
 };
 
-interface DeleteSheetProps extends SheetVisibilityProps {
+interface DeleteSheetProps extends SheetVisibilityProps, DeleteOptions {
   kind: RecordKind;
   id: string;
   /** Further consequences, one a line. */
   details?: string[];
-  onDeleted?(): void;
 }
 
 export function DeleteSheet({
   kind,
   id,
   details = [],
+  fromDate,
   onDeleted,
   ...props
 }: DeleteSheetProps): ReactElement {
-  const deleteRecord = useDeleteRecord(kind, onDeleted);
+  const deleteRecord = useDeleteRecord(kind, { fromDate, onDeleted });
+  const dateText = fromDate ? ` from ${formatDay(fromDate, 'dayMonth')} on` : '';
   return (
     <ConfirmSheet
       {...props}
-      title={`Delete this ${RECORD_NOUNS[kind]}?`}
+      title={`Delete this ${RECORD_NOUNS[kind]}${dateText}?`}
       message={[MESSAGES[kind], ...details].join('\n')}
       confirmLabel="Delete"
       onConfirm={() => deleteRecord(id)}

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import type { RecordKind } from '@/hooks/coach/useDeleteRecord';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { FormSource } from '@/hooks/useFormSource';
+import type { Day } from '@/utils/dates';
 
 import { DeleteSheet, RECORD_NOUNS } from './DeleteSheet';
 import { EmptyState } from '../../ui/EmptyState';
@@ -22,6 +23,7 @@ interface RecordScreenProps<Source> extends RecordViewProps<Source> {
   title: string;
   /** What deleting this record changes, besides what every record of `kind` does. */
   deleteDetails?: string[];
+  deleteFromDate?: Day;
 }
 
 /** Renders a record, or its loading, failed or missing state. */
@@ -55,6 +57,7 @@ export function RecordScreen<Source extends FormSource<unknown>>({
   title,
   query,
   deleteDetails,
+  deleteFromDate,
   children,
 }: RecordScreenProps<Source>): ReactElement {
   const closeScreen = useCloseScreen();
@@ -86,6 +89,7 @@ export function RecordScreen<Source extends FormSource<unknown>>({
           kind={kind}
           id={savedId}
           details={deleteDetails}
+          fromDate={deleteFromDate}
           isVisible={isDeleteVisible}
           onClose={() => setIsDeleteVisible(false)}
           onDeleted={hasReadingPage ? () => router.dismissTo('/coach') : closeScreen}

@@ -166,7 +166,12 @@ function SlotForm({ source }: { source: SlotFormSource }): ReactElement {
 export function SlotScreen({ target }: { target: SlotFormTarget }): ReactElement {
   const query = useSlotFormSource(target);
   return (
-    <RecordScreen kind="slot" title={'id' in target ? 'Weekly class' : 'New class'} query={query}>
+    <RecordScreen
+      kind="slot"
+      title={'id' in target ? 'Weekly class' : 'New class'}
+      query={query}
+      deleteFromDate={query.data?.initialValues.fromDate}
+    >
       {(source) => <SlotForm source={source} />}
     </RecordScreen>
   );
