@@ -12,7 +12,7 @@ import {
   buildTaughtClass,
 } from '@test/builders/coach';
 import { countTaps, renderSchedule, toggleCheckbox } from '@test/coachDevice';
-import { enterText, pressButton, pressTab } from '@test/interactions';
+import { enterText, pickDateTime, pressButton, pressTab } from '@test/interactions';
 import { renderApp } from '@test/testDevice';
 
 const renderCurriculum = (path, records = {}) =>
@@ -40,6 +40,43 @@ it('sets up a repeating twelve-week curriculum in seven taps besides typing', as
     [...titles, titles[0]].flatMap((title) => [title, title]),
   );
   expect(tapCount).toBe(7);
+});
+
+it('continues a curriculum that began before its classes were added', async () => {
+  await renderCurriculum('basics', { class_slot: [buildSlot({ startDate: '2027-01-04' })] });
+  await pressButton('Edit curriculum');
+
+  await pickDateTime('Date', new Date(2026, 11, 21));
+  await pressButton('Save curriculum');
+
+  expect(screen.getByText('Week 3 of 3')).toBeOnTheScreen();
+});
+
+describe('a curriculum in its second pass', () => {
+  async function editInSecondWeek() {
+    await renderCurriculum('basics', {
+      curriculum: [buildCurriculum({ startDate: '2026-12-07' })],
+    });
+    await pressButton('Edit curriculum');
+  }
+
+  it('keeps its week when a lesson is added', async () => {
+    await editInSecondWeek();
+
+    await enterText('New lessons, one title a line', 'Knee cut');
+    await pressButton('Save curriculum');
+
+    expect(screen.getByText('Week 2 of 4')).toBeOnTheScreen();
+  });
+
+  it('finishes that pass when Repeat is turned off', async () => {
+    await editInSecondWeek();
+
+    await toggleCheckbox(/^Repeat/);
+    await pressButton('Save curriculum');
+
+    expect(screen.getByText('Week 2 of 3')).toBeOnTheScreen();
+  });
 });
 
 it('moves a lesson back when its week is closed', async () => {

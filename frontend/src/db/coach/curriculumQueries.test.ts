@@ -1,3 +1,4 @@
+import { addDaysToDay } from '@/utils/dates';
 import {
   buildClosure,
   buildCurriculum,
@@ -8,7 +9,12 @@ import {
 } from '@test/builders/coach';
 import { createTestDatabase } from '@test/testDatabase';
 
-import { findCurriculum, listCurriculumSummaries, moveCurriculumLesson } from './curriculumQueries';
+import {
+  findCurriculum,
+  listCurriculumSummaries,
+  moveCurriculumLesson,
+  removeCurriculumLesson,
+} from './curriculumQueries';
 import { listScheduledClasses } from './scheduleQueries';
 import { changeWeeklyClass } from './slotQueries';
 
@@ -155,3 +161,34 @@ it.each([
 
   expect(await findCurriculum(database, 'basics')).toMatchObject({ lessonPlanIds });
 });
+
+it('keeps this week’s lesson when a later one is removed in the second pass', async () => {
+  const database = await createDatabase();
+
+  await database.runTransaction((transaction) =>
+    removeCurriculumLesson(transaction, 'basics', 'week-3', MONDAYS[3]),
+  );
+
+  expect(await listLessonIds(database, [MONDAYS[3]])).toEqual(['week-1']);
+});
+
+// In each zone the clocks change on the Sunday on which the closure starts.
+it.each([
+  ['America/Los_Angeles', '2027-03-14'],
+  ['Europe/Berlin', '2027-10-31'],
+  ['Pacific/Auckland', '2027-04-04'],
+  ['America/Sao_Paulo', '2018-11-04'],
+])(
+  'moves a Sunday curriculum back one week in %s when closed from %s',
+  async (timeZone, startDate) => {
+    setTimeZone(timeZone);
+    const sundays = [-7, 0, 7, 14].map((dayCount) => addDaysToDay(startDate, dayCount));
+    const database = await createDatabase({
+      class_slot: [buildSlot({ weekday: 7 })],
+      curriculum: [buildCurriculum({ startDate: sundays[0] })],
+      gym_closure: [buildClosure({ startDate, endDate: addDaysToDay(startDate, 6) })],
+    });
+
+    expect(await listLessonIds(database, sundays)).toEqual(['week-1', null, 'week-2', 'week-3']);
+  },
+);

@@ -70,6 +70,21 @@ export async function findCurriculumDetails(
   };
 }
 
+/**
+ * Moves `startDate` to the start of the current pass. Without this, a change of the lesson count or
+ * of `repeats` would recount the earlier passes and give this week another lesson.
+ */
+export async function dropFinishedPasses(
+  transaction: Transaction,
+  id: string,
+  today: Day,
+): Promise<void> {
+  const [summary] = await listCurriculumSummaries(transaction, today, eq(curricula.id, id));
+  const startDate = summary?.weeks[0]?.weekStart;
+  if (startDate && summary.passIndex > 0)
+    await saveCurriculum(transaction, { ...summary, startDate });
+}
+
 /** Saves `curriculum`, with a new lesson plan for each of `newLessons` appended to it. */
 export async function saveCurriculum(
   transaction: Transaction,
@@ -105,7 +120,9 @@ export async function removeCurriculumLesson(
   transaction: Transaction,
   curriculumId: string,
   planId: string,
+  today: Day,
 ): Promise<void> {
+  await dropFinishedPasses(transaction, curriculumId, today);
   const curriculum = await findCurriculum(transaction, curriculumId);
   if (!curriculum) return;
   const lessonPlanIds = curriculum.lessonPlanIds.filter((id) => id !== planId);

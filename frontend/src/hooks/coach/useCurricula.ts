@@ -12,6 +12,7 @@ import type { Day } from '@/utils/dates';
 import type { Move } from '@/utils/playlists/sortOrder';
 
 import { useDatabaseMutation, useDatabaseQuery } from '../useDatabase';
+import { useToday } from '../useToday';
 import { SCHEDULE_TABLES } from './useSchedule';
 
 /** `previousId` is the position that Undo restores. */
@@ -46,11 +47,13 @@ export function useCurriculumDetails(
 }
 
 export function useLessonOrderActions(curriculumId: string): LessonOrderActions {
+  const today = useToday();
   const moveMutation = useDatabaseMutation((transaction, move: Move) =>
     moveCurriculumLesson(transaction, curriculumId, move),
   );
   const removeMutation = useDatabaseMutation(
-    (transaction, { id }: LessonRemoval) => removeCurriculumLesson(transaction, curriculumId, id),
+    (transaction, { id }: LessonRemoval) =>
+      removeCurriculumLesson(transaction, curriculumId, id, today),
     {
       onSuccess: (_result, removal) =>
         showToast(`Removed “${removal.title}”`, {

@@ -4,12 +4,15 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 
-import { findCurriculum, saveCurriculum } from '@/db/coach/curriculumQueries';
+import { dropFinishedPasses, findCurriculum, saveCurriculum } from '@/db/coach/curriculumQueries';
 import { listSlots } from '@/db/coach/liveRecords';
+import { updateSlots } from '@/db/coach/slotQueries';
 import { coachDraftStore } from '@/store/draftStore';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import { sortByWeekTime } from '@/utils/coach/classTimes';
+import { listBackdatedSeriesIds } from '@/utils/coach/curriculum';
 import {
+  countLessons,
   curriculumFormSchema,
   type CurriculumFormValues,
   parseLessonTitles,
@@ -24,8 +27,9 @@ import { type FormSource, useFormSource } from '../useFormSource';
 import { useToday } from '../useToday';
 
 export interface CurriculumFormSource extends FormSource<CurriculumFormValues> {
-  /** The weekly classes that can follow the curriculum. */
   slots: ClassSlot[];
+  /** The weekly classes that can follow the curriculum. */
+  selectableSlots: ClassSlot[];
 }
 
 export type CurriculumFormControl = Control<CurriculumFormValues, unknown, CurriculumFormValues>;
@@ -43,7 +47,8 @@ export function useCurriculumFormSource(id?: string): UseQueryResult<CurriculumF
       ? await findCurriculum(reader, id)
       : buildNewCurriculum(getWeekStart(today, weekStartsOn));
     if (!curriculum) return null;
-    const slots = listCurrentSlots(await listSlots(reader), today).filter(
+    const slots = await listSlots(reader);
+    const selectableSlots = listCurrentSlots(slots, today).filter(
       (slot) => slot.requiresLesson || curriculum.slotIds.includes(getSeriesId(slot)),
     );
     return {
@@ -51,12 +56,14 @@ export function useCurriculumFormSource(id?: string): UseQueryResult<CurriculumF
       isNew: !id,
       draftKey: id ?? 'newCurriculum',
       initialValues: { ...curriculum, newTitles: '' },
-      slots: sortByWeekTime(slots, weekStartsOn),
+      slots,
+      selectableSlots: sortByWeekTime(selectableSlots, weekStartsOn),
     };
   });
 }
 
 export function useCurriculumForm(source: CurriculumFormSource): DraftForm<CurriculumFormValues> {
+  const today = useToday();
   // Fixed ids make a repeated save write the same plans.
   const [planIdPrefix] = useState(() => randomUUID());
   return useDraftForm({
@@ -65,6 +72,12 @@ export function useCurriculumForm(source: CurriculumFormSource): DraftForm<Curri
     resolver: zodResolver(curriculumFormSchema),
     async saveValues(transaction, { newTitles, ...fields }) {
       const before: Curriculum = { ...source.initialValues, id: source.id };
+      const backdatedIds = listBackdatedSeriesIds(fields, before.startDate, source.slots, today);
+      await updateSlots(transaction, backdatedIds, { startDate: fields.startDate });
+      const lessonCount = countLessons({ ...fields, newTitles });
+      if (lessonCount !== before.lessonPlanIds.length || fields.repeats !== before.repeats) {
+        await dropFinishedPasses(transaction, source.id, today);
+      }
       const currentCurriculum = (await findCurriculum(transaction, source.id)) ?? before;
       await saveCurriculum(
         transaction,

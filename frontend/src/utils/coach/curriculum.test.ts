@@ -1,6 +1,6 @@
-import { buildCurriculum } from '@test/builders/coach';
+import { buildCurriculum, buildSlot } from '@test/builders/coach';
 
-import { findCurriculumLessonId } from './curriculum';
+import { findCurriculumLessonId, listBackdatedSeriesIds } from './curriculum';
 import { buildCurriculumCycle, formatCycleProgress } from './curriculumCycle';
 
 describe('findCurriculumLessonId', () => {
@@ -76,5 +76,30 @@ describe('buildCurriculumCycle', () => {
     ['2027-02-01', { lessonPlanIds: [] }, 'No lessons'],
   ])('describes %s with %j as "%s"', (today, overrides, expectedText) => {
     expect(formatCycleProgress(buildCycle(today, overrides), today)).toBe(expectedText);
+  });
+});
+
+describe('listBackdatedSeriesIds', () => {
+  const curriculum = buildCurriculum({ startDate: '2026-12-07' });
+
+  it.each([
+    [
+      'returns a class that started after the new startDate',
+      '2027-01-04',
+      '2027-01-04',
+      ['fundamentals'],
+    ],
+    ['omits a class that had already started', null, '2027-01-04', []],
+    ['omits a class that starts after today', '2027-02-01', '2027-01-04', []],
+    ['omits a class if startDate is unchanged', '2027-01-04', curriculum.startDate, []],
+  ])('%s', (_description, startDate, previousStartDate, expectedIds) => {
+    expect(
+      listBackdatedSeriesIds(
+        curriculum,
+        previousStartDate,
+        [buildSlot({ startDate })],
+        '2027-01-08',
+      ),
+    ).toEqual(expectedIds);
   });
 });

@@ -91,3 +91,20 @@ export function getCurriculumLessonIds(
   }
   return lessonPlanIds;
 }
+
+/**
+ * Returns the series that must start on `startDate` when it moves back from `previousStartDate` to
+ * before all classes of the curriculum. Its first weeks would otherwise use no lesson.
+ */
+export function listBackdatedSeriesIds(
+  { slotIds, startDate }: Pick<Curriculum, 'slotIds' | 'startDate'>,
+  previousStartDate: Day,
+  slots: ClassSlot[],
+  today: Day,
+): string[] {
+  const startedSlots = slots.filter(
+    (slot) => slotIds.includes(getSeriesId(slot)) && (slot.startDate ?? '') <= today,
+  );
+  const precedesEverySlot = startedSlots.every((slot) => startDate < (slot.startDate ?? ''));
+  return startDate < previousStartDate && precedesEverySlot ? startedSlots.map(getSeriesId) : [];
+}

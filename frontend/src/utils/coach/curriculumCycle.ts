@@ -15,6 +15,7 @@ export interface CycleWeek {
 
 /** One pass through the lessons of a curriculum. */
 export interface CurriculumCycle extends Curriculum {
+  passIndex: number;
   weeks: CycleWeek[];
   /** The start of the next pass. */
   restartDate: Day | null;
@@ -43,7 +44,8 @@ export function buildCurriculumCycle(
   );
   const lastPastWeekStart = addDaysToDay(today, -DAYS_PER_WEEK);
   const pastWeekCount = weekStarts.filter((day) => day <= lastPastWeekStart).length;
-  const firstIndex = repeats ? pastWeekCount - (pastWeekCount % lessonPlanIds.length) : 0;
+  const passIndex = repeats ? Math.floor(pastWeekCount / Math.max(1, lessonPlanIds.length)) : 0;
+  const firstIndex = passIndex * lessonPlanIds.length;
 
   const weeks = lessonPlanIds.map((lessonPlanId, index): CycleWeek => {
     const weekStart = weekStarts[firstIndex + index];
@@ -60,8 +62,9 @@ export function buildCurriculumCycle(
       status: weekStart > today ? 'upcoming' : startedStatus,
     };
   });
-  const restartDate = repeats ? (weekStarts[firstIndex + weeks.length] ?? null) : null;
-  return { ...curriculum, weeks, restartDate };
+  const restartDate =
+    repeats && weeks.length > 0 ? (weekStarts[firstIndex + weeks.length] ?? null) : null;
+  return { ...curriculum, passIndex, weeks, restartDate };
 }
 
 export function findWeekPlan(

@@ -6,13 +6,16 @@ import {
   useCurriculumForm,
   useCurriculumFormSource,
 } from '@/hooks/coach/useCurriculumForm';
+import { useToday } from '@/hooks/useToday';
 import { useWeekStartsOn } from '@/store/preferencesStore';
+import { listBackdatedSeriesIds } from '@/utils/coach/curriculum';
 import { countLessons } from '@/utils/coach/formSchemas';
 import { getWeekStart } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
 
 import { CurriculumClassesField } from './CurriculumClassesField';
 import { ExistingPlansField } from './ExistingPlansField';
+import { Banner } from '../../ui/Banner';
 import { DateTimeField } from '../../ui/DateTimeField';
 import { TextField } from '../../ui/TextField';
 import { CheckboxField } from '../common/CheckboxField';
@@ -25,6 +28,13 @@ function CurriculumForm({ source }: { source: CurriculumFormSource }): ReactElem
   const weekStartsOn = useWeekStartsOn();
   const { field: startDate, fieldState } = useController({ control, name: 'startDate' });
   const lessonCount = useWatch({ control, compute: countLessons });
+  const slotIds = useWatch({ control, name: 'slotIds' });
+  const backdatedIds = listBackdatedSeriesIds(
+    { slotIds, startDate: startDate.value },
+    source.initialValues.startDate,
+    source.slots,
+    useToday(),
+  );
 
   return (
     <DraftFormBody draftForm={draftForm} submitLabel="Save curriculum">
@@ -43,7 +53,7 @@ function CurriculumForm({ source }: { source: CurriculumFormSource }): ReactElem
         placeholder={'Mount escapes\nSide control escapes\nClosed guard: posture'}
         multiline
       />
-      <CurriculumClassesField control={control} slots={source.slots} />
+      <CurriculumClassesField control={control} slots={source.selectableSlots} />
       <DateTimeField
         label="First week"
         day={{
@@ -52,6 +62,13 @@ function CurriculumForm({ source }: { source: CurriculumFormSource }): ReactElem
         }}
         error={fieldState.error?.message}
       />
+      {backdatedIds.length > 0 && (
+        <Banner
+          icon="information-circle"
+          color="highlight"
+          message="Its classes will show on the schedule from that week too."
+        />
+      )}
       <CheckboxField
         control={control}
         name="repeats"
