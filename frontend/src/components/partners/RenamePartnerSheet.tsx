@@ -11,8 +11,8 @@ import { partnerFormSchema } from '@/utils/partners/renamePartner';
 
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Field } from '../ui/Field';
-import { Sheet, type SheetVisibilityProps } from '../ui/Sheet';
-import { SubmitButton } from '../ui/SubmitButton';
+import { FormSheet } from '../ui/FormSheet';
+import type { SheetVisibilityProps } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
@@ -25,10 +25,11 @@ interface RenamePartnerSheetProps extends SheetVisibilityProps {
 
 export function RenamePartnerSheet(props: RenamePartnerSheetProps): ReactElement {
   const { oldName, onRenamed, ...visibilityProps } = props;
-  const { control, handleSubmit, setError, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(partnerFormSchema),
     defaultValues: { name: oldName },
   });
+  const { control, handleSubmit, setError, setValue } = form;
   const typedName = useWatch({ control, name: 'name' });
   const otherNames = (usePartnerTotals('all_time').data ?? [])
     .map(({ name }) => name)
@@ -49,19 +50,13 @@ export function RenamePartnerSheet(props: RenamePartnerSheetProps): ReactElement
   );
 
   return (
-    <Sheet
+    <FormSheet
       {...visibilityProps}
       title="Rename or merge"
-      onHidden={mutation.reset}
-      footer={
-        <SubmitButton
-          control={control}
-          label={isMerge ? 'Merge partners' : 'Rename partner'}
-          isSaving={mutation.isPending}
-          hasSaveFailed={mutation.isError}
-          onPress={submitForm}
-        />
-      }
+      form={form}
+      submitLabel={isMerge ? 'Merge partners' : 'Rename partner'}
+      mutation={mutation}
+      onSubmit={submitForm}
     >
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
       <Text variant="caption" color={isMerge ? 'warning' : 'secondary'}>
@@ -83,6 +78,6 @@ export function RenamePartnerSheet(props: RenamePartnerSheetProps): ReactElement
           />
         </Field>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
