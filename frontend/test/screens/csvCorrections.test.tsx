@@ -59,7 +59,7 @@ it('imports a possible duplicate only once it is ticked', async () => {
 
 it('imports a file that has only promotions', async () => {
   await renderPreview('Date,Belt,Stripes\n2026-02-03,Blue,2');
-  expect(screen.getByText('Blue belt, 2 stripes')).toBeOnTheScreen();
+  expect(screen.getByText('Blue, 2 stripes')).toBeOnTheScreen();
 
   await pressButton('Import 1 promotion');
 

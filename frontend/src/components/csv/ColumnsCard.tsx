@@ -1,7 +1,8 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { type ReactElement, useState } from 'react';
 
-import type { Column, ColumnRole } from '@/utils/csv/columns';
+import { COLUMN_ROLE_LABELS, type ColumnRole } from '@/constants/csv';
+import type { Column } from '@/utils/csv/columns';
 import { quoteCell } from '@/utils/csv/csvErrors';
 import { buildOptions } from '@/utils/options';
 
@@ -12,39 +13,10 @@ import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-// In the order of the choices.
-const ROLE_LABELS: Record<ColumnRole, string> = {
-  ignored: 'Ignore',
-  notes: 'Notes',
-  unknown: 'Extra note',
-  date: 'Date',
-  startTime: 'Start time',
-  endTime: 'End time',
-  duration: 'Duration',
-  category: 'Category',
-  sessionType: 'Type',
-  title: 'Class name',
-  partner: 'Partners',
-  techniques: 'Techniques',
-  landed: 'Landed',
-  conceded: 'Caught in',
-  roundNumber: 'Round number',
-  result: 'Win or loss',
-  rounds: 'Round details',
-  eventName: 'Competition',
-  medal: 'Medal',
-  belt: 'Belt',
-  stripes: 'Stripes',
-  promotionDate: 'Promotion date',
-  status: 'Attendance',
-  month: 'Month',
-  year: 'Year',
-  meridiem: 'AM or PM',
-  utcOffset: 'Time zone',
-  checkbox: 'Category tick',
-  categoryDuration: 'Category time',
-};
-const ROLE_OPTIONS = buildOptions(Object.keys(ROLE_LABELS) as ColumnRole[], ROLE_LABELS);
+const ROLE_OPTIONS = buildOptions(
+  Object.keys(COLUMN_ROLE_LABELS) as ColumnRole[],
+  COLUMN_ROLE_LABELS,
+);
 
 interface ColumnsCardProps {
   columns: Column[];
@@ -80,13 +52,13 @@ export function ColumnsCard({ columns, onChangeRole }: ColumnsCardProps): ReactE
           renderRow={({ index, name, role, sampleText = '' }) => (
             <ListRow
               key={index}
-              aria-label={`Column ${name}: ${ROLE_LABELS[role]}`}
+              aria-label={`Column ${name}: ${COLUMN_ROLE_LABELS[role]}`}
               title={name}
               subtitle={quoteCell(sampleText)}
               trailing={
                 <>
                   <Text variant="captionBold" color={role === 'ignored' ? 'secondary' : 'brand'}>
-                    {ROLE_LABELS[role]}
+                    {COLUMN_ROLE_LABELS[role]}
                   </Text>
                   <Icon name="chevron-forward" size={18} color="secondary" />
                 </>

@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { BELT_LABELS } from '@/constants/coach';
 import type { ImportPreview } from '@/hooks/csv/useImportPreview';
 import type { SkippedRow } from '@/utils/csv/convertTable';
 import type { CsvOptions } from '@/utils/csv/csvOptions';
-import { summarizeEntries } from '@/utils/csv/importSummary';
+import { formatRank } from '@/utils/belt/ranks';
 import { selectEntries } from '@/utils/csv/matchSessions';
 import type { CsvPromotion } from '@/utils/csv/promotions';
 import { formatDay } from '@/utils/dateFormat';
@@ -57,9 +56,7 @@ function PromotionsCard({ promotions }: { promotions: CsvPromotion[] }): ReactEl
     >
       {promotions.map(({ belt, stripeCount, date }) => (
         <View key={belt + stripeCount} className="flex-row flex-wrap justify-between gap-x-3">
-          <Text>
-            {BELT_LABELS[belt]} belt{stripeCount > 0 && `, ${formatCount(stripeCount, 'stripe')}`}
-          </Text>
+          <Text>{formatRank({ belt, stripeCount })}</Text>
           <Text color="secondary">{formatDay(date, 'dayMonthYear')}</Text>
         </View>
       ))}
@@ -73,7 +70,7 @@ function Outcome({ preview, ...selectionProps }: OutcomeProps): ReactElement {
   const duplicateCount = sessions.length - newEntries.length - possibleDuplicates.length;
   return (
     <>
-      {entries.length > 0 && <SummaryCard {...summarizeEntries(entries)} />}
+      {entries.length > 0 && <SummaryCard entries={entries} />}
       {duplicateCount > 0 && (
         <Banner
           icon="checkmark-done"

@@ -74,7 +74,7 @@ function getQuestionContent(
     case 'defaultDurationMin':
       return {
         title: 'How long is a usual session?',
-        description: `${sessionsHave} no duration.`,
+        description: `${sessionsHave} no duration. If a column has it, set that column to Duration below.`,
         answers: [
           ...DEFAULT_DURATIONS_MINUTES.map((value) => ({ value, label: `${value} min` })),
           { value: null, label: 'Skip rows' },

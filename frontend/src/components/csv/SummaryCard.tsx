@@ -1,11 +1,13 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CATEGORY_COLORS, CATEGORY_LABELS } from '@/constants/journal';
+import { CATEGORIES, CATEGORY_COLORS, CATEGORY_LABELS } from '@/constants/journal';
 import type { ColorName } from '@/constants/theme';
-import type { ImportSummary } from '@/utils/csv/importSummary';
+import { getEntryDayRange } from '@/utils/csv/importSummary';
 import { formatDay } from '@/utils/dateFormat';
 import type { DayRange } from '@/utils/dates';
+import type { JournalEntry } from '@/utils/journal/journalEntry';
 import { formatMinutes, formatNumber } from '@/utils/numberFormat';
 
 import { Badge } from '../ui/Badge';
@@ -32,21 +34,22 @@ function Metric({ label, valueText, color }: MetricProps): ReactElement {
   );
 }
 
-/** Always includes the years, so that a misread one shows. */
+/** Formats both days with their year, so that a misparsed year is visible. */
 function formatFullDayRange({ startDay, endDay }: DayRange): string {
   return [...new Set([startDay, endDay])].map((day) => formatDay(day, 'dayMonthYear')).join(' – ');
 }
 
-export function SummaryCard({
-  sessionCount,
-  totalMin,
-  dayRange,
-  categoryTotals,
-}: ImportSummary): ReactElement {
+export function SummaryCard({ entries }: { entries: JournalEntry[] }): ReactElement {
+  const totalMin = sumBy(entries, ({ durationMin }) => durationMin);
+  const dayRange = getEntryDayRange(entries);
+  const categoryTotals = CATEGORIES.map((category) => ({
+    category,
+    sessionCount: entries.filter((entry) => entry.category === category).length,
+  })).filter(({ sessionCount }) => sessionCount > 0);
   return (
     <Card>
       <View className="flex-row flex-wrap gap-x-4 gap-y-2">
-        <Metric label="New sessions" valueText={formatNumber(sessionCount)} color="brand" />
+        <Metric label="New sessions" valueText={formatNumber(entries.length)} color="brand" />
         <Metric label="Mat time" valueText={formatMinutes(totalMin)} color="orange" />
       </View>
       {dayRange && (

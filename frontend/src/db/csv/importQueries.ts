@@ -5,7 +5,8 @@ import { randomUUID } from 'expo-crypto';
 import { getEntryDayRange, type RecordCounts } from '@/utils/csv/importSummary';
 import { matchSessions, selectEntries, type SessionMatches } from '@/utils/csv/matchSessions';
 import type { ParsedJournalCsv } from '@/utils/csv/parseJournalCsv';
-import { type CsvPromotion, getRankKey } from '@/utils/csv/promotions';
+import type { CsvPromotion } from '@/utils/csv/promotions';
+import { formatRank } from '@/utils/belt/ranks';
 import { addDaysToDay } from '@/utils/dates';
 
 import { isLive } from '../conditions';
@@ -75,7 +76,7 @@ export async function matchSavedRecords(
     .where(isLive(promotions));
   return {
     ...(await matchSavedEntries(reader, records)),
-    newPromotions: differenceBy(records.promotions, savedRanks, getRankKey),
+    newPromotions: differenceBy(records.promotions, savedRanks, formatRank),
   };
 }
 
@@ -100,7 +101,7 @@ function hasIdPrefix(table: SyncedTable, idPrefix: string): SQL {
   return between(table.id, idPrefix, idPrefix + 'f'.repeat(COUNTER_LENGTH));
 }
 
-/** An import stamps all its rows with one time, which is thus the earliest of any of their fields. */
+/** An import gives all its rows one timestamp, so a row with a later `updatedAt` was edited. */
 function isUnedited(table: SyncedTable, idPrefix: string): SQL {
   const epoch = new Date(0).toISOString();
   const createdAt = sql`coalesce(

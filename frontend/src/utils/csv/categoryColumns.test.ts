@@ -13,8 +13,10 @@ it.each([
   expect(entries).toMatchObject([{ category, sessionType, notes: '' }]);
 });
 
-it('reads No under a lone Gi column as No-Gi', () => {
-  const { entries } = parseRows('Minutes,Gi?', '60,Yes', '60,No');
+it('applies defaultCategory to the unchecked rows of a single Gi column', () => {
+  const text = 'Date,Minutes,Gi?\n2025-09-23,60,Yes\n2025-09-24,60,No';
+
+  const { entries } = parseJournalCsv(text, { defaultCategory: 'nogi' });
 
   expect(entries).toMatchObject([{ category: 'gi' }, { category: 'nogi' }]);
 });
@@ -45,10 +47,13 @@ it('does not take a count of classes for a duration', () => {
   expect(parseRows('Gi,No-Gi', '2,').questions).toMatchObject([{ option: 'defaultDurationMin' }]);
 });
 
-it('reads durations under headers without a unit once the user says so', () => {
+it('reads durations under headers that columnRoles sets to categoryDuration', () => {
   const columnRoles = { 1: 'categoryDuration', 2: 'categoryDuration' };
 
-  const { entries } = parseJournalCsv('Date,Gi,No-Gi\n2025-09-23,1,1.5', { columnRoles });
+  const { entries } = parseJournalCsv('Date,Gi,No-Gi\n2025-09-23,1,1.5', {
+    columnRoles,
+    durationUnit: 'hours',
+  });
 
   expect(entries).toMatchObject([{ durationMin: 60 }, { durationMin: 90 }]);
 });

@@ -1,59 +1,42 @@
-// Some logs have a column per category or type, which holds either check marks or durations.
-import { isPlaceholder } from './cellText';
-import { buildTitleCell, type Cell, type Column, filterCells } from './columns';
+// Converts columns named after a category or type, such as "Gi" or "No-Gi hours", into titles.
+import { type Cell, filterCells } from './columns';
 
-const CHECK_MARK_PATTERN = /^(?:x|y|yes|true|1|[✓✔✅☑]\ufe0f?)$/i;
+const CHECKED_PATTERN = /^(?:x|y|yes|true|1|[✓✔✅☑]\ufe0f?)$/i;
 const UNCHECKED_PATTERN = /^(?:n|no|false|0[0.,:]*|[☐❌])$/i;
 const HEADER_SUFFIX_PATTERN = /[?(]|(?:time|hours?|hrs?|min(?:ute)?s?)\b/i;
 
-function hasValue({ text }: Cell): boolean {
-  return !UNCHECKED_PATTERN.test(text) && !isPlaceholder(text);
+export function isFlag(text: string): boolean {
+  return CHECKED_PATTERN.test(text) || UNCHECKED_PATTERN.test(text);
 }
 
-/** "Gi (hours)" and "Gi?" give "Gi". */
-function getHeaderLabel({ header }: Column): string {
+/** Returns "Gi" for the headers "Gi (hours)" and "Gi?". */
+function getHeaderLabel({ column: { header } }: Cell): string {
   return header.slice(0, HEADER_SUFFIX_PATTERN.exec(header)?.index).trim();
 }
 
-function isChecked(cell: Cell): boolean {
-  return hasValue(cell) && (CHECK_MARK_PATTERN.test(cell.text) || /^\d/.test(cell.text));
+function getCheckboxLabel(cell: Cell): string {
+  if (CHECKED_PATTERN.test(cell.text)) return getHeaderLabel(cell);
+  return /^\d/.test(cell.text) ? `${getHeaderLabel(cell)}: ${cell.text}` : cell.text;
 }
 
-function isGiOnlyCheckbox(columns: Column[]): boolean {
-  const labels = columns.filter(({ role }) => role === 'checkbox').map(getHeaderLabel);
-  return labels.join().toLowerCase() === 'gi';
+function buildTitleCells(text: string): Cell[] {
+  return text ? [{ column: { header: '', role: 'title' }, text }] : [];
 }
 
-/** Replaces check marks with one title that lists their headers. Other text is its own title. */
-export function convertCheckboxCells(cells: Cell[], columns: Column[]): Cell[] {
-  const checkboxCells = filterCells(cells, 'checkbox');
-  if (checkboxCells.length === 0) return cells;
-
-  const isNoGi =
-    isGiOnlyCheckbox(columns) && checkboxCells.every(({ text }) => UNCHECKED_PATTERN.test(text));
-  const labels = isNoGi
-    ? ['No-Gi']
-    : checkboxCells.filter(isChecked).map(({ column }) => getHeaderLabel(column));
-  const textCells = checkboxCells
-    .filter((cell) => hasValue(cell) && !CHECK_MARK_PATTERN.test(cell.text))
-    .map(({ column, text }): Cell => ({ column: { ...column, role: 'title' }, text }));
-  return [
-    ...cells.filter((cell) => !checkboxCells.includes(cell)),
-    ...(labels.length > 0 ? [buildTitleCell(labels.join(', '))] : []),
-    ...textCells,
+/** Returns the cells of each session in `rowCells`: one session per `categoryDuration` value. */
+export function splitIntoSessions(rowCells: Cell[]): Cell[][] {
+  const filledCells = rowCells.filter(({ text }) => !UNCHECKED_PATTERN.test(text));
+  const cells = [
+    ...rowCells.filter(
+      ({ column: { role } }) => role !== 'checkbox' && role !== 'categoryDuration',
+    ),
+    ...buildTitleCells(filterCells(filledCells, 'checkbox').map(getCheckboxLabel).join(', ')),
   ];
-}
-
-/** Returns the cells of each session in a row: "Gi hours" 1 and "No-Gi hours" 2 are two. */
-export function splitIntoSessions(cells: Cell[]): Cell[][] {
-  const sharedCells = cells.filter(({ column }) => column.role !== 'categoryDuration');
-  const sessions = filterCells(cells, 'categoryDuration')
-    .filter(hasValue)
-    .map(({ column, text }): Cell[] => [
-      buildTitleCell(getHeaderLabel(column)),
-      { column: { ...column, role: 'duration' }, text },
-      // Another duration column is the total of the row.
-      ...sharedCells.filter((cell) => cell.column.role !== 'duration'),
-    ]);
-  return sessions.length > 0 ? sessions : [sharedCells];
+  const sessions = filterCells(filledCells, 'categoryDuration').map((cell): Cell[] => [
+    ...buildTitleCells(getHeaderLabel(cell)),
+    cell,
+    // A `duration` cell is the total of the row.
+    ...cells.filter(({ column }) => column.role !== 'duration'),
+  ]);
+  return sessions.length > 0 ? sessions : [cells];
 }

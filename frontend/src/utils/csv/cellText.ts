@@ -8,7 +8,7 @@ export const HOUR_WORDS = 'h|hrs?|hours?|horas?|heures?|std|stunden?';
 export const MINUTE_WORDS = 'm|mn|mins?|minutes?|minutos?|minuten';
 export const SECOND_WORDS = 's|secs?|seconds?';
 
-// Longer than any header, date, time, duration or class title. It bounds the work of each pattern.
+// Bounds the input of every pattern. Headers, dates, times, durations and class titles are shorter.
 const MAX_MATCHED_LENGTH = 200;
 
 /** Removes the apostrophe that an export puts before formula-like text. */
@@ -24,14 +24,14 @@ export function normalizeCell(text: string): string {
     .trim();
 }
 
-/** Returns the normalised words of `text`, separated by single spaces. */
+/** Returns the normalised words of `text`, which may be in camel case, separated by spaces. */
 export function normalizeWords(text: string): string {
-  return normalizeCell(text)
+  return normalizeCell(text.replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/[ !-/:-@[-`{-~]+/g, ' ')
     .trim();
 }
 
-/** Returns whether `text` is a mark that people and databases write for "no value". */
+/** Returns whether `text` stands for a null value, as "--" and "N/A" do. */
 export function isPlaceholder(text: string): boolean {
   return /^(?:[-–—?]+|#?n\/?a|none|null|nan)$/i.test(text);
 }

@@ -1,34 +1,43 @@
-import { type MatchResult, type Medal, MEDALS } from '@/constants/journal';
+import { compact } from 'es-toolkit/array/compact';
 
-import { convertCheckboxCells, splitIntoSessions } from './categoryColumns';
-import { isPlaceholder, normalizeWords } from './cellText';
-import { type Cell, type Column, type ColumnRole, filterCells, findCell } from './columns';
+import type { ColumnRole } from '@/constants/csv';
+import { type Category, type MatchResult, MEDALS, type SessionType } from '@/constants/journal';
+
+import { splitIntoSessions } from './categoryColumns';
+import { isPlaceholder } from './cellText';
+import {
+  type Cell,
+  type Column,
+  filterCells,
+  findColumnIndex,
+  getCellText,
+  LIST_ROLES,
+} from './columns';
 import { CsvRowError } from './csvErrors';
 import type { RowContext } from './csvOptions';
 import { countKnownColumns, type CsvRow, type CsvTable, getDateText } from './csvTable';
 import { splitDateCell } from './dateCell';
 import { parseRoundsCell } from './roundsCell';
-import { readSessionLabels, type SessionLabels } from './sessionLabels';
+import { readSessionLabels } from './sessionLabels';
 import { readSessionTiming, type SessionTiming } from './sessionTiming';
 import { mergeRepeatedTechniques, readTechniques } from './techniquesCell';
-import type { EntryRound, EntryTechnique } from '../journal/journalEntry';
+import type { JournalEntry } from '../journal/journalEntry';
 
-/** What one row states about a session, before merging, defaults and validation. */
-export interface SessionPart extends Omit<SessionLabels & SessionTiming, 'unusedCells'> {
-  row: CsvRow;
-  /** The header of the duration's column. Sessions of different columns are never merged. */
-  durationHeader: string | null;
-  /** As written, such as "2" or "Final". Null if the row is no round. */
-  roundNumber: string | null;
+type EntryFields = Pick<JournalEntry, 'techniques' | 'rounds' | 'eventName' | 'medal'>;
+
+/** The values that `rows` state for one session, before defaults and validation. */
+export interface SessionDraft extends EntryFields, Pick<SessionTiming, 'start' | 'statedTimes'> {
+  /** `roundNumber` is the cell text, such as "2" or "Final", and empty if the row is no round. */
+  rows: { row: CsvRow; roundNumber: string; durationMin: number | null }[];
+  /** The header of the `categoryDuration` column, if any. Drafts merge only if it is equal. */
+  durationHeader: string;
+  category: Category | null;
+  sessionType: SessionType | null;
   partners: string[];
-  techniques: EntryTechnique[];
-  rounds: EntryRound[];
-  eventName: string | null;
-  medal: Medal | null;
   noteLines: string[];
 }
 
-// Excel's own limit, which is above that of every field.
+// Excel's limit, which exceeds that of every entry field.
 const MAX_CELL_LENGTH = 32_767;
 const PARTNER_SEPARATOR_PATTERN = /^w\/|[,;&/+\n]|\sand\s/i;
 const RESULT_PATTERNS: [MatchResult, RegExp][] = [
@@ -37,36 +46,21 @@ const RESULT_PATTERNS: [MatchResult, RegExp][] = [
   ['draw', /^(d|draw|tied?)\b/i],
 ];
 
-const SESSION_ROLES: ColumnRole[] = [
-  'startTime',
-  'category',
-  'sessionType',
-  'title',
-  'roundNumber',
-];
-const FREE_TEXT_ROLES: ColumnRole[] = ['title', 'partner', 'techniques', 'notes', 'unknown'];
-
-/** Surplus cells can only continue the notes if those are last and the only free text. */
-function canNotesOverflow(columns: Column[]): boolean {
-  const freeTextColumns = columns.filter(({ role }) => FREE_TEXT_ROLES.includes(role));
-  return freeTextColumns.length === 1 && columns.at(-1)?.role === 'notes';
-}
-
-/** An unquoted delimiter, as in 1,5 hours, moves every later cell into the next column. */
+/** Returns whether an unquoted delimiter, as in 1,5 hours, moved `cellTexts` out of `columns`. */
 function hasShiftedCells(cellTexts: string[], columns: Column[]): boolean {
   if (cellTexts.length <= columns.length) return false;
-  const hasSplitDuration = columns.some(
-    ({ role }, index) =>
-      role === 'duration' && /^\d+,\d+ ?[a-z]*$/i.test(cellTexts.slice(index, index + 2).join()),
-  );
-  const hasSurplusText = cellTexts.slice(columns.length).some(Boolean);
-  return hasSplitDuration || (hasSurplusText && !canNotesOverflow(columns));
+  const durationText = cellTexts.slice(findColumnIndex(columns, 'duration')).slice(0, 2).join();
+  if (/^\d+,\d+ ?[a-z]*$/i.test(durationText)) return true;
+  // Surplus cells continue the last column if no earlier column has free text.
+  const textIndex = columns.findIndex(({ role }) => LIST_ROLES.includes(role));
+  return textIndex !== columns.length - 1 && cellTexts.slice(columns.length).some(Boolean);
 }
 
-/** Returns the filled cells of a row that are not ignored, or throws a `CsvRowError`. */
+/** Returns the cells of a row that have a value and are not ignored, or throws a `CsvRowError`. */
 export function listCells(
   { rowNumber, cellTexts }: CsvRow,
-  { columns, delimiter, headerRowNumber }: CsvTable,
+  { columns, headerRowNumber }: CsvTable,
+  { isExport }: RowContext,
 ): Cell[] {
   if (rowNumber < headerRowNumber) throw new CsvRowError('It is above the column names');
   if (hasShiftedCells(cellTexts, columns)) {
@@ -76,115 +70,86 @@ export function listCells(
     throw new CsvRowError('One of its cells is too long');
   }
   const lastIndex = columns.length - 1;
-  const lastText = cellTexts.slice(lastIndex).filter(Boolean).join(`${delimiter} `);
-  const getText = ({ role }: Column, index: number): string => {
-    if (role === 'date') return getDateText(cellTexts, columns);
-    return index === lastIndex ? lastText : (cellTexts[index] ?? '');
-  };
-  return columns
-    .map((column, index) => ({ column, text: getText(column, index) }))
-    .filter(({ column, text }) => text !== '' && column.role !== 'ignored');
+  const texts = [...cellTexts.slice(0, lastIndex), compact(cellTexts.slice(lastIndex)).join(', ')];
+  return columns.flatMap((column, index) => {
+    const text = column.role === 'date' ? getDateText(cellTexts, columns) : texts[index];
+    const isEmpty = !text || column.role === 'ignored' || (!isExport && isPlaceholder(text));
+    return isEmpty ? [] : { column, text };
+  });
 }
 
-/** The second session of a day often has no date, as when its date cells were merged. */
+/** Adds `dateTextAbove` to the `cells` of an undated session, if `options.missingDate` allows it. */
 function fillMissingDate(cells: Cell[], dateTextAbove: string, context: RowContext): Cell[] {
-  if (findCell(cells, 'date') || !splitDateCell(dateTextAbove)) return cells;
-  // A row of totals has no date either.
-  const describesSession = cells.some(
-    ({ column, text }) => SESSION_ROLES.includes(column.role) && !/total/i.test(text),
-  );
-  if (!describesSession) return cells;
+  if (getCellText(cells, 'date') || !splitDateCell(dateTextAbove)) return cells;
+  const text = getCellText(cells, 'startTime', 'category', 'sessionType', 'title', 'roundNumber');
+  if (text === '' || /total/i.test(text)) return cells;
 
   context.onQuestion({ option: 'missingDate' });
   if (context.options.missingDate !== 'same_as_above') return cells;
   return [{ column: { header: '', role: 'date' }, text: dateTextAbove }, ...cells];
 }
 
-/** Adds each cell that has no field of its own as "Header: text", so that none is lost. */
-function listNoteLines(cells: Cell[], unusedCells: (Cell | undefined)[]): string[] {
-  const extraLines = cells
-    .filter((cell) => cell.column.role === 'unknown' || unusedCells.includes(cell))
-    .map(({ column, text }) => (column.header ? `${column.header}: ${text}` : text));
-  return [...filterCells(cells, 'notes').map(({ text }) => text), ...extraLines];
-}
-
-/** Moves the first partner and the techniques of `part` into a round. */
-function convertToRound(part: SessionPart, result: MatchResult | null): SessionPart {
-  const [partner = null, ...partners] = part.partners;
-  const round = { partner, techniques: mergeRepeatedTechniques(part.techniques), result };
-  return { ...part, partners, techniques: [], rounds: [round] };
-}
-
-function readSessionPart(
-  row: CsvRow,
-  cells: Cell[],
-  columns: Column[],
-  context: RowContext,
-): SessionPart {
-  const { unusedCells: labelCells, category, sessionType } = readSessionLabels(cells);
-  const timing = readSessionTiming(cells, context);
-
-  // A calendar-style log has a row for every day, trained or not. One empty cell proves nothing.
-  const hasOnlyDate =
-    timing.statedTimes.length === 0 &&
-    timing.durationMin === null &&
-    countKnownColumns(cells.map(({ column }) => column)) === 1;
-  if (hasOnlyDate && countKnownColumns(columns) > 2) {
-    throw new CsvRowError('It has a date but no session');
-  }
-
+function readSessionDraft(row: CsvRow, cells: Cell[], context: RowContext): SessionDraft {
+  const { category, sessionType, unusedCells: labelCells } = readSessionLabels(cells);
+  const { start, statedTimes, durationMin, unusedCells } = readSessionTiming(cells, context);
   const { techniques, unusedCells: techniqueCells } = readTechniques(cells, context);
-  const valueCells = cells.filter(({ text }) => context.isExport || !isPlaceholder(text));
-  const getText = (role: ColumnRole): string => findCell(valueCells, role)?.text ?? '';
-  const roundNumber = getText('roundNumber') || null;
-  const rounds = parseRoundsCell(getText('rounds'));
-  const eventName = getText('eventName') || null;
-  const medal = MEDALS.find((name) => normalizeWords(getText('medal')).includes(name)) ?? null;
-  const result = RESULT_PATTERNS.find(([, pattern]) => pattern.test(getText('result')))?.[0];
-  const isResultUsed = roundNumber && result && !getText('result').includes(' ');
-  const hasCategoryDurations = columns.some(({ role }) => role === 'categoryDuration');
+  const partnerText = getCellText(cells, 'partner');
+  const partners = (context.isExport ? [partnerText] : partnerText.split(PARTNER_SEPARATOR_PATTERN))
+    .map((name) => name.trim())
+    .filter(Boolean);
+  const roundNumber = getCellText(cells, 'roundNumber');
+  const resultText = getCellText(cells, 'result');
+  const result = RESULT_PATTERNS.find(([, pattern]) => pattern.test(resultText))?.[0] ?? null;
+  const rounds = roundNumber
+    ? [{ partner: partners[0] ?? null, techniques: mergeRepeatedTechniques(techniques), result }]
+    : parseRoundsCell(getCellText(cells, 'rounds'));
+  const eventName = getCellText(cells, 'eventName') || null;
+  const medalText = getCellText(cells, 'medal').toLowerCase();
+  const medal = MEDALS.find((name) => medalText.includes(name)) ?? null;
 
-  const part: SessionPart = {
-    day: timing.day,
-    time: timing.time,
-    utcOffset: timing.utcOffset,
-    statedTimes: timing.statedTimes,
-    durationMin: timing.durationMin,
-    row,
+  // A cell whose text no field holds becomes the note line "Header: text".
+  const unusedRoles: ColumnRole[] = ['unknown', 'belt', 'promotionDate'];
+  if (!rounds || roundNumber) unusedRoles.push('rounds');
+  if (!medal) unusedRoles.push('medal');
+  if (!roundNumber || !result || resultText.includes(' ')) unusedRoles.push('result');
+  unusedCells.push(...labelCells, ...techniqueCells);
+  const extraLines = cells
+    .filter((cell) => unusedRoles.includes(cell.column.role) || unusedCells.includes(cell))
+    .map(({ column, text }) => (column.header ? `${column.header}: ${text}` : text));
+
+  return {
+    rows: [{ row, roundNumber, durationMin }],
+    durationHeader: filterCells(cells, 'categoryDuration')[0]?.column.header ?? '',
+    start,
+    statedTimes,
     category,
     sessionType: sessionType ?? (eventName || medal ? 'competition' : null),
-    durationHeader: (hasCategoryDurations && findCell(cells, 'duration')?.column.header) || null,
-    roundNumber,
-    partners: filterCells(valueCells, 'partner')
-      .flatMap(({ text }) => (context.isExport ? text : text.split(PARTNER_SEPARATOR_PATTERN)))
-      .map((name) => name.trim())
-      .filter(Boolean),
-    techniques,
+    partners: partners.slice(roundNumber ? 1 : 0),
+    techniques: roundNumber ? [] : techniques,
     rounds: rounds ?? [],
     eventName,
     medal,
-    noteLines: listNoteLines(cells, [
-      ...labelCells,
-      ...timing.unusedCells,
-      ...techniqueCells,
-      findCell(valueCells, 'belt'),
-      findCell(valueCells, 'promotionDate'),
-      rounds ? undefined : findCell(valueCells, 'rounds'),
-      medal ? undefined : findCell(valueCells, 'medal'),
-      isResultUsed ? undefined : findCell(valueCells, 'result'),
-    ]),
+    noteLines: filterCells(cells, 'notes')
+      .map(({ text }) => text)
+      .concat(extraLines),
   };
-  return roundNumber ? convertToRound(part, result ?? null) : part;
 }
 
-/** Reads the sessions that a row describes, or throws a `CsvRowError`. */
+/** Returns a draft for each session in the `cells` of `row`, or throws a `CsvRowError`. */
 export function convertRow(
   { row, cells, dateTextAbove }: { row: CsvRow; cells: Cell[]; dateTextAbove: string },
-  columns: Column[],
+  { columns }: CsvTable,
   context: RowContext,
-): SessionPart[] {
-  const datedCells = fillMissingDate(convertCheckboxCells(cells, columns), dateTextAbove, context);
-  return splitIntoSessions(datedCells).map((sessionCells) =>
-    readSessionPart(row, sessionCells, columns, context),
-  );
+): SessionDraft[] {
+  return splitIntoSessions(cells).map((undatedCells) => {
+    const sessionCells = fillMissingDate(undatedCells, dateTextAbove, context);
+    const draft = readSessionDraft(row, sessionCells, context);
+    // A calendar-style log has a row with only a date for each day without training.
+    const hasTiming = draft.statedTimes.length > 0 || draft.rows[0]?.durationMin;
+    const valueCount = countKnownColumns(sessionCells.map(({ column }) => column));
+    if (!hasTiming && valueCount === 1 && countKnownColumns(columns) > 2) {
+      throw new CsvRowError('It has a date but no session');
+    }
+    return draft;
+  });
 }

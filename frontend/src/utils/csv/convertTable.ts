@@ -1,134 +1,119 @@
+import { compact } from 'es-toolkit/array/compact';
 import { orderBy } from 'es-toolkit/array/orderBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
-import type { Column } from './columns';
-import { convertRow, listCells } from './convertRow';
-import { CsvFileError, CsvRowError, quoteCell } from './csvErrors';
+import { convertRow, listCells, type SessionDraft } from './convertRow';
+import { CsvRowError, quoteCell } from './csvErrors';
 import type { RowContext } from './csvOptions';
 import {
-  countKnownColumns,
-  createSizeError,
+  checkLimit,
   type CsvRow,
   type CsvTable,
   getDateText,
-  readHeaderRow,
+  rejectSecondHeader,
 } from './csvTable';
-import { createPartGrouper, type CsvSession, mergeParts } from './mergeSessions';
-import {
-  type CsvPromotion,
-  isOnlyPromotion,
-  readPromotion,
-  selectFirstPromotions,
-} from './promotions';
-import { identifySports, type Sport } from './sports';
-import { mapInSteps } from './steps';
+import { buildSession, createDraftMerger, type CsvSession } from './mergeSessions';
+import { type CsvPromotion, isOnlyPromotion, readPromotion } from './promotions';
+import { listRowSports, type Sport } from './sports';
+import { formatRank } from '../belt/ranks';
 
 const MAX_SESSION_COUNT = 50_000;
-// Notes repeat the headers of unknown columns, so they can be much longer than the file.
-const MAX_TOTAL_NOTES_LENGTH = 30_000_000;
+// Rounds, techniques, partners and note lines take far more memory than their text in the file.
+const MAX_DETAIL_COUNT = 500_000;
+// Note lines repeat the headers of `unknown` columns, so they can be longer than the file.
+const MAX_TOTAL_NOTES_LENGTH = 20_000_000;
 const MAX_EXCERPT_LENGTH = 120;
+const ROWS_PER_STEP = 200;
 
 export interface SkippedRow {
   rowNumber: number;
   reason: string;
-  /** The start of the row's content. */
+  /** The first `MAX_EXCERPT_LENGTH` characters of the row. */
   excerpt: string;
 }
 
 export interface ConvertedTable {
   /** In file order. */
   sessions: CsvSession[];
-  /** One for each rank, oldest first. */
+  /** The earliest promotion to each rank, oldest first. */
   promotions: CsvPromotion[];
-  /** Grappling first, then by frequency. Empty if the file names no other sport than grappling. */
+  /** Grappling first, then by `rowCount`. Empty if the file has only grappling. */
   sports: Sport[];
   /** Includes the rows that depend on an unanswered question. */
   skippedRows: SkippedRow[];
-}
-
-/** Rows below a different header would otherwise be read with the first header's units. */
-function rejectSecondTable({ rowNumber, cellTexts }: CsvRow, columns: Column[]): void {
-  const otherColumns = cellTexts.some((text) => /\d/.test(text)) ? null : readHeaderRow(cellTexts);
-  if (!otherColumns || countKnownColumns(otherColumns) < 2) return;
-  if (otherColumns.some(({ header }, index) => header !== (columns[index]?.header ?? ''))) {
-    throw new CsvFileError(
-      `Row ${rowNumber} starts a second table with other columns. Save each table as its own file.`,
-    );
-  }
 }
 
 /** Converts every row of `table`, or throws a `CsvFileError`. Yields progress, 0 to 1. */
 export function* convertTable(
   table: CsvTable,
   context: RowContext,
+  promotionContext: RowContext,
 ): Generator<number, ConvertedTable> {
-  const sportByRow = yield* identifySports(table, context.options);
-  const { groups, addPart } = createPartGrouper();
-  const promotions: CsvPromotion[] = [];
-  const skipReasonByRow = new Map<CsvRow, string>();
-  let previousRow = { rowNumber: 0, dateText: '' };
+  const rowSports = listRowSports(table, context.options);
+  const drafts: SessionDraft[] = [];
+  const mergeOrAppendDraft = createDraftMerger(drafts);
+  const sessions: CsvSession[] = [];
+  const promotions: (CsvPromotion | null)[] = [];
+  const skippedRows: SkippedRow[] = [];
+  let detailCount = 0;
   let notesLength = 0;
 
-  /** Returns the result of `convert`. If that throws a `CsvRowError`, it skips `rows` instead. */
-  function convertOrSkip<Result>(rows: CsvRow[], convert: () => Result): Result | null {
+  /** Calls `convert`, and adds `rows` to `skippedRows` if it throws a `CsvRowError`. */
+  function convertOrSkip(rows: CsvRow[], convert: () => void): void {
     try {
-      return convert();
+      convert();
     } catch (error) {
       if (!(error instanceof CsvRowError)) throw error;
       for (const row of rows) {
-        rejectSecondTable(row, table.columns);
-        skipReasonByRow.set(row, error.message);
+        rejectSecondHeader(row, table.columns);
+        const excerpt = row.cellTexts.filter(Boolean).join(' · ').slice(0, MAX_EXCERPT_LENGTH);
+        skippedRows.push({ rowNumber: row.rowNumber, reason: error.message, excerpt });
       }
-      return null;
     }
   }
 
-  function readRow(row: CsvRow): void {
-    // An empty row in between ends a day.
-    const dateTextAbove = previousRow.rowNumber === row.rowNumber - 1 ? previousRow.dateText : '';
-    const dateText = getDateText(row.cellTexts, table.columns) || dateTextAbove;
-    previousRow = { rowNumber: row.rowNumber, dateText };
-
-    const cells = listCells(row, table);
-    const sport = sportByRow.get(row);
+  function readRow(row: CsvRow, sport: Sport | undefined, dateTextAbove: string): void {
+    const cells = listCells(row, table, context);
     if (sport?.isIncluded === false) throw new CsvRowError(`${quoteCell(sport.name)} isn’t ticked`);
     const hasSession = !isOnlyPromotion(cells);
-    const promotion = convertOrSkip(hasSession ? [] : [row], () => readPromotion(cells, context));
-    if (promotion) promotions.push(promotion);
+    // An invalid promotion does not skip the session in its row.
+    convertOrSkip(hasSession ? [] : [row], () =>
+      promotions.push(readPromotion(cells, promotionContext)),
+    );
     if (!hasSession) return;
 
-    for (const part of convertRow({ row, cells, dateTextAbove }, table.columns, context)) {
-      if (context.isExport) groups.push([part]);
-      else addPart(part);
-      notesLength += sumBy(part.noteLines, ({ length }) => length);
+    for (const draft of convertRow({ row, cells, dateTextAbove }, table, context)) {
+      const { rounds, techniques, partners, noteLines } = draft;
+      detailCount += sumBy(rounds, (round) => 1 + round.techniques.length);
+      detailCount += techniques.length + partners.length + noteLines.length;
+      notesLength += sumBy(noteLines, ({ length }) => length);
+      if (context.isExport) drafts.push(draft);
+      else mergeOrAppendDraft(draft);
     }
-    if (groups.length > MAX_SESSION_COUNT) throw createSizeError(MAX_SESSION_COUNT, 'sessions');
-    if (notesLength > MAX_TOTAL_NOTES_LENGTH) {
-      throw createSizeError(MAX_TOTAL_NOTES_LENGTH, 'characters of notes');
-    }
+    checkLimit(drafts.length, MAX_SESSION_COUNT, 'sessions');
+    checkLimit(detailCount, MAX_DETAIL_COUNT, 'rounds, techniques, partners and notes');
+    checkLimit(notesLength, MAX_TOTAL_NOTES_LENGTH, 'characters of notes');
   }
 
-  yield* mapInSteps(table.rows, (row) => convertOrSkip([row], () => readRow(row)), {
-    startProgress: 0,
-    endProgress: 0.5,
-  });
-  const sessions = yield* mapInSteps(
-    groups,
-    (parts) =>
-      convertOrSkip(
-        parts.map(({ row }) => row),
-        () => mergeParts(parts, context),
-      ),
-    { startProgress: 0.5, endProgress: 1 },
-  );
+  let dateTextAbove = '';
+  for (const [index, row] of table.rows.entries()) {
+    if (index % ROWS_PER_STEP === 0) yield index / table.rows.length / 2;
+    // A date does not carry over an empty row.
+    if (table.rows[index - 1]?.rowNumber !== row.rowNumber - 1) dateTextAbove = '';
+    convertOrSkip([row], () => readRow(row, rowSports[index], dateTextAbove));
+    dateTextAbove = getDateText(row.cellTexts, table.columns) || dateTextAbove;
+  }
+  for (const [index, draft] of drafts.entries()) {
+    if (index % ROWS_PER_STEP === 0) yield (1 + index / drafts.length) / 2;
+    const rows = draft.rows.map(({ row }) => row);
+    convertOrSkip(rows, () => sessions.push(buildSession(draft, context)));
+  }
   return {
-    sessions: sessions.filter((session) => session !== null),
-    promotions: selectFirstPromotions(promotions),
-    sports: orderBy([...new Set(sportByRow.values())], ['isGrappling', 'rowCount'], ['desc']),
-    skippedRows: Array.from(skipReasonByRow, ([{ rowNumber, cellTexts }, reason]) => ({
-      rowNumber,
-      reason,
-      excerpt: cellTexts.filter(Boolean).join(' · ').slice(0, MAX_EXCERPT_LENGTH),
-    })).sort((first, second) => first.rowNumber - second.rowNumber),
+    sessions,
+    promotions: uniqBy(sortBy(compact(promotions), ['date']), formatRank),
+    sports: orderBy(compact([...new Set(rowSports)]), ['isGrappling', 'rowCount'], ['desc']),
+    skippedRows: uniqBy(sortBy(skippedRows, ['rowNumber']), ({ rowNumber }) => rowNumber),
   };
 }

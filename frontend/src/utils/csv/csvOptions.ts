@@ -1,7 +1,7 @@
+import type { ColumnRole } from '@/constants/csv';
 import type { Category, SessionType } from '@/constants/journal';
 
 import type { Day } from '../dates';
-import type { ColumnRole } from './columns';
 
 export const DEFAULT_CATEGORY: Category = 'other';
 export const DEFAULT_SESSION_TYPE: SessionType = 'class';
@@ -18,50 +18,39 @@ export interface CsvOptions {
   sports?: Record<string, boolean>;
   /** By written hour, 1–11. See `getMeridiem` for the default. */
   meridiems?: Record<number, Meridiem>;
-  /** What the 2 of "Armbar x2" counts in a column of techniques. `drilled`, unless given. */
+  /** The meaning of the 2 in "Armbar x2" in a `techniques` column. Defaults to `drilled`. */
   techniqueCounts?: 'landed' | 'conceded' | 'drilled';
-  /** What to do with a session that has no date. It is skipped, unless given. */
+  /** Applies to a row that has a session and no date. Defaults to `skip`. */
   missingDate?: 'same_as_above' | 'skip';
   dateOrder?: DateOrder;
   durationUnit?: DurationUnit;
   /** Null skips the rows that have no duration. */
   defaultDurationMin?: number | null;
-  /** `DEFAULT_CATEGORY`, unless given. */
+  /** Defaults to `DEFAULT_CATEGORY`. */
   defaultCategory?: Category;
-}
-
-export interface DateReading {
-  order: DateOrder;
-  day: Day;
 }
 
 /** An ambiguity that `options[option]` resolves. */
 export type CsvQuestion =
   | { option: 'missingDate' }
-  | { option: 'dateOrder'; cellText: string; readings: DateReading[] }
+  | { option: 'dateOrder'; cellText: string; readings: { order: DateOrder; day: Day }[] }
   | { option: 'meridiems'; writtenMins: number[] }
   | { option: 'durationUnit'; cellText: string }
   | { option: 'techniqueCounts'; cellText: string }
   | { option: 'defaultDurationMin' }
   | { option: 'defaultCategory' };
 
-/** What the conversion of one row needs to know about the whole file. */
+/** The options and the file-level formats with which each row is converted. */
 export interface RowContext {
   options: CsvOptions;
-  /** The orders that the date column as a whole allows. */
+  /** The orders that fit every numeric date of the column. */
   dateOrders: DateOrder[];
-  /** The orders that the date and promotion date columns together allow. */
-  promotionDateOrders: DateOrder[];
-  /** A start such as 18:30 or 07:00 shows that the file uses the 24-hour clock. */
+  /** True if a start such as 18:30 or 07:00 occurs, so that 6:30 is unambiguous. */
   uses24HourClock: boolean;
-  /** The file is the app's own export, whose rows are restored as written. */
-  isExport: boolean;
-  /** Every date is at midnight, which is how spreadsheets and databases write "no time". */
+  /** True if every time in the date column is 00:00, which then means "no time". */
   hasOnlyMidnightTimes: boolean;
-  /** The unit that the values suggest for a duration column whose header names none. */
-  inferredUnit: DurationUnit | null;
-  /** Called for each row that depends on an option, whether or not it is given. */
+  /** True for the output of `formatJournalCsv`, whose rows are restored as written. */
+  isExport: boolean;
+  /** Called for each row that depends on `options[question.option]`, even if that is set. */
   onQuestion(question: CsvQuestion): void;
-  /** Replaces `onQuestion` for the date of a promotion. */
-  onPromotionQuestion(question: CsvQuestion): void;
 }

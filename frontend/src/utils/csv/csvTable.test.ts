@@ -43,7 +43,7 @@ it.each([
   ['no header', LINES.slice(1).join('\n'), 'No Date column'],
   ['an unclosed quotation mark', TEXT.replace('b"', 'b'), 'Row 2 has a stray quotation mark'],
   ['UTF-16 without a byte order mark', Buffer.from(TEXT, 'utf16le').toString(), 'CSV UTF-8'],
-  ['millions of empty rows', TEXT + '\n'.repeat(5_000_000), 'more than 250,000 rows'],
+  ['millions of empty rows', TEXT + '\n'.repeat(5_000_000), 'more than 1,048,576 lines'],
   ['250,001 rows', buildLongText(250_001), 'more than 250,000 rows'],
   [
     '50,000 spaces in a header',

@@ -1,36 +1,35 @@
 import Papa from 'papaparse';
 
+import type { ColumnRole } from '@/constants/csv';
+
 import { formatNumber } from '../numberFormat';
 import { unescapeFormula } from './cellText';
-import { type Column, type ColumnRole, findColumnIndex, identifyColumns } from './columns';
+import { type Column, findColumnIndex, identifyColumns } from './columns';
 import { CsvFileError } from './csvErrors';
 import { joinDateParts, splitDateCell } from './dateCell';
 import { ENCODING_MESSAGE } from './readCsvText';
 
 const MAX_ROW_COUNT = 250_000;
-// A spreadsheet can write every row of its sheet, used or not.
+// Includes empty rows. Excel can write this many.
 const MAX_ROW_NUMBER = 1_048_576;
 const MAX_COLUMN_COUNT = 500;
 const MAX_CELL_COUNT = 5_000_000;
 const MAX_HEADER_LENGTH = 500;
-// The parser reads this many characters at a time, so that one row cannot fill the memory.
+// In characters. A chunk without a complete row is refused, which bounds the memory of one row.
 const CHUNK_LENGTH = 250_000;
 const HEADER_SEARCH_ROW_COUNT = 50;
 const DELIMITERS = [',', ';', '\t', '|'];
-// These roles say nothing about a session beyond its date.
+// The roles that `countKnownColumns` omits, because they fill no field of a session.
 const UNCOUNTED_ROLES: ColumnRole[] = ['unknown', 'ignored', 'month', 'year', 'belt', 'stripes'];
-// Fast mode splits the whole text into lines before a row limit can stop it.
-const PARSER_CONFIG = { fastMode: false };
 
 export interface CsvRow {
-  /** As a spreadsheet numbers it: from 1, counting title and empty rows. */
+  /** 1-based, including title and empty rows. */
   rowNumber: number;
   cellTexts: string[];
 }
 
 export interface CsvTable {
   columns: Column[];
-  delimiter: string;
   headerRowNumber: number;
   /** Every row except the header, titles and empty rows. */
   rows: CsvRow[];
@@ -43,7 +42,7 @@ interface Header {
   columns: Column[];
 }
 
-/** Lets papaparse see the quotes in `60, "Sam, Ana"`. Inside a cell, a quotation mark is doubled. */
+/** papaparse reads `60, "Sam, Ana"` as three cells. A doubled quote is cell content and stays. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(new RegExp(`[${delimiter}] +"(?!")`, 'g'), `${delimiter}"`);
 }
@@ -58,7 +57,7 @@ export function getDateText(cellTexts: string[], columns: Column[]): string {
   return joinDateParts(getText('date'), getText('month'), getText('year'));
 }
 
-export function hasDate(cellTexts: string[], columns: Column[]): boolean {
+function hasDate(cellTexts: string[], columns: Column[]): boolean {
   return splitDateCell(getDateText(cellTexts, columns)) !== null;
 }
 
@@ -67,15 +66,25 @@ export function countKnownColumns(columns: Column[]): number {
 }
 
 /** Returns the columns if `cellTexts` is a header: it names a date column and holds no date. */
-export function readHeaderRow(cellTexts: string[]): Column[] | null {
+function readHeaderRow(cellTexts: string[]): Column[] | null {
   const headers = cellTexts.slice(0, MAX_COLUMN_COUNT).map((text) => text.trim());
   const columns = identifyColumns(headers);
   return findColumnIndex(columns, 'date') === -1 || headers.some(splitDateCell) ? null : columns;
 }
 
+/** Throws a `CsvFileError` if `cellTexts` is a header that differs from `columns`. */
+export function rejectSecondHeader({ rowNumber, cellTexts }: CsvRow, columns: Column[]): void {
+  const otherColumns = cellTexts.some((text) => /\d/.test(text)) ? null : readHeaderRow(cellTexts);
+  if (!otherColumns || countKnownColumns(otherColumns) < 2) return;
+  if (otherColumns.some(({ header }, index) => header !== (columns[index]?.header ?? ''))) {
+    throw new CsvFileError(
+      `Row ${rowNumber} starts a second table with other columns. Save each table as its own file.`,
+    );
+  }
+}
+
 function listHeaderCandidates(text: string, delimiter: string): Header[] {
   const { data, meta } = Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), {
-    ...PARSER_CONFIG,
     delimiter,
     preview: HEADER_SEARCH_ROW_COUNT,
   });
@@ -90,7 +99,7 @@ function listHeaderCandidates(text: string, delimiter: string): Header[] {
   return candidates;
 }
 
-/** The header decides the delimiter: titles and decimal commas mislead papaparse's own guess. */
+/** Tries each of `DELIMITERS`, since papaparse's detection fails on titles and decimal commas. */
 function findHeader(text: string): Header {
   const [header] = DELIMITERS.flatMap((delimiter) => listHeaderCandidates(text, delimiter)).sort(
     (first, second) =>
@@ -106,8 +115,10 @@ function findHeader(text: string): Header {
   return header;
 }
 
-export function createSizeError(limit: number, noun: string): CsvFileError {
-  return new CsvFileError(
+/** Throws a `CsvFileError` if `count` exceeds `limit`. */
+export function checkLimit(count: number, limit: number, noun: string): void {
+  if (count <= limit) return;
+  throw new CsvFileError(
     `This file has more than ${formatNumber(limit)} ${noun}. Split it and import each part.`,
   );
 }
@@ -132,10 +143,8 @@ export function readCsvTable(text: string): CsvTable {
     if (rawTexts.slice(MAX_COLUMN_COUNT).some(cleanCell)) {
       throw createRowError(rowNumber, `has more than ${MAX_COLUMN_COUNT} columns`);
     }
-    if (
-      rowNumber === headerRowNumber &&
-      rawTexts.some(({ length }) => length > MAX_HEADER_LENGTH)
-    ) {
+    const isHeader = rowNumber === headerRowNumber;
+    if (isHeader && rawTexts.some(({ length }) => length > MAX_HEADER_LENGTH)) {
       throw createRowError(rowNumber, `has a column name of over ${MAX_HEADER_LENGTH} characters`);
     }
     const cellTexts = rawTexts.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
@@ -144,14 +153,12 @@ export function readCsvTable(text: string): CsvTable {
       rows.push({ rowNumber, cellTexts });
       cellCount += cellTexts.length;
     }
-    if (cellCount > MAX_CELL_COUNT) throw createSizeError(MAX_CELL_COUNT, 'cells');
-    if (rows.length > MAX_ROW_COUNT || rowNumber > MAX_ROW_NUMBER) {
-      throw createSizeError(MAX_ROW_COUNT, 'rows');
-    }
+    checkLimit(cellCount, MAX_CELL_COUNT, 'cells');
+    checkLimit(rows.length, MAX_ROW_COUNT, 'rows');
+    checkLimit(rowNumber, MAX_ROW_NUMBER, 'lines');
   }
 
   const config = {
-    ...PARSER_CONFIG,
     delimiter,
     newline,
     chunkSize: CHUNK_LENGTH,
@@ -171,5 +178,5 @@ export function readCsvTable(text: string): CsvTable {
   Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), config);
 
   if (rows.length === 0) throw new CsvFileError('This file has column names but no sessions.');
-  return { columns, delimiter, headerRowNumber, rows };
+  return { columns, headerRowNumber, rows };
 }

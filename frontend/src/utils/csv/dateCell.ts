@@ -1,16 +1,19 @@
+import type { Day as WeekdayIndex, Month as MonthIndex } from 'date-fns';
 import { isExists } from 'date-fns/isExists';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { de } from 'date-fns/locale/de';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { fr } from 'date-fns/locale/fr';
+import { ptBR } from 'date-fns/locale/pt-BR';
 
 import { EARLIEST_DAY } from '@/constants/limits';
 
 import { type Day, getLocalDay } from '../dates';
-import { MONTH_INDEX_BY_NAME, WEEKDAY_NAMES } from './calendarNames';
 import { normalizeCell } from './cellText';
 import { CsvRowError, quoteCell } from './csvErrors';
-import type { DateOrder, DateReading, RowContext } from './csvOptions';
+import type { DateOrder, RowContext } from './csvOptions';
 
-/** A cell that starts with a date. */
-export interface DateCell {
+interface DateCell {
   /** The day, month and year, in the order in which they are written. */
   parts: [string, string, string];
   /** Null if the cell alone does not show the order, as with 03/04/2026. */
@@ -18,6 +21,20 @@ export interface DateCell {
   /** The normalised text after the date, such as a time. */
   remainder: string;
 }
+
+const MONTH_INDEXES: MonthIndex[] = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
+const WEEKDAY_INDEXES: WeekdayIndex[] = [0, 1, 2, 3, 4, 5, 6];
+const NAME_FORMATS = [enUS, de, es, fr, ptBR].flatMap(({ localize }) =>
+  (['wide', 'abbreviated', 'short'] as const).map((width) => ({ localize, width })),
+);
+const MONTH_INDEX_BY_NAME = new Map(
+  NAME_FORMATS.flatMap(({ localize, width }) =>
+    MONTH_INDEXES.map((index) => [normalizeName(localize.month(index, { width })), index] as const),
+  ),
+);
+const WEEKDAY_NAMES = NAME_FORMATS.flatMap(({ localize, width }) =>
+  WEEKDAY_INDEXES.map((index) => normalizeName(localize.day(index, { width }))),
+);
 
 const ENGLISH_WEEKDAY_PATTERN =
   /\(?\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b[.,)]* ?/;
@@ -30,6 +47,11 @@ const NUMBER = '(\\d{1,2})(?:st|nd|rd|th)?';
 // The lookahead keeps the hour in "Mar 2, 18:30" or "Mar 2, 10 am" from becoming the year.
 const YEAR = "(\\d{4}(?!\\d)|'?\\d{2}(?![:.]?\\d| ?[aphm]))";
 const SEPARATOR = '(?: ?[-/.,] ?| of | de | )';
+const NUMERIC_DATE_PATTERN = buildDatePattern(`\\D*${NUMBER}`, NUMBER, YEAR);
+
+function normalizeName(name: string): string {
+  return normalizeCell(name).replace('.', '');
+}
 
 function buildDatePattern(...parts: string[]): RegExp {
   return new RegExp(`^${parts.join(SEPARATOR)}`);
@@ -81,66 +103,57 @@ export function joinDateParts(dayText: string, monthText: string, yearText: stri
   return isDayOfMonth ? `${parseYear(year)}-${month}-${day}` : `${day} ${parseYear(year)}`;
 }
 
-function parseMonthIndex(text: string): number {
-  return MONTH_INDEX_BY_NAME.get(text) ?? Number(text) - 1;
-}
-
-function buildDay({ parts }: DateCell, order: DateOrder): Day | null {
+function buildDay(parts: DateCell['parts'], order: DateOrder): Day | null {
   const indexes = PART_INDEXES[order];
   const year = parseYear(parts[indexes.year]);
-  const monthIndex = parseMonthIndex(parts[indexes.month]);
-  const dayOfMonth = Number(parts[indexes.day]);
-  return isExists(year, monthIndex, dayOfMonth)
-    ? getLocalDay(new Date(year, monthIndex, dayOfMonth))
-    : null;
+  const monthText = parts[indexes.month];
+  const monthIndex = MONTH_INDEX_BY_NAME.get(monthText) ?? Number(monthText) - 1;
+  const day = Number(parts[indexes.day]);
+  return isExists(year, monthIndex, day) ? getLocalDay(new Date(year, monthIndex, day)) : null;
 }
 
-/** Returns the orders that fit every numeric date of a column, or all if the dates disagree. */
-export function inferDateOrders(dateCells: DateCell[]): DateOrder[] {
-  const cells = uniqBy(
-    dateCells.filter(({ order }) => order === null),
-    ({ parts }) => parts.join(),
-  );
-  const countValues = (index: 0 | 2): number =>
-    new Set(cells.map((cell) => cell.parts[index])).size;
-  // 26-03-14 may start with its year if that part varies less than the last one.
-  const orders: DateOrder[] =
-    cells.every(({ parts }) => parts.join('').length === 6) && countValues(0) < countValues(2)
-      ? ['day_first', 'month_first', 'year_first']
-      : ['day_first', 'month_first'];
-
-  const validCells = cells.filter((cell) => orders.some((order) => buildDay(cell, order)));
-  const fittingOrders = orders.filter((order) => validCells.every((cell) => buildDay(cell, order)));
-  return fittingOrders.length > 0 ? fittingOrders : orders;
+/** Returns the orders that fit every numeric date in `texts`, or all orders if none does. */
+export function inferDateOrders(texts: string[]): DateOrder[] {
+  const dates = [...new Set(texts)].flatMap((text): DateCell['parts'][] => {
+    const [, first, second, third] = NUMERIC_DATE_PATTERN.exec(text) ?? [];
+    return first && second && third ? [[first, second, third]] : [];
+  });
+  const countValues = (index: 0 | 2): number => new Set(dates.map((parts) => parts[index])).size;
+  const orders: DateOrder[] = ['day_first', 'month_first'];
+  // The first part of 26-03-14 can be the year if it has fewer distinct values than the last.
+  if (dates.every((parts) => parts.join('').length === 6) && countValues(0) < countValues(2)) {
+    orders.push('year_first');
+  }
+  const validDates = dates.filter((parts) => orders.some((order) => buildDay(parts, order)));
+  const validOrders = orders.filter((order) => validDates.every((parts) => buildDay(parts, order)));
+  return validOrders.length > 0 ? validOrders : orders;
 }
 
 function describeInvalidDate(cellText: string): string {
   if (/^\d{5}([.,]\d+)?$/.test(cellText)) {
     return 'is a number. Format the column as dates in your spreadsheet';
   }
-  const lacksOnlyYear = splitDateCell(`${cellText} 2000`) !== null;
-  return lacksOnlyYear
+  return splitDateCell(`${cellText} 2000`)
     ? 'has no year. Choose a date format with the year in your spreadsheet'
     : 'isn’t a date with a day, month and year';
 }
 
-export function createDateError(cellText: string): CsvRowError {
-  return new CsvRowError(`${quoteCell(cellText)} ${describeInvalidDate(cellText)}`);
-}
-
-/** Returns the day of `dateCell`, or throws a `CsvRowError` that quotes `cellText`. */
-export function resolveDay(dateCell: DateCell, cellText: string, context: RowContext): Day {
-  const readings = (dateCell.order ? [dateCell.order] : context.dateOrders)
-    .map((order) => ({ order, day: buildDay(dateCell, order) }))
-    .filter((reading): reading is DateReading => reading.day !== null);
+/** Returns the day with which `cellText` starts, or throws a `CsvRowError`. */
+export function readDay(cellText: string, context: RowContext): Day {
+  const createError = (reason: string): Error =>
+    new CsvRowError(`${quoteCell(cellText)} ${reason}`);
+  const dateCell = splitDateCell(cellText);
+  if (!dateCell) throw createError(describeInvalidDate(cellText));
+  const readings = (dateCell.order ? [dateCell.order] : context.dateOrders).flatMap((order) => {
+    const day = buildDay(dateCell.parts, order);
+    return day ? { order, day } : [];
+  });
   const [firstReading] = readings;
-  if (!firstReading) throw new CsvRowError(`${quoteCell(cellText)} isn’t a date in the calendar`);
+  if (!firstReading) throw createError('isn’t a date in the calendar');
   if (readings.every(({ day }) => day === firstReading.day)) return firstReading.day;
 
   context.onQuestion({ option: 'dateOrder', cellText, readings });
   const chosenReading = readings.find(({ order }) => order === context.options.dateOrder);
-  if (!chosenReading) {
-    throw new CsvRowError(`${quoteCell(cellText)} could have the day or the month first`);
-  }
+  if (!chosenReading) throw createError('could have the day or the month first');
   return chosenReading.day;
 }

@@ -1,4 +1,6 @@
 import { minutesInHour, secondsInMinute } from 'date-fns/constants';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sum } from 'es-toolkit/math/sum';
 
 import { MAX_DURATION_MINUTES } from '@/constants/limits';
 
@@ -9,14 +11,12 @@ import type { DurationUnit, RowContext } from './csvOptions';
 
 const MINUTES_PER_UNIT = { hours: minutesInHour, minutes: 1, seconds: 1 / secondsInMinute };
 const MAX_DURATION_HOURS = MAX_DURATION_MINUTES / minutesInHour;
-/** Below this, "1:30" can only be hours and minutes. "6:00" may also be one six-minute round. */
+// From this value on, the first number of "6:00" or "7.5" can also be the minutes of a round.
 const LONG_SESSION_HOURS = 5;
-// Under "Time", 4:30 is more likely an afternoon class than four and a half hours.
-const EARLIEST_CLASS_HOUR = 3;
-// A spreadsheet stores 1:30 as 0.0625 days, and writes that when the cell has lost its format.
+// A smaller bare number can be a spreadsheet's fraction of a day: 0.0625 is 1:30.
 const MIN_DECIMAL_HOURS = 0.25;
 const MIN_INFERRED_SECONDS = 20 * secondsInMinute;
-// Hours with one decimal are up to three minutes off.
+// The maximum rounding error of hours with one decimal.
 const ROUNDING_TOLERANCE_MINUTES = 3;
 
 const DECIMAL = '(\\d+(?:[.,]\\d+)?|[.,]\\d+)';
@@ -31,20 +31,15 @@ const WITH_UNITS_PATTERN = new RegExp(
 function normalizeDuration(cellText: string): string {
   return normalizeCell(cellText.replace(/ ?½| 1\/2\b/, '.5'))
     .replace(/^(?:~|about|approx\.?) ?/, '')
-    .replace(/^12(:\d\d:\d\d) am$/, '0$1')
-    .replace(/^([1-4]:\d\d:\d\d) am$/, '$1');
+    .replace(/^(?:12|([1-4]))(:\d\d:\d\d) am$/, '0$1$2');
 }
 
-function parseDecimal(text = '0'): number {
+function parseDecimal(text: string): number {
   return Number(text.replace(',', '.'));
 }
 
-function sumMinutes(hours?: string, minutes?: string, seconds?: string): number {
-  return (
-    convertNumber(hours ?? '0', 'hours') +
-    parseDecimal(minutes) +
-    parseDecimal(seconds) / secondsInMinute
-  );
+function sumMinutes(hours = '0', minutes = '0', seconds = '0'): number {
+  return convertNumber(hours, 'hours') + parseDecimal(minutes) + convertNumber(seconds, 'seconds');
 }
 
 function isDecimalHours(cellText: string): boolean {
@@ -52,25 +47,16 @@ function isDecimalHours(cellText: string): boolean {
   return value >= MIN_DECIMAL_HOURS && value <= MAX_DURATION_HOURS && !Number.isInteger(value);
 }
 
-/** Returns whether `cellText` reads as a duration rather than as a time of day. */
-export function isLikelyDuration(cellText: string): boolean {
-  const text = normalizeCell(cellText);
-  const hourText = /^(\d\d?)(?:[:.]?\d\d|h)/.exec(text)?.[1];
-  if (Number(hourText) >= EARLIEST_CLASS_HOUR) return false;
-  return [NUMBER_PATTERN, COLON_PATTERN, WITH_UNITS_PATTERN].some((pattern) => pattern.test(text));
+/** Returns whether the normalised `text` is a duration such as "1h 30m". */
+export function hasDurationUnit(text: string): boolean {
+  return WITH_UNITS_PATTERN.test(text);
 }
 
-export function hasDurationUnit(cellText: string): boolean {
-  return WITH_UNITS_PATTERN.test(normalizeCell(cellText));
-}
-
-/** Numbers such as 3600 are seconds, and 1 or 2 beside 1.5 are hours. */
-export function inferDurationUnit(columnTexts: string[]): DurationUnit | null {
-  const numberTexts = columnTexts.filter((text) => NUMBER_PATTERN.test(text));
-  const areMostAbove = (limit: number): boolean =>
-    numberTexts.filter((text) => parseDecimal(text) > limit).length > numberTexts.length / 2;
-  if (areMostAbove(MIN_INFERRED_SECONDS) && numberTexts.length > 1) return 'seconds';
-  return !areMostAbove(MAX_DURATION_HOURS) && numberTexts.some(isDecimalHours) ? 'hours' : null;
+/** Returns `seconds` if most bare numbers in `texts` exceed `MIN_INFERRED_SECONDS`. */
+export function inferDurationUnit(texts: string[]): DurationUnit | undefined {
+  const values = texts.filter((text) => NUMBER_PATTERN.test(text)).map(parseDecimal);
+  const largeCount = values.filter((value) => value > MIN_INFERRED_SECONDS).length;
+  return largeCount > values.length / 2 ? 'seconds' : undefined;
 }
 
 function resolveUnit(cellText: string, context: RowContext): DurationUnit {
@@ -82,13 +68,11 @@ function resolveUnit(cellText: string, context: RowContext): DurationUnit {
 
 function inferNumberUnit(text: string, context: RowContext): DurationUnit {
   const value = parseDecimal(text);
-  if (context.inferredUnit === 'seconds') return 'seconds';
   if (value === 0 || value > MAX_DURATION_HOURS) return 'minutes';
   if (value < MIN_DECIMAL_HOURS) {
     throw new CsvRowError(`${quoteCell(text)} could be hours or days. Write it in minutes`);
   }
-  if (isDecimalHours(text) && value < LONG_SESSION_HOURS) return 'hours';
-  return context.inferredUnit ?? resolveUnit(text, context);
+  return isDecimalHours(text) && value < LONG_SESSION_HOURS ? 'hours' : resolveUnit(text, context);
 }
 
 function convertNumber(text: string, unit: DurationUnit): number {
@@ -127,24 +111,19 @@ function parseDuration({ column, text: cellText }: Cell, context: RowContext): n
   return sumMinutes(hours, bareMinutes ?? minutes, seconds);
 }
 
-/** Returns the minutes that the duration cells of a row give together, or null without any. */
+/** Returns the minutes in the duration `cells` of one row, or null if `cells` is empty. */
 export function readDurationMin(cells: Cell[], context: RowContext): number | null {
-  const isInHours = (cell: Cell): boolean => cell.column.unit === 'hours';
-  const parseCell = (cell: Cell): number => Math.round(parseDuration(cell, context));
-  const hourValuesMin = cells.filter(isInHours).map(parseCell);
-  const exactValuesMin = cells.filter((cell) => !isInHours(cell)).map(parseCell);
-  const [firstMin, ...otherValuesMin] = [...exactValuesMin, ...hourValuesMin];
-
-  if (firstMin === undefined) return null;
-  if (otherValuesMin.every((value) => Math.abs(value - firstMin) <= ROUNDING_TOLERANCE_MINUTES)) {
-    return firstMin;
+  // Hours sort last, because they are the least precise.
+  const sortedCells = sortBy(cells, [({ column }) => column.unit === 'hours']);
+  const [durationMin, ...otherMins] = sortedCells.map((cell) => parseDuration(cell, context));
+  if (durationMin === undefined) return null;
+  if (otherMins.every((value) => Math.abs(value - durationMin) <= ROUNDING_TOLERANCE_MINUTES)) {
+    return Math.round(durationMin);
   }
   // Hours 1 and Minutes 30 are two parts of one duration.
-  const [hourPartMin] = hourValuesMin;
-  const isSplit = cells.length === 2 && exactValuesMin.length === 1 && firstMin < minutesInHour;
-  if (isSplit && hourPartMin !== undefined && hourPartMin % minutesInHour === 0) {
-    return hourPartMin + firstMin;
-  }
-  const quotedCells = cells.map(({ text }) => quoteCell(text));
-  throw new CsvRowError(`The durations ${quotedCells.join(' and ')} disagree`);
+  const hasWholeHours =
+    sortedCells[1]?.column.unit === 'hours' && sum(otherMins) % minutesInHour === 0;
+  if (hasWholeHours && durationMin < minutesInHour) return Math.round(sum(otherMins) + durationMin);
+  const quotedCells = cells.map(({ text }) => quoteCell(text)).join(' and ');
+  throw new CsvRowError(`The durations ${quotedCells} disagree. Ignore one of their columns`);
 }

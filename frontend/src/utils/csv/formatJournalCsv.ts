@@ -9,7 +9,7 @@ import { formatRoundsCell } from './roundsCell';
 import { formatTechniquesCell } from './techniquesCell';
 import type { JournalEntry } from '../journal/journalEntry';
 
-// Without it, Excel reads the file in a legacy encoding.
+// Excel decodes a file without a byte order mark in the system code page instead of UTF-8.
 const BYTE_ORDER_MARK = '\ufeff';
 
 const CELL_FORMATTERS: Record<string, (entry: JournalEntry) => string | number> = {
@@ -21,14 +21,14 @@ const CELL_FORMATTERS: Record<string, (entry: JournalEntry) => string | number> 
   Partner: ({ partner }) => partner ?? '',
   Techniques: ({ techniques }) => formatTechniquesCell(techniques),
   Notes: ({ notes }) => notes,
-  // A spreadsheet would take a bare "+09:00" for a formula.
+  // Without the prefix "UTC", "+09:00" would match `FORMULA_PATTERN`.
   'UTC offset': ({ startedAt }) => `UTC${/[+-]\d\d:\d\d$/.exec(startedAt)?.[0] ?? ''}`,
   'Round details': ({ rounds }) => formatRoundsCell(rounds),
   'Competition name': ({ eventName }) => eventName ?? '',
   Medal: ({ medal }) => (medal ? MEDAL_LABELS[medal] : ''),
 };
 
-// The export of every release has these.
+// The headers common to the exports of all releases.
 const IDENTIFYING_HEADERS = ['Date', 'Time', 'Type', 'Category', 'Duration (min)', 'UTC offset'];
 
 export function hasExportColumns(columns: Column[]): boolean {

@@ -1,16 +1,6 @@
-import { sumBy } from 'es-toolkit/math/sumBy';
-
-import { CATEGORIES } from '@/constants/journal';
-
 import { type DayRange, getTimestampDay } from '../dates';
 import type { JournalEntry } from '../journal/journalEntry';
 import { formatCount } from '../numberFormat';
-import type { CategoryTotal, SessionTotal } from '../stats/totals';
-
-export interface ImportSummary extends SessionTotal {
-  dayRange: DayRange | null;
-  categoryTotals: CategoryTotal[];
-}
 
 export interface RecordCounts {
   entryCount: number;
@@ -19,24 +9,9 @@ export interface RecordCounts {
 
 /** Returns the first and last day of `entries`, which may be in any order. */
 export function getEntryDayRange(entries: JournalEntry[]): DayRange | null {
-  if (entries.length === 0) return null;
-  const days = entries.map(({ startedAt }) => getTimestampDay(startedAt));
-  return {
-    startDay: days.reduce((earliestDay, day) => (day < earliestDay ? day : earliestDay)),
-    endDay: days.reduce((latestDay, day) => (day > latestDay ? day : latestDay)),
-  };
-}
-
-export function summarizeEntries(entries: JournalEntry[]): ImportSummary {
-  return {
-    sessionCount: entries.length,
-    totalMin: sumBy(entries, ({ durationMin }) => durationMin),
-    dayRange: getEntryDayRange(entries),
-    categoryTotals: CATEGORIES.map((category) => ({
-      category,
-      sessionCount: entries.filter((entry) => entry.category === category).length,
-    })).filter(({ sessionCount }) => sessionCount > 0),
-  };
+  const days = entries.map(({ startedAt }) => getTimestampDay(startedAt)).sort();
+  const [startDay, endDay] = [days[0], days.at(-1)];
+  return startDay && endDay ? { startDay, endDay } : null;
 }
 
 /** "2 sessions", "1 promotion" or "2 sessions and 1 promotion". */

@@ -16,13 +16,13 @@ export interface PossibleDuplicate {
   savedEntry: SavedEntry;
 }
 
-/** The sessions that are in neither list are already in the journal. */
+/** A session in neither list is paired with a saved entry. */
 export interface SessionMatches {
   newEntries: JournalEntry[];
   possibleDuplicates: PossibleDuplicate[];
 }
 
-/** Counts wall-clock minutes from 1970, because most files state no time zone. */
+/** Returns `startedAt` in minutes from 1970 without its offset, which most files do not state. */
 function getStartMin({ startedAt }: SavedEntry): number {
   return Date.parse(`${startedAt.slice(0, 16)}:00Z`) / millisecondsInMinute;
 }
@@ -51,12 +51,8 @@ function hasStatedValuesAndText(session: CsvSession, saved: SavedEntry): boolean
   return partner === saved.partner && notes === saved.notes && hasStatedValues(session, saved);
 }
 
-function countStatedValues({
-  statedTimes,
-  durationMin,
-  category,
-  sessionType,
-}: CsvSession): number {
+function countStatedValues(session: CsvSession): number {
+  const { statedTimes, durationMin, category, sessionType } = session;
   return [statedTimes[0], durationMin, category, sessionType].filter(Boolean).length;
 }
 
@@ -68,7 +64,7 @@ export function matchSessions(sessions: CsvSession[], savedEntries: SavedEntry[]
   const paired = new Set<CsvSession | SavedEntry>();
   const isUnpaired = (item: CsvSession | SavedEntry): boolean => !paired.has(item);
 
-  // A session that states less fits more saved entries, so it chooses last.
+  // A session with fewer stated values matches more of `savedEntries`, so it is paired last.
   const sortedSessions = sessions
     .filter((session) => listSaved(session).length > 0)
     .sort((first, second) => countStatedValues(second) - countStatedValues(first));
@@ -90,7 +86,7 @@ export function matchSessions(sessions: CsvSession[], savedEntries: SavedEntry[]
         .filter(({ overlapMin }) => overlapMin > 0),
     )
     .sort((first, second) => second.overlapMin - first.overlapMin);
-  // One long saved entry can cover two classes of the file.
+  // Maps a session to an already paired entry that overlaps more than half of it.
   const coveringEntries = new Map<CsvSession, SavedEntry>();
   for (const { session, saved, overlapMin } of overlaps) {
     if (isUnpaired(session) && isUnpaired(saved)) paired.add(session).add(saved);

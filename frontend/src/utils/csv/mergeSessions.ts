@@ -1,32 +1,22 @@
 import { sum } from 'es-toolkit/math/sum';
 
-import type { SessionPart } from './convertRow';
+import type { SessionDraft } from './convertRow';
 import { CsvRowError } from './csvErrors';
 import { DEFAULT_CATEGORY, DEFAULT_SESSION_TYPE, type RowContext } from './csvOptions';
 import { mergeRepeatedTechniques } from './techniquesCell';
-import {
-  convertFormValuesToEntry,
-  entryFormSchema,
-  type EntryFormValues,
-  type ValidEntryFormValues,
-} from '../journal/entryForm';
+import { convertFormValuesToEntry, entryFormSchema } from '../journal/entryForm';
 import type { JournalEntry } from '../journal/journalEntry';
 import { splitPartnerNames } from '../journal/partners';
 
-/** An entry, with the values that the file states. A null one came from a default or an answer. */
-export interface CsvSession extends Pick<
-  SessionPart,
-  'statedTimes' | 'durationMin' | 'category' | 'sessionType'
-> {
+/** `entry` with the values that the file states. For a null value, `entry` holds a default. */
+export interface CsvSession extends Pick<SessionDraft, 'statedTimes' | 'category' | 'sessionType'> {
+  durationMin: number | null;
   entry: JournalEntry;
 }
 
-/** The parts of one session, in file order. */
-export type PartGroup = [SessionPart, ...SessionPart[]];
-
 const MAX_ROUND_MINUTES = 15;
 
-// The form shows these fields' messages beside the field, so they do not name it.
+// The messages of `entryFormSchema` for these fields do not name the field.
 const MESSAGE_PREFIXES: Record<string, string> = {
   partner: 'Partner: ',
   notes: 'Notes: ',
@@ -35,94 +25,90 @@ const MESSAGE_PREFIXES: Record<string, string> = {
   eventName: 'Competition name: ',
 };
 
-/** Collects parts into `groups`: those of one start time, and the numbered rounds of one day. */
-export function createPartGrouper(): { groups: PartGroup[]; addPart(part: SessionPart): void } {
-  const groups: PartGroup[] = [];
-  const groupByStart = new Map<string, PartGroup>();
-  const latestGroupByDay = new Map<string, PartGroup>();
-
-  /** A round with a time of its own joins only other rounds, and not if it repeats a number. */
-  function findRoundGroup({ day, roundNumber, statedTimes }: SessionPart): PartGroup | undefined {
-    if (roundNumber === null) return undefined;
-    const group = latestGroupByDay.get(day);
-    const startsSession =
-      statedTimes.length > 0 &&
-      group?.some((part) => part.roundNumber === null || part.roundNumber === roundNumber);
-    return startsSession ? undefined : group;
-  }
-
-  function addPart(part: SessionPart): void {
-    const hasTime = part.statedTimes.length > 0;
-    const startKey = `${part.day} ${part.time} ${part.durationHeader}`;
-    const existingGroup = (hasTime && groupByStart.get(startKey)) || findRoundGroup(part);
-    const group = existingGroup ?? [part];
-    if (existingGroup) existingGroup.push(part);
-    else groups.push(group);
-    if (hasTime) groupByStart.set(startKey, group);
-    latestGroupByDay.set(part.day, group);
-  }
-
-  return { groups, addPart };
+/** A round with its own time joins `target` only if that consists of rounds with other numbers. */
+function isRoundOf(target: SessionDraft, { rows, statedTimes }: SessionDraft): boolean {
+  const roundNumber = rows[0]?.roundNumber;
+  if (!roundNumber) return false;
+  if (statedTimes.length === 0) return true;
+  return target.rows.every((row) => row.roundNumber && row.roundNumber !== roundNumber);
 }
 
-/** Rows repeat the duration of their session, unless each gives the length of its round. */
-function mergeDurations(parts: SessionPart[]): number | null {
-  const durationsMin = parts.flatMap(({ durationMin }) => durationMin ?? []);
+function mergeDraft(target: SessionDraft, draft: SessionDraft): void {
+  if (target.statedTimes.length === 0) {
+    target.start = draft.start;
+    target.statedTimes = draft.statedTimes;
+  }
+  target.category ??= draft.category;
+  target.sessionType ??= draft.sessionType;
+  target.eventName ??= draft.eventName;
+  target.medal ??= draft.medal;
+  target.rows.push(...draft.rows);
+  target.partners.push(...draft.partners);
+  target.techniques.push(...draft.techniques);
+  target.rounds.push(...draft.rounds);
+  target.noteLines.push(...draft.noteLines);
+}
+
+/** Returns a function that merges a draft into its session in `drafts`, or else appends it. */
+export function createDraftMerger(drafts: SessionDraft[]): (draft: SessionDraft) => void {
+  const draftByStart = new Map<string, SessionDraft>();
+  const latestDraftByDay = new Map<string, SessionDraft>();
+  return (draft) => {
+    const { day, time } = draft.start;
+    const startKey = draft.statedTimes.length > 0 ? `${day} ${time} ${draft.durationHeader}` : '';
+    const latest = latestDraftByDay.get(day);
+    const target =
+      draftByStart.get(startKey) ?? (latest && isRoundOf(latest, draft) ? latest : draft);
+    if (target === draft) drafts.push(draft);
+    else mergeDraft(target, draft);
+    if (startKey) draftByStart.set(startKey, target);
+    latestDraftByDay.set(day, target);
+  };
+}
+
+/** Returns the longest duration of `rows`, or the sum if each is the length of one round. */
+function mergeDurations({ rows }: SessionDraft): number | null {
+  const durationsMin = rows.flatMap(({ durationMin }) => durationMin ?? []);
   if (durationsMin.length === 0) return null;
   const longestMin = durationsMin.reduce((first, second) => Math.max(first, second));
-  const areRounds = parts.every(({ roundNumber }) => roundNumber !== null);
+  const areRounds = rows.every(({ roundNumber }) => roundNumber);
   return areRounds && longestMin <= MAX_ROUND_MINUTES ? sum(durationsMin) : longestMin;
 }
 
-function resolveDefaultDuration(context: RowContext): number {
-  context.onQuestion({ option: 'defaultDurationMin' });
-  const { defaultDurationMin = null } = context.options;
-  if (defaultDurationMin === null) throw new CsvRowError('The duration is missing');
-  return defaultDurationMin;
-}
+/** Applies the defaults and `entryFormSchema` to `draft`, or throws a `CsvRowError`. */
+export function buildSession(draft: SessionDraft, context: RowContext): CsvSession {
+  const { options, isExport } = context;
+  const { start, statedTimes, category, sessionType } = draft;
+  const durationMin = mergeDurations(draft);
+  if (durationMin === null) {
+    context.onQuestion({ option: 'defaultDurationMin' });
+    if (!options.defaultDurationMin) throw new CsvRowError('The duration is missing');
+  }
+  if (category === null) context.onQuestion({ option: 'defaultCategory' });
 
-function resolveDefaultCategory(context: RowContext): JournalEntry['category'] {
-  context.onQuestion({ option: 'defaultCategory' });
-  return context.options.defaultCategory ?? DEFAULT_CATEGORY;
-}
-
-function validateFormValues(values: EntryFormValues): ValidEntryFormValues {
-  const result = entryFormSchema.safeParse(values);
-  if (result.success) return result.data;
-  const messages = result.error.issues.map(
-    ({ path, message }) => (MESSAGE_PREFIXES[String(path[0])] ?? '') + message,
-  );
-  throw new CsvRowError([...new Set(messages)].join('. '));
-}
-
-/** Merges `parts` into one entry under the rules of the entry form, or throws a `CsvRowError`. */
-export function mergeParts(parts: PartGroup, context: RowContext): CsvSession {
-  const findValue = <Key extends keyof SessionPart>(key: Key): SessionPart[Key] =>
-    (parts.find((part) => part[key] !== null) ?? parts[0])[key];
-  const { row, durationHeader, day, time, utcOffset, statedTimes } =
-    parts.find((part) => part.statedTimes.length > 0) ?? parts[0];
-  const durationMin = mergeDurations(parts);
-  const category = findValue('category');
-  const sessionType = findValue('sessionType');
-  const partner = parts.flatMap(({ partners }) => partners).join(', ');
-  const techniques = parts.flatMap((part) => part.techniques);
-
-  const values = validateFormValues({
-    day,
-    time,
-    durationMin: String(durationMin ?? resolveDefaultDuration(context)),
+  const partner = draft.partners.join(', ');
+  const { data: values, error } = entryFormSchema.safeParse({
+    day: start.day,
+    time: start.time,
+    durationMin: String(durationMin ?? options.defaultDurationMin),
     sessionType: sessionType ?? DEFAULT_SESSION_TYPE,
-    category: category ?? resolveDefaultCategory(context),
-    partner: context.isExport ? partner : splitPartnerNames(partner).join(', '),
-    notes: [...new Set(parts.flatMap(({ noteLines }) => noteLines))].join('\n'),
+    category: category ?? options.defaultCategory ?? DEFAULT_CATEGORY,
+    partner: isExport ? partner : splitPartnerNames(partner).join(', '),
+    notes: [...new Set(draft.noteLines)].join('\n'),
     imageKey: null,
-    techniques: context.isExport ? techniques : mergeRepeatedTechniques(techniques),
-    rounds: parts.flatMap(({ rounds }) => rounds),
-    eventName: findValue('eventName') ?? '',
-    medal: findValue('medal'),
+    techniques: isExport ? draft.techniques : mergeRepeatedTechniques(draft.techniques),
+    rounds: draft.rounds,
+    eventName: draft.eventName ?? '',
+    medal: draft.medal,
   });
-  const id = `row-${row.rowNumber}-${durationHeader ?? ''}`;
-  const writtenStartedAt = utcOffset ? `${day}T${time}:00${utcOffset}` : undefined;
-  const entry = convertFormValuesToEntry(id, values, writtenStartedAt);
+  if (error) {
+    const messages = error.issues.map(
+      ({ path, message }) => (MESSAGE_PREFIXES[String(path[0])] ?? '') + message,
+    );
+    throw new CsvRowError([...new Set(messages)].join('. '));
+  }
+  const id = `row-${draft.rows[0]?.row.rowNumber}-${draft.durationHeader}`;
+  const startedAt = start.utcOffset ? `${start.day}T${start.time}:00${start.utcOffset}` : undefined;
+  const entry = convertFormValuesToEntry(id, values, startedAt);
   return { entry, statedTimes, durationMin, category, sessionType };
 }

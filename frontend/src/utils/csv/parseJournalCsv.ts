@@ -1,16 +1,19 @@
 import { minutesInHour } from 'date-fns/constants';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 
-import { inferColumnFormats, resolveColumns } from './columnFormats';
-import type { Column } from './columns';
+import { inferClockFormats, listColumnTexts, resolveColumns } from './columnFormats';
+import { type Column, findColumnIndex } from './columns';
 import { type ConvertedTable, convertTable } from './convertTable';
 import { CsvFileError } from './csvErrors';
-import type { CsvOptions, CsvQuestion } from './csvOptions';
-import { readCsvTable } from './csvTable';
+import type { CsvOptions, CsvQuestion, RowContext } from './csvOptions';
+import { getDateText, readCsvTable } from './csvTable';
+import { inferDateOrders } from './dateCell';
 import { hasExportColumns } from './formatJournalCsv';
 import type { JournalEntry } from '../journal/journalEntry';
 
-// The order in which a row raises them, so that an answer adds questions only below itself.
+// The order of evaluation in a row, so that an answer adds questions only after its own.
 const QUESTION_ORDER = [
   'missingDate',
   'dateOrder',
@@ -21,38 +24,29 @@ const QUESTION_ORDER = [
   'defaultCategory',
 ] as const;
 
-/** A question as the first row raised it, with the number of rows that depend on the answer. */
+/** The first occurrence of a question. `rowCount` is the number of occurrences. */
 export type CountedQuestion = CsvQuestion & { rowCount: number };
 
 export interface ParsedJournalCsv extends ConvertedTable {
-  /** Those of `sessions`. An id is unique within the file only; saving assigns the final one. */
+  /** The entries of `sessions`. Each `id` is unique within the file, and replaced on save. */
   entries: JournalEntry[];
   questions: CountedQuestion[];
-  /** The questions on which only promotions depend. Sessions import without their answers. */
+  /** The questions that affect `promotions` and not `sessions`. */
   promotionQuestions: CountedQuestion[];
   columns: Column[];
-  /** Why the whole file is refused. The lists are then empty. */
+  /** The message of the `CsvFileError` that refused the file. Every list is then empty. */
   fileError: string | null;
 }
 
-/** Returns the first ambiguous time of each hour, in ascending order. */
-function listAmbiguousMins(questions: CsvQuestion[]): number[] {
-  const writtenMins = questions.flatMap((question) =>
-    question.option === 'meridiems' ? question.writtenMins : [],
-  );
-  return uniqBy(writtenMins, (writtenMin) => Math.floor(writtenMin / minutesInHour)).sort(
-    (first, second) => first - second,
-  );
-}
-
-function countQuestions(rowQuestions: CsvQuestion[]): CountedQuestion[] {
-  return QUESTION_ORDER.flatMap((option) => {
-    const questions = rowQuestions.filter((question) => question.option === option);
-    if (!questions[0]) return [];
-    const question =
-      option === 'meridiems' ? { option, writtenMins: listAmbiguousMins(questions) } : questions[0];
-    return { ...question, rowCount: questions.length };
-  });
+function addQuestion(questions: CountedQuestion[], question: CsvQuestion): void {
+  const existing = questions.find(({ option }) => option === question.option);
+  if (existing) existing.rowCount += 1;
+  else questions.push({ ...question, rowCount: 1 });
+  if (existing?.option === 'meridiems' && question.option === 'meridiems') {
+    const getHour = (writtenMin: number): number => Math.floor(writtenMin / minutesInHour);
+    existing.writtenMins = unionBy(existing.writtenMins, question.writtenMins, getHour);
+    existing.writtenMins.sort((first, second) => first - second);
+  }
 }
 
 function* convertText(text: string, options: CsvOptions): Generator<number, ParsedJournalCsv> {
@@ -60,29 +54,37 @@ function* convertText(text: string, options: CsvOptions): Generator<number, Pars
   table.columns = resolveColumns(table, options);
   yield 0;
 
-  const rowQuestions: CsvQuestion[] = [];
-  const promotionQuestions: CsvQuestion[] = [];
-  const convertedTable = yield* convertTable(table, {
-    ...(yield* inferColumnFormats(table)),
+  const { columns, rows } = table;
+  const dateTexts = rows.map(({ cellTexts }) => getDateText(cellTexts, columns));
+  const promotionDateTexts = listColumnTexts(table, findColumnIndex(columns, 'promotionDate'));
+  const questions: CountedQuestion[] = [];
+  const promotionQuestions: CountedQuestion[] = [];
+  const context: RowContext = {
+    ...inferClockFormats(table),
     options,
-    isExport: hasExportColumns(table.columns),
-    onQuestion: (question) => rowQuestions.push(question),
-    onPromotionQuestion: (question) => promotionQuestions.push(question),
+    dateOrders: inferDateOrders(dateTexts),
+    isExport: hasExportColumns(columns),
+    onQuestion: (question) => addQuestion(questions, question),
+  };
+  const convertedTable = yield* convertTable(table, context, {
+    ...context,
+    dateOrders:
+      promotionDateTexts.length > 0
+        ? inferDateOrders([...dateTexts, ...promotionDateTexts])
+        : context.dateOrders,
+    onQuestion: (question) => addQuestion(promotionQuestions, question),
   });
-  const questions = countQuestions(rowQuestions);
   return {
     ...convertedTable,
     entries: convertedTable.sessions.map(({ entry }) => entry),
-    questions,
-    promotionQuestions: countQuestions(promotionQuestions).filter(({ option }) =>
-      questions.every((question) => question.option !== option),
-    ),
-    columns: table.columns,
+    questions: sortBy(questions, [({ option }) => QUESTION_ORDER.indexOf(option)]),
+    promotionQuestions: differenceBy(promotionQuestions, questions, ({ option }) => option),
+    columns,
     fileError: null,
   };
 }
 
-/** `parseJournalCsv` in short steps, between which a screen can draw. Yields progress, 0 to 1. */
+/** The generator form of `parseJournalCsv`, which the caller can pause. Yields progress, 0 to 1. */
 export function* parseJournalCsvInSteps(
   text: string,
   options: CsvOptions,
@@ -105,7 +107,7 @@ export function* parseJournalCsvInSteps(
   }
 }
 
-/** Reads a training log. Every row becomes part of an entry, a promotion or a skipped row. */
+/** Parses `text`. Every row contributes to `entries`, `promotions` or `skippedRows`. */
 export function parseJournalCsv(text: string, options: CsvOptions = {}): ParsedJournalCsv {
   const steps = parseJournalCsvInSteps(text, options);
   let step = steps.next();

@@ -36,9 +36,9 @@ it.each(['B-2', 'Grey and black'])('skips the rank %s without a question', (text
   });
 });
 
-it('skips a promotion whose stripes are unreadable', () => {
-  expect(parseLines('Date,Belt,Stripes', '2025-08-21,Blue,#VALUE!').skippedRows).toMatchObject([
-    { reason: '“#VALUE!” isn’t a number of stripes' },
+it.each(['#VALUE!', '7'])('skips a blue belt with the stripe count %s', (text) => {
+  expect(parseLines('Date,Belt,Stripes', `2025-08-21,Blue,${text}`).skippedRows).toMatchObject([
+    { reason: `“${text}” isn’t a number of stripes` },
   ]);
 });
 

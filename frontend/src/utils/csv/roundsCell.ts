@@ -14,7 +14,7 @@ function formatRound({ partner, result, techniques }: EntryRound, index: number)
   return techniques.length === 0 ? heading : `${heading}: ${formatTechniquesCell(techniques)}`;
 }
 
-/** One line a round: "#1 Ana (win): Armbar (landed 1, caught 0)". */
+/** Formats each of `rounds` as one line: "#1 Ana (win): Armbar (landed 1, caught 0)". */
 export function formatRoundsCell(rounds: EntryRound[]): string {
   return rounds.map(formatRound).join('\n');
 }

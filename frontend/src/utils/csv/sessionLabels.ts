@@ -1,3 +1,4 @@
+import type { ColumnRole } from '@/constants/csv';
 import {
   type Category,
   CATEGORY_LABELS,
@@ -6,22 +7,20 @@ import {
 } from '@/constants/journal';
 
 import { normalizeWords } from './cellText';
-import { buildTitleCell, type Cell, filterCells } from './columns';
+import { type Cell, filterCells } from './columns';
 import { CsvRowError, quoteCell } from './csvErrors';
 import { DEFAULT_SESSION_TYPE } from './csvOptions';
 
-export interface SessionLabels {
+interface SessionLabels {
   /** Null if the row names no category, or several in one cell. */
   category: Category | null;
-  /** Null if the row names no type. */
   sessionType: SessionType | null;
-  /** The cells that say more than the category and type, such as "Beginners No-Gi". */
+  /** The cells with words besides `category` and `sessionType`, such as "Beginners No-Gi". */
   unusedCells: Cell[];
 }
 
 interface Label {
   cell: Cell;
-  /** Normalised words, separated by single spaces. */
   words: string;
 }
 
@@ -33,7 +32,7 @@ const CATEGORY_PATTERNS: [Category, RegExp][] = [
   ['judo', /\bjudo\b/],
 ];
 
-// The first match counts: a "private class" is private, and a "competition class" is a class.
+// In order of precedence: a "private class" is private, and a "competition class" is a class.
 const SESSION_TYPE_PATTERNS: [SessionType, RegExp][] = [
   ['open_mat', /\bopen ?mats?\b/],
   ['private', /\b(privates?|(1|one) (on|to|2) (1|one))\b/],
@@ -53,22 +52,27 @@ const NOT_ATTENDED_PATTERN =
 const NOT_A_SESSION_PATTERN =
   /^(rest( day)?|(day )?off|sick|injured|missed|skipped|no (class|training)|promotion|rank)$|\bcancell?ed\b/;
 
-function readLabel(cell: Cell): Label {
-  return { cell, words: normalizeWords(cell.text).replace(NO_GI_PATTERN, 'nogi') };
+function normalizeLabel(text: string): string {
+  return normalizeWords(text).replace(NO_GI_PATTERN, 'nogi');
+}
+
+function listCategories(words: string): Category[] {
+  return CATEGORY_PATTERNS.filter(([, pattern]) => pattern.test(words)).map(([name]) => name);
 }
 
 function findCategory(labels: Label[]): Category | null {
   for (const { cell, words } of labels) {
     if (words === 'other' && cell.column.role === 'category') return 'other';
-    const [match, secondMatch] = CATEGORY_PATTERNS.filter(([, pattern]) => pattern.test(words));
-    if (match) return secondMatch ? null : match[0];
+    const [category, secondCategory] = listCategories(words);
+    if (category) return secondCategory ? null : category;
   }
   return null;
 }
 
-/** Returns the category that a class title names, or null if it names none or several. */
+/** Returns the category that `title` names, or null if it names none or several. */
 export function findTitleCategory(title: string): Category | null {
-  return findCategory([readLabel(buildTitleCell(title))]);
+  const [category = null, secondCategory] = listCategories(normalizeLabel(title));
+  return secondCategory ? null : category;
 }
 
 function findSessionType(labels: Label[]): SessionType | null {
@@ -84,13 +88,14 @@ function removeSeparators(text: string): string {
   return text.toLowerCase().replace(/[ -]/g, '');
 }
 
-/** Reads what kind of session a row is. Throws a `CsvRowError` if it is no attended session. */
+/** Reads the category and type from `cells`. Throws a `CsvRowError` for an unattended session. */
 export function readSessionLabels(cells: Cell[]): SessionLabels {
-  const statusLabels = filterCells(cells, 'status').map(readLabel);
-  const categoryLabels = filterCells(cells, 'category').map(readLabel);
-  const typeLabels = filterCells(cells, 'sessionType').map(readLabel);
-  const titleLabels = filterCells(cells, 'title').map(readLabel);
-  const labels = [...categoryLabels, ...typeLabels, ...titleLabels];
+  const listLabels = (role: ColumnRole): Label[] =>
+    filterCells(cells, role).map((cell) => ({ cell, words: normalizeLabel(cell.text) }));
+  const statusLabels = listLabels('status');
+  const categoryLabels = listLabels('category');
+  const typeLabels = [...listLabels('sessionType'), ...listLabels('title')];
+  const labels = [...categoryLabels, ...typeLabels];
 
   const excludingLabel =
     statusLabels.find(({ words }) => NOT_ATTENDED_PATTERN.test(words)) ??
@@ -101,14 +106,13 @@ export function readSessionLabels(cells: Cell[]): SessionLabels {
   }
 
   const category = findCategory(labels);
-  const sessionType = findSessionType([...typeLabels, ...titleLabels, ...categoryLabels]);
-  const hasOtherWords = ({ words }: Label): boolean =>
-    removeSeparators(words)
-      .replace(category ? removeSeparators(CATEGORY_LABELS[category]) : '', '')
-      .replace(removeSeparators(SESSION_TYPE_LABELS[sessionType ?? DEFAULT_SESSION_TYPE]), '') !==
-    '';
+  const sessionType = findSessionType([...typeLabels, ...categoryLabels]);
+  const categoryText = category ? removeSeparators(CATEGORY_LABELS[category]) : '';
+  const typeText = removeSeparators(SESSION_TYPE_LABELS[sessionType ?? DEFAULT_SESSION_TYPE]);
   const unusedLabels = [
-    ...labels.filter(hasOtherWords),
+    ...labels.filter(({ words }) =>
+      removeSeparators(words).replace(categoryText, '').replace(typeText, ''),
+    ),
     ...statusLabels.filter(({ words }) => !ATTENDED_PATTERN.test(words)),
   ];
   return { category, sessionType, unusedCells: unusedLabels.map(({ cell }) => cell) };

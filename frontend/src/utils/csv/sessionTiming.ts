@@ -1,7 +1,8 @@
 import { minutesInDay } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
+import { partition } from 'es-toolkit/array/partition';
 
-import { EARLIEST_DAY } from '@/constants/limits';
+import type { ColumnRole } from '@/constants/csv';
 
 import {
   type ClockTime,
@@ -11,17 +12,17 @@ import {
   getLocalDay,
   getLocalTime,
 } from '../dates';
-import { isPlaceholder, normalizeCell } from './cellText';
-import { type Cell, filterCells, findCell } from './columns';
+import { normalizeCell } from './cellText';
+import { type Cell, filterCells, getCellText } from './columns';
 import { CsvRowError, quoteCell } from './csvErrors';
 import type { RowContext } from './csvOptions';
-import { createDateError, resolveDay, splitDateCell } from './dateCell';
+import { readDay, splitDateCell } from './dateCell';
 import { hasDurationUnit, readDurationMin } from './durationCell';
 import {
   getMeridiem,
   NOON_MINUTES,
+  parseTimeCell,
   parseUtcOffset,
-  splitTimeCell,
   type TimeCell,
 } from './timeCell';
 
@@ -32,146 +33,104 @@ interface SessionStart {
   utcOffset: string | null;
 }
 
-export interface SessionTiming extends SessionStart {
-  /** Every start that the row can mean: none without a time, and two without AM or PM. */
+export interface SessionTiming {
+  start: SessionStart;
+  /** The readings of the start time: none without a time, and two without AM or PM. */
   statedTimes: ClockTime[];
   durationMin: number | null;
-  /** The cells whose content the other fields do not hold, such as the time "Evening". */
+  /** The cells with unparsed text, such as the time "Evening". */
   unusedCells: Cell[];
 }
 
-interface SessionEnd {
-  minuteOfDay: number;
-  isAmbiguous: boolean;
-}
+type ParsedCell = TimeCell & { cell: Cell };
 
-interface DateTimeCell extends TimeCell {
-  cell: Cell;
-  day: Day | null;
-}
-
-/** Reads a cell that holds a date, a time or both, optionally followed by a duration. */
-function readDateTimeCell(cell: Cell, context: RowContext): DateTimeCell {
-  const dateCell = splitDateCell(cell.text);
-  const isDateColumn = cell.column.role === 'date';
-  if (isDateColumn && !dateCell) throw createDateError(cell.text);
-  const timeText = dateCell?.remainder ?? normalizeCell(cell.text);
-  const timeCell = splitTimeCell(isDateColumn && context.hasOnlyMidnightTimes ? '' : timeText);
-  if (isDateColumn && (timeText.includes('total') || splitDateCell(timeText.replace(/^to /, '')))) {
-    throw new CsvRowError(`${quoteCell(cell.text)} isn’t the date of one session`);
-  }
-  return { cell, day: dateCell && resolveDay(dateCell, cell.text, context), ...timeCell };
-}
-
-/** Reads the offset from the start itself, from a header such as "Start (UTC)" or from `cell`. */
-function readUtcOffset(start: DateTimeCell, cell: Cell | undefined): string | null {
-  if (start.utcOffset) return start.utcOffset;
-  if (start.startMin !== null && /(utc|gmt)\)?$/i.test(start.cell.column.header)) return 'Z';
-  if (!cell) return null;
-  const utcOffset = parseUtcOffset(normalizeCell(cell.text));
-  if (!utcOffset) throw new CsvRowError(`${quoteCell(cell.text)} isn’t an offset like UTC+01:00`);
+/** Returns the offset of `start`, of its column, or in the `utcOffset` cell of `cells`. */
+function readUtcOffset(start: ParsedCell | undefined, cells: Cell[]): string | null {
+  if (start?.utcOffset) return start.utcOffset;
+  if (start?.cell.column.isUtc) return 'Z';
+  const text = getCellText(cells, 'utcOffset');
+  if (!text) return null;
+  const utcOffset = parseUtcOffset(normalizeCell(text));
+  if (!utcOffset) throw new CsvRowError(`${quoteCell(text)} isn’t an offset like UTC+01:00`);
   return utcOffset;
 }
 
-/** Returns the possible starts, the chosen one first. An AM/PM cell or the end can leave one. */
-function listStartMins(
-  start: TimeCell,
-  end: SessionEnd | null,
+/** Returns the minutes from `startMin` to the next of `endMins`, which may be after midnight. */
+function calculateElapsedMin(startMin: number, endMins: number[]): number {
+  return Math.min(...endMins.map((endMin) => (endMin - startMin + minutesInDay) % minutesInDay));
+}
+
+/** Narrows `startMins` by `meridiemText` and `endMins`. Of two readings, the selected one is first. */
+function resolveStartMins(
+  [writtenMin, pmMin]: number[],
+  endMins: number[],
   meridiemText: string,
   context: RowContext,
 ): number[] {
-  const { startMin, isStartAmbiguous } = start;
-  if (startMin === null) return [];
-  const afternoonMin = (startMin % NOON_MINUTES) + NOON_MINUTES;
-  if (/^p/i.test(meridiemText)) return [afternoonMin];
-  if (!isStartAmbiguous || /^a/i.test(meridiemText)) return [startMin];
-  if (end && !end.isAmbiguous) return [afternoonMin < end.minuteOfDay ? afternoonMin : startMin];
-  if (context.uses24HourClock || context.isExport) return [startMin];
+  if (writtenMin === undefined) return [];
+  if (/^p/i.test(meridiemText)) return [(writtenMin % NOON_MINUTES) + NOON_MINUTES];
+  if (pmMin === undefined || /^a/i.test(meridiemText)) return [writtenMin];
+  if (endMins.length === 1) {
+    return [calculateElapsedMin(writtenMin, endMins) < NOON_MINUTES ? writtenMin : pmMin];
+  }
+  if (context.uses24HourClock || context.isExport) return [writtenMin];
 
-  context.onQuestion({ option: 'meridiems', writtenMins: [startMin] });
-  const isAfternoon = getMeridiem(startMin, context.options) === 'pm';
-  return isAfternoon ? [afternoonMin, startMin] : [startMin, afternoonMin];
+  context.onQuestion({ option: 'meridiems', writtenMins: [writtenMin] });
+  const isPm = getMeridiem(writtenMin, context.options) === 'pm';
+  return isPm ? [pmMin, writtenMin] : [writtenMin, pmMin];
 }
 
-/** Reads the end from its own cell, or from a range in the start's. */
-function readEnd(start: TimeCell, endCell: TimeCell | null): SessionEnd | null {
-  const minuteOfDay = endCell?.startMin ?? start.endMin;
-  const isAmbiguous = endCell?.isStartAmbiguous ?? start.isEndAmbiguous;
-  return minuteOfDay === null ? null : { minuteOfDay, isAmbiguous };
-}
-
-/** An end of "1:00" is in the afternoon if only that follows the start, as in "11:30-1:00". */
-function getEndMin(startMin: number, { minuteOfDay, isAmbiguous }: SessionEnd): number {
-  const afternoonMin = minuteOfDay + NOON_MINUTES;
-  return isAmbiguous && minuteOfDay < startMin && startMin < afternoonMin
-    ? afternoonMin
-    : minuteOfDay;
-}
-
-/** Without both days, an end before the start is on the next day. */
-function calculateElapsedMin(clockMin: number, startDay: Day | null, endDay?: Day | null): number {
-  if (startDay && endDay) return (countDays({ startDay, endDay }) - 1) * minutesInDay + clockMin;
-  return (clockMin + minutesInDay) % minutesInDay;
-}
-
-/** A time in UTC moves to the device's time zone, so that an evening class stays on its day. */
-function buildSessionStart(day: Day, time: ClockTime, utcOffset: string | null): SessionStart {
+/** Converts to the device's time zone if `utcOffset` is `Z`, which can change the day. */
+function buildSessionStart(day: Day, minuteOfDay: number, utcOffset: string | null): SessionStart {
+  const time = formatMinuteOfDay(minuteOfDay);
   if (utcOffset !== 'Z') return { day, time, utcOffset };
   const date = parseISO(`${day}T${time}Z`);
   return { day: getLocalDay(date), time: getLocalTime(date), utcOffset: null };
 }
 
-/** Reads when a session started and how long it was, or throws a `CsvRowError`. */
-export function readSessionTiming(rowCells: Cell[], context: RowContext): SessionTiming {
-  const cells = rowCells.filter(({ text }) => !isPlaceholder(text));
-  const dateCell = findCell(cells, 'date');
-  const date = dateCell && readDateTimeCell(dateCell, context);
-  if (!date?.day) throw new CsvRowError('The date is missing');
-
-  const readTimeColumn = (role: 'startTime' | 'endTime'): DateTimeCell | null => {
-    const cell = findCell(cells, role);
-    return cell ? readDateTimeCell(cell, context) : null;
-  };
-  const startCell = readTimeColumn('startTime');
-  const endCell = readTimeColumn('endTime');
-  const start = startCell && startCell.startMin !== null ? startCell : date;
-  const end = readEnd(start, endCell);
-  const meridiemCell = findCell(cells, 'meridiem');
-  const startMins = listStartMins(start, end, meridiemCell?.text ?? '', context);
-  const [startMin] = startMins;
-  const elapsedMin =
-    startMin === undefined || !end
-      ? null
-      : calculateElapsedMin(getEndMin(startMin, end) - startMin, start.day, endCell?.day);
-
-  const timeCells = [date, startCell, endCell].filter((timeCell) => timeCell !== null);
-  // A duration needs its unit here, because a bare number could be an hour of the day.
-  const inlineDurationCells = timeCells
-    .filter(({ remainder }) => hasDurationUnit(remainder))
-    .map(({ cell, remainder }) => ({ ...cell, text: remainder }));
-  const durationCells = [...filterCells(cells, 'duration'), ...inlineDurationCells];
-  const durationMin = readDurationMin(durationCells, context) ?? elapsedMin;
-
-  const unusedCells = timeCells
-    .filter(({ remainder }) => remainder !== '' && !hasDurationUnit(remainder))
-    .map(({ cell }) => cell);
-  if (end && (elapsedMin === null || elapsedMin !== durationMin)) {
-    unusedCells.push((endCell ?? start).cell);
+/** Reads the start and duration from `cells`, or throws a `CsvRowError`. */
+export function readSessionTiming(cells: Cell[], context: RowContext): SessionTiming {
+  const parseCell = (role: ColumnRole): ParsedCell | undefined =>
+    filterCells(cells, role).map((cell) => ({ cell, ...parseTimeCell(cell.text) }))[0];
+  const [date, startTime, endTime] = [
+    parseCell('date'),
+    parseCell('startTime'),
+    parseCell('endTime'),
+  ];
+  if (!date) throw new CsvRowError('The date is missing');
+  const day = readDay(date.cell.text, context);
+  if (date.remainder.includes('total') || splitDateCell(date.remainder.replace(/^to /, ''))) {
+    throw new CsvRowError(`${quoteCell(date.cell.text)} isn’t the date of one session`);
   }
-  if (date.startMin !== null && date.startMin !== start.startMin) unusedCells.push(date.cell);
-  // A spreadsheet writes a time without a day as a time in 1899.
-  if (start.day && start.day >= EARLIEST_DAY && start.day !== date.day)
-    unusedCells.push(start.cell);
-  if (meridiemCell && startMin === undefined) unusedCells.push(meridiemCell);
 
-  const { day } = date;
-  const utcOffset = readUtcOffset(start, findCell(cells, 'utcOffset'));
-  const buildStart = (minuteOfDay: number): SessionStart =>
-    buildSessionStart(day, formatMinuteOfDay(minuteOfDay), utcOffset);
+  const startCandidates = context.hasOnlyMidnightTimes ? [startTime] : [startTime, date];
+  const start = startCandidates.find((candidate) => candidate?.startMins.length);
+  const endMins = endTime?.startMins ?? start?.endMins ?? [];
+  const meridiemText = getCellText(cells, 'meridiem');
+  const startMins = resolveStartMins(start?.startMins ?? [], endMins, meridiemText, context);
+  const [startMin = NOON_MINUTES] = startMins;
+
+  let elapsedMin = start && endMins.length > 0 ? calculateElapsedMin(startMin, endMins) : null;
+  if (elapsedMin !== null && start === date && endTime && splitDateCell(endTime.cell.text)) {
+    const dayCount = countDays({ startDay: day, endDay: readDay(endTime.cell.text, context) });
+    elapsedMin =
+      (dayCount - 1) * minutesInDay + ((startMin + elapsedMin) % minutesInDay) - startMin;
+  }
+
+  // A remainder is a duration only with a unit, because a bare number can be an hour of the day.
+  const [inlineDurations, unparsedTimes] = partition(
+    [date, startTime, endTime].flatMap((parsed) => (parsed?.remainder ? parsed : [])),
+    ({ remainder }) => hasDurationUnit(remainder),
+  );
+  const durationCells = [
+    ...filterCells(cells, 'duration', 'categoryDuration'),
+    ...inlineDurations.map(({ cell, remainder }) => ({ ...cell, text: remainder })),
+  ];
+  const utcOffset = readUtcOffset(start, cells);
   return {
-    statedTimes: startMins.map((minuteOfDay) => buildStart(minuteOfDay).time),
-    durationMin,
-    unusedCells,
-    ...buildStart(startMin ?? NOON_MINUTES),
+    start: buildSessionStart(day, startMin, utcOffset),
+    statedTimes: startMins.map((reading) => buildSessionStart(day, reading, utcOffset).time),
+    durationMin: readDurationMin(durationCells, context) ?? elapsedMin,
+    unusedCells: unparsedTimes.map(({ cell }) => cell),
   };
 }

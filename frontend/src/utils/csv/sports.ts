@@ -1,53 +1,48 @@
-// A fitness tracker or a gym lists grappling among other sports, which are not imported.
 import { memoize } from 'es-toolkit/function/memoize';
 
 import { normalizeWords } from './cellText';
-import type { ColumnRole } from './columns';
 import type { CsvOptions } from './csvOptions';
-import type { CsvRow, CsvTable } from './csvTable';
-import { mapInSteps } from './steps';
+import { type CsvTable, getDateText } from './csvTable';
 
 export interface Sport {
-  /** As the file first writes it. */
+  /** The first spelling in the file. */
   name: string;
   rowCount: number;
   isGrappling: boolean;
-  /** `isGrappling`, unless `options.sports` has `name`. */
+  /** `options.sports[name]`, which defaults to `isGrappling`. */
   isIncluded: boolean;
 }
 
-/** `classTitle` names no sport, but is how a grappling gym names a class. */
+/** A `classTitle`, such as "Fundamentals", names no sport and counts as grappling. */
 type LabelKind = 'otherSport' | 'grappling' | 'classTitle' | 'unknown';
 
-interface SportLabel {
+interface Label {
   name: string;
   kind: LabelKind;
   isInSportColumn: boolean;
 }
 
-const LABEL_ROLES: ColumnRole[] = ['category', 'sessionType', 'title'];
-const MAX_SPORT_NAME_LENGTH = 50;
+const EMPTY_LABEL: Label = { name: 'Not named', kind: 'unknown', isInSportColumn: false };
+const MAX_SPORT_NAME_LENGTH = 60;
 const SPORT_HEADER_PATTERN = /sport|activity|exercise|workout/i;
+// A column with one of these values lists sports, whatever its header.
+const SPORT_VALUE_PATTERN = /^(bjj|(brazilian )?jiu.?jitsu|grappling)$|martial.?arts$/i;
 
-// The first match counts, so "Yoga for BJJ" is another sport.
+// In order of precedence: "Yoga for BJJ" is `otherSport`.
 const LABEL_PATTERNS: [LabelKind, RegExp][] = [
+  ['otherSport', /\b(golf|yoga|pilates|tennis|soccer|\w+ball$|cycling|biking|hik(e|ing)|dance)\b/],
+  ['otherSport', /\b(climbing|ski(ing)?|surfing|\w*lifting|weights|weight training|strength)\b/],
+  ['otherSport', /\b(cross ?fit|hiit|cardio|elliptical|\w*boxing|muay thai|karate|taekwondo)\b/],
+  // Anchored, because "leg ride" and "running escape" are techniques.
   [
     'otherSport',
-    /\b(golf|yoga|pilates|tennis|soccer|\w+ball|cycling|biking|hik(e|ing)|climbing|ski(ing)?|surfing|\w*lifting|weights|weight training|strength|cross ?fit|hiit|cardio|\w*boxing|muay thai|karate|taekwondo)\b/,
+    /^((morning|lunch|afternoon|evening|night|(in|out)door|trail|treadmill|pool|virtual|e bike|hk .* type) )?(run(ning)?|ride|walk(ing)?|swim(ming)?|rowing)$/,
   ],
-  // Only as the whole value, because a "leg ride" and a "running escape" are techniques.
-  [
-    'otherSport',
-    /^((morning|lunch|afternoon|evening|night|indoor|outdoor|trail|treadmill|pool) )?(run(ning)?|ride|walk(ing)?|swim(ming)?|rowing)$/,
-  ],
-  [
-    'grappling',
-    /j[iu]+ ?j[iu]+tsu|grappl|wrestl|martial ?art|\b(bjj|(no ?)?gi|kimono|judo|mma|sambo|luta livre|open ?mats?)\b/,
-  ],
-  [
-    'classTitle',
-    /\b(class|fundamentals?|beginners?|intermediate|advanced|all levels|private|rolls?|sparring|drilling|comp(etition)?|tournament|seminar|belt|rank|promotion)\b|^rolling/,
-  ],
+  ['grappling', /j[iu]+ ?j[iu]+tsu|grappl|wrestl|martial ?art/],
+  ['grappling', /\b(bjj|(no ?)?gi|kimono|judo|mma|sambo|luta livre|open ?mats?)\b/],
+  ['classTitle', /\b(class|fundamentals?|beginners?|intermediate|advanced|all levels|private)\b/],
+  ['classTitle', /\b(rolls?|sparring|drilling|comp(etition)?|tournament|seminar)\b|^rolling/],
+  ['classTitle', /\b(belt|rank|promotion)\b/],
 ];
 
 function classifyLabel(text: string): LabelKind {
@@ -55,73 +50,62 @@ function classifyLabel(text: string): LabelKind {
   return LABEL_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'unknown';
 }
 
-/** Returns whether `texts`, the values of a column, are short names of grappling and other sports. */
+/** Returns whether the column values `texts` are short names of grappling and of other sports. */
 export function mixesSports(texts: string[]): boolean {
   if (texts.some(({ length }) => length > MAX_SPORT_NAME_LENGTH)) return false;
   const kinds = texts.map(classifyLabel).filter((kind) => kind !== 'unknown');
-  return (
-    kinds.includes('otherSport') && kinds.includes('grappling') && kinds.length > texts.length / 2
-  );
+  const hasBothKinds = kinds.includes('otherSport') && kinds.includes('grappling');
+  return hasBothKinds && kinds.length > texts.length / 2;
 }
 
-function selectSportLabel(labels: SportLabel[]): SportLabel | undefined {
-  return (
-    labels.find(({ kind }) => kind === 'otherSport' || kind === 'grappling') ??
-    labels.find(({ isInSportColumn }) => isInSportColumn) ??
-    labels.find(({ kind }) => kind === 'classTitle') ??
-    labels.at(-1)
-  );
-}
-
-function hasOtherSports(labels: SportLabel[]): boolean {
-  const hasInSportColumn = (expectedKind: LabelKind): boolean =>
-    labels.some(({ kind, isInSportColumn }) => isInSportColumn && kind === expectedKind);
-  return (
-    labels.some(({ kind }) => kind === 'otherSport') ||
-    (hasInSportColumn('grappling') && hasInSportColumn('unknown'))
-  );
-}
-
-/** Returns the sport of each row that names one. It is empty if `table` has only grappling. */
-export function* identifySports(
-  { columns, rows }: CsvTable,
-  options: CsvOptions,
-): Generator<number, Map<CsvRow, Sport>> {
-  const labelColumns = LABEL_ROLES.flatMap((labelRole) =>
-    columns.flatMap(({ role, header }, index) =>
-      role === labelRole ? { index, isInSportColumn: SPORT_HEADER_PATTERN.test(header) } : [],
-    ),
+/** Returns the label that best names the sport of each of `rows`, by row index. */
+function listRowLabels({ columns, rows }: CsvTable): (Label | undefined)[] {
+  const labelColumns = ['category', 'sessionType', 'title'].flatMap((labelRole) =>
+    columns.flatMap(({ role, header }, index) => {
+      if (role !== labelRole) return [];
+      const hasSport = rows.some(({ cellTexts }) =>
+        SPORT_VALUE_PATTERN.test(cellTexts[index] ?? ''),
+      );
+      const isInSportColumn = SPORT_HEADER_PATTERN.test(header) || (hasSport && role !== 'title');
+      return { index, isInSportColumn };
+    }),
   );
   const getKind = memoize(classifyLabel);
-  const rowLabels = yield* mapInSteps(rows, ({ cellTexts }) =>
-    selectSportLabel(
-      labelColumns.flatMap(({ index, isInSportColumn }) => {
-        const name = cellTexts[index];
-        return name ? { name, kind: getKind(name), isInSportColumn } : [];
-      }),
-    ),
-  );
+  return rows.map(({ cellTexts }) => {
+    const labels = labelColumns.flatMap(({ index, isInSportColumn }) => {
+      const name = cellTexts[index];
+      return name ? { name, kind: getKind(name), isInSportColumn } : [];
+    });
+    return (
+      labels.find(({ kind }) => kind === 'otherSport' || kind === 'grappling') ??
+      labels.find(({ isInSportColumn }) => isInSportColumn) ??
+      labels.find(({ kind }) => kind === 'classTitle') ??
+      labels.at(-1) ??
+      (/\d/.test(getDateText(cellTexts, columns)) ? EMPTY_LABEL : undefined)
+    );
+  });
+}
 
-  const sportByRow = new Map<CsvRow, Sport>();
-  if (!hasOtherSports(rowLabels.filter((label) => label !== undefined))) return sportByRow;
+/** Returns the sport of each row by row index, or an empty list if `table` has only grappling. */
+export function listRowSports(table: CsvTable, options: CsvOptions): (Sport | undefined)[] {
+  const labels = listRowLabels(table);
+  const sportColumnKinds = labels.map((label) => label?.isInSportColumn && label.kind);
+  const hasOtherSport =
+    labels.some((label) => label?.kind === 'otherSport') ||
+    (sportColumnKinds.includes('grappling') && sportColumnKinds.includes('unknown'));
+  if (!hasOtherSport) return [];
 
   const choiceByName = new Map(Object.entries(options.sports ?? {}));
   const sportByKey = new Map<string, Sport>();
-  for (const [index, row] of rows.entries()) {
-    const label = rowLabels[index];
-    if (!label) continue;
+  return labels.map((label) => {
+    if (!label) return undefined;
     const { name, kind } = label;
+    const key = name.toLowerCase();
     const isGrappling = kind === 'grappling' || kind === 'classTitle';
     const isIncluded = choiceByName.get(name) ?? isGrappling;
-    const sport = sportByKey.get(name.toLowerCase()) ?? {
-      name,
-      rowCount: 0,
-      isGrappling,
-      isIncluded,
-    };
+    const sport = sportByKey.get(key) ?? { name, rowCount: 0, isGrappling, isIncluded };
     sport.rowCount += 1;
-    sportByKey.set(name.toLowerCase(), sport);
-    sportByRow.set(row, sport);
-  }
-  return sportByRow;
+    sportByKey.set(key, sport);
+    return sport;
+  });
 }

@@ -1,10 +1,7 @@
-import { groupBy } from 'es-toolkit/array/groupBy';
-import { sumBy } from 'es-toolkit/math/sumBy';
-
 import { MAX_SINGLE_LINE_LENGTH } from '@/constants/limits';
 
 import { isPlaceholder } from './cellText';
-import type { Cell } from './columns';
+import { type Cell, filterCells } from './columns';
 import type { RowContext } from './csvOptions';
 import type { EntryTechnique } from '../journal/journalEntry';
 import {
@@ -19,17 +16,12 @@ const TECHNIQUE_PATTERN =
 // "2x kimura", "Armbar x2", "Armbar 2x" and "Triangle (3)".
 const MARKED_COUNT_PATTERN =
   /^\d{1,3} ?[x×] |(?: x| ?×) ?\d{1,3}$| \d{1,3} ?[x×]$| ?\([x×]?\d{1,3}[x×]?\)$/i;
-// "3 RNC" has a count and "2 on 1" has none, so this counts only beside a catalogue name.
+// "3 RNC" has a count and "2 on 1" has none, so this applies only beside a catalogue name.
 const BARE_COUNT_PATTERN = /^\d\d? | \d\d?$/;
-
-interface CountedTechnique extends EntryTechnique {
-  /** The count written beside the name. */
-  writtenCount: number | null;
-}
 
 interface RowTechniques {
   techniques: EntryTechnique[];
-  /** The cells that say more than `techniques` holds, such as a description or repetitions. */
+  /** The cells with content that `techniques` lacks, such as a description or a drill count. */
   unusedCells: Cell[];
 }
 
@@ -50,15 +42,17 @@ export function formatTechniquesCell(techniques: EntryTechnique[]): string {
   return techniques.map(formatTechnique).join('; ');
 }
 
-/** An entry lists each technique once, under whichever spelling or alias came first. */
+/** Sums the counts of the `techniques` that share a technique key, under the first one's name. */
 export function mergeRepeatedTechniques(techniques: EntryTechnique[]): EntryTechnique[] {
-  return Object.values(groupBy(techniques, ({ name }) => getTechniqueKey(name))).flatMap((group) =>
-    group.slice(0, 1).map(({ name }) => ({
-      name,
-      landedCount: sumBy(group, ({ landedCount }) => landedCount),
-      concededCount: sumBy(group, ({ concededCount }) => concededCount),
-    })),
-  );
+  const totalByKey = new Map<string, EntryTechnique>();
+  for (const { name, landedCount, concededCount } of techniques) {
+    const key = getTechniqueKey(name);
+    const total = totalByKey.get(key) ?? { name, landedCount: 0, concededCount: 0 };
+    total.landedCount += landedCount;
+    total.concededCount += concededCount;
+    totalByKey.set(key, total);
+  }
+  return [...totalByKey.values()];
 }
 
 /** Reverses `formatTechniquesCell`, and also reads names separated by commas or line breaks. */
@@ -75,64 +69,45 @@ export function parseTechniquesCell(text: string): EntryTechnique[] {
   return techniques.filter(({ name }) => name !== '');
 }
 
-function splitCount({ name, landedCount, concededCount }: EntryTechnique): CountedTechnique {
+/** Splits "2x kimura" into the canonical `name` and `count`. */
+function splitCount(text: string): { name: string; count: number | null } {
   const hasBareCount =
-    BARE_COUNT_PATTERN.test(name) && findCatalogueTechnique(name.replace(BARE_COUNT_PATTERN, ''));
+    BARE_COUNT_PATTERN.test(text) && findCatalogueTechnique(text.replace(BARE_COUNT_PATTERN, ''));
   const pattern = hasBareCount ? BARE_COUNT_PATTERN : MARKED_COUNT_PATTERN;
-  const countText = pattern.exec(name)?.[0];
+  const countText = pattern.exec(text)?.[0];
   return {
-    landedCount,
-    concededCount,
-    name: getCanonicalTechniqueName(name.replace(pattern, '').trim() || name),
-    writtenCount: countText ? Number(countText.replace(/\D/g, '')) : null,
+    name: getCanonicalTechniqueName(text.replace(pattern, '').trim() || text),
+    count: countText ? Number(countText.replace(/\D/g, '')) : null,
   };
-}
-
-function addCount(
-  { name, landedCount, concededCount }: EntryTechnique,
-  outcome: string,
-  count: number,
-): EntryTechnique {
-  return {
-    name,
-    landedCount: landedCount + (outcome === 'landed' ? count : 0),
-    concededCount: concededCount + (outcome === 'conceded' ? count : 0),
-  };
-}
-
-/** Reads "Armbar x2, 3 RNC, kimura", unless an item is no known technique, such as a person. */
-function readSubmissionsCell(cell: Cell): RowTechniques {
-  const items = parseTechniquesCell(cell.text).map(splitCount);
-  if (!items.every(({ name }) => findCatalogueTechnique(name))) {
-    return { techniques: [], unusedCells: [cell] };
-  }
-  const techniques = items.map((item) => addCount(item, cell.column.role, item.writtenCount ?? 1));
-  return { techniques, unusedCells: [] };
 }
 
 function readTechniquesCell(cell: Cell, context: RowContext): RowTechniques {
   const writtenTechniques = parseTechniquesCell(cell.text);
-  if (writtenTechniques.some(({ name }) => name.length > MAX_SINGLE_LINE_LENGTH)) {
-    return { techniques: [], unusedCells: [cell] };
-  }
-  if (context.isExport) return { techniques: writtenTechniques, unusedCells: [] };
+  const isOutcome = cell.column.role !== 'techniques';
+  if (context.isExport && !isOutcome) return { techniques: writtenTechniques, unusedCells: [] };
 
-  const items = writtenTechniques.map(splitCount);
-  const hasCount = items.some(({ writtenCount }) => writtenCount !== null);
-  if (hasCount) context.onQuestion({ option: 'techniqueCounts', cellText: cell.text });
-  const { techniqueCounts = 'drilled' } = context.options;
-  return {
-    techniques: items.map((item) => addCount(item, techniqueCounts, item.writtenCount ?? 0)),
-    unusedCells: hasCount && techniqueCounts === 'drilled' ? [cell] : [],
-  };
+  const items = writtenTechniques.map((item) => ({ ...item, ...splitCount(item.name) }));
+  // A `landed` or `conceded` column, such as "Tapped by", can also hold people or totals.
+  const areTechniques = items.every(({ name }) =>
+    isOutcome ? findCatalogueTechnique(name) : name.length <= MAX_SINGLE_LINE_LENGTH,
+  );
+  if (!areTechniques) return { techniques: [], unusedCells: [cell] };
+
+  const isAmbiguous = !isOutcome && items.some(({ count }) => count !== null);
+  if (isAmbiguous) context.onQuestion({ option: 'techniqueCounts', cellText: cell.text });
+  const outcome = isOutcome ? cell.column.role : (context.options.techniqueCounts ?? 'drilled');
+  const defaultCount = isOutcome ? 1 : 0;
+  const techniques = items.map(({ name, landedCount, concededCount, count }) => ({
+    name,
+    landedCount: landedCount + (outcome === 'landed' ? (count ?? defaultCount) : 0),
+    concededCount: concededCount + (outcome === 'conceded' ? (count ?? defaultCount) : 0),
+  }));
+  return { techniques, unusedCells: isAmbiguous && outcome === 'drilled' ? [cell] : [] };
 }
 
 export function readTechniques(cells: Cell[], context: RowContext): RowTechniques {
-  const results = cells.flatMap((cell) => {
-    const { role } = cell.column;
-    if (role === 'techniques') return readTechniquesCell(cell, context);
-    return role === 'landed' || role === 'conceded' ? readSubmissionsCell(cell) : [];
-  });
+  const techniqueCells = filterCells(cells, 'techniques', 'landed', 'conceded');
+  const results = techniqueCells.map((cell) => readTechniquesCell(cell, context));
   return {
     techniques: results.flatMap(({ techniques }) => techniques),
     unusedCells: results.flatMap(({ unusedCells }) => unusedCells),

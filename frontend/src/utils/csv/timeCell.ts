@@ -1,36 +1,27 @@
 import { minutesInHour } from 'date-fns/constants';
 
+import { normalizeCell } from './cellText';
 import type { CsvOptions, Meridiem } from './csvOptions';
+import { splitDateCell } from './dateCell';
 
-/** Times count minutes from midnight. */
 export interface TimeCell {
-  startMin: number | null;
-  /** The start has no AM, PM or leading zero, so "6:30" may mean the evening. */
-  isStartAmbiguous: boolean;
-  /** The start can only be on the 24-hour clock, as 18:30 and 07:00 are. */
-  isStart24Hour: boolean;
-  /** The end of a range such as "6:30-8pm". */
-  endMin: number | null;
-  isEndAmbiguous: boolean;
-  /** `±HH:mm`, or `Z` for a time in UTC, which says nothing about the local time. */
-  utcOffset: string | null;
-  /** The text after the times, such as a duration. */
-  remainder: string;
-}
-
-interface ClockTimeMatch {
-  minuteOfDay: number;
-  isAmbiguous: boolean;
+  /** The readings in minutes from midnight: none without a time, and AM and PM for "6:30". */
+  startMins: number[];
+  /** The readings of the end of a range such as "6:30-8pm". */
+  endMins: number[];
+  /** True for a start such as 18:30 or 07:00. */
   is24Hour: boolean;
+  /** `±HH:mm`, or `Z` for a UTC time, whose local offset is unknown. */
+  utcOffset: string | null;
+  /** The normalised text after the times, such as a duration. */
   remainder: string;
 }
 
 export const NOON_MINUTES = 12 * minutesInHour;
 const FIRST_MORNING_HOUR = 9;
 
-const TWELVE_HOUR_PATTERN =
-  /^(1[0-2]|0?[1-9])(?:[:.]?([0-5]\d)(?::\d\d)?)? ?([ap])(?:\.? ?m)?\b\.?/;
-const TWENTY_FOUR_HOUR_PATTERNS = [
+const CLOCK_PATTERNS = [
+  /^(1[0-2]|0?[1-9])(?:[:.]?([0-5]\d)(?::\d\d)?)? ?([ap])(?:\.? ?m)?\b\.?/,
   /^(2[0-3]|1[3-9]):([0-5]\d) ?pm\b/,
   /^(2[0-3]|[01]?\d|24(?=:00))[:.]([0-5]\d)(?:[:.]\d\d(?:[.,]\d+)?)?(?!\d)/,
   /^(2[0-3]|[01]\d)([0-5]\d)(?!\d)/,
@@ -39,26 +30,26 @@ const TWENTY_FOUR_HOUR_PATTERNS = [
   // A bare hour counts only alone, or at the start of a range such as "6-7:30pm".
   /^(2[0-3]|1\d|0?[1-9])(?=$| ?(?:-|to) ?[\d:.]+(?:$| ?[ap]))/,
 ];
-const RANGE_SEPARATOR_PATTERN = /^(?:-|to|until|→) ?/;
+const RANGE_END_PATTERN = /^(?:-|to|until|→) ?(.*)/;
+// An abbreviation such as EST names several zones, so it is matched but not captured.
+const TIME_ZONE_PATTERN =
+  / ?\(?(?:(z|utc|gmt)|((?:utc|gmt)?[+-][\d:]{1,5})|\b[a-z]{1,2}[sde]t)\)?$/;
 
-function splitClockTime(text: string): ClockTimeMatch | null {
-  for (const pattern of [TWELVE_HOUR_PATTERN, ...TWENTY_FOUR_HOUR_PATTERNS]) {
-    const [timeText, hourText, minuteText = '0', meridiem] = pattern.exec(text) ?? [];
-    if (timeText === undefined) continue;
-    const writtenMin = Number(hourText) * minutesInHour + Number(minuteText);
-    return {
-      minuteOfDay: meridiem
-        ? (writtenMin % NOON_MINUTES) + (meridiem === 'p' ? NOON_MINUTES : 0)
-        : writtenMin,
-      isAmbiguous: !meridiem && /^(?:[1-9]|1[01])\b/.test(timeText),
-      is24Hour: !meridiem && (timeText.startsWith('0') || Number(hourText) > 12),
-      remainder: text.slice(timeText.length).trim(),
-    };
-  }
-  return null;
+function splitClockTime(text: string): { mins: number[]; is24Hour: boolean; rest: string } | null {
+  const match = CLOCK_PATTERNS.find((pattern) => pattern.test(text))?.exec(text);
+  if (!match) return null;
+  const [timeText, hourText, minuteText = '0', meridiem] = match;
+  const hour = meridiem ? (Number(hourText) % 12) + (meridiem === 'p' ? 12 : 0) : Number(hourText);
+  const minuteOfDay = hour * minutesInHour + Number(minuteText);
+  const isAmbiguous = !meridiem && /^(?:[1-9]|1[01])\b/.test(timeText);
+  return {
+    mins: isAmbiguous ? [minuteOfDay, minuteOfDay + NOON_MINUTES] : [minuteOfDay],
+    is24Hour: !meridiem && (timeText.startsWith('0') || hour > 12),
+    rest: text.slice(timeText.length).trim(),
+  };
 }
 
-/** Returns the answer for the hour of `writtenMin`. Without one, 9–11 are AM and 1–8 are PM. */
+/** Returns `meridiems` for the hour of `writtenMin`. By default, 9–11 are AM and 1–8 are PM. */
 export function getMeridiem(writtenMin: number, { meridiems }: CsvOptions): Meridiem {
   const hour = Math.floor(writtenMin / minutesInHour);
   return meridiems?.[hour] ?? (hour >= FIRST_MORNING_HOUR ? 'am' : 'pm');
@@ -73,14 +64,9 @@ export function parseUtcOffset(text: string): string | null {
 }
 
 function splitTimeZone(text: string): { localText: string; utcOffset: string | null } {
-  const match = / ?\(?(?:(z|utc|gmt)|((?:utc|gmt)?[+-][\d:]{1,5})|\b[a-z]{1,2}[sde]t)\)?$/.exec(
-    text,
-  );
-  if (!match) return { localText: text, utcOffset: null };
-
-  const [, utcName, offsetText] = match;
-  const localText = text.slice(0, match.index);
-  // An abbreviation such as EST names several zones, so it gives no offset.
+  const match = TIME_ZONE_PATTERN.exec(text);
+  const [, utcName, offsetText] = match ?? [];
+  const localText = text.slice(0, match?.index);
   if (offsetText === undefined) return { localText, utcOffset: utcName ? 'Z' : null };
 
   // "09:00-10:00" is a range, whereas "T09:00-10:00" and "09:00:00-10:00" have an offset.
@@ -89,33 +75,18 @@ function splitTimeZone(text: string): { localText: string; utcOffset: string | n
   return { localText: utcOffset ? localText : text, utcOffset };
 }
 
-/** Splits normalised text such as "t18:30:00+09:00", "6:30-8pm" or "10:05 am 1h". */
-export function splitTimeCell(text: string): TimeCell {
+/** Parses what follows the optional date in `cellText`: "T18:30+09:00", "6-8pm" or "10 am 1h". */
+export function parseTimeCell(cellText: string): TimeCell {
+  const text = cellText && (splitDateCell(cellText)?.remainder ?? normalizeCell(cellText));
   const { localText, utcOffset } = splitTimeZone(text);
   const start = splitClockTime(localText.replace(/^t/, ''));
-  if (!start) {
-    return {
-      startMin: null,
-      isStartAmbiguous: false,
-      isStart24Hour: false,
-      endMin: null,
-      isEndAmbiguous: false,
-      utcOffset: null,
-      remainder: text,
-    };
-  }
-
-  const end = RANGE_SEPARATOR_PATTERN.test(start.remainder)
-    ? splitClockTime(start.remainder.replace(RANGE_SEPARATOR_PATTERN, ''))
-    : null;
+  const end = splitClockTime(RANGE_END_PATTERN.exec(start?.rest ?? '')?.[1] ?? '');
   const isTimestamp = utcOffset !== null || /^t|^\d\d:\d\d:/.test(text);
   return {
-    startMin: start.minuteOfDay,
-    isStartAmbiguous: start.isAmbiguous && !isTimestamp,
-    isStart24Hour: start.is24Hour,
-    endMin: end?.minuteOfDay ?? null,
-    isEndAmbiguous: end?.isAmbiguous ?? false,
-    utcOffset,
-    remainder: (end ?? start).remainder.replace(/^[ ,(/-]+|\)$|^(?:h|hrs|uhr)$/g, ''),
+    startMins: start?.mins.slice(0, isTimestamp ? 1 : 2) ?? [],
+    endMins: end?.mins ?? [],
+    is24Hour: start?.is24Hour ?? false,
+    utcOffset: start && utcOffset,
+    remainder: (end ?? start)?.rest.replace(/^[ ,(/-]+|\)$|^(?:h|hrs|uhr)$/g, '') ?? text,
   };
 }
