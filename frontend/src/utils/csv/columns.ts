@@ -50,6 +50,7 @@ export const LIST_ROLES: ColumnRole[] = [
   'conceded',
   'notes',
   'unknown',
+  'ignored',
 ];
 
 // In order of precedence: "Date" gets the role `date` even beside "Timestamp" or "Day".
@@ -101,6 +102,7 @@ const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
   ['promotionDate', /^(promotion|award|rank|belt) date$/],
   ['notes', /^(notes?|comments?|description|details|remarks|summary|journal|memo)$/],
   ['notes', /^(notas|observac(oes|iones)|remarques|notizen)$/],
+  ['ignored', /^(filename|media|device)$/],
 ];
 
 /** "sessionDuration (min)" gives "duration min", and "Class name" gives "class". */

@@ -79,3 +79,9 @@ it('lists no sports for a log of grappling only', () => {
     [],
   );
 });
+
+it('lists the rows without a sport as excluded', () => {
+  expect(parseColumn('Sport', ['BJJ', 'Golf', '']).sports).toContainEqual(
+    expect.objectContaining({ name: 'Not named', isIncluded: false }),
+  );
+});

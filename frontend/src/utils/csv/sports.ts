@@ -33,6 +33,7 @@ const LABEL_PATTERNS: [LabelKind, RegExp][] = [
   ['otherSport', /\b(golf|yoga|pilates|tennis|soccer|\w+ball$|cycling|biking|hik(e|ing)|dance)\b/],
   ['otherSport', /\b(climbing|ski(ing)?|surfing|\w*lifting|weights|weight training|strength)\b/],
   ['otherSport', /\b(cross ?fit|hiit|cardio|elliptical|\w*boxing|muay thai|karate|taekwondo)\b/],
+  ['otherSport', /^(striking|krav maga|conditioning|fitness|mobility|stretching)\b/],
   // Anchored, because "leg ride" and "running escape" are techniques.
   [
     'otherSport',
@@ -40,8 +41,9 @@ const LABEL_PATTERNS: [LabelKind, RegExp][] = [
   ],
   ['grappling', /j[iu]+ ?j[iu]+tsu|grappl|wrestl|martial ?art/],
   ['grappling', /\b(bjj|(no ?)?gi|kimono|judo|mma|sambo|luta livre|open ?mats?)\b/],
-  ['classTitle', /\b(class|fundamentals?|beginners?|intermediate|advanced|all levels|private)\b/],
-  ['classTitle', /\b(rolls?|sparring|drilling|comp(etition)?|tournament|seminar)\b|^rolling/],
+  ['classTitle', /^((morning|lunch|noon|evening|adults?|kids|regular|group) )?class\b|^rolling/],
+  ['classTitle', /\b(fundamentals?|beginners?|intermediate|advanced|all levels|private|seminar)\b/],
+  ['classTitle', /\b(rolls?|sparring|drill(s|ing)|techniques?|comp(etition)?|tournament)\b/],
   ['classTitle', /\b(belt|rank|promotion)\b/],
 ];
 
@@ -63,10 +65,9 @@ function listRowLabels({ columns, rows }: CsvTable): (Label | undefined)[] {
   const labelColumns = ['category', 'sessionType', 'title'].flatMap((labelRole) =>
     columns.flatMap(({ role, header }, index) => {
       if (role !== labelRole) return [];
-      const hasSport = rows.some(({ cellTexts }) =>
-        SPORT_VALUE_PATTERN.test(cellTexts[index] ?? ''),
-      );
-      const isInSportColumn = SPORT_HEADER_PATTERN.test(header) || (hasSport && role !== 'title');
+      const isInSportColumn =
+        SPORT_HEADER_PATTERN.test(header) ||
+        rows.some(({ cellTexts }) => SPORT_VALUE_PATTERN.test(cellTexts[index] ?? ''));
       return { index, isInSportColumn };
     }),
   );
@@ -76,8 +77,14 @@ function listRowLabels({ columns, rows }: CsvTable): (Label | undefined)[] {
       const name = cellTexts[index];
       return name ? { name, kind: getKind(name), isInSportColumn } : [];
     });
+    const sport = labels.find(({ kind }) => kind === 'otherSport' || kind === 'grappling');
+    const grappling = labels.find(({ kind }) => kind === 'grappling');
+    // "Cardio" titled "BJJ" gets its own name, so that it can be included without other cardio.
+    if (sport && grappling && sport !== grappling) {
+      return { ...sport, name: `${sport.name}: ${grappling.name}` };
+    }
     return (
-      labels.find(({ kind }) => kind === 'otherSport' || kind === 'grappling') ??
+      sport ??
       labels.find(({ isInSportColumn }) => isInSportColumn) ??
       labels.find(({ kind }) => kind === 'classTitle') ??
       labels.at(-1) ??
