@@ -27,8 +27,8 @@ type EntryFields = Pick<JournalEntry, 'techniques' | 'rounds' | 'eventName' | 'm
 
 /** The values that `rows` state for one session, before defaults and validation. */
 export interface SessionDraft extends EntryFields, Pick<SessionTiming, 'start' | 'statedTimes'> {
-  /** `roundNumber` is the cell text, such as "2" or "Final", and empty if the row is no round. */
-  rows: { row: CsvRow; roundNumber: string; durationMin: number | null }[];
+  /** `roundKey` identifies a round, as "2" or "Final" does. It is empty for any other row. */
+  rows: { row: CsvRow; roundKey: string; durationMin: number | null }[];
   /** The header of the `categoryDuration` column, if any. Drafts merge only if it is equal. */
   durationHeader: string;
   category: Category | null;
@@ -90,42 +90,45 @@ function fillMissingDate(cells: Cell[], dateTextAbove: string, context: RowConte
 }
 
 function readSessionDraft(row: CsvRow, cells: Cell[], context: RowContext): SessionDraft {
-  const { category, sessionType, unusedCells: labelCells } = readSessionLabels(cells);
+  const labels = readSessionLabels(cells);
   const { start, statedTimes, durationMin, unusedCells } = readSessionTiming(cells, context);
   const { techniques, unusedCells: techniqueCells } = readTechniques(cells, context);
   const partnerText = getCellText(cells, 'partner');
   const partners = (context.isExport ? [partnerText] : partnerText.split(PARTNER_SEPARATOR_PATTERN))
     .map((name) => name.trim())
     .filter(Boolean);
-  const roundNumber = getCellText(cells, 'roundNumber');
-  const resultText = getCellText(cells, 'result');
-  const result = RESULT_PATTERNS.find(([, pattern]) => pattern.test(resultText))?.[0] ?? null;
-  const rounds = roundNumber
-    ? [{ partner: partners[0] ?? null, techniques: mergeRepeatedTechniques(techniques), result }]
-    : parseRoundsCell(getCellText(cells, 'rounds'));
   const eventName = getCellText(cells, 'eventName') || null;
   const medalText = getCellText(cells, 'medal').toLowerCase();
   const medal = MEDALS.find((name) => medalText.includes(name)) ?? null;
+  const sessionType = labels.sessionType ?? (eventName || medal ? 'competition' : null);
+  const resultText = getCellText(cells, 'result');
+  const result = RESULT_PATTERNS.find(([, pattern]) => pattern.test(resultText))?.[0] ?? null;
+  // A competition row with a result is a match, even without a number.
+  const matchKey = result && sessionType === 'competition' ? `row-${row.rowNumber}` : '';
+  const roundKey = getCellText(cells, 'roundNumber') || matchKey;
+  const rounds = roundKey
+    ? [{ partner: partners[0] ?? null, techniques: mergeRepeatedTechniques(techniques), result }]
+    : parseRoundsCell(getCellText(cells, 'rounds'));
 
   // A cell whose text no field holds becomes the note line "Header: text".
   const unusedRoles: ColumnRole[] = ['unknown', 'belt', 'promotionDate'];
-  if (!rounds || roundNumber) unusedRoles.push('rounds');
+  if (!rounds || roundKey) unusedRoles.push('rounds');
   if (!medal) unusedRoles.push('medal');
-  if (!roundNumber || !result || resultText.includes(' ')) unusedRoles.push('result');
-  unusedCells.push(...labelCells, ...techniqueCells);
+  if (!roundKey || !result || resultText.includes(' ')) unusedRoles.push('result');
+  unusedCells.push(...labels.unusedCells, ...techniqueCells);
   const extraLines = cells
     .filter((cell) => unusedRoles.includes(cell.column.role) || unusedCells.includes(cell))
     .map(({ column, text }) => (column.header ? `${column.header}: ${text}` : text));
 
   return {
-    rows: [{ row, roundNumber, durationMin }],
+    rows: [{ row, roundKey, durationMin }],
     durationHeader: filterCells(cells, 'categoryDuration')[0]?.column.header ?? '',
     start,
     statedTimes,
-    category,
-    sessionType: sessionType ?? (eventName || medal ? 'competition' : null),
-    partners: partners.slice(roundNumber ? 1 : 0),
-    techniques: roundNumber ? [] : techniques,
+    category: labels.category,
+    sessionType,
+    partners: partners.slice(roundKey ? 1 : 0),
+    techniques: roundKey ? [] : techniques,
     rounds: rounds ?? [],
     eventName,
     medal,

@@ -90,3 +90,13 @@ it('skips every row of a session that the form would refuse', () => {
 
   expect(skippedRows).toMatchObject([{ rowNumber: 2 }, { rowNumber: 3 }]);
 });
+
+it('merges unnumbered matches into one competition', () => {
+  const result = parseRows(
+    'Minutes,Tournament,Opponent,Result',
+    '5,City Open,Kim,Win',
+    '5,City Open,Lee,Loss',
+  );
+
+  expect(listRoundCounts(result)).toEqual([2]);
+});

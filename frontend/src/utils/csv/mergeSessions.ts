@@ -25,12 +25,12 @@ const MESSAGE_PREFIXES: Record<string, string> = {
   eventName: 'Competition name: ',
 };
 
-/** A round with its own time joins `target` only if that consists of rounds with other numbers. */
+/** A round with its own time joins `target` only if that consists of rounds with other keys. */
 function isRoundOf(target: SessionDraft, { rows, statedTimes }: SessionDraft): boolean {
-  const roundNumber = rows[0]?.roundNumber;
-  if (!roundNumber) return false;
+  const roundKey = rows[0]?.roundKey;
+  if (!roundKey) return false;
   if (statedTimes.length === 0) return true;
-  return target.rows.every((row) => row.roundNumber && row.roundNumber !== roundNumber);
+  return target.rows.every((row) => row.roundKey && row.roundKey !== roundKey);
 }
 
 function mergeDraft(target: SessionDraft, draft: SessionDraft): void {
@@ -71,7 +71,7 @@ function mergeDurations({ rows }: SessionDraft): number | null {
   const durationsMin = rows.flatMap(({ durationMin }) => durationMin ?? []);
   if (durationsMin.length === 0) return null;
   const longestMin = durationsMin.reduce((first, second) => Math.max(first, second));
-  const areRounds = rows.every(({ roundNumber }) => roundNumber);
+  const areRounds = rows.every(({ roundKey }) => roundKey);
   return areRounds && longestMin <= MAX_ROUND_MINUTES ? sum(durationsMin) : longestMin;
 }
 
