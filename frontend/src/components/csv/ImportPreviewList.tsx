@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ImportPreview } from '@/hooks/csv/useImportPreview';
+import { formatRank } from '@/utils/belt/ranks';
 import type { SkippedRow } from '@/utils/csv/convertTable';
 import type { CsvOptions } from '@/utils/csv/csvOptions';
-import { formatRank } from '@/utils/belt/ranks';
 import { selectEntries } from '@/utils/csv/matchSessions';
 import type { CsvPromotion } from '@/utils/csv/promotions';
 import { formatDay } from '@/utils/dateFormat';

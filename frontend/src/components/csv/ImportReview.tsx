@@ -26,7 +26,7 @@ interface ImportReviewProps {
   onImported(addedCounts: RecordCounts): void;
 }
 
-// The questions with a default answer, which therefore do not hold up the import.
+// A question whose option is set here never counts toward `hasOpenQuestion`.
 const INITIAL_OPTIONS: CsvOptions = { defaultCategory: DEFAULT_CATEGORY, meridiems: {} };
 
 function getButtonProps(

@@ -147,7 +147,6 @@ export function QuestionCard({
     <ReviewCard title={title} description={description}>
       <ChoiceChips
         label={title}
-        layout="threeColumns"
         options={answers}
         value={options[question.option]}
         onChange={(answer) => onChangeOptions({ ...options, [question.option]: answer })}
