@@ -2,11 +2,11 @@ import { and, between, count, isNull, lte, notInArray, type SQL, sql } from 'dri
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { randomUUID } from 'expo-crypto';
 
+import { formatRank } from '@/utils/belt/ranks';
 import { getEntryDayRange, type RecordCounts } from '@/utils/csv/importSummary';
 import { matchSessions, selectEntries, type SessionMatches } from '@/utils/csv/matchSessions';
 import type { ParsedJournalCsv } from '@/utils/csv/parseJournalCsv';
 import type { CsvPromotion } from '@/utils/csv/promotions';
-import { formatRank } from '@/utils/belt/ranks';
 import { addDaysToDay } from '@/utils/dates';
 
 import { isLive } from '../conditions';

@@ -14,7 +14,7 @@ export interface ImportPreview extends ParsedJournalCsv, ImportMatches {
   hasOpenQuestion: boolean;
 }
 
-/** Runs `steps` to the end, pausing regularly so that the screen can draw and take touches. */
+/** Runs `steps` to completion, and yields to the event loop every `MAX_BLOCKING_MS`. */
 async function runSteps<Result>(
   steps: Generator<number, Result>,
   signal: AbortSignal,
@@ -42,7 +42,7 @@ export function useImportPreview(
   const database = useDatabase();
   const [progress, setProgress] = useState(0);
   const query = useQuery({
-    // No commit parses the file again. Saving matches against the journal once more.
+    // No table invalidates this query, because `importRecords` matches again when it saves.
     ...getDatabaseQueryDefaults([]),
     queryKey: ['importPreview', file.id, options],
     async queryFn({ signal }) {

@@ -37,7 +37,7 @@ it('asks for the category when two are checked', () => {
   expect(questions).toMatchObject([{ option: 'defaultCategory' }]);
 });
 
-it('notes a cell that says more than a check mark', () => {
+it('adds a count in a checkbox column to the notes', () => {
   const { entries } = parseRows('Minutes,Gi,No-Gi', '60,2,');
 
   expect(entries).toMatchObject([{ category: 'gi', notes: 'Gi: 2' }]);

@@ -124,7 +124,7 @@ describe('a row without a date', () => {
     });
   });
 
-  it('takes the date above if the user says so', () => {
+  it('takes the date above with the answer same_as_above', () => {
     const { entries } = parseLastRow(',Judo,45', { missingDate: 'same_as_above' });
 
     expect(entries[1].startedAt).toMatch(/^2025-09-23/);

@@ -4,7 +4,7 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
-import { convertRow, listCells, type SessionDraft } from './convertRow';
+import { convertRow, listCells } from './convertRow';
 import { CsvRowError, quoteCell } from './csvErrors';
 import type { RowContext } from './csvOptions';
 import {
@@ -14,7 +14,7 @@ import {
   getDateText,
   rejectSecondHeader,
 } from './csvTable';
-import { buildSession, createDraftMerger, type CsvSession } from './mergeSessions';
+import { buildSession, type CsvSession, DraftMerger } from './mergeSessions';
 import { type CsvPromotion, isOnlyPromotion, readPromotion } from './promotions';
 import { listRowSports, type Sport } from './sports';
 import { formatRank } from '../belt/ranks';
@@ -45,15 +45,15 @@ export interface ConvertedTable {
   skippedRows: SkippedRow[];
 }
 
-/** Converts every row of `table`, or throws a `CsvFileError`. Yields progress, 0 to 1. */
+/** Converts and empties `table.rows`, or throws a `CsvFileError`. Yields progress, 0 to 1. */
 export function* convertTable(
   table: CsvTable,
   context: RowContext,
   promotionContext: RowContext,
 ): Generator<number, ConvertedTable> {
   const rowSports = listRowSports(table, context.options);
-  const drafts: SessionDraft[] = [];
-  const mergeOrAppendDraft = createDraftMerger(drafts);
+  const merger = new DraftMerger();
+  const { drafts } = merger;
   const sessions: CsvSession[] = [];
   const promotions: (CsvPromotion | null)[] = [];
   const skippedRows: SkippedRow[] = [];
@@ -90,7 +90,7 @@ export function* convertTable(
       detailCount += techniques.length + partners.length + noteLines.length;
       notesLength += sumBy(noteLines, ({ length }) => length);
       if (context.isExport) drafts.push(draft);
-      else mergeOrAppendDraft(draft);
+      else merger.addDraft(draft);
     }
     checkLimit(drafts.length, MAX_SESSION_COUNT, 'sessions');
     checkLimit(detailCount, MAX_DETAIL_COUNT, 'rounds, techniques, partners and notes');
@@ -105,8 +105,12 @@ export function* convertTable(
     convertOrSkip([row], () => readRow(row, rowSports[index], dateTextAbove));
     dateTextAbove = getDateText(row.cellTexts, table.columns) || dateTextAbove;
   }
-  for (const [index, draft] of drafts.entries()) {
-    if (index % ROWS_PER_STEP === 0) yield (1 + index / drafts.length) / 2;
+
+  // From here only the drafts reference the rows, so each row is freed with its draft.
+  table.rows.length = 0;
+  const draftCount = drafts.length;
+  for (const draft of merger.drainDrafts()) {
+    if (drafts.length % ROWS_PER_STEP === 0) yield 1 - drafts.length / draftCount / 2;
     const rows = draft.rows.map(({ row }) => row);
     convertOrSkip(rows, () => sessions.push(buildSession(draft, context)));
   }

@@ -44,7 +44,8 @@ it.each([
   ['an unclosed quotation mark', TEXT.replace('b"', 'b'), 'Row 2 has a stray quotation mark'],
   ['UTF-16 without a byte order mark', Buffer.from(TEXT, 'utf16le').toString(), 'CSV UTF-8'],
   ['millions of empty rows', TEXT + '\n'.repeat(5_000_000), 'more than 1,048,576 lines'],
-  ['250,001 rows', buildLongText(250_001), 'more than 250,000 rows'],
+  ['150,001 rows', buildLongText(150_001), 'more than 150,000 rows'],
+  ['1,500,500 cells', `Date\n${`a${','.repeat(499)}\n`.repeat(3001)}`, '1,500,000 cells'],
   [
     '50,000 spaces in a header',
     `Date,Gi${' '.repeat(50_000)}x\n2025-10-01,x`,

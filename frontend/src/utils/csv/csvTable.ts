@@ -9,11 +9,11 @@ import { CsvFileError } from './csvErrors';
 import { joinDateParts, splitDateCell } from './dateCell';
 import { ENCODING_MESSAGE } from './readCsvText';
 
-const MAX_ROW_COUNT = 250_000;
+const MAX_ROW_COUNT = 150_000;
 // Includes empty rows. Excel can write this many.
 const MAX_ROW_NUMBER = 1_048_576;
 const MAX_COLUMN_COUNT = 500;
-const MAX_CELL_COUNT = 5_000_000;
+const MAX_CELL_COUNT = 1_500_000;
 const MAX_HEADER_LENGTH = 500;
 // In characters. A chunk without a complete row is refused, which bounds the memory of one row.
 const CHUNK_LENGTH = 250_000;

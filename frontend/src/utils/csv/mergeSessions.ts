@@ -49,21 +49,31 @@ function mergeDraft(target: SessionDraft, draft: SessionDraft): void {
   target.noteLines.push(...draft.noteLines);
 }
 
-/** Returns a function that merges a draft into its session in `drafts`, or else appends it. */
-export function createDraftMerger(drafts: SessionDraft[]): (draft: SessionDraft) => void {
-  const draftByStart = new Map<string, SessionDraft>();
-  const latestDraftByDay = new Map<string, SessionDraft>();
-  return (draft) => {
+/** Collects one draft per session: rows with equal starts merge, as do the rounds of one day. */
+export class DraftMerger {
+  readonly drafts: SessionDraft[] = [];
+  private readonly draftByStart = new Map<string, SessionDraft>();
+  private readonly latestDraftByDay = new Map<string, SessionDraft>();
+
+  addDraft(draft: SessionDraft): void {
     const { day, time } = draft.start;
     const startKey = draft.statedTimes.length > 0 ? `${day} ${time} ${draft.durationHeader}` : '';
-    const latest = latestDraftByDay.get(day);
+    const latest = this.latestDraftByDay.get(day);
     const target =
-      draftByStart.get(startKey) ?? (latest && isRoundOf(latest, draft) ? latest : draft);
-    if (target === draft) drafts.push(draft);
+      this.draftByStart.get(startKey) ?? (latest && isRoundOf(latest, draft) ? latest : draft);
+    if (target === draft) this.drafts.push(draft);
     else mergeDraft(target, draft);
-    if (startKey) draftByStart.set(startKey, target);
-    latestDraftByDay.set(day, target);
-  };
+    if (startKey) this.draftByStart.set(startKey, target);
+    this.latestDraftByDay.set(day, target);
+  }
+
+  /** Yields `drafts` in file order and drops each reference, so that its memory can be freed. */
+  *drainDrafts(): Generator<SessionDraft> {
+    this.draftByStart.clear();
+    this.latestDraftByDay.clear();
+    this.drafts.reverse();
+    for (let draft = this.drafts.pop(); draft; draft = this.drafts.pop()) yield draft;
+  }
 }
 
 /** Returns the longest duration of `rows`, or the sum if each is the length of one round. */

@@ -51,7 +51,7 @@ it.each(['BJJ', 'Gi & No-Gi', ''])('asks for the category of "%s"', (text) => {
   });
 });
 
-it('notes a title that says more than the category and type', () => {
+it('adds a title with other words than the category and type to the notes', () => {
   expect(parseEntry({ Class: 'Leg locks No-Gi' }).notes).toBe('Class: Leg locks No-Gi');
 });
 

@@ -23,7 +23,7 @@ it('asks what a count means', () => {
   ]);
 });
 
-it('counts a custom technique as conceded if the user says so', () => {
+it('counts a custom technique as conceded with that answer', () => {
   expect(parseTechniques('Gym special x3', 'conceded').entries[0].techniques).toEqual([
     buildTechnique('Gym special', { concededCount: 3 }),
   ]);
