@@ -92,6 +92,8 @@ export function VideoPlayer(props: VideoPlayerProps): ReactElement | null {
     const state = PLAYBACK_STATES[playerState];
     // Lets `pauseVideo` change the `play` prop. Mirroring `paused` too would interrupt scrubbing.
     if (state === 'playing') setIsPlayRequested(true);
+    // A player that has not started can ignore a rate request, which must stay repeatable.
+    if (state === 'playing') setRequestedRate(NO_RATE_REQUEST);
     if (state) onStateChange(state);
   }
 

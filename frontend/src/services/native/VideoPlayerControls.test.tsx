@@ -131,6 +131,18 @@ describe('speed', () => {
     expect(screen.getByLabelText('1×')).toBeChecked();
   });
 
+  it('sets a rate again that the player ignored before it started', async () => {
+    const player = await renderPlayer({ autoplays: false });
+    jest.spyOn(player, 'setPlaybackRate').mockImplementationOnce(() => undefined);
+    await pressControl('0.5×');
+    player.playVideo();
+    await deliverMessages();
+
+    await pressControl('0.5×');
+
+    expect(player.rate).toBe(0.5);
+  });
+
   it('sets the same rate again after the player has reset it', async () => {
     const player = await renderPlayer({ initialRate: 0.5 });
     player.setPlaybackRate(1);
