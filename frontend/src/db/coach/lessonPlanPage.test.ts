@@ -123,6 +123,26 @@ describe('a plan stored with the date of its class', () => {
     expect(plans).toMatchObject([{ nextDate: null, pastDate: null }]);
   });
 
+  it.each([
+    [
+      'was cancelled',
+      { class_override: [buildLessonOverride('fundamentals', MONDAY, { cancelled: true })] },
+    ],
+    ['fell in a closure', { gym_closure: [buildClosure()] }],
+    ['had been deleted', { class_slot: [buildSlot({ endDate: TODAY })] }],
+  ])('has no past date if the class %s', async (_description, records) => {
+    const plans = await listPlans(
+      {
+        lesson_plan: lessonPlans,
+        class_override: [buildLessonOverride('fundamentals', MONDAY)],
+        ...records,
+      },
+      { today: '2027-02-01' },
+    );
+
+    expect(plans).toMatchObject([{ pastDate: null }]);
+  });
+
   it('has no date once the class takes another lesson', async () => {
     const override = buildLessonOverride('fundamentals', MONDAY);
     const database = await createTestDatabase({

@@ -3,13 +3,17 @@ import {
   between,
   desc,
   eq,
+  exists,
   gt,
   gte,
   inArray,
   isNull,
   lt,
   max,
+  not,
+  notExists,
   notInArray,
+  or,
   type SQL,
   sql,
 } from 'drizzle-orm';
@@ -26,7 +30,13 @@ import { getRecordColumns } from '../recordColumns';
 import { listSlots } from './liveRecords';
 import { buildPlanSearchCondition } from './searchCondition';
 import { listUpcomingLessons } from './upcomingLessons';
-import { classOverrides, lessonPlans, taughtClasses } from '../schema/coach';
+import {
+  classOverrides,
+  classSlots,
+  gymClosures,
+  lessonPlans,
+  taughtClasses,
+} from '../schema/coach';
 
 export interface LessonPlanFilter {
   searchQuery: string;
@@ -43,6 +53,31 @@ function buildLastTaughtDate(reader: Reader): SQL<Day | null> {
   return sql`${query}`;
 }
 
+/** The last class before `today` that had the plan as its own lesson and took place. */
+function buildLastAssignedDate(reader: Reader, today: Day): SQL<Day | null> {
+  const { date, slotId, lessonPlanId, cancelled } = classOverrides;
+  const closures = reader
+    .select({ id: gymClosures.id })
+    .from(gymClosures)
+    .where(and(isLive(gymClosures), between(date, gymClosures.startDate, gymClosures.endDate)));
+  const slots = reader
+    .select({ id: classSlots.id })
+    .from(classSlots)
+    .where(
+      and(
+        eq(classSlots.id, slotId),
+        isLive(classSlots),
+        or(isNull(classSlots.endDate), gte(classSlots.endDate, date)),
+      ),
+    );
+  const hasOccurred = and(lt(date, today), not(cancelled), notExists(closures), exists(slots));
+  const query = reader
+    .select({ date: max(date) })
+    .from(classOverrides)
+    .where(and(eq(lessonPlanId, lessonPlans.id), isLive(classOverrides), hasOccurred));
+  return sql`${query}`;
+}
+
 async function buildDateExpressions(
   reader: Reader,
   today: Day,
@@ -54,23 +89,19 @@ async function buildDateExpressions(
     if (lessonPlanId) nextClassDates[lessonPlanId] ??= status === 'scheduled' ? date : null;
   }
   const isUnused = notInArray(id, Object.keys(nextClassDates));
-  const lastAssignedDate = reader
-    .select({ date: max(classOverrides.date) })
+  const assignments = reader
+    .select({ id: classOverrides.id })
     .from(classOverrides)
-    .where(
-      and(
-        eq(classOverrides.lessonPlanId, id),
-        lt(classOverrides.date, today),
-        isLive(classOverrides),
-        sql`not ${classOverrides.cancelled}`,
-      ),
-    );
+    .where(and(eq(classOverrides.lessonPlanId, id), isLive(classOverrides)));
   return {
     nextDate: sql<Day | null>`iif(${isUnused},
       iif(${gte(plannedFor, today)}, ${plannedFor}, null),
       ${JSON.stringify(nextClassDates)} ->> ('$.' || json_quote(${id})))`.as('next_date'),
-    pastDate: sql<Day | null>`coalesce(${buildLastTaughtDate(reader)}, ${lastAssignedDate},
-      iif(${and(isUnused, lt(plannedFor, today))}, ${plannedFor}, null))`.as('past_date'),
+    pastDate:
+      sql<Day | null>`coalesce(${buildLastTaughtDate(reader)}, ${buildLastAssignedDate(reader, today)},
+      iif(${and(isUnused, lt(plannedFor, today), notExists(assignments))}, ${plannedFor}, null))`.as(
+        'past_date',
+      ),
   };
 }
 

@@ -9,6 +9,7 @@ import { type LessonPlan, parseClassId } from '@/utils/coach/records';
 import type { ScheduledClass } from '@/utils/coach/schedule';
 import { formatLessonText } from '@/utils/coach/shareText';
 import { formatDay } from '@/utils/dateFormat';
+import type { Day } from '@/utils/dates';
 
 import { LinkedText } from '../../techniques/LinkedText';
 import { BlockList } from '../../timer/BlockList';
@@ -24,8 +25,14 @@ import { openLessonPlanForm } from '../common/navigation';
 
 const MAX_CLASS_LINE_COUNT = 7;
 
-function listDateLines({ plannedFor }: LessonPlan, classes: ScheduledClass[]): string[] {
-  if (classes.length === 0) return plannedFor ? [formatDay(plannedFor, 'weekdayDayMonthLong')] : [];
+function listDateLines(
+  { plannedFor }: LessonPlan,
+  classes: ScheduledClass[],
+  today: Day,
+): string[] {
+  if (classes.length === 0 && plannedFor !== null && plannedFor >= today) {
+    return [formatDay(plannedFor, 'weekdayDayMonthLong')];
+  }
   return classes
     .filter(({ status }) => status === 'scheduled')
     .slice(0, MAX_CLASS_LINE_COUNT)
@@ -37,7 +44,7 @@ function LessonContent({ plan, classId }: { plan: LessonPlan; classId?: string }
   const runClass = useRunClass();
   const today = useToday();
   const { data: classes } = useUpcomingPlanClasses(id, today);
-  const dateLines = classes ? listDateLines(plan, classes) : [];
+  const dateLines = classes ? listDateLines(plan, classes, today) : [];
   // The run's summary marks its class taught, which must not be a class on another day.
   const runClassId = classId && parseClassId(classId).date === today ? classId : null;
 
