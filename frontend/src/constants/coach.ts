@@ -23,3 +23,37 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export const MAX_CURRICULUM_LESSONS = 104;
 export const MAX_CURRICULUM_SLOTS = 500;
+
+/** A lesson on a variant also covers its main position. All are catalogue names. */
+export const POSITION_VARIANTS: Record<string, string[]> = {
+  'Closed guard': ['High guard', 'Rubber guard', 'Williams guard'],
+  'Half guard': [
+    'Coyote guard',
+    'Deep half guard',
+    'Half butterfly',
+    'Knee shield',
+    'Lockdown',
+    'Quarter guard',
+    'Reverse half guard',
+  ],
+  'Open guard': [
+    'Butterfly guard',
+    'Collar sleeve guard',
+    'De la Riva guard',
+    'Inverted guard',
+    'K-guard',
+    'Lapel guard',
+    'Lasso guard',
+    'Reverse de la Riva',
+    'Reverse X-guard',
+    'Seated guard',
+    'Shin-to-shin',
+    'Single leg X',
+    'Spider guard',
+    'Squid guard',
+    'Worm guard',
+    'X-guard',
+  ],
+  Mount: ['High mount', 'S-mount', 'Technical mount'],
+  'Side control': ['Reverse scarf hold', 'Scarf hold'],
+};

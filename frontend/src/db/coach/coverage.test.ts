@@ -1,8 +1,10 @@
+import { POSITION_VARIANTS } from '@/constants/coach';
 import { listPositionGaps } from '@/utils/coach/coverage';
 import { buildTaughtClass, MARCUS } from '@test/builders/coach';
+import { buildTechniqueNote } from '@test/builders/techniques';
 import { createTestDatabase } from '@test/testDatabase';
 
-import { listCoverage } from './historyQueries';
+import { getHistoryPage, listCoverage } from './historyQueries';
 
 const BY_MARCUS = { trainerId: MARCUS.id, trainerName: MARCUS.name };
 
@@ -100,6 +102,39 @@ it('counts a position’s escapes towards that position', async () => {
     { name: 'Side control escape' },
     { name: 'Side control' },
   ]);
+});
+
+it.each(Object.entries(POSITION_VARIANTS))(
+  'counts each variant towards %s',
+  async (name, variants) => {
+    const database = await createHistory(
+      ...variants.map((lessonFocus) => buildLesson('2027-01-04', { id: lessonFocus, lessonFocus })),
+    );
+
+    expect(await listCoverage(database, {})).toContainEqual(
+      expect.objectContaining({ name, taughtCount: variants.length }),
+    );
+  },
+);
+
+describe('a custom technique in a title', () => {
+  const createDatabase = () =>
+    createTestDatabase({
+      technique_note: [buildTechniqueNote('Wombat lock')],
+      taught_class: [
+        buildLesson('2027-01-04', { lessonTitle: 'Wombat lock entries', lessonFocus: '' }),
+      ],
+    });
+
+  it('is counted', async () => {
+    expect(await listCoverage(await createDatabase(), {})).toMatchObject([{ name: 'Wombat lock' }]);
+  });
+
+  it('selects its class', async () => {
+    expect(await getHistoryPage(await createDatabase(), { technique: 'Wombat lock' })).toHaveLength(
+      1,
+    );
+  });
 });
 
 it('counts a focus that the catalogue lacks', async () => {

@@ -12,6 +12,7 @@ import { compareNames } from '@/utils/text';
 import { isLive } from '../conditions';
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
+import { listCustomTechniqueNames } from '../journal/journalIndex';
 import { getRecordColumns } from '../recordColumns';
 import { taughtClasses, trainers } from '../schema/coach';
 import { deleteRecords, saveRecords } from '../syncedRecords';
@@ -115,7 +116,8 @@ export async function listCoverage(
     .groupBy(taughtClasses.lessonFocus, taughtClasses.lessonTitle)
     // With one max() in a query, SQLite reads the ungrouped columns from the row that has it.
     .orderBy(sql`max(${taughtClasses.date} || ${taughtClasses.startTime}) desc`);
-  return sortByRelevance(buildCoverage(totals), filter.technique ?? filter.searchQuery ?? '');
+  const rows = buildCoverage(totals, await listCustomTechniqueNames(reader));
+  return sortByRelevance(rows, filter.technique ?? filter.searchQuery ?? '');
 }
 
 export async function findTaughtClass(reader: Reader, id: string): Promise<TaughtClass | null> {

@@ -1,13 +1,14 @@
 import { and, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { coversTechnique } from '@/utils/coach/coverage';
+import { filterByTechnique } from '@/utils/coach/coverage';
 import { findQueryMentions } from '@/utils/techniques/mentions';
 import { matchesSearch, normalizeText, splitSearchWords } from '@/utils/text';
 
 import { containsEveryWord, isLive } from '../conditions';
 import type { Reader } from '../database';
 import { listTrainers } from './liveRecords';
+import { listCustomTechniqueNames } from '../journal/journalIndex';
 import { lessonPlans, taughtClasses } from '../schema/coach';
 
 type LessonTable = typeof lessonPlans | typeof taughtClasses;
@@ -27,7 +28,8 @@ export async function buildTechniqueCondition(
     .from(table)
     .where(isLive(table))
     .groupBy(focusColumn, titleColumn);
-  const json = JSON.stringify(headings.filter((heading) => coversTechnique(heading, technique)));
+  const customNames = await listCustomTechniqueNames(reader);
+  const json = JSON.stringify(filterByTechnique(headings, technique, customNames));
   return sql`(${title}, ${focus}) in (select value ->> 'title', value ->> 'focus' from json_each(${json}))`;
 }
 

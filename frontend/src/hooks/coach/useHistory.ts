@@ -10,6 +10,7 @@ import {
   markClassesTaught,
 } from '@/db/coach/historyQueries';
 import { taughtClasses, trainers } from '@/db/schema/coach';
+import { journalIndexState } from '@/db/schema/journalIndex';
 import { showToast } from '@/store/toastStore';
 import type { TechniqueCoverage } from '@/utils/coach/coverage';
 import type { TaughtClass } from '@/utils/coach/records';
@@ -21,7 +22,7 @@ import { type PagedRows, usePagedRows } from '../usePagedRows';
 export function useHistoryPages(filter: HistoryFilter): PagedRows<TaughtClass> {
   return usePagedRows({
     queryKey: ['coachHistory', filter],
-    tables: [trainers, taughtClasses],
+    tables: [trainers, taughtClasses, journalIndexState],
     getPage: (reader, offset) => getHistoryPage(reader, filter, offset),
   });
 }
@@ -29,7 +30,7 @@ export function useHistoryPages(filter: HistoryFilter): PagedRows<TaughtClass> {
 export function useCoverage(filter: HistoryFilter): UseQueryResult<TechniqueCoverage[]> {
   return useDatabaseQuery({
     queryKey: ['coverage', filter],
-    tables: [trainers, taughtClasses],
+    tables: [trainers, taughtClasses, journalIndexState],
     queryFn: (reader) => listCoverage(reader, filter),
     keepsPreviousData: true,
   });

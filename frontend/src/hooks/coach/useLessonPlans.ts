@@ -6,6 +6,7 @@ import { getLessonPlanPage, type LessonPlanFilter } from '@/db/coach/lessonPlanP
 import { findLessonPlan, saveLessonPlan } from '@/db/coach/lessonPlanQueries';
 import { listUpcomingPlanClasses } from '@/db/coach/upcomingLessons';
 import { lessonPlans } from '@/db/schema/coach';
+import { journalIndexState } from '@/db/schema/journalIndex';
 import type { LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
 import type { LessonPlan } from '@/utils/coach/records';
 import type { ScheduledClass } from '@/utils/coach/schedule';
@@ -20,7 +21,7 @@ const COPY_SUFFIX = ' (copy)';
 export function useLessonPlanPages(filter: LessonPlanFilter): PagedRows<LessonPlanSummary> {
   return usePagedRows({
     queryKey: ['lessonPlans', filter],
-    tables: SCHEDULE_TABLES,
+    tables: [...SCHEDULE_TABLES, journalIndexState],
     getPage: (reader, offset) => getLessonPlanPage(reader, filter, offset),
   });
 }

@@ -69,7 +69,7 @@ export function useMonthSessionCounts(
 export function useTaughtLessons(name: string): UseQueryResult<TaughtLesson[]> {
   return useDatabaseQuery({
     queryKey: ['taughtLessons', name],
-    tables: [taughtClasses, lessonPlans],
+    tables: [taughtClasses, lessonPlans, journalIndexState],
     queryFn: (reader) => listTaughtLessons(reader, name),
   });
 }

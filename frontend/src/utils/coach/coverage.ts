@@ -1,7 +1,9 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { memoize } from 'es-toolkit/function/memoize';
+import { omit } from 'es-toolkit/object/omit';
 
+import { POSITION_VARIANTS } from '@/constants/coach';
 import { MAIN_POSITION_NAMES } from '@/constants/techniques';
 
 import type { Day } from '../dates';
@@ -29,40 +31,61 @@ export interface PositionGap {
   lastTaughtDate: Day | null;
 }
 
-/** Returns the main positions that `technique` is named after: "Mount" for "Mount escape". */
-function listNamedPositions(technique: string): string[] {
-  return MAIN_POSITION_NAMES.filter((position) =>
-    listSpellings(technique).some((spelling) => spelling.startsWith(`${position} `)),
+/** Returns the main positions that `technique` belongs to: "Mount" for "Mount escape" and "S-mount". */
+function listMainPositions(technique: string): string[] {
+  return MAIN_POSITION_NAMES.filter(
+    (position) =>
+      POSITION_VARIANTS[position]?.includes(technique) ||
+      listSpellings(technique).some((spelling) => spelling.startsWith(`${position} `)),
   );
 }
 
 // A search reads the same titles and focuses again on every keystroke.
-const listCachedNames = memoize((text: string) =>
-  listMentionedNames(text).flatMap((name) => [name, ...listNamedPositions(name)]),
-);
 const getCachedKey = memoize(getTechniqueKey);
+const getCachedParser = memoize(
+  (customNames: string[]) =>
+    memoize((text: string) =>
+      listMentionedNames(text, customNames).flatMap((name) => [name, ...listMainPositions(name)]),
+    ),
+  { getCacheKey: (customNames) => customNames.join('\n') },
+);
 
-/** Returns the techniques that a lesson's focus or title names. An unknown focus is its own technique. */
-function listLessonTechniques({ title, focus }: LessonHeading): string[] {
-  const focusNames = listCachedNames(focus ?? '');
-  const names = focus && focusNames.length === 0 ? [focus] : focusNames;
-  return uniqBy([...names, ...listCachedNames(title ?? '')], (name) => getCachedKey(name));
+/** Adds the techniques that each lesson's focus or title names. An unknown focus is its own technique. */
+function addTechniqueNames<Lesson extends LessonHeading>(
+  lessons: Lesson[],
+  customNames: string[],
+): (Lesson & { names: string[] })[] {
+  const parseNames = getCachedParser(customNames);
+  return lessons.map((lesson) => {
+    const mentionedNames = parseNames(lesson.focus ?? '');
+    const focusNames =
+      lesson.focus && mentionedNames.length === 0 ? [lesson.focus] : mentionedNames;
+    const names = [...focusNames, ...parseNames(lesson.title ?? '')];
+    return { ...lesson, names: uniqBy(names, (name) => getCachedKey(name)) };
+  });
 }
 
-export function coversTechnique(lesson: LessonHeading, technique: string): boolean {
-  return listLessonTechniques(lesson).some(
-    (name) => getCachedKey(name) === getCachedKey(technique),
+export function filterByTechnique(
+  lessons: LessonHeading[],
+  technique: string,
+  customNames: string[],
+): LessonHeading[] {
+  return addTechniqueNames(lessons, customNames).filter(({ names }) =>
+    names.some((name) => getCachedKey(name) === getCachedKey(technique)),
   );
 }
 
 /** Sums `totals` by technique. Both `totals` and the result are sorted newest first. */
-export function buildCoverage(totals: (LessonHeading & TaughtTotal)[]): TechniqueCoverage[] {
+export function buildCoverage(
+  totals: (LessonHeading & TaughtTotal)[],
+  customNames: string[],
+): TechniqueCoverage[] {
   const coverageByKey = new Map<string, TechniqueCoverage>();
-  for (const { title, focus, ...total } of totals) {
-    for (const name of listLessonTechniques({ title, focus })) {
+  for (const { names, ...total } of addTechniqueNames(totals, customNames)) {
+    for (const name of names) {
       const coverage = coverageByKey.get(getCachedKey(name));
       if (coverage) coverage.taughtCount += total.taughtCount;
-      else coverageByKey.set(getCachedKey(name), { name, ...total });
+      else coverageByKey.set(getCachedKey(name), { name, ...omit(total, ['title', 'focus']) });
     }
   }
   return [...coverageByKey.values()];
