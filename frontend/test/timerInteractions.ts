@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { installFakeMonotonicClock } from './fakes/fakeMonotonicClock';
 import { advanceTimers, pressButton } from './interactions';
 import { renderApp } from './testDevice';
 
@@ -21,7 +20,6 @@ export async function startDefaultRun() {
 
 /** Passes `durationSec` and runs only the last tick. */
 export async function advanceClock(durationSec) {
-  installFakeMonotonicClock();
   jest.setSystemTime(Date.now() + durationSec * 1000 - 100);
   await advanceTimers(100);
 }

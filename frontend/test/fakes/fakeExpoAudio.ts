@@ -3,7 +3,6 @@ import { AppState, Platform } from 'react-native';
 
 import { installFakeAppState } from './fakeAppState';
 import { FakeAudioPlayer } from './fakeAudioPlayer';
-import { installFakeMonotonicClock } from './fakeMonotonicClock';
 
 const ANDROID_BACKGROUND_LIMIT_MS = 180_000;
 
@@ -28,10 +27,12 @@ class FakeAudioDevice {
   isInCall = false;
   nativeTasks = [];
   setAppState = installFakeAppState();
-  shiftSystemTime = installFakeMonotonicClock();
+  bootedAtMs = Date.now() - performance.now();
 
   constructor(platform) {
     this.platform = platform;
+    // `moveClockTo` passes time with `jest.setSystemTime`, which Jest's monotonic clock ignores.
+    performance.now = () => Date.now() - this.bootedAtMs;
   }
 
   createPlayer(source, options) {
@@ -91,7 +92,8 @@ class FakeAudioDevice {
 
   /** Native tasks follow the monotonic clock, so they keep their remaining delays. */
   changeSystemClock(changeSec) {
-    this.shiftSystemTime(changeSec);
+    this.bootedAtMs += changeSec * 1000;
+    jest.setSystemTime(Date.now() + changeSec * 1000);
     for (const task of this.nativeTasks) task.dueAtMs += changeSec * 1000;
   }
 

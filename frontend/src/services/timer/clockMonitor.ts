@@ -1,29 +1,24 @@
-const MIN_CLOCK_CHANGE_MS = 1000;
-// A longer interval between two samples means that the process was suspended.
-const MAX_SAMPLE_INTERVAL_MS = 1000;
+// A smaller difference between the two clocks is jitter.
+const MIN_ROLLBACK_MS = 1000;
 
 interface ClockSample {
   nowMs: number;
-  /** How far the system clock was set since the previous sample. Negative is backwards. */
-  changeMs: number;
+  /** How far the system clock was set back since the previous sample, or 0. */
+  rollbackMs: number;
 }
 
 /**
- * Returns a function that samples the system clock and compares it with the monotonic clock. The
- * monotonic clock stops during device sleep, so a gain across a suspension counts as elapsed time.
+ * Returns a function that samples the system clock and compares it with the monotonic clock.
+ * A forward jump counts as elapsed time, because the monotonic clock can stop during device sleep.
  */
 export function createClockMonitor(): () => ClockSample {
-  let previous = { nowMs: Date.now(), monotonicMs: performance.now() };
+  let previousDifferenceMs = Date.now() - performance.now();
 
   return () => {
     const nowMs = Date.now();
-    const monotonicMs = performance.now();
-    const intervalMs = monotonicMs - previous.monotonicMs;
-    const gainMs = Math.round(nowMs - previous.nowMs - intervalMs);
-    previous = { nowMs, monotonicMs };
-
-    const isSetBack = gainMs <= -MIN_CLOCK_CHANGE_MS;
-    const isSetForward = gainMs >= MIN_CLOCK_CHANGE_MS && intervalMs <= MAX_SAMPLE_INTERVAL_MS;
-    return { nowMs, changeMs: isSetBack || isSetForward ? gainMs : 0 };
+    const differenceMs = nowMs - performance.now();
+    const rollbackMs = Math.round(previousDifferenceMs - differenceMs);
+    previousDifferenceMs = differenceMs;
+    return { nowMs, rollbackMs: rollbackMs >= MIN_ROLLBACK_MS ? rollbackMs : 0 };
   };
 }

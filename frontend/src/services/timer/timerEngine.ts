@@ -13,7 +13,8 @@ import {
 import { calculateTotalSec } from '@/utils/timer/blocks';
 import {
   applyAddRound,
-  applyClockChange,
+  applyCheckpoint,
+  applyClockRollback,
   applyDueWait,
   applyFinish,
   applyPause,
@@ -145,15 +146,13 @@ export function createTimerEngine(audio: TimerAudio): TimerEngine {
     updateBells(run, offsetMs, wasTicking);
   }
 
-  /** Applies a system clock change and a due wait to the current run, and then `applyAction`. */
+  /** Applies a clock rollback and a due wait to the current run, and then `applyAction`. */
   function updateRun(applyAction?: (run: TimerRun, nowMs: number) => TimerRun): void {
     let run = getRun();
     if (!run) return stopSession();
 
-    const { nowMs, changeMs } = sampleClock();
-    // Without playback the device can sleep at once, which resembles a forward change.
-    const isClockChanged = changeMs < 0 || (changeMs > 0 && intervalId !== undefined);
-    if (isClockChanged) run = applyClockChange(run, changeMs);
+    const { nowMs, rollbackMs } = sampleClock();
+    run = applyClockRollback(run, rollbackMs);
     run = applyDueWait(run, nowMs);
     const nextRun = applyAction?.(run, nowMs) ?? run;
     if (nextRun.seeks !== run.seeks) bellCursorMs = nextRun.anchorOffsetMs - 1;
@@ -183,7 +182,7 @@ export function createTimerEngine(audio: TimerAudio): TimerEngine {
   }
 
   AppState.addEventListener('change', () => {
-    if (publishedRun === getRun()) advanceTimer();
+    if (publishedRun === getRun()) updateRun(applyCheckpoint);
   });
 
   return {
@@ -195,9 +194,8 @@ export function createTimerEngine(audio: TimerAudio): TimerEngine {
       const run = getRun();
       if (!run || session) return advanceTimer();
       const { nowMs } = sampleClock();
-      // A negative `elapsedMs` means that the clock was set back while no process was running.
-      const elapsedMs = nowMs - (run.anchoredAtMs ?? nowMs);
-      loadRun(elapsedMs < 0 ? applyClockChange(run, elapsedMs) : run, nowMs);
+      // An anchor in the future means that the clock was set back while no process was running.
+      loadRun(applyClockRollback(run, (run.anchoredAtMs ?? nowMs) - nowMs), nowMs);
     },
     pauseRun,
     resumeRun,

@@ -60,8 +60,8 @@ describe('a block that starts manually', () => {
   const startManualClass = (platform = 'android') =>
     startLockedClass(platform, { startsManually: true });
 
-  it('rings the end of the block before it, and then nothing', async () => {
-    const device = await startManualClass();
+  it.each(['android', 'ios'])('follows an end bell with silence on %s', async (platform) => {
+    const device = await startManualClass(platform);
 
     await device.advanceTime(200);
 
@@ -76,6 +76,30 @@ describe('a block that starts manually', () => {
     await device.advanceTime(11);
 
     expect(listRungBells(device).slice(-3)).toEqual(['200 start', '207 warning', '210 end']);
+  });
+
+  it('starts with its full length from the lock screen after device sleep', async () => {
+    const device = await startManualClass();
+    await device.advanceTime(70);
+    // Sleep stops the monotonic clock, so only the system clock advances.
+    device.changeSystemClock(600);
+
+    device.lockScreen.player.play();
+    await device.advanceTime(11);
+
+    expect(listRungBells(device).slice(-3)).toEqual(['670 start', '677 warning', '680 end']);
+  });
+
+  it('starts from the lock screen after process termination', async () => {
+    await startManualClass();
+    const device = await restoreRunAt(100);
+    device.enterBackground();
+    await device.advanceTime(200);
+
+    device.lockScreen.player.play();
+    await device.advanceTime(11);
+
+    expect(listRungBells(device)).toEqual(['300 start', '307 warning', '310 end']);
   });
 
   it('waits in silence when it was reached after process termination', async () => {

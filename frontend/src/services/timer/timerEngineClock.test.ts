@@ -2,11 +2,12 @@ import { useTimerRunStore } from '@/store/timerRunStore';
 import {
   getTimerState,
   listBellOffsetsMs,
+  listRungBells,
   restoreRunAt,
   startRunOnDevice,
 } from '@test/timerDevice';
 
-describe.each([-3600, 3600])('a system clock change of %i s', (changeSec) => {
+describe.each([-3600, -2])('a system clock change of %i s', (changeSec) => {
   async function changeClockAtFourSeconds() {
     const { device } = await startRunOnDevice('android');
     device.enterBackground();
@@ -43,6 +44,32 @@ it('counts down after the clock was set back while no process was running', asyn
   await device.advanceTime(4);
 
   expect(getTimerState().periodRemainingSec).toBe(6);
+});
+
+it.each([
+  [16, { status: 'running', round: 2, periodRemainingSec: 9 }],
+  [30, { status: 'finished' }],
+])(
+  'keeps a run that was left at %i s when the clock is set back after process termination',
+  async (offsetSec, expectedState) => {
+    const { device } = await startRunOnDevice('android');
+    await device.advanceTime(offsetSec);
+    device.enterBackground();
+
+    await restoreRunAt(-3600);
+
+    expect(getTimerState()).toMatchObject(expectedState);
+  },
+);
+
+it('catches up when the system clock jumps forward between two ticks', async () => {
+  const { device } = await startRunOnDevice('android');
+  await device.advanceTime(1);
+
+  device.changeSystemClock(17);
+  await device.advanceTime(10);
+
+  expect(listRungBells(device)).toEqual(['0 start', '22 warning', '25 end']);
 });
 
 it('counts device sleep during a suspension as elapsed time', async () => {

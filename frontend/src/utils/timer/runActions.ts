@@ -107,8 +107,15 @@ export function applyAddRound(run: TimerRun, nowMs: number): TimerRun {
   return { ...run, blocks };
 }
 
-/** Keeps the offset of `run` after the system clock was changed by `changeMs`. */
-export function applyClockChange(run: TimerRun, changeMs: number): TimerRun {
-  const anchoredAtMs = run.anchoredAtMs === null ? null : run.anchoredAtMs + changeMs;
-  return { ...run, startedAtMs: run.startedAtMs + changeMs, anchoredAtMs };
+/** Moves the anchor to `nowMs`. A clock rollback after process termination continues from it. */
+export function applyCheckpoint(run: TimerRun, nowMs: number): TimerRun {
+  if (isRunPaused(run)) return run;
+  return { ...run, anchorOffsetMs: getRunOffsetMs(run, nowMs), anchoredAtMs: nowMs };
+}
+
+/** Keeps the offset of `run` after the system clock was set back by a positive `rollbackMs`. */
+export function applyClockRollback(run: TimerRun, rollbackMs: number): TimerRun {
+  if (rollbackMs <= 0) return run;
+  const anchoredAtMs = run.anchoredAtMs === null ? null : run.anchoredAtMs - rollbackMs;
+  return { ...run, startedAtMs: run.startedAtMs - rollbackMs, anchoredAtMs };
 }
