@@ -28,6 +28,16 @@ it('delays the remaining bells by the length of a pause', async () => {
   expect(listRungBells(device)).toEqual(['0 start', '67 warning', '70 end']);
 });
 
+it('finishes when Pause is pressed between the end of the run and the next tick', async () => {
+  const { device, engine } = await startRunOnDevice('android');
+  await device.advanceTime(24.95);
+
+  jest.setSystemTime(Date.now() + 60);
+  engine.pauseRun();
+
+  expect(getTimerState().status).toBe('finished');
+});
+
 it('rings the end bell and no warning when a round is skipped', async () => {
   const { device, engine } = await startRunOnDevice('android', { warnSec: 1 });
   await device.advanceTime(3);

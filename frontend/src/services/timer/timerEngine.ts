@@ -171,10 +171,10 @@ export function createTimerEngine(audio: TimerAudio): TimerEngine {
   }
 
   function pauseRun(): void {
+    updateRun(applyPause);
     const run = getRun();
     // A lock screen pause during the last bell ends the ticks that would stop the session.
     if (run && isRunFinished(run, Date.now())) stopSession();
-    else updateRun(applyPause);
   }
 
   function resumeRun(): void {
