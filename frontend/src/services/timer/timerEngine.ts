@@ -4,12 +4,6 @@ import type { BellType } from '@/constants/timer';
 import { useTimerClockStore, useTimerRunStore } from '@/store/timerRunStore';
 import { showErrorToast } from '@/store/toastStore';
 import { logError } from '@/utils/errorLog';
-import {
-  buildBellSchedule,
-  findDueBell,
-  MAX_BELL_DELAY_MS,
-  type ScheduledBell,
-} from '@/utils/timer/bellSchedule';
 import { calculateTotalSec } from '@/utils/timer/blocks';
 import {
   applyAddRound,
@@ -23,24 +17,20 @@ import {
   applySkip,
   applyUndoSkip,
 } from '@/utils/timer/runActions';
-import { formatPhase, formatRound } from '@/utils/timer/timerFormat';
-import { getTimerPosition } from '@/utils/timer/timerPosition';
 import {
   createRun,
   floorToSeconds,
   getRunOffsetMs,
   isRunFinished,
-  isRunPaused,
-  isRunWaiting,
   type RunRequest,
   type TimerRun,
 } from '@/utils/timer/timerRun';
 
-import { playHaptic } from '../haptics';
+import { createBellScheduler } from './bellScheduler';
 import { createClockMonitor } from './clockMonitor';
-import type { AudioSession, LockScreenText, TimerAudio } from '../types/timerAudio';
+import { type RunSession, startRunSession } from './runSession';
+import type { TimerAudio } from '../types/timerAudio';
 
-const TICK_INTERVAL_MS = 100;
 // Delay between the last bell and `stopSession`.
 const LAST_BELL_DURATION_SEC = 3;
 
@@ -64,21 +54,12 @@ function getRun(): TimerRun | null {
   return useTimerRunStore.getState().run;
 }
 
-function buildLockScreenText(run: TimerRun, offsetSec: number): LockScreenText {
-  const position = getTimerPosition(run.blocks, offsetSec);
-  if (position.isFinished) return { title: 'Finished', subtitle: run.name };
-  const title = `${formatPhase(run, position)} · Round ${formatRound(position)}`;
-  return { title, subtitle: position.block.title };
-}
-
 export function createTimerEngine(audio: TimerAudio): TimerEngine {
   const sampleClock = createClockMonitor();
-  let session: AudioSession | null = null;
-  let intervalId: ReturnType<typeof setInterval> | undefined;
+  const bellScheduler = createBellScheduler(playBell);
+  const sessionListeners = { onTick: advanceTimer, onPause: pauseRun, onResume: resumeRun };
+  let session: RunSession | null = null;
   let publishedRun: TimerRun | null = null;
-  let publishedAtMs = 0;
-  /** Bells up to this offset have rung or were missed. */
-  let bellCursorMs = 0;
 
   function playBell(bellType: BellType): void {
     audio.playBell(bellType).catch((error: unknown) => {
@@ -87,75 +68,37 @@ export function createTimerEngine(audio: TimerAudio): TimerEngine {
     });
   }
 
-  function playDueBell(bells: ScheduledBell[], offsetMs: number): void {
-    const bell = findDueBell(bells, bellCursorMs, offsetMs);
-    if (!bell) return;
-    playBell(bell.bellType);
-    playHaptic('phaseChange');
-  }
-
-  /** A pause leaves `bellCursorMs` unchanged, so that the bell at `offsetMs` rings on Resume. */
-  function updateBells(run: TimerRun, offsetMs: number, wasTicking: boolean): void {
-    const bells = buildBellSchedule(run.blocks);
-    if (!isRunPaused(run)) {
-      playDueBell(bells, offsetMs);
-      bellCursorMs = offsetMs;
-    } else if (wasTicking && isRunWaiting(run)) {
-      const endBells = bells.filter(({ bellType }) => bellType === 'end');
-      playDueBell(endBells, offsetMs);
-    }
-  }
-
-  function stopInterval(): void {
-    clearInterval(intervalId);
-    intervalId = undefined;
-  }
-
   function stopSession(): void {
-    stopInterval();
     session?.stop();
     session = null;
   }
 
   function updateSession(run: TimerRun, offsetSec: number): void {
-    const isPaused = isRunPaused(run);
-    if (isPaused) stopInterval();
-    else intervalId ??= setInterval(advanceTimer, TICK_INTERVAL_MS);
-
-    session ??= audio.startSession({
-      onTick: advanceTimer,
-      onPause: pauseRun,
-      onResume: resumeRun,
-    });
-    session.update({ isPaused, ...buildLockScreenText(run, offsetSec) });
+    if (offsetSec >= calculateTotalSec(run.blocks) + LAST_BELL_DURATION_SEC) return stopSession();
+    session ??= startRunSession(audio, sessionListeners);
+    session.update(run, offsetSec);
   }
 
   /** Updates the stores, the audio session and the bells if `run` or its whole second changed. */
   function publishRun(run: TimerRun, nowMs: number): void {
-    const offsetMs = getRunOffsetMs(run, nowMs);
-    const offsetSec = floorToSeconds(offsetMs);
+    const offsetSec = floorToSeconds(getRunOffsetMs(run, nowMs));
     if (run === publishedRun && offsetSec === useTimerClockStore.getState().offsetSec) return;
-    const wasTicking = intervalId !== undefined && nowMs - publishedAtMs <= MAX_BELL_DELAY_MS;
     publishedRun = run;
-    publishedAtMs = nowMs;
     if (run !== getRun()) useTimerRunStore.setState({ run });
     useTimerClockStore.setState({ offsetSec });
-
-    if (offsetSec >= calculateTotalSec(run.blocks) + LAST_BELL_DURATION_SEC) stopSession();
-    else updateSession(run, offsetSec);
-    updateBells(run, offsetMs, wasTicking);
+    updateSession(run, offsetSec);
+    bellScheduler.update(run, nowMs);
   }
 
-  /** Applies a clock rollback and a due wait to the current run, and then `applyAction`. */
+  /** Applies a clock rollback and a due wait to the stored run, and then `applyAction`. */
   function updateRun(applyAction?: (run: TimerRun, nowMs: number) => TimerRun): void {
-    let run = getRun();
-    if (!run) return stopSession();
+    const storedRun = getRun();
+    if (!storedRun) return stopSession();
 
     const { nowMs, rollbackMs } = sampleClock();
-    run = applyClockRollback(run, rollbackMs);
-    run = applyDueWait(run, nowMs);
+    const run = applyDueWait(applyClockRollback(storedRun, rollbackMs), nowMs);
     const nextRun = applyAction?.(run, nowMs) ?? run;
-    if (nextRun.seeks !== run.seeks) bellCursorMs = nextRun.anchorOffsetMs - 1;
+    if (nextRun.seeks !== run.seeks) bellScheduler.seekTo(nextRun.anchorOffsetMs);
     publishRun(nextRun, nowMs);
   }
 
@@ -164,9 +107,8 @@ export function createTimerEngine(audio: TimerAudio): TimerEngine {
     updateRun();
   }
 
-  /** The bell at exactly the offset of `run` is due, and every earlier one is not. */
   function loadRun(run: TimerRun, nowMs: number): void {
-    bellCursorMs = getRunOffsetMs(run, nowMs) - 1;
+    bellScheduler.seekTo(getRunOffsetMs(run, nowMs));
     publishRun(applyDueWait(run, nowMs), nowMs);
   }
 
