@@ -8,7 +8,7 @@ test.beforeEach(async ({ page }) => {
   await page.clock.install();
   await page.goto('/coach/plan/new');
   await getTextbox(page, 'Title').fill('Winning the underhook');
-  await getTextbox(page, 'Plan').fill('Frame, then swim.');
+  await getTextbox(page, 'Plan').fill('Frame, then attack the kimura.');
   await pressButton(page, 'Standard class');
 });
 
@@ -21,15 +21,26 @@ test('the blocks and their sheet are accessible', async ({ page }) => {
   await expectAccessibleScreen(page);
 });
 
-test('a class run and its summary are accessible', async ({ page }) => {
-  await pressButton(page, 'Save lesson plan');
-  await pressButton(page, 'Open');
-  await pressButton(page, 'Run class');
-  await page.clock.fastForward('26:00');
-  await expect(page.getByRole('heading', { name: 'Positional rounds' })).toBeVisible();
-  await expectAccessibleScreen(page);
+test.describe('a class run', () => {
+  test.beforeEach(async ({ page }) => {
+    await pressButton(page, 'Save lesson plan');
+    await pressButton(page, 'Open');
+    await pressButton(page, 'Run class');
+    await page.clock.fastForward('26:00');
+    await page.getByRole('heading', { name: 'Positional rounds' }).waitFor();
+  });
 
-  await pressButton(page, 'Finish');
-  await page.getByRole('button', { name: 'Log this session' }).waitFor();
-  await expectAccessibleScreen(page);
+  test('is accessible with its lesson collapsed and expanded', async ({ page }) => {
+    await expectAccessibleScreen(page);
+
+    await pressButton(page, 'Read the lesson');
+    await expectAccessibleScreen(page);
+  });
+
+  test('has an accessible summary', async ({ page }) => {
+    await pressButton(page, 'Finish');
+
+    await expect(page.getByRole('button', { name: 'Log this session' })).toBeVisible();
+    await expectAccessibleScreen(page);
+  });
 });

@@ -6,12 +6,12 @@ import { createRun } from '@/utils/timer/timerRun';
 import { ANA, buildSlot } from '@test/builders/coach';
 import { buildEntry } from '@test/builders/journal';
 import { buildRunRequest } from '@test/builders/timer';
-import { pressButton } from '@test/interactions';
+import { pressButton, pressElement } from '@test/interactions';
 import { createTestDevice } from '@test/testDevice';
 import { reportPortraitFrame } from '@test/timerInteractions';
 
 const CLASS_ID = 'fundamentals:2027-01-08';
-const lesson = { text: 'Frame, then swim.', classId: CLASS_ID };
+const lesson = { text: 'Frame, then attack the kimura.', classId: CLASS_ID };
 
 /** Launches the app `elapsedMin` after the start of a stored class run. */
 async function openClassRun(elapsedMin, { blocks = STANDARD_CLASS_BLOCKS, entries = [] } = {}) {
@@ -33,6 +33,25 @@ it.each([
   await openClassRun(26);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+describe('the lesson text', () => {
+  it('opens a technique that it names', async () => {
+    await openClassRun(26);
+
+    await pressElement(screen.getByRole('link', { name: 'kimura' }));
+
+    expect(screen.getPathnameWithParams()).toBe('/technique?name=Kimura');
+  });
+
+  it('leaves the countdown on the screen when expanded', async () => {
+    await openClassRun(26);
+
+    await pressButton('Read the lesson');
+
+    expect(screen.getByText(lesson.text).props.numberOfLines).toBeUndefined();
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+  });
 });
 
 it('starts a waiting block on a tap', async () => {

@@ -62,6 +62,17 @@ it('steps back after a mistaken Skip', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('3:19');
 });
 
+it('keeps running when the second tap on Undo skip lands on Pause', async () => {
+  await startDefaultRun();
+  await pressButton('Skip');
+  fireEvent.press(screen.getByRole('button', { name: 'Undo skip' }));
+  await advanceTimers(150);
+
+  await pressButton('Pause');
+
+  expect(screen.getByText('Work')).toBeOnTheScreen();
+});
+
 it('adds a round', async () => {
   await startDefaultRun();
 

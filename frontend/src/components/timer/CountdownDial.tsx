@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -28,8 +28,6 @@ const ROUND_FONT_RATIO = 0.11;
 
 // Keeps the paused phase at 11 px.
 const MIN_DIAMETER = 212;
-// A shorter frame, as in a split screen, has no room for the ring above the controls.
-const MIN_RING_FRAME_HEIGHT = 480;
 
 interface RingProps {
   run: TimerRun;
@@ -65,31 +63,12 @@ function Ring({ run, color, diameter }: RingProps): ReactElement {
 }
 
 /** The phase, the countdown and the round inside a ring, as large as the free space allows. */
-export function CountdownDial({
-  run,
-  children,
-}: PropsWithChildren<{ run: TimerRun }>): ReactElement {
+export function CountdownDial({ run }: { run: TimerRun }): ReactElement {
   const color = usePhaseColor(run);
   const phaseText = useTimerPosition(run, (position) => formatPhase(run, position));
   const [availableHeight, setAvailableHeight] = useState(Infinity);
-  const frame = useSafeAreaFrame();
-  const availableWidth = frame.width - 2 * SCREEN_GUTTER;
+  const availableWidth = useSafeAreaFrame().width - 2 * SCREEN_GUTTER;
   const diameter = Math.max(MIN_DIAMETER, Math.min(availableWidth, availableHeight));
-
-  if (frame.height < MIN_RING_FRAME_HEIGHT) {
-    return (
-      <View className="grow flex-row items-center gap-3">
-        <FittedCountdown run={run} width={availableWidth / 2} maxFontSize={56} />
-        <View className="flex-1">
-          <Text variant="button" color={color}>
-            {phaseText}
-          </Text>
-          <RoundCounter run={run} fontSize={21} />
-        </View>
-        {children}
-      </View>
-    );
-  }
 
   return (
     <View
@@ -114,7 +93,24 @@ export function CountdownDial({
       </Text>
       <FittedCountdown run={run} width={diameter * DIGITS_WIDTH_RATIO} />
       <RoundCounter run={run} fontSize={diameter * ROUND_FONT_RATIO} />
-      {children}
+    </View>
+  );
+}
+
+/** The content of the dial in one row. */
+export function CountdownRow({ run }: { run: TimerRun }): ReactElement {
+  const color = usePhaseColor(run);
+  const phaseText = useTimerPosition(run, (position) => formatPhase(run, position));
+  const digitsWidth = useSafeAreaFrame().width / 2 - SCREEN_GUTTER;
+  return (
+    <View className="flex-row items-center gap-3">
+      <FittedCountdown run={run} width={digitsWidth} maxFontSize={56} />
+      <View className="flex-1 items-end">
+        <Text variant="button" color={color} maxFontSizeMultiplier={1} className="text-right">
+          {phaseText}
+        </Text>
+        <RoundCounter run={run} fontSize={21} />
+      </View>
     </View>
   );
 }

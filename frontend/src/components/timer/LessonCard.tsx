@@ -1,38 +1,34 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { PressableCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { LinkedText } from '../techniques/LinkedText';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
 
 const MIN_TALL_FRAME_HEIGHT = 800;
 
-/** The first lines of `lessonText`, which open a sheet with all of it. */
-export function LessonCard({
-  title,
-  lessonText,
-}: {
-  title: string;
+interface LessonCardProps {
   lessonText: string;
-}): ReactElement {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const lineCount = useSafeAreaFrame().height < MIN_TALL_FRAME_HEIGHT ? 2 : 4;
+  isExpanded: boolean;
+  onToggle(): void;
+}
+
+/** The first lines of `lessonText`, or all of it. It is no sheet, which would cover the countdown. */
+export function LessonCard({ lessonText, isExpanded, onToggle }: LessonCardProps): ReactElement {
+  const collapsedLineCount = useSafeAreaFrame().height < MIN_TALL_FRAME_HEIGHT ? 2 : 4;
   return (
-    <>
-      <PressableCard
-        aria-label="Read the lesson"
-        contentClassName="flex-row items-center gap-2 px-4 py-2.5"
-        onPress={() => setIsSheetVisible(true)}
-      >
-        <Text numberOfLines={lineCount} className="flex-1">
-          {lessonText.replace(/\n\s*\n/g, '\n')}
-        </Text>
-        <Icon name="chevron-forward" color="secondary" />
-      </PressableCard>
-      <Sheet title={title} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>
-        <Text>{lessonText}</Text>
-      </Sheet>
-    </>
+    <Card className="flex-row pl-4 pr-1">
+      <LinkedText
+        text={isExpanded ? lessonText : lessonText.replace(/\n\s*\n/g, '\n')}
+        numberOfLines={isExpanded ? undefined : collapsedLineCount}
+        className="my-2.5 min-w-0 flex-1"
+      />
+      <IconButton
+        variant="flat"
+        icon={isExpanded ? 'chevron-collapse' : 'chevron-expand'}
+        label={isExpanded ? 'Collapse the lesson' : 'Read the lesson'}
+        onPress={onToggle}
+      />
+    </Card>
   );
 }

@@ -8,6 +8,7 @@ import { canAddRound, canRestartRound } from '@/utils/timer/runActions';
 import { isRunWaiting, type TimerRun } from '@/utils/timer/timerRun';
 
 import { PressGuard } from './PressGuard';
+import { UndoSkipChip } from './UndoSkipChip';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Icon, type IconName } from '../ui/Icon';
@@ -52,7 +53,13 @@ export function RunControls({ run, onReset }: { run: TimerRun; onReset(): void }
 
   return (
     <PressGuard resetKey={isRunWaiting(run)} className="gap-2">
-      <Button {...pauseToggle} className="h-[68px]" />
+      <View className="flex-row gap-1.5">
+        {/* The button widens under the second tap of a double tap on Undo skip. */}
+        <PressGuard key={run.seeks.length} className="flex-1">
+          <Button {...pauseToggle} className="min-h-[68px]" />
+        </PressGuard>
+        <UndoSkipChip run={run} />
+      </View>
       <View className="flex-row gap-1.5">
         <ControlTile label="Reset" icon="close" onPress={() => setIsConfirmingReset(true)} />
         <ControlTile label="Finish" icon="flag" onPress={engine.finishRun} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useTimerEngine } from '@/hooks/timer/useTimerEngine';
 import { useTimerPosition, useTimerRun } from '@/hooks/timer/useTimerRun';
@@ -11,7 +12,7 @@ import { usePendingRunStore } from '@/store/timerRunStore';
 import { useTimerSetupStore } from '@/store/timerSetupStore';
 import type { TimerRun } from '@/utils/timer/timerRun';
 
-import { CountdownDial } from './CountdownDial';
+import { CountdownDial, CountdownRow } from './CountdownDial';
 import { KeepAwake } from './KeepAwake';
 import { LessonCard } from './LessonCard';
 import { MatView } from './MatView';
@@ -22,11 +23,15 @@ import { RunControls } from './RunControls';
 import { RunProgress } from './RunProgress';
 import { RunSummary } from './RunSummary';
 import { SummaryActions } from './SummaryActions';
-import { UndoSkipChip } from './UndoSkipChip';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Screen, StackScreen } from '../ui/Screen';
 import { Text } from '../ui/Text';
+
+// A shorter frame, as in a split screen, has no room for the dial above the controls.
+const MIN_DIAL_FRAME_HEIGHT = 480;
+// A longer title does not fit between the buttons of a 320 px screen in the `title` variant.
+const MAX_SHORT_TITLE_LENGTH = 14;
 
 interface RunPartProps {
   run: TimerRun;
@@ -39,7 +44,7 @@ function openSetupScreen(): void {
 
 function RunHeader({ run, isFinished }: RunPartProps): ReactElement {
   const closeScreen = useCloseScreen();
-  const blockTitle = useTimerPosition(run, ({ block }) => block.title);
+  const title = useTimerPosition(run, ({ block }) => (isFinished ? run.name : block.title));
   return (
     <View className="flex-row items-center gap-3">
       <IconButton icon="chevron-down" label="Minimise timer" onPress={closeScreen} />
@@ -49,8 +54,14 @@ function RunHeader({ run, isFinished }: RunPartProps): ReactElement {
             {run.name}
           </Text>
         )}
-        <Text role="heading" aria-level={1} variant="title" numberOfLines={1}>
-          {isFinished ? run.name : blockTitle}
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'heading' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+        >
+          {title}
         </Text>
       </View>
       {!isFinished && (
@@ -64,18 +75,38 @@ function RunHeader({ run, isFinished }: RunPartProps): ReactElement {
   );
 }
 
+function RunScrollView({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ScrollView
+      tabIndex={0}
+      className="flex-1"
+      contentContainerClassName="grow gap-2.5"
+      alwaysBounceVertical={false}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 function RunCountdown({ run }: { run: TimerRun }): ReactElement {
+  const [isLessonExpanded, setIsLessonExpanded] = useState(false);
+  const hasDial = useSafeAreaFrame().height >= MIN_DIAL_FRAME_HEIGHT && !isLessonExpanded;
   return (
     <>
       <KeepAwake />
-      <MuteWarning />
-      <CountdownDial run={run}>
-        <View className="absolute bottom-0 right-0">
-          <UndoSkipChip run={run} />
-        </View>
-      </CountdownDial>
-      <RunProgress run={run} />
-      {run.lesson?.text ? <LessonCard title={run.name} lessonText={run.lesson.text} /> : null}
+      {!hasDial && <CountdownRow run={run} />}
+      <RunScrollView>
+        <MuteWarning />
+        {hasDial && <CountdownDial run={run} />}
+        <RunProgress run={run} />
+        {run.lesson?.text ? (
+          <LessonCard
+            lessonText={run.lesson.text}
+            isExpanded={isLessonExpanded}
+            onToggle={() => setIsLessonExpanded(!isLessonExpanded)}
+          />
+        ) : null}
+      </RunScrollView>
     </>
   );
 }
@@ -109,14 +140,13 @@ function RunView({ run }: { run: TimerRun }): ReactElement {
     <Screen>
       {!isFinished && <PhaseBackground run={run} />}
       <RunHeader run={run} isFinished={isFinished} />
-      <ScrollView
-        tabIndex={0}
-        className="flex-1"
-        contentContainerClassName="grow gap-2.5"
-        alwaysBounceVertical={false}
-      >
-        {isFinished ? <RunSummary run={run} /> : <RunCountdown run={run} />}
-      </ScrollView>
+      {isFinished ? (
+        <RunScrollView>
+          <RunSummary run={run} />
+        </RunScrollView>
+      ) : (
+        <RunCountdown run={run} />
+      )}
       <View
         style={{ paddingBottom: bottomInset }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
