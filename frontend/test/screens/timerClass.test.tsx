@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { STANDARD_CLASS_BLOCKS } from '@/constants/timer';
 import { createRun } from '@/utils/timer/timerRun';
@@ -23,6 +23,12 @@ async function openClassRun(elapsedMin, { blocks = STANDARD_CLASS_BLOCKS, entrie
   await AsyncStorage.setItem('store:timerRun', JSON.stringify({ state: { run }, version: 1 }));
   await device.launchApp('/timer-run');
   reportPortraitFrame();
+  return device;
+}
+
+function openWaitingRun() {
+  const [warmUp, drills] = STANDARD_CLASS_BLOCKS;
+  return openClassRun(20, { blocks: [warmUp, { ...drills, startsManually: true }] });
 }
 
 it.each([
@@ -55,12 +61,29 @@ describe('the lesson text', () => {
 });
 
 it('starts a waiting block on a tap', async () => {
-  const [warmUp, drills] = STANDARD_CLASS_BLOCKS;
-  await openClassRun(20, { blocks: [warmUp, { ...drills, startsManually: true }] });
+  await openWaitingRun();
 
   await pressButton('Start block');
 
   expect(screen.getByText('Work')).toBeOnTheScreen();
+});
+
+it('starts a waiting block on a tap on the digits of the mat view', async () => {
+  await openWaitingRun();
+  await pressButton('Mat view');
+
+  await pressButton('Tap to start');
+
+  expect(screen.getByText('Work')).toBeOnTheScreen();
+});
+
+it('warns in the mat view when the device is muted', async () => {
+  const { services } = await openClassRun(26);
+  await pressButton('Mat view');
+
+  act(() => services.timerAudio.setMuted(true));
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Muted');
 });
 
 describe('the mat view', () => {
@@ -71,6 +94,13 @@ describe('the mat view', () => {
 
   it('rotates the view', () => {
     expect(screen.getByTestId('mat-view')).toHaveStyle({ transform: [{ rotate: '90deg' }] });
+  });
+
+  it('stays within the safe area and the gutters', () => {
+    expect(screen.getByTestId('mat-view')).toHaveStyle({
+      width: 844 - 47 - 34 - 32,
+      height: 390 - 32,
+    });
   });
 
   it('returns to the upright view', async () => {

@@ -1,9 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_GUTTER } from '@/constants/theme';
+import { useIsMuted } from '@/hooks/timer/useIsMuted';
 import { usePauseToggle } from '@/hooks/timer/usePauseToggle';
 import { useTimerEngine } from '@/hooks/timer/useTimerEngine';
 import { usePhaseColor, useTimerPosition } from '@/hooks/timer/useTimerRun';
@@ -14,7 +16,6 @@ import { isRunWaiting, type TimerRun } from '@/utils/timer/timerRun';
 
 import { buildFontStyle, FittedCountdown, RoundCounter } from './CountdownText';
 import { KeepAwake } from './KeepAwake';
-import { MuteWarning } from './MuteWarning';
 import { PhaseBackground } from './PhaseBackground';
 import { PressGuard } from './PressGuard';
 import { NextStepText, RunSegments } from './RunProgress';
@@ -38,6 +39,7 @@ function MatHeader({ run, viewHeight }: { run: TimerRun; viewHeight: number }): 
   const blockTitle = useTimerPosition(run, ({ block }) => block.title);
   const color = usePhaseColor(run);
   const phaseText = useTimerPosition(run, (position) => formatPhase(run, position));
+  const isMuted = useIsMuted();
   const titleProps = {
     variant: 'title',
     maxFontSizeMultiplier: 1,
@@ -49,8 +51,16 @@ function MatHeader({ run, viewHeight }: { run: TimerRun; viewHeight: number }): 
       <Text {...titleProps} role="heading" aria-level={1} numberOfLines={1} className="flex-1">
         {blockTitle}
       </Text>
+      {isMuted && (
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="volume-mute" color="warning" />
+          <Text role="alert" variant="heading" color="warning" maxFontSizeMultiplier={1}>
+            Muted
+          </Text>
+        </View>
+      )}
       <Text {...titleProps} color={color} className="uppercase">
-        {phaseText}
+        {isRunWaiting(run) ? 'Tap to start' : phaseText}
       </Text>
       <RoundCounter run={run} fontSize={viewHeight * ROUND_FONT_RATIO} />
     </View>
@@ -63,8 +73,8 @@ function MatControls({ run, isWide }: { run: TimerRun; isWide: boolean }): React
   const isAddEnabled = useTimerPosition(run, canAddRound);
 
   return (
-    <PressGuard resetKey={isRunWaiting(run)} className="flex-row items-center justify-end gap-2">
-      {isWide && <NextStepText run={run} variant="heading" />}
+    <View className="flex-row items-center justify-end gap-2">
+      {isWide && <NextStepText run={run} variant="heading" maxFontSizeMultiplier={1} />}
       <UndoSkipChip run={run} />
       {isWide && isAddEnabled && <Chip label="+1 round" onPress={addRound} />}
       <RaisedPressable
@@ -81,15 +91,17 @@ function MatControls({ run, isWide }: { run: TimerRun; isWide: boolean }): React
         label="Leave mat view"
         onPress={() => useTimerSetupStore.setState({ isMatView: false })}
       />
-    </PressGuard>
+    </View>
   );
 }
 
 /** The run in landscape. A transform rotates it, because the app stays locked to portrait. */
 export function MatView({ run }: { run: TimerRun }): ReactElement {
+  const { resumeRun } = useTimerEngine();
+  const isFocused = useIsFocused();
   const frame = useSafeAreaFrame();
-  const { top, bottom } = useSafeAreaInsets();
-  const safeWidth = frame.width - 2 * SCREEN_GUTTER;
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const safeWidth = frame.width - left - right - 2 * SCREEN_GUTTER;
   const safeHeight = frame.height - top - bottom - 2 * SCREEN_GUTTER;
   const width = Math.max(safeWidth, safeHeight);
   const height = Math.min(safeWidth, safeHeight);
@@ -100,12 +112,12 @@ export function MatView({ run }: { run: TimerRun }): ReactElement {
     <View
       role="main"
       className="flex-1 items-center justify-center overflow-hidden bg-background"
-      style={{ paddingTop: top, paddingBottom: bottom }}
+      style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
     >
-      <StatusBar hidden style="light" />
+      <StatusBar hidden={isFocused} style="light" />
       <KeepAwake />
       <PhaseBackground run={run} />
-      <View testID="mat-view" className="gap-2" style={{ width, height, transform: [{ rotate }] }}>
+      <View testID="mat-view" style={{ width, height, transform: [{ rotate }] }}>
         <View className="absolute inset-0 bottom-4 items-center justify-center">
           <FittedCountdown
             run={run}
@@ -113,12 +125,21 @@ export function MatView({ run }: { run: TimerRun }): ReactElement {
             maxFontSize={height * DIGITS_FONT_RATIO}
           />
         </View>
-        <View className="flex-1">
-          <MatHeader run={run} viewHeight={height} />
-          <MuteWarning />
-        </View>
-        <RunSegments run={run} />
-        <MatControls run={run} isWide={width >= MIN_WIDE_VIEW_WIDTH} />
+        <PressGuard resetKey={isRunWaiting(run)} className="flex-1 gap-2">
+          <View className="flex-1">
+            <MatHeader run={run} viewHeight={height} />
+            {isRunWaiting(run) && (
+              <Pressable
+                role="button"
+                aria-label="Tap to start"
+                className="absolute inset-0"
+                onPress={resumeRun}
+              />
+            )}
+          </View>
+          <RunSegments run={run} />
+          <MatControls run={run} isWide={width >= MIN_WIDE_VIEW_WIDTH} />
+        </PressGuard>
       </View>
     </View>
   );

@@ -67,7 +67,7 @@ export function NextStepText({
 }: ComponentProps<typeof Text> & { run: TimerRun }): ReactElement {
   const text = useTimerPosition(run, (position) => formatNextStep(run.blocks, position));
   return (
-    <Text numberOfLines={2} maxFontSizeMultiplier={1.2} className="flex-1" {...props}>
+    <Text numberOfLines={2} maxFontSizeMultiplier={1.2} className="min-w-0 flex-1" {...props}>
       {text}
     </Text>
   );
