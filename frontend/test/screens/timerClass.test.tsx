@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
+import { KeepAwake } from '@/components/timer/KeepAwake';
 import { STANDARD_CLASS_BLOCKS } from '@/constants/timer';
 import { createRun } from '@/utils/timer/timerRun';
-import { ANA, buildSlot } from '@test/builders/coach';
+import { ANA, buildSlot, buildTaughtClass } from '@test/builders/coach';
 import { buildEntry } from '@test/builders/journal';
 import { buildRunRequest } from '@test/builders/timer';
 import { pressButton, pressElement } from '@test/interactions';
@@ -12,11 +13,12 @@ import { reportPortraitFrame } from '@test/timerInteractions';
 
 const CLASS_ID = 'fundamentals:2027-01-08';
 const lesson = { text: 'Frame, then attack the kimura.', classId: CLASS_ID };
+const classEntry = buildEntry({ id: `class:${CLASS_ID}` });
 
 /** Launches the app `elapsedMin` after the start of a stored class run. */
-async function openClassRun(elapsedMin, { blocks = STANDARD_CLASS_BLOCKS, entries = [] } = {}) {
+async function openClassRun(elapsedMin, { blocks = STANDARD_CLASS_BLOCKS, records = {} } = {}) {
   const device = await createTestDevice({
-    records: { trainer: [ANA], class_slot: [buildSlot({ weekday: 5 })], journal_entry: entries },
+    records: { trainer: [ANA], class_slot: [buildSlot({ weekday: 5 })], ...records },
   });
   const request = buildRunRequest({ name: 'Fundamentals', blocks, lesson });
   const run = createRun(request, Date.now() - elapsedMin * 60_000);
@@ -66,6 +68,14 @@ it('starts a waiting block on a tap', async () => {
   await pressButton('Start block');
 
   expect(screen.getByText('Work')).toBeOnTheScreen();
+});
+
+it('keeps the screen on while a minimised run waits', async () => {
+  await openWaitingRun();
+
+  await pressButton('Minimise timer');
+
+  expect(screen.UNSAFE_queryByType(KeepAwake)).not.toBeNull();
 });
 
 it('starts a waiting block on a tap on the digits of the mat view', async () => {
@@ -119,8 +129,20 @@ describe('the summary', () => {
     expect(decodeURIComponent(screen.getPathname())).toBe(`/coach/taught/${CLASS_ID}`);
   });
 
+  it('undoes the finish of a class that was saved before it ran', async () => {
+    const taughtClass = buildTaughtClass('2027-01-08', { lessonPlanId: null });
+    await openClassRun(26, {
+      records: { journal_entry: [classEntry], taught_class: [taughtClass] },
+    });
+    await pressButton('Finish');
+
+    await pressButton('Back to the timer');
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+  });
+
   it('does not offer to log a class that is in the journal', async () => {
-    await openClassRun(61, { entries: [buildEntry({ id: `class:${CLASS_ID}` })] });
+    await openClassRun(61, { records: { journal_entry: [classEntry] } });
 
     expect(screen.getByRole('button', { name: 'Mark taught' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Log this session' })).toBeNull();

@@ -1,28 +1,34 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 
 import { useMissingRunRecords } from '@/hooks/timer/useMissingRunRecords';
 import { useTimerEngine } from '@/hooks/timer/useTimerEngine';
 import { useRunStatus, useTimerRun } from '@/hooks/timer/useTimerRun';
 import { useTimerClockStore, useTimerRunStore } from '@/store/timerRunStore';
-import { getRunStatus, type TimerRun } from '@/utils/timer/timerRun';
+import { getRunStatus, type RunStatus, type TimerRun } from '@/utils/timer/timerRun';
 
 import { KeepAwake } from './KeepAwake';
+
+function isRunActive(status: RunStatus): boolean {
+  return status === 'running' || status === 'waiting';
+}
 
 /** Clears a finished `run` once it has its journal entry and, for a class, its taught record. */
 function SavedRunCleanup({ run }: { run: TimerRun }): null {
   const engine = useTimerEngine();
   const { data } = useMissingRunRecords(run);
   const isSaved = data !== undefined && !data.isEntryMissing && !data.isTaughtClassMissing;
+  // A class can be saved before it runs, and its open summary can still undo the finish.
+  const isSummaryOpen = usePathname() === '/timer-run';
 
   useEffect(() => {
-    if (isSaved) engine.clearRun();
-  }, [engine, isSaved]);
+    if (isSaved && !isSummaryOpen) engine.clearRun();
+  }, [engine, isSaved, isSummaryOpen]);
 
   return null;
 }
 
-/** Reopens a running timer at startup, and keeps the screen on while one runs. */
+/** Reopens an active run at startup, and keeps the screen on while it is active. */
 export function TimerLifecycle(): ReactElement | null {
   const engine = useTimerEngine();
   const currentRun = useTimerRun();
@@ -34,10 +40,9 @@ export function TimerLifecycle(): ReactElement | null {
   useEffect(() => {
     const { run } = useTimerRunStore.getState();
     const { offsetSec } = useTimerClockStore.getState();
-    const startupStatus = getRunStatus(run, offsetSec);
-    if (startupStatus === 'running' || startupStatus === 'waiting') router.navigate('/timer-run');
+    if (isRunActive(getRunStatus(run, offsetSec))) router.navigate('/timer-run');
   }, []);
 
   if (currentRun && runStatus === 'finished') return <SavedRunCleanup run={currentRun} />;
-  return runStatus === 'running' ? <KeepAwake /> : null;
+  return isRunActive(runStatus) ? <KeepAwake /> : null;
 }
