@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { buildEntry, buildTechnique } from '@test/builders/journal';
+import { buildEntry, buildEntryOnDay, buildTechnique } from '@test/builders/journal';
 import { createTestConnection, createTestDatabase, saveTestRecords } from '@test/testDatabase';
 
 import {
@@ -56,6 +56,41 @@ it.each([
   expect(await countSessions(database, { techniqueName: 'Houdini', category: 'judo' })).toBe(1);
 });
 
+it.each(['KNEE-WEDGE', 'knée wedges', 'kneewedging'])(
+  'finds a new custom name in older notes that spell it "%s"',
+  async (notes) => {
+    const database = await createTestDatabase({ journal_entry: [buildEntry({ notes })] });
+    await saveTestRecords(database, {
+      technique_note: [{ ...HOUDINI_NOTE, id: 'kneewedge', name: 'Knee wedge' }],
+    });
+
+    await rebuildOutdatedIndex(database);
+
+    expect(await countSessions(database, { techniqueName: 'Knee wedge' })).toBe(1);
+  },
+);
+
+it('rewrites no entry that lacks a new custom name', async () => {
+  const connection = await createTestConnection();
+  const database = await openDatabase(connection);
+  await saveTestRecords(database, { journal_entry: [buildEntry({ notes: 'Armbar' })] });
+  await saveTestRecords(database, { technique_note: [HOUDINI_NOTE] });
+  connection.failurePattern = /(?:insert into|delete from) "entry_/;
+
+  await expect(rebuildOutdatedIndex(database)).resolves.toBeUndefined();
+});
+
+it('removes the mentions of a custom name that is no longer logged', async () => {
+  const database = await createTestDatabase({
+    journal_entry: [HOUDINI_ENTRY, buildEntry({ notes: 'Two houdinis' })],
+  });
+  await database.runTransaction((transaction) => deleteEntry(transaction, 'logged'));
+
+  await rebuildOutdatedIndex(database);
+
+  expect(await database.select().from(entryTechniques)).toEqual([]);
+});
+
 it('indexes the notes of release 1.0.0', async () => {
   const connection = await createTestConnection();
   await connection.executeStatement(
@@ -88,6 +123,22 @@ describe('after a change of CATALOGUE_VERSION', () => {
     await rebuildOutdatedIndex(database);
 
     expect(await countSessions(database, { techniqueName: 'Armbar' })).toBe(ENTRY_COUNT);
+  });
+
+  it('finds a custom name of the last batch in the notes of the first', async () => {
+    await saveTestRecords(database, {
+      journal_entry: [
+        buildEntryOnDay('2020-01-01', { techniques: HOUDINI_ENTRY.techniques }),
+        buildEntryOnDay('2027-01-05', { notes: 'Two houdinis' }),
+      ],
+    });
+    await connection.executeStatement(
+      "delete from entry_technique; update journal_index_state set custom_names = '[]'",
+    );
+
+    await rebuildOutdatedIndex(database);
+
+    expect(await countSessions(database, { techniqueName: 'Houdini' })).toBe(2);
   });
 
   it('reports one commit, to the unsynced tables only', async () => {

@@ -1,6 +1,8 @@
 import { and, desc, getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { union } from 'es-toolkit/array/union';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { xor } from 'es-toolkit/array/xor';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { CATALOGUE_VERSION } from '@/constants/techniques';
@@ -9,6 +11,7 @@ import { buildTechniqueRows } from '@/utils/journal/indexRows';
 import type { JournalEntry } from '@/utils/journal/journalEntry';
 import { listEntryPartners } from '@/utils/journal/partners';
 import { listLoggedNames } from '@/utils/journal/searchText';
+import { createMentionPrefilter } from '@/utils/techniques/mentions';
 import { findCatalogueTechnique } from '@/utils/techniques/names';
 import { getSpellingKey } from '@/utils/techniques/spellings';
 
@@ -16,7 +19,12 @@ import { isLive } from '../conditions';
 import type { Database, Reader, Transaction } from '../database';
 import { getRecordColumns } from '../recordColumns';
 import { journalEntries } from '../schema/journal';
-import { entryPartners, entryTechniques, journalIndexState } from '../schema/journalIndex';
+import {
+  entryPartners,
+  entryTechniques,
+  journalIndexState,
+  type Rebuild,
+} from '../schema/journalIndex';
 import { techniqueNotes } from '../schema/techniques';
 import { isAnyOf } from '../sync/rowVersions';
 
@@ -29,8 +37,8 @@ const INITIAL_STATE: IndexState = {
   id: 1,
   catalogueVersion: CATALOGUE_VERSION,
   customNames: [],
-  isStale: false,
-  cursor: null,
+  changedNames: [],
+  rebuild: null,
 };
 
 async function findIndexState(reader: Reader): Promise<IndexState | undefined> {
@@ -66,11 +74,11 @@ export async function refreshCustomNames(
     .sort();
 
   const state = await findIndexState(transaction);
-  if (!isEqual(customNames, state?.customNames)) {
-    await transaction
-      .insert(journalIndexState)
-      .values({ ...INITIAL_STATE, customNames })
-      .onConflictDoUpdate({ target: journalIndexState.id, set: { customNames, isStale: true } });
+  if (!state) {
+    await transaction.insert(journalIndexState).values({ ...INITIAL_STATE, customNames });
+  } else if (!isEqual(customNames, state.customNames)) {
+    const changedNames = union(state.changedNames, xor(state.customNames, customNames));
+    await transaction.update(journalIndexState).set({ customNames, changedNames });
   }
   return customNames;
 }
@@ -110,41 +118,52 @@ export async function replaceIndexRows(
   await insertRows(transaction, entryPartners, partnerRows);
 }
 
-function needsRebuild({ catalogueVersion, isStale, cursor }: IndexState = INITIAL_STATE): boolean {
-  return catalogueVersion !== CATALOGUE_VERSION || isStale || cursor !== null;
+function needsRebuild({
+  catalogueVersion,
+  changedNames,
+  rebuild,
+}: IndexState = INITIAL_STATE): boolean {
+  return catalogueVersion !== CATALOGUE_VERSION || changedNames.length > 0 || rebuild !== null;
+}
+
+async function startOrResumeRebuild(transaction: Transaction, state: IndexState): Promise<Rebuild> {
+  const isCatalogueCurrent = state.catalogueVersion === CATALOGUE_VERSION;
+  if (isCatalogueCurrent && state.rebuild) return state.rebuild;
+  await transaction
+    .update(journalIndexState)
+    .set({ catalogueVersion: CATALOGUE_VERSION, changedNames: [] });
+  return isCatalogueCurrent ? { changedNames: state.changedNames } : {};
 }
 
 /** Indexes the next entries of a rebuild, newest first. Returns false if no rebuild is due. */
 async function indexNextBatch(transaction: Transaction): Promise<boolean> {
   const state = await findIndexState(transaction);
-  if (!needsRebuild(state)) return false;
+  if (!state || !needsRebuild(state)) return false;
 
-  const cursor = state?.catalogueVersion === CATALOGUE_VERSION ? state.cursor : null;
-  if (!cursor) {
-    await transaction
-      .update(journalIndexState)
-      .set({ catalogueVersion: CATALOGUE_VERSION, isStale: false });
-  }
-  const { startedAt, id } = journalEntries;
-  const isPastCursor = cursor
-    ? sql`(${startedAt}, ${id}) < (${cursor.startedAt}, ${cursor.id})`
-    : undefined;
-  const entries = await transaction
-    .select(getRecordColumns(journalEntries))
+  const { changedNames, cursor } = await startOrResumeRebuild(transaction, state);
+  const { startedAt, id, notes } = journalEntries;
+  const isPastCursor = cursor && sql`(${startedAt}, ${id}) < (${cursor.startedAt}, ${cursor.id})`;
+  const rows = await transaction
+    .select({ cursor: { startedAt, id }, notes })
     .from(journalEntries)
     .where(and(isLive(journalEntries), isPastCursor))
     .orderBy(desc(startedAt), desc(id))
     .limit(REBUILD_BATCH_SIZE);
-  await replaceIndexRows(
-    transaction,
-    entries.map((entry) => entry.id),
-    entries,
-  );
 
-  const lastEntry = entries[REBUILD_BATCH_SIZE - 1];
+  const isOutdated = changedNames ? createMentionPrefilter(changedNames) : () => true;
+  const entryIds = rows.filter((row) => isOutdated(row.notes)).map((row) => row.cursor.id);
+  if (entryIds.length > 0) {
+    const entries = await transaction
+      .select(getRecordColumns(journalEntries))
+      .from(journalEntries)
+      .where(isAnyOf(id, entryIds));
+    await replaceIndexRows(transaction, entryIds, entries);
+  }
+
+  const lastRow = rows[REBUILD_BATCH_SIZE - 1];
   await transaction
     .update(journalIndexState)
-    .set({ cursor: lastEntry ? { startedAt: lastEntry.startedAt, id: lastEntry.id } : null });
+    .set({ rebuild: lastRow ? { changedNames, cursor: lastRow.cursor } : null });
   return true;
 }
 

@@ -79,8 +79,8 @@ CREATE TABLE `journal_index_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`catalogue_version` integer NOT NULL,
 	`custom_names` text NOT NULL,
-	`is_stale` integer NOT NULL,
-	`cursor` text
+	`changed_names` text NOT NULL,
+	`rebuild` text
 );
 --> statement-breakpoint
 CREATE TABLE `preference` (
@@ -123,6 +123,7 @@ ALTER TABLE `journal_entry` ADD `rounds` text DEFAULT '[]' NOT NULL;--> statemen
 ALTER TABLE `journal_entry` ADD `event_name` text;--> statement-breakpoint
 ALTER TABLE `journal_entry` ADD `medal` text;--> statement-breakpoint
 ALTER TABLE `journal_entry` ADD `round_count` integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+CREATE INDEX `journal_entry_search` ON `journal_entry` (`deleted`,`started_at`,`id`,`category`,`duration_min`,`session_type`,`round_count`,`search_text`);--> statement-breakpoint
 CREATE INDEX `journal_entry_by_category` ON `journal_entry` (`category`,`deleted`,`started_at`,`id`);--> statement-breakpoint
 CREATE INDEX `journal_entry_timeline` ON `journal_entry` (`deleted`,`started_at`,`id`,`category`,`duration_min`,`session_type`,`round_count`);--> statement-breakpoint
 ALTER TABLE `journal_entry` DROP COLUMN `partner_keys`;--> statement-breakpoint
@@ -151,8 +152,8 @@ ALTER TABLE `sync_state` ADD `is_account_deleted` integer DEFAULT false NOT NULL
 ALTER TABLE `timer_preset` ADD `field_updated_at` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 -- Data migration
 -- Catalogue version 0 makes the app index the existing entries after launch.
-INSERT INTO `journal_index_state` (`id`, `catalogue_version`, `custom_names`, `is_stale`)
-SELECT 1, 0, '[]', 0 WHERE EXISTS (SELECT 1 FROM `journal_entry`);--> statement-breakpoint
+INSERT INTO `journal_index_state` (`id`, `catalogue_version`, `custom_names`, `changed_names`)
+SELECT 1, 0, '[]', '[]' WHERE EXISTS (SELECT 1 FROM `journal_entry`);--> statement-breakpoint
 -- An added field is dated at the epoch, and the account is read again from its start.
 UPDATE `journal_entry` SET `field_updated_at` = '{"rounds":"1970-01-01T00:00:00.000Z","eventName":"1970-01-01T00:00:00.000Z","medal":"1970-01-01T00:00:00.000Z"}';--> statement-breakpoint
 UPDATE `playlist` SET `field_updated_at` = '{"notes":"1970-01-01T00:00:00.000Z"}';--> statement-breakpoint

@@ -37,6 +37,18 @@ export const journalEntries = sqliteTable(
       table.sessionType,
       table.roundCount,
     ),
+    // Covers a search, so that it scans consecutive pages and reads only the matching table rows.
+    // It repeats every timeline column, or SQLite would estimate it smaller and prefer it.
+    index('journal_entry_search').on(
+      table.deleted,
+      table.startedAt,
+      table.id,
+      table.category,
+      table.durationMin,
+      table.sessionType,
+      table.roundCount,
+      table.searchText,
+    ),
     index('journal_entry_by_category').on(table.category, table.deleted, table.startedAt, table.id),
     index('journal_entry_image_key').on(table.imageKey),
     index('journal_entry_dirty').on(table.dirty, table.id),

@@ -71,6 +71,13 @@ export const entryPartners = sqliteTable(
   ],
 );
 
+export interface Rebuild {
+  /** Limits the rebuild to the entries whose notes may mention one of these custom names. */
+  changedNames?: string[];
+  /** The last entry that the rebuild has read. */
+  cursor?: { startedAt: string; id: string };
+}
+
 /** One row, from the first write to the index. */
 export const journalIndexState = sqliteTable('journal_index_state', {
   id: integer('id').primaryKey(),
@@ -78,8 +85,8 @@ export const journalIndexState = sqliteTable('journal_index_state', {
   catalogueVersion: integer('catalogue_version').notNull(),
   /** The custom techniques that an entry logs or that have a note. */
   customNames: text('custom_names', { mode: 'json' }).$type<string[]>().notNull(),
-  /** `customNames` changed after the latest rebuild started. */
-  isStale: integer('is_stale', { mode: 'boolean' }).notNull(),
-  /** The last entry that an unfinished rebuild has indexed. */
-  cursor: text('cursor', { mode: 'json' }).$type<{ startedAt: string; id: string }>(),
+  /** The names added to or removed from `customNames` after the latest rebuild started. */
+  changedNames: text('changed_names', { mode: 'json' }).$type<string[]>().notNull(),
+  /** Null unless a rebuild is unfinished. */
+  rebuild: text('rebuild', { mode: 'json' }).$type<Rebuild>(),
 });

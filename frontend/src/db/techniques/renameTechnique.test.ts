@@ -71,7 +71,7 @@ describe('entries', () => {
     });
     await database.runSilentTransaction(async (transaction) => {
       await transaction.delete(entryTechniques);
-      await transaction.update(journalIndexState).set({ isStale: true });
+      await transaction.update(journalIndexState).set({ catalogueVersion: 0 });
     });
 
     await renameTechnique(database, { oldName: 'Houdini', newName: 'Vanish' });

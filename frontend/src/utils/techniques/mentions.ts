@@ -173,6 +173,16 @@ export function findQueryMentions(query: string): TechniqueMention[] {
   return buildMentions(listPhraseMatches(splitWords(query), NO_CUSTOM_NAMES));
 }
 
+/** Returns a fast test that is true for every text that mentions one of `customNames`, and some others. */
+export function createMentionPrefilter(customNames: string[]): (text: string) => boolean {
+  // A gerund drops a final "e".
+  const stems = customNames.map((name) => getSpellingKey(name).replace(/e$/, ''));
+  return (text) => {
+    const key = getSpellingKey(text);
+    return stems.some((stem) => key.includes(stem));
+  };
+}
+
 /** Returns the distinct names that `text` mentions, in order of first mention. */
 export function listMentionedNames(text: string, customNames?: readonly string[]): string[] {
   return [...new Set(findTechniqueMentions(text, customNames).map(({ name }) => name))];
