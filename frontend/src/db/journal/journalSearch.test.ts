@@ -1,14 +1,15 @@
 import { buildEntry, buildEntryOnDay, buildRound, buildTechnique } from '@test/builders/journal';
-import { createTestDatabase } from '@test/testDatabase';
+import { createTestConnection, createTestDatabase } from '@test/testDatabase';
 
-import { getJournalPage } from './journalQueries';
+import { getJournalPage, getJournalTotal } from './journalQueries';
+import { openDatabase } from '../database';
 
 const ENTRIES = [
   buildEntry({ id: 'rnc', partner: 'Marcus', techniques: [buildTechnique('Rear naked choke')] }),
   buildEntry({ id: 'darce', rounds: [buildRound('Marcus', [buildTechnique('D’Arce choke')])] }),
   buildEntry({ id: 'armbar', partner: 'Marcus', notes: 'Arm bar from mount' }),
   buildEntry({ id: 'kim', partner: 'Daniel Kim', notes: 'Kimura' }),
-  buildEntry({ id: 'ana', partner: 'Ana, Tom' }),
+  buildEntry({ id: 'ana', partner: 'Ana, Tom', notes: 'Side control' }),
   buildEntry({
     id: 'diana',
     partner: 'Diana',
@@ -16,6 +17,10 @@ const ENTRIES = [
   }),
   buildEntryOnDay('2025-03-01', { id: 'slice', notes: 'Knee slice' }),
   buildEntryOnDay('2026-03-01', { id: 'cut', notes: 'Knee cut' }),
+  buildEntry({ id: 'silva', partner: 'Bia Silva' }),
+  buildEntry({ id: 'costa', partner: 'Bia Costa, Leo Silva' }),
+  buildEntry({ id: 'darcy', partner: 'Darcy, Mark', notes: 'Side control' }),
+  buildEntry({ id: 'market', notes: 'Marked improvement' }),
   buildEntry({ id: 'injury', notes: 'Cut my knee [ouch] 今日は休み' }),
   buildEntry({ id: 'custom', techniques: [buildTechnique('Coach’s special')] }),
   buildEntry({
@@ -40,6 +45,10 @@ it.each([
   ['Kim', ['kim']],
   ['Ana', ['ana']],
   ['Tom', ['ana']],
+  ['Mark', ['darcy']],
+  ['Darcy', ['darcy']],
+  ['Bia Silva', ['silva']],
+  ['Silva', ['costa', 'silva']],
   ['armbar', ['armbar']],
   ['knee cut', ['cut', 'slice']],
   ['knee cut 2025', ['slice']],
@@ -57,10 +66,28 @@ it.each([
   ['knee cut 2025', 'slice'],
   ['marcus mata leao', 'rnc'],
   ['armbar', 'armbar'],
+  ['knee cut pass', 'slice'],
+  ['ana cem quilos', 'ana'],
+  ['bia silva', 'silva'],
 ])('keeps the result at every keystroke of "%s"', async (searchQuery, expectedId) => {
   for (let length = 1; length <= searchQuery.length; length += 1) {
     expect(await listMatchingIds(searchQuery.slice(0, length))).toContain(expectedId);
   }
+});
+
+it.each([
+  [{ searchQuery: 'Marcus RNC' }, 'journal_entry_search'],
+  [{}, 'journal_entry_timeline'],
+])('reads the total of %j from %s alone', async (filter, expectedIndexName) => {
+  const connection = await createTestConnection();
+  const database = await openDatabase(connection);
+  const executeStatement = jest.spyOn(connection, 'executeStatement');
+  await getJournalTotal(database, filter);
+  const [statement, parameters] = executeStatement.mock.calls[0];
+
+  const plan = await connection.executeStatement(`explain query plan ${statement}`, parameters);
+
+  expect(plan.join()).toContain(`COVERING INDEX ${expectedIndexName}`);
 });
 
 it('accepts a query of thousands of words', async () => {

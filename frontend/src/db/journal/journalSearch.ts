@@ -1,7 +1,8 @@
-import { and, like, or, type SQL, sql } from 'drizzle-orm';
+import { and, like, not, or, type SQL, sql } from 'drizzle-orm';
+import { windowed } from 'es-toolkit/array/windowed';
 
 import { parseSearchQuery, type SearchTerm } from '@/utils/journal/searchTerms';
-import { getTechniqueId } from '@/utils/techniques/names';
+import { findCatalogueTechnique, getTechniqueId } from '@/utils/techniques/names';
 
 import { journalEntries } from '../schema/journal';
 import { entryPartners, entryTechniques } from '../schema/journalIndex';
@@ -13,12 +14,13 @@ function containsWordStart(text: string, suffix = ''): SQL {
   const { searchText } = journalEntries;
   const prefix = /^[a-z0-9]/.test(text) ? WORD_BOUNDARY : '';
   const pattern = `*${prefix}${text.replace(/[*?[]/g, '[$&]')}${suffix}*`;
-  // `instr` rejects most rows much faster than GLOB does.
-  return sql`(instr(${searchText}, ${text}) > 0 and ' ' || ${searchText} || ' ' glob ${pattern})`;
+  // `instr` is much faster than GLOB, which therefore starts at the first occurrence.
+  const position = sql`instr(${searchText}, ${text})`;
+  return sql`(${position} > 0 and substr(' ' || ${searchText} || ' ', ${position}) glob ${pattern})`;
 }
 
-/** True if `word` is a whole word of any partner's name. SQLite evaluates it once per statement. */
-function isPartnerWord(word: string): SQL {
+/** True if `words` are whole words of one partner's name. SQLite evaluates it once per statement. */
+function isPartnerName(words: string): SQL {
   // The recursion seeks from one distinct key to the next instead of scanning every row.
   return sql`exists (
     with recursive partner(name_key) as (
@@ -26,35 +28,44 @@ function isPartnerWord(word: string): SQL {
       union all
       select (select min(partner_key) from ${entryPartners} where partner_key > name_key)
       from partner where name_key is not null)
-    select 1 from partner where instr(' ' || name_key || ' ', ${` ${word} `}) > 0)`;
+    select 1 from partner where instr(' ' || name_key || ' ', ${` ${words} `}) > 0)`;
 }
 
 function hasAnyTechnique(names: string[]): SQL | undefined {
   if (names.length === 0) return undefined;
   const { entryId, techniqueId } = entryTechniques;
-  return sql`${journalEntries.id} in (
-    select ${entryId} from ${entryTechniques} where ${techniqueId} in ${names.map(getTechniqueId)})`;
+  // The unary plus makes SQLite seek once per entry instead of once per name.
+  return sql`exists (select 1 from ${entryTechniques}
+    where ${entryId} = ${journalEntries.id} and +${techniqueId} in ${names.map(getTechniqueId)})`;
 }
 
-function matchesTerm({
-  text,
-  techniqueName,
-  completionNames,
-  yearPrefix,
-}: SearchTerm): SQL | undefined {
-  const otherNames = completionNames.filter((name) => name !== techniqueName);
+function matchesTerm({ text, techniqueNames, yearPrefix }: SearchTerm): SQL | undefined {
   return or(
     yearPrefix ? like(journalEntries.startedAt, `${yearPrefix}%`) : undefined,
-    techniqueName ? hasAnyTechnique([techniqueName]) : undefined,
     // A partner's name is a finished word: "Kim" is not the start of "Kimura".
-    sql`case when ${isPartnerWord(text)}
-      then ${containsWordStart(text, WORD_BOUNDARY)}
-      else ${or(containsWordStart(text), hasAnyTechnique(otherNames))} end`,
+    and(isPartnerName(text), containsWordStart(text, WORD_BOUNDARY)),
+    and(not(isPartnerName(text)), or(containsWordStart(text), hasAnyTechnique(techniqueNames))),
   );
+}
+
+/** Keeps adjacent terms together if they name a partner: "Ana Silva" is not "Ana Costa, Leo Silva". */
+function matchesFullNames(terms: SearchTerm[]): SQL[] {
+  return windowed(terms, 2)
+    .map((pair) => pair.map(({ text }) => text).join(' '))
+    .map((name) => sql`(not ${isPartnerName(name)} or ${containsWordStart(name, WORD_BOUNDARY)})`);
+}
+
+/** Matches the entries that log or mention the custom technique that `query` spells. */
+function hasCustomTechnique(query: string): SQL | undefined {
+  if (findCatalogueTechnique(query)) return undefined;
+  const { entryId, techniqueId } = entryTechniques;
+  return sql`${journalEntries.id} in (
+    select ${entryId} from ${entryTechniques} where ${techniqueId} = ${getTechniqueId(query)})`;
 }
 
 /** Matches the entries that match every term of `query`, or the custom technique that it spells. */
 export function matchesSearchQuery(query: string): SQL | undefined {
-  const matchesEveryTerm = and(...parseSearchQuery(query).map(matchesTerm));
-  return matchesEveryTerm && or(matchesEveryTerm, hasAnyTechnique([query]));
+  const terms = parseSearchQuery(query);
+  const matchesEveryTerm = and(...terms.map(matchesTerm), ...matchesFullNames(terms));
+  return matchesEveryTerm && or(matchesEveryTerm, hasCustomTechnique(query));
 }

@@ -96,14 +96,14 @@ export function findSearchExcerpt(
 ): Excerpt | null {
   const partnerWords = listEntryPartners(entry).flatMap(({ partnerKey }) => partnerKey.split(' '));
   const [partnerTerms, otherTerms] = partition(terms, ({ text }) => partnerWords.includes(text));
-  const names = otherTerms.flatMap(({ techniqueName, completionNames }) => [
-    techniqueName,
-    ...completionNames,
-  ]);
+  const names = otherTerms.flatMap(({ techniqueNames }) => techniqueNames);
   const mentions = findTechniqueMentions(entry.notes).filter(({ name }) => names.includes(name));
-  const prefixes = otherTerms
-    .filter(({ techniqueName }) => !mentions.some(({ name }) => name === techniqueName))
-    .flatMap(({ text }) => text.match(WORD) ?? []);
+  // Where the notes say "knee slice", the term "knee cut" must not also highlight every "knee".
+  const prefixes = otherTerms.flatMap(({ text, techniqueNames }) => {
+    const words = text.match(WORD) ?? [];
+    const isMentioned = mentions.some(({ name }) => techniqueNames.includes(name));
+    return words.length > 1 && isMentioned ? [] : words;
+  });
   const wordMatches = findWordMatches(
     entry.notes,
     prefixes,

@@ -10,7 +10,7 @@ import {
 import { normalizeText } from '../text';
 
 /** The nouns that can follow a spelling of each kind, as in "knee cut pass" and "DLR guard". */
-const KIND_NOUNS: Record<TechniqueKind, string[]> = {
+export const KIND_NOUNS: Record<TechniqueKind, string[]> = {
   submission: ['choke', 'strangle', 'lock'],
   position: ['guard', 'position'],
   sweep: ['sweep'],
