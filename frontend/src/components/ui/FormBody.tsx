@@ -8,6 +8,7 @@ import {
 
 import { SCREEN_GUTTER } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useErrorScroll } from '@/hooks/useErrorScroll';
 import { useToastClearance } from '@/hooks/useToastClearance';
 
 import { ErrorViewsContext, ScrollToErrorContext } from './fieldContexts';
@@ -23,10 +24,6 @@ interface FormBodyProps {
   children: ReactNode;
 }
 
-function measureTop(view: View, ancestor: View): Promise<number> {
-  return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));
-}
-
 /**
  * The content of a form screen. It scrolls the focused field clear of the keyboard, and to the first
  * `FieldError` when the `SubmitButton` in `footer` reports a rejected submission.
@@ -36,16 +33,11 @@ export function FormBody({ footer, children }: FormBodyProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
   const insetBehindKeyboard = bottomInset - SCREEN_GUTTER;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
-  const [errorViews] = useState(() => new Set<View>());
+  const { contentRef, errorViews, scrollToFirstError } = useErrorScroll(
+    scrollViewRef,
+    ERROR_TOP_MARGIN,
+  );
   useToastClearance(footerHeight);
-
-  async function scrollToFirstError(): Promise<void> {
-    const content = contentRef.current;
-    if (!content || errorViews.size === 0) return;
-    const errorTops = await Promise.all([...errorViews].map((view) => measureTop(view, content)));
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, Math.min(...errorTops) - ERROR_TOP_MARGIN) });
-  }
 
   return (
     <View className="-mx-4 flex-1">

@@ -1,9 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform, TextInput } from 'react-native';
+import { useForm } from 'react-hook-form';
+import { Platform, ScrollView, TextInput, View } from 'react-native';
 import Modal from 'react-native-modal';
 
-import { flushAsyncWork } from '@test/interactions';
+import { flushAsyncWork, pressButton } from '@test/interactions';
 
+import { FieldError } from './Field';
+import { FormSheet } from './FormSheet';
 import { Input } from './Input';
 import { Sheet } from './Sheet';
 
@@ -45,6 +48,26 @@ it.each([
   emitModalEvent(eventName);
 
   expect(onHidden).toHaveBeenCalledTimes(1);
+});
+
+function InvalidFormSheet() {
+  const form = useForm();
+  const sheetProps = { isVisible: true, title: 'Break', submitLabel: 'Save', onClose: jest.fn() };
+  return (
+    <FormSheet {...sheetProps} form={form} onSubmit={form.handleSubmit(jest.fn())}>
+      <FieldError message="Choose a later day" />
+    </FormSheet>
+  );
+}
+
+it('scrolls to the error on Save', async () => {
+  View.prototype.measureLayout.mockImplementation((_ancestor, onSuccess) => onSuccess(0, 500));
+  render(<InvalidFormSheet />);
+  await flushAsyncWork();
+
+  await pressButton('Save');
+
+  expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([[{ y: 416 }]]);
 });
 
 describe('a field with autoFocus on Android', () => {

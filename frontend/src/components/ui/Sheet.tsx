@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -6,13 +6,21 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { SCREEN_GUTTER } from '@/constants/theme';
 import { useAnimationDuration } from '@/hooks/useAnimationDuration';
+import { useErrorScroll } from '@/hooks/useErrorScroll';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastOverlay } from './ToastOverlay';
-import { type SheetPhase, SheetPhaseContext } from './fieldContexts';
+import {
+  ErrorViewsContext,
+  ScrollToErrorContext,
+  type SheetPhase,
+  SheetPhaseContext,
+} from './fieldContexts';
 
 const MAX_TOAST_HEIGHT = 96;
+// Shows a single-line field above its error. Above the keyboard, a sheet has room for little more.
+const ERROR_TOP_MARGIN = 84;
 
 export interface SheetVisibilityProps {
   isVisible: boolean;
@@ -35,7 +43,8 @@ interface SheetProps extends SheetVisibilityProps {
 
 /**
  * A bottom sheet that stays above the keyboard. Its content is mounted only while it shows.
- * A field with `autoFocus` takes focus once the sheet has opened.
+ * A field with `autoFocus` takes focus once the sheet has opened. A `SubmitButton` in `footer`
+ * scrolls the content to its first `FieldError`.
  */
 export function Sheet(props: SheetProps): ReactElement {
   const { isVisible, onClose, title, onHidden, header, footer, isFullHeight, children } = props;
@@ -44,6 +53,11 @@ export function Sheet(props: SheetProps): ReactElement {
   const duration = useAnimationDuration();
   const [phase, setPhase] = useState<SheetPhase>('transitioning');
   const [isNearTop, setIsNearTop] = useState(Boolean(isFullHeight));
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { contentRef, errorViews, scrollToFirstError } = useErrorScroll(
+    scrollViewRef,
+    ERROR_TOP_MARGIN,
+  );
 
   return (
     <Modal
@@ -99,14 +113,12 @@ export function Sheet(props: SheetProps): ReactElement {
           </View>
           <SheetPhaseContext value={phase}>
             {header}
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              className="-mx-4"
-              contentContainerClassName="gap-2.5 px-4"
-            >
-              {children}
+            <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" className="-mx-4">
+              <View ref={contentRef} className="gap-2.5 px-4">
+                <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
+              </View>
             </ScrollView>
-            {footer}
+            <ScrollToErrorContext value={scrollToFirstError}>{footer}</ScrollToErrorContext>
           </SheetPhaseContext>
         </View>
       </KeyboardAvoidingView>

@@ -6,8 +6,8 @@ export type SheetPhase = 'transitioning' | 'open';
 /** Null outside a `Sheet`. */
 export const SheetPhaseContext = createContext<SheetPhase | null>(null);
 
-/** The error messages that the content of a `FormBody` currently shows. */
+/** The error messages that the content of a `FormBody` or `Sheet` currently shows. */
 export const ErrorViewsContext = createContext<Set<View> | null>(null);
 
-/** Lets the footer of a `FormBody` scroll to the first error message. */
+/** Lets the footer of a `FormBody` or `Sheet` scroll to the first error message. */
 export const ScrollToErrorContext = createContext<(() => void) | null>(null);
