@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 
-import { usePendingToastStore } from '@/store/toastStore';
 import { buildBreak, buildPromotion } from '@test/builders/belt';
 import { buildEntryOnDay } from '@test/builders/journal';
 import { enterText, pickDateTime, pressButton, selectOption } from '@test/interactions';
@@ -64,22 +63,13 @@ describe('the form of a stored promotion', () => {
     expect(screen.getByRole('heading', { name: 'Blue, 4 stripes' })).toBeOnTheScreen();
   });
 
-  it('restores discarded text with Undo', async () => {
+  it('asks before Close discards typed text', async () => {
     await enterText('Notes', 'From Ana');
+
     await pressButton('Close');
 
-    await pressButton('Undo');
-
+    expect(screen.getByText('You haven’t saved this.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('From Ana');
-  });
-
-  it('withdraws that Undo when another sheet replaces the form', async () => {
-    await enterText('Notes', 'From Ana');
-    await pressButton('Close');
-
-    await pressButton('Add to your story');
-
-    expect(usePendingToastStore.getState().pendingToast).toBeNull();
   });
 });
 

@@ -81,6 +81,23 @@ describe('the menu of a custom technique', () => {
     expect(screen.getByText('Enter a name')).toBeOnTheScreen();
   });
 
+  it('asks before Close discards a typed name', async () => {
+    await chooseAction('Rename or merge');
+    await enterText('Name', 'Vanish');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('You haven’t saved this.')).toBeOnTheScreen();
+  });
+
+  it('names a deleted technique beside its Undo', async () => {
+    const note = buildTechniqueNote('Houdini', { kind: 'escape' });
+
+    await chooseAction('Delete technique', { technique_note: [note] });
+
+    expect(screen.getByText('“Houdini” deleted')).toBeOnTheScreen();
+  });
+
   it('restores a deleted technique with Undo', async () => {
     const note = buildTechniqueNote('Houdini', { kind: 'escape', notes: 'Shoulder first' });
     const { database } = await chooseAction('Delete technique', { technique_note: [note] });

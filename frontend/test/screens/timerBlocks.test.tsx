@@ -91,15 +91,31 @@ it.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
-it('discards a name that was typed and not saved', async () => {
-  await openPlanForm([DRILLS]);
-  await pressButton(/^Edit Drills/);
-  await enterText('Block name', 'Unsaved');
+describe('closing a changed block', () => {
+  const closeSheet = () => pressElement(screen.getAllByRole('button', { name: 'Close' }).at(-1));
 
-  await pressElement(screen.getAllByRole('button', { name: 'Close' }).at(-1));
-  await pressButton(/^Edit Drills/);
+  beforeEach(async () => {
+    await openPlanForm([DRILLS]);
+    await pressButton(/^Edit Drills/);
+    await enterText('Block name', 'Unsaved');
+  });
 
-  expect(screen.getByLabelText('Block name')).toHaveDisplayValue('Drills');
+  it('restores the name after Discard', async () => {
+    await closeSheet();
+
+    await pressButton('Discard');
+    await pressButton(/^Edit Drills/);
+
+    expect(screen.getByLabelText('Block name')).toHaveDisplayValue('Drills');
+  });
+
+  it('still asks after a preset was chosen', async () => {
+    await selectOption('Sparring 5×5');
+
+    await closeSheet();
+
+    expect(screen.getByText('You haven’t saved this.')).toBeOnTheScreen();
+  });
 });
 
 it('accepts no block after the twentieth', async () => {

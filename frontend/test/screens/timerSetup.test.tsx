@@ -186,12 +186,13 @@ describe('presets', () => {
     expect(listPresetNames()).toEqual(['Week 2', 'Week 10', ...BUILT_IN_NAMES]);
   });
 
-  it('discards a name that was typed and not saved', async () => {
+  it('restores the name after Close and Discard', async () => {
     await renderWithSelectedPreset();
     await pressButton('Rename preset');
     await enterText('Preset name', 'Unsaved');
 
     await pressButton('Close');
+    await pressButton('Discard');
     await pressButton('Rename preset');
 
     expect(screen.getByLabelText('Preset name')).toHaveDisplayValue('Shark tank');

@@ -10,9 +10,10 @@ import { breakFormSchema } from '@/utils/belt/beltForms';
 import type { TrainingBreak } from '@/utils/belt/breaks';
 import { formatShortDay } from '@/utils/dateFormat';
 
-import { BeltFormSheet, type FormSheetControls } from './BeltFormSheet';
+import { BeltFormSheet } from './BeltFormSheet';
 import { CheckRow } from '../ui/CheckRow';
 import { DateTimeField } from '../ui/DateTimeField';
+import type { SheetVisibilityProps } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
@@ -20,7 +21,7 @@ export function BreakFormSheet({
   trainingBreak,
   isNew,
   ...controls
-}: FormSheetControls & { trainingBreak: TrainingBreak; isNew: boolean }): ReactElement {
+}: SheetVisibilityProps & { trainingBreak: TrainingBreak; isNew: boolean }): ReactElement {
   const today = useToday();
   const form = useForm({ resolver: zodResolver(breakFormSchema), defaultValues: trainingBreak });
   const { control } = form;

@@ -7,11 +7,12 @@ import { savePreferences } from '@/db/preferenceQueries';
 import { usePreferencesStore } from '@/store/preferencesStore';
 import { earlierMatTimeFormSchema } from '@/utils/belt/beltForms';
 
-import { BeltFormSheet, type FormSheetControls } from './BeltFormSheet';
+import { BeltFormSheet } from './BeltFormSheet';
+import type { SheetVisibilityProps } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
-export function EarlierMatTimeSheet(controls: FormSheetControls): ReactElement {
+export function EarlierMatTimeSheet(controls: SheetVisibilityProps): ReactElement {
   const { earlierMatMinutes } = usePreferencesStore();
   const form = useForm({
     resolver: zodResolver(earlierMatTimeFormSchema),

@@ -13,10 +13,11 @@ import { formatRank, getMaxStripeCount, type Promotion, type Rank } from '@/util
 import { formatCount } from '@/utils/numberFormat';
 import { buildOptions, type Option } from '@/utils/options';
 
-import { BeltFormSheet, type FormSheetControls } from './BeltFormSheet';
+import { BeltFormSheet } from './BeltFormSheet';
 import { BeltIcon } from './BeltIcon';
 import { ChoiceField } from '../ui/ChoiceField';
 import { DateTimeField } from '../ui/DateTimeField';
+import type { SheetVisibilityProps } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
 
 /** The options include `stripeCount` even if `belt` usually has fewer stripes. */
@@ -32,7 +33,7 @@ export function PromotionFormSheet({
   promotion,
   isNew,
   ...controls
-}: FormSheetControls & { promotion: Promotion; isNew: boolean }): ReactElement {
+}: SheetVisibilityProps & { promotion: Promotion; isNew: boolean }): ReactElement {
   const today = useToday();
   const form = useForm({ resolver: zodResolver(promotionFormSchema), defaultValues: promotion });
   const { control } = form;

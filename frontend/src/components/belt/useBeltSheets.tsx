@@ -63,7 +63,7 @@ export function useBeltSheets(currentRank: Rank | undefined): BeltSheets {
   function renderSheet(): ReactElement | null {
     if (!target) return null;
     const { key, ...content } = target;
-    const controls = { isVisible, onClose: closeSheet, onReopen: () => openSheet(target) };
+    const controls = { isVisible, onClose: closeSheet };
     switch (content.type) {
       case 'menu':
         return <ActionSheet {...controls} title="Add to your story" actions={menuActions} />;

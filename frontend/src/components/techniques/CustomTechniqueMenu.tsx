@@ -30,7 +30,10 @@ export function CustomTechniqueMenu({ summary, disabled }: CustomTechniqueMenuPr
   const deleteNote = useDatabaseMutation(deleteTechniqueNote, {
     onSuccess(_result, deletedNote) {
       closeScreen();
-      showToast('Technique deleted', { label: 'Undo', onPress: () => updateNote(deletedNote) });
+      showToast(`“${deletedNote.name}” deleted`, {
+        label: 'Undo',
+        onPress: () => updateNote(deletedNote),
+      });
     },
   }).mutate;
 

@@ -14,8 +14,8 @@ import { techniqueFormSchema } from '@/utils/techniques/techniqueForm';
 
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Field } from '../ui/Field';
-import { Sheet, type SheetVisibilityProps } from '../ui/Sheet';
-import { SubmitButton } from '../ui/SubmitButton';
+import { FormSheet } from '../ui/FormSheet';
+import type { SheetVisibilityProps } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
@@ -38,10 +38,11 @@ export function RenameTechniqueSheet({
   oldName,
   ...props
 }: SheetVisibilityProps & { oldName: string }): ReactElement {
-  const { control, handleSubmit, reset, setError, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(techniqueFormSchema),
     values: { name: oldName },
   });
+  const { control, handleSubmit, setError, setValue } = form;
   const typedName = useWatch({ control, name: 'name' });
   const otherNames = (useCustomTechniqueNames() ?? []).filter(
     (name) => getTechniqueKey(name) !== getTechniqueKey(oldName),
@@ -62,19 +63,13 @@ export function RenameTechniqueSheet({
   );
 
   return (
-    <Sheet
+    <FormSheet
       {...props}
       title="Rename or merge"
-      onHidden={() => reset()}
-      footer={
-        <SubmitButton
-          control={control}
-          label={mergeName ? 'Merge' : 'Rename'}
-          isSaving={mutation.isPending}
-          hasSaveFailed={mutation.isError}
-          onPress={submitForm}
-        />
-      }
+      form={form}
+      submitLabel={mergeName ? 'Merge' : 'Rename'}
+      mutation={mutation}
+      onSubmit={submitForm}
     >
       <TextField control={control} name="name" label="Name" autoFocus autoCorrect={false} />
       <Text variant="caption" color={mergeName ? 'warning' : 'secondary'}>
@@ -93,6 +88,6 @@ export function RenameTechniqueSheet({
           />
         </Field>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

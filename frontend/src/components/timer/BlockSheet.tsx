@@ -15,8 +15,8 @@ import {
 import { PresetChips } from './PresetChips';
 import { SettingFields } from './SettingFields';
 import { CheckRow } from '../ui/CheckRow';
-import { Sheet, type SheetVisibilityProps } from '../ui/Sheet';
-import { SubmitButton } from '../ui/SubmitButton';
+import { FormSheet } from '../ui/FormSheet';
+import type { SheetVisibilityProps } from '../ui/Sheet';
 import { TextButton } from '../ui/TextButton';
 import { TextField } from '../ui/TextField';
 
@@ -54,22 +54,17 @@ export function BlockSheet({ block, onSave, onRemove, ...props }: BlockSheetProp
         startsManually,
         title: hasOwnTitle ? title : preset.name,
       },
-      { keepFieldsRef: true },
+      { keepFieldsRef: true, keepDefaultValues: true },
     );
   }
 
   return (
-    <Sheet
+    <FormSheet
       {...props}
       title={block ? 'Edit block' : 'New block'}
-      footer={
-        <SubmitButton
-          control={control}
-          label="Save block"
-          isSaving={false}
-          onPress={form.handleSubmit(onSave)}
-        />
-      }
+      form={form}
+      submitLabel="Save block"
+      onSubmit={form.handleSubmit(onSave)}
     >
       <TextField
         control={control}
@@ -91,9 +86,11 @@ export function BlockSheet({ block, onSave, onRemove, ...props }: BlockSheetProp
         title="Wait for a tap to start"
         subtitle="For after a demonstration"
         isChecked={Boolean(values.startsManually)}
-        onPress={() => form.setValue('startsManually', !values.startsManually)}
+        onPress={() =>
+          form.setValue('startsManually', !values.startsManually, { shouldDirty: true })
+        }
       />
       {block && <TextButton label="Remove block" color="destructive" onPress={onRemove} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,10 +8,9 @@ import { useSheetTarget } from '@/hooks/useSheetTarget';
 import { useTimerSetupStore } from '@/store/timerSetupStore';
 import { isBuiltInPreset } from '@/utils/timer/presets';
 
-import { PresetNameForm } from './PresetNameForm';
+import { PresetNameSheet } from './PresetNameSheet';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { Sheet } from '../ui/Sheet';
 
 interface PresetActionsProps {
   presets: TimerPreset[];
@@ -69,20 +68,14 @@ export function PresetActions(props: PresetActionsProps): ReactElement {
           }
         />
       )}
-      <Sheet
-        title={nameSheet.target?.name ? 'Rename preset' : 'New preset'}
-        isVisible={nameSheet.isVisible}
-        onClose={nameSheet.closeSheet}
-      >
-        {nameSheet.target && (
-          <PresetNameForm
-            key={nameSheet.target.id}
-            preset={nameSheet.target}
-            allPresets={presets}
-            onSaved={nameSheet.closeSheet}
-          />
-        )}
-      </Sheet>
+      {nameSheet.target && (
+        <PresetNameSheet
+          preset={nameSheet.target}
+          allPresets={presets}
+          isVisible={nameSheet.isVisible}
+          onClose={nameSheet.closeSheet}
+        />
+      )}
       <ConfirmSheet
         title={`Delete “${deleteSheet.target?.name}”?`}
         message="The timer keeps its current settings."

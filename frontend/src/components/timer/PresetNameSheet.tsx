@@ -7,23 +7,28 @@ import { useSavePreset } from '@/hooks/timer/useTimerPresets';
 import { createPresetFormSchema, findReplacedPreset } from '@/utils/timer/presets';
 import { formatSettings } from '@/utils/timer/timerFormat';
 
-import { SubmitButton } from '../ui/SubmitButton';
+import { FormSheet } from '../ui/FormSheet';
+import type { SheetVisibilityProps } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
-interface PresetNameFormProps {
+interface PresetNameSheetProps extends SheetVisibilityProps {
   /** A new preset already has its id, so that a repeated save writes the same row. */
   preset: TimerPreset;
   allPresets: TimerPreset[];
-  onSaved(): void;
 }
 
-export function PresetNameForm({ preset, allPresets, onSaved }: PresetNameFormProps): ReactElement {
-  const saveMutation = useSavePreset(onSaved);
-  const { control, handleSubmit } = useForm({
+export function PresetNameSheet({
+  preset,
+  allPresets,
+  ...sheetProps
+}: PresetNameSheetProps): ReactElement {
+  const saveMutation = useSavePreset(sheetProps.onClose);
+  const form = useForm({
     resolver: zodResolver(createPresetFormSchema(preset, allPresets)),
-    defaultValues: { name: preset.name },
+    values: { name: preset.name },
   });
+  const { control, handleSubmit } = form;
   const replacedPreset = findReplacedPreset(
     preset,
     useWatch({ control, name: 'name' }),
@@ -34,7 +39,14 @@ export function PresetNameForm({ preset, allPresets, onSaved }: PresetNameFormPr
   );
 
   return (
-    <>
+    <FormSheet
+      {...sheetProps}
+      title={preset.name ? 'Rename preset' : 'New preset'}
+      form={form}
+      submitLabel="Save preset"
+      mutation={saveMutation}
+      onSubmit={submitPreset}
+    >
       <Text color="secondary">{formatSettings(preset)}</Text>
       <TextField
         control={control}
@@ -50,13 +62,6 @@ export function PresetNameForm({ preset, allPresets, onSaved }: PresetNameFormPr
           This replaces “{replacedPreset.name}”: {formatSettings(replacedPreset)}.
         </Text>
       )}
-      <SubmitButton
-        control={control}
-        label="Save preset"
-        isSaving={saveMutation.isPending}
-        hasSaveFailed={saveMutation.isError}
-        onPress={submitPreset}
-      />
-    </>
+    </FormSheet>
   );
 }
