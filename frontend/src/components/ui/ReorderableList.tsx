@@ -71,6 +71,12 @@ export function ReorderableList<Row extends { id: string }>({
 
   const displayedRows = drop?.sourceRows === rows ? drop.droppedRows : rows;
 
+  function handleDragBegin(): void {
+    // A pan that dragged no row, such as one on the header, leaves its distance in `touchTranslate`.
+    if (dragValuesRef.current) dragValuesRef.current.touchTranslate.value = 0;
+    playHaptic('dragStart');
+  }
+
   function handleDragEnd({ from, to, data: droppedRows }: DragEndParams<Row>): void {
     const movedRow = displayedRows[from];
     if (!movedRow || from === to) {
@@ -88,7 +94,7 @@ export function ReorderableList<Row extends { id: string }>({
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: ITEM_GAP }}
-      onDragBegin={() => playHaptic('dragStart')}
+      onDragBegin={handleDragBegin}
       onDragEnd={handleDragEnd}
       onAnimValInit={(dragValues) => {
         dragValuesRef.current = dragValues;
