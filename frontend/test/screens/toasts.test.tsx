@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Icon } from '@/components/ui/Icon';
-import { showToast } from '@/store/toastStore';
+import { showErrorToast, showToast } from '@/store/toastStore';
+import { buildEntry } from '@test/builders/journal';
 import { advanceTimers, flushAsyncWork, pressButton, pressElement } from '@test/interactions';
 import { renderApp } from '@test/testDevice';
 
@@ -39,6 +40,28 @@ it.each([
   expect(getToastArea()).toHaveStyle({ bottom: expectedBottom });
 });
 
+it.each([
+  ['Edit session', '/session/entry'],
+  ['Share image', '/recap?period=2027-01'],
+])('places a toast above the footer with %s', async (name, url) => {
+  await renderApp(url, { records: { journal_entry: [buildEntry({ id: 'entry' })] } });
+  emitLayout(screen.getByRole('button', { name }), 130);
+
+  await showUndoToast();
+
+  expect(getToastArea()).toHaveStyle({ bottom: 130 });
+});
+
+it('places a toast above the controls of a running timer', async () => {
+  await renderApp('/timer');
+  await pressButton('Start');
+  emitLayout(screen.getByRole('button', { name: 'Pause' }), 150);
+
+  await showUndoToast();
+
+  expect(getToastArea()).toHaveStyle({ bottom: 150 });
+});
+
 describe('on a form with a footer of 110 px', () => {
   beforeEach(async () => {
     await renderApp('/entry/new');
@@ -68,6 +91,15 @@ describe('on a form with a footer of 110 px', () => {
     await showUndoToast();
 
     expect(within(getToastArea()).UNSAFE_getByType(Icon).props.name).toBe('checkmark-circle');
+  });
+
+  it.each([
+    ['a success', showToast, 3],
+    ['no error', showErrorToast, undefined],
+  ])('truncates %s', async (_kind, showMessage, expectedLineCount) => {
+    await act(async () => showMessage('A long message'));
+
+    expect(screen.getByText('A long message').props.numberOfLines).toBe(expectedLineCount);
   });
 
   it('hides an Undo after 8 seconds', async () => {

@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Recap } from '@/db/recap/recapQueries';
 import { useRecap, useRecapSharing } from '@/hooks/recap/useRecap';
-import { useBottomInset } from '@/hooks/useBottomInset';
 import { useToday } from '@/hooks/useToday';
 import type { Option } from '@/utils/options';
 import {
@@ -21,6 +20,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { QueryView } from '../ui/QueryView';
 import { StackScreen } from '../ui/Screen';
+import { ScreenFooter } from '../ui/ScreenFooter';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
 const UNIT_OPTIONS: Option<RecapPeriod['unit']>[] = [
@@ -32,7 +32,7 @@ function ShareableRecap({ recap }: { recap: Recap }): ReactElement {
   const cardRef = useRef<View>(null);
   const { shareRecap, isSharing, imageUri } = useRecapSharing(cardRef);
   return (
-    <View className="flex-1 gap-2.5" style={{ paddingBottom: useBottomInset() }}>
+    <>
       <ScrollView contentContainerClassName="items-center">
         <View className="overflow-hidden rounded-card border-2 border-border">
           <RecapCard ref={cardRef} recap={recap} />
@@ -42,13 +42,15 @@ function ShareableRecap({ recap }: { recap: Recap }): ReactElement {
           ) : null}
         </View>
       </ScrollView>
-      <Button
-        icon="share-outline"
-        label="Share image"
-        isLoading={isSharing}
-        onPress={() => shareRecap(recap.period)}
-      />
-    </View>
+      <ScreenFooter>
+        <Button
+          icon="share-outline"
+          label="Share image"
+          isLoading={isSharing}
+          onPress={() => shareRecap(recap.period)}
+        />
+      </ScreenFooter>
+    </>
   );
 }
 

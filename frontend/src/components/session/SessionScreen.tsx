@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { Session } from '@/db/journal/journalQueries';
 import { useDeleteEntry } from '@/hooks/journal/useDeleteEntry';
 import { useSession } from '@/hooks/journal/useSession';
-import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useToday } from '@/hooks/useToday';
 import { formatDay } from '@/utils/dateFormat';
@@ -17,15 +16,15 @@ import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { QueryView } from '../ui/QueryView';
 import { StackScreen } from '../ui/Screen';
+import { ScreenFooter } from '../ui/ScreenFooter';
 
 function formatTitle(day: Day, today: Day): string {
   return formatDay(day, day.startsWith(today.slice(0, 4)) ? 'weekdayDayMonth' : 'dayMonthYear');
 }
 
 function SessionFooter({ entry, previousId, nextId }: Session): ReactElement {
-  const bottomInset = useBottomInset();
   return (
-    <View className="flex-row items-center gap-2" style={{ paddingBottom: bottomInset }}>
+    <ScreenFooter className="flex-row items-center gap-2">
       <IconButton
         icon="chevron-back"
         label="Previous session"
@@ -45,7 +44,7 @@ function SessionFooter({ entry, previousId, nextId }: Session): ReactElement {
         disabled={!nextId}
         onPress={() => router.setParams({ id: nextId })}
       />
-    </View>
+    </ScreenFooter>
   );
 }
 

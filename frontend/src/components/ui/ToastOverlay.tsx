@@ -18,6 +18,8 @@ import { TextButton } from './TextButton';
 
 const SHORT_VISIBILITY_MS = 2500;
 const LONG_VISIBILITY_MS = 8000;
+// A success can quote a title of any length. An error's advice is never truncated.
+const MAX_SUCCESS_LINE_COUNT = 3;
 const TOAST_MARGIN = 8;
 // Clears a row of buttons at the end of a screen that does not call `useToastClearance`.
 const MIN_CLEARANCE = 72;
@@ -36,7 +38,11 @@ function renderToast({ isVisible, props }: ToastConfigParams<ToastContent>): Rea
           name={isError ? 'alert-circle' : 'checkmark-circle'}
           color={isError ? 'destructive' : 'brand'}
         />
-        <Text role="alert" className="flex-1 py-2.5">
+        <Text
+          role="alert"
+          numberOfLines={isError ? undefined : MAX_SUCCESS_LINE_COUNT}
+          className="flex-1 py-2.5"
+        >
           {message}
         </Text>
         <Pressable
