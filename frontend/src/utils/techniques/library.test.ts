@@ -36,6 +36,14 @@ it('lists own techniques by kind, after the focuses', () => {
   ]);
 });
 
+it('sorts custom names naturally', () => {
+  const customNames = ['Drill 10', 'Drill 2', 'crab walk'];
+
+  const library = buildLibrary({ lastDayById: new Map(), customNames, notes: [] });
+
+  expect(library.slice(0, 3).map(({ name }) => name)).toEqual(['crab walk', 'Drill 2', 'Drill 10']);
+});
+
 it('filters by kind', () => {
   expect(listLabels({ kind: 'escape' })).toEqual(['Escapes', 'Houdini']);
 });

@@ -8,6 +8,7 @@ import { getTechniqueId, getTechniqueKind, searchTechniqueNames } from './names'
 import { formatRelativeDay } from '../dateFormat';
 import { addDaysToDay, type Day, DAYS_PER_WEEK } from '../dates';
 import { KIND_PLURAL_LABELS } from '../stats/sessionParams';
+import { compareNames } from '../text';
 
 /** A technique is stale once this many weeks have passed since its last session. */
 export const STALE_WEEK_COUNT = 8;
@@ -62,7 +63,7 @@ export function buildLibrary({
   }
 
   return [
-    ...customNames.map((name) => buildTechnique(name)),
+    ...[...customNames].sort(compareNames).map((name) => buildTechnique(name)),
     ...TECHNIQUE_CATALOGUE.map(({ name, kind }) => buildTechnique(name, kind)),
   ];
 }
