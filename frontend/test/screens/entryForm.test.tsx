@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { MAX_TECHNIQUES_PER_ENTRY } from '@/constants/limits';
 import { listEntries, saveEntries } from '@/db/journal/journalQueries';
 import { buildEntry, buildTechnique } from '@test/builders/journal';
 import { enterText, pickDateTime, pressButton, selectOption } from '@test/interactions';
@@ -157,4 +158,17 @@ describe('an open entry that sync changes', () => {
 
     expect(await getNewestEntry()).toEqual(syncedEntry);
   });
+});
+
+it('stops accepting techniques at the limit', async () => {
+  const techniques = Array.from({ length: MAX_TECHNIQUES_PER_ENTRY }, (_value, index) =>
+    buildTechnique(`Drill ${index}`),
+  );
+
+  await renderApp('/entry/entry', {
+    records: { journal_entry: [buildEntry({ id: 'entry', techniques })] },
+  });
+
+  expect(screen.getByText('A session holds up to 50 techniques.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Add technique')).not.toBeOnTheScreen();
 });
