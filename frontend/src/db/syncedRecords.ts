@@ -135,6 +135,16 @@ export async function saveRecords<EntityRecord extends { id: string }>(
   }
 }
 
+/** Like `saveRecords`, for a bulk rename: it restores no record that another device has deleted. */
+export function rewriteRecords<EntityRecord extends { id: string }>(
+  transaction: Transaction,
+  entity: SyncedEntity<EntityRecord>,
+  records: NoInfer<EntityRecord>[],
+): Promise<void> {
+  const cachedFields = Object.keys(getDataColumns(entity.table));
+  return saveRecords(transaction, { ...entity, cachedFields }, records);
+}
+
 /** Soft-deletes the rows that match `condition`. Their fields keep their timestamps for Undo. */
 export async function deleteRecords(
   transaction: Transaction,

@@ -1,4 +1,5 @@
 import { buildEntry, buildRound, buildTechnique } from '@test/builders/journal';
+import { listRows } from '@test/storedRecords';
 import { createTestDatabase } from '@test/testDatabase';
 
 import { getPartnerStats, renamePartner } from './partnerQueries';
@@ -64,4 +65,19 @@ it('writes nothing if one partner field would exceed 200 characters', async () =
   const entries = [{ partner: 'João' }, { partner: `João, ${'x'.repeat(194)}` }];
 
   expect(await renameInJournal(entries, 'Johnny')).toMatchObject({ isRenamed: false, entries });
+});
+
+it('keeps the timestamp of deleted, so that a deletion on another device wins', async () => {
+  const database = await createTestDatabase({
+    journal_entry: [buildEntry({ partner: 'João', rounds: [buildRound('João')] })],
+  });
+  const [{ updatedAt }] = await listRows(database);
+
+  await database.runTransaction((transaction) =>
+    renamePartner(transaction, { oldName: 'João', newName: 'John' }),
+  );
+
+  expect(await listRows(database)).toMatchObject([
+    { partner: 'John', dirty: true, fieldUpdatedAt: { deleted: updatedAt } },
+  ]);
 });

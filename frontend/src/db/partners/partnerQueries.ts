@@ -7,10 +7,12 @@ import { type PartnerRename, renameEntryPartner } from '@/utils/partners/renameP
 import type { OutcomeTotal, PartnerTotal } from '@/utils/stats/rankings';
 
 import type { Reader, Transaction } from '../database';
+import { ENTITIES } from '../entities';
 import { isInDayRange, matchesFilter } from '../journal/journalFilter';
-import { listEntries, saveEntries } from '../journal/journalQueries';
+import { listEntries } from '../journal/journalQueries';
 import { entryPartners } from '../schema/journalIndex';
 import { listOutcomeTotals } from '../stats/rankingQueries';
+import { rewriteRecords } from '../syncedRecords';
 
 export interface PartnerStats extends PartnerTotal {
   range: DayRange;
@@ -45,6 +47,6 @@ export async function renamePartner(
   if (renamedEntries.some(({ partner }) => (partner ?? '').length > MAX_SINGLE_LINE_LENGTH)) {
     return false;
   }
-  await saveEntries(transaction, renamedEntries);
+  await rewriteRecords(transaction, ENTITIES.journal_entry, renamedEntries);
   return true;
 }
