@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gte, inArray, not, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, lt, lte, not, or, type SQL, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { GENERAL_TECHNIQUE_NAMES } from '@/constants/techniques';
@@ -39,6 +39,21 @@ function getTechniqueFilter(techniqueName: string): JournalFilter {
   return isGeneral ? { kind: technique.kind } : { techniqueName };
 }
 
+/**
+ * Rejects the sessions on the day of `abandonedAt` that were logged after it. `startedAt` cannot
+ * identify them, because a new entry starts in the past by default.
+ */
+function isLoggedBeforeAbandonment(challenge: Challenge): SQL | undefined {
+  if (challenge.abandonedAt === null) return undefined;
+  const { startedAt, updatedAt, fieldUpdatedAt } = journalEntries;
+  // A field that was never edited still has the timestamp of the entry's creation.
+  const createdAt = sql`coalesce((select min(value) from json_each(${fieldUpdatedAt})), ${updatedAt})`;
+  return or(
+    lt(startedAt, getCountedRange(challenge).endDay),
+    lte(createdAt, challenge.abandonedAt),
+  );
+}
+
 export async function listLandedSessions(
   reader: Reader,
   challenge: Challenge,
@@ -54,11 +69,14 @@ export async function listLandedSessions(
     .from(entryTechniques)
     .innerJoin(journalEntries, eq(journalEntries.id, entryTechniques.entryId))
     .where(
-      matchesTechniqueRow({
-        range: getCountedRange(challenge),
-        ...getTechniqueFilter(challenge.technique),
-        outcome: 'landed',
-      }),
+      and(
+        matchesTechniqueRow({
+          range: getCountedRange(challenge),
+          ...getTechniqueFilter(challenge.technique),
+          outcome: 'landed',
+        }),
+        isLoggedBeforeAbandonment(challenge),
+      ),
     )
     .groupBy(entryTechniques.startedAt, entryTechniques.entryId);
 }
