@@ -38,6 +38,15 @@ it('opens only the sessions in which a technique happened with the partner', asy
   expect(screen.queryByText('Another partner')).not.toBeOnTheScreen();
 });
 
+it('opens the sessions in which a partner landed a submission', async () => {
+  await renderJournal('/stats');
+
+  await pressButton(/^Marcus caught you 2 times: Triangle/);
+
+  expect(screen.getByText('Caught twice')).toBeOnTheScreen();
+  expect(screen.queryByText('Another partner')).not.toBeOnTheScreen();
+});
+
 it('follows a renamed partner', async () => {
   await renderJournal('/partner?name=Marcus');
   await pressButton('Rename or merge');

@@ -5,6 +5,7 @@ import type { DayRange } from '@/utils/dates';
 import type { StatsPeriod } from '@/utils/stats/ranges';
 import { filterByKind } from '@/utils/stats/rankings';
 
+import { CaughtByCard } from './CaughtByCard';
 import { CompetitionCard } from './CompetitionCard';
 import { MostTrainedCard } from './MostTrainedCard';
 import { PartnersCard } from './PartnersCard';
@@ -19,6 +20,7 @@ const LoadedCards = memo(function LoadedCards(rankings: PeriodRankings): ReactEl
     <>
       <TrendCard range={range} totals={outcomeTotals} />
       <SubmissionsCard range={range} totals={filterByKind(outcomeTotals, 'submission')} />
+      <CaughtByCard range={range} partners={rankings.partnerSubmissions} />
       <MostTrainedCard range={range} techniques={rankings.mostTrainedTechniques} />
       <PartnersCard period={period} totals={rankings.partnerTotals} />
       <CompetitionCard range={range} record={rankings.competitionRecord} />

@@ -173,6 +173,18 @@ describe.each(CASES)('journal of seed %i in %s', (seed, period) => {
     },
   );
 
+  it.each(PARTNER_NAMES)('totals the submissions conceded to %s', (partner) => {
+    const countConceded = (conditions) =>
+      sumField(listOutcomes(entries, { ...conditions, partner }), 'concededCount');
+    const total = rankings.partnerSubmissions.find(
+      ({ partnerName }) => PARTNERS_BY_SPELLING[partnerName] === partner,
+    );
+    expect(total?.concededCount ?? 0).toBe(countConceded({ kind: 'submission' }));
+    for (const { name, concededCount } of total?.submissions ?? []) {
+      expect(concededCount).toBe(countConceded({ name }));
+    }
+  });
+
   it('counts and opens the competition record', async () => {
     const events = entries.filter(({ sessionType }) => sessionType === 'competition');
     const results = events.flatMap(({ rounds }) => rounds.map(({ result }) => result));

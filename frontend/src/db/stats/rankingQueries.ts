@@ -1,10 +1,13 @@
 import { and, count, countDistinct, desc, max, notInArray, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { GENERAL_TECHNIQUE_NAMES } from '@/constants/techniques';
 import type { DayRange } from '@/utils/dates';
+import { getPartnerKey } from '@/utils/journal/partners';
 import type {
   CompetitionRecord,
   OutcomeTotal,
+  PartnerSubmissions,
   PartnerTotal,
   TechniqueFrequency,
 } from '@/utils/stats/rankings';
@@ -27,10 +30,13 @@ export interface Rankings {
   outcomeTotals: OutcomeTotal[];
   mostTrainedTechniques: TechniqueFrequency[];
   partnerTotals: PartnerTotal[];
+  partnerSubmissions: PartnerSubmissions[];
   competitionRecord: CompetitionRecord;
 }
 
 const techniqueName = sql<string>`min(${entryTechniques.name})`;
+const landedCount = sql<number>`sum(${entryTechniques.landedCount})`;
+const concededCount = sql<number>`sum(${entryTechniques.concededCount})`;
 
 /** Returns the techniques that were landed or conceded, the most frequent first. */
 export async function listOutcomeTotals(
@@ -38,8 +44,6 @@ export async function listOutcomeTotals(
   filter: Pick<JournalFilter, 'range' | 'partnerName' | 'kind'>,
 ): Promise<OutcomeTotal[]> {
   const { roundLandedCount, roundConcededCount } = entryTechniques;
-  const landedCount = sql<number>`sum(${entryTechniques.landedCount})`;
-  const concededCount = sql<number>`sum(${entryTechniques.concededCount})`;
   return reader
     .select({
       name: techniqueName,
@@ -89,6 +93,34 @@ export async function listPartnerTotals(reader: Reader, range: DayRange): Promis
     .orderBy(desc(count()), desc(max(entryPartners.startedAt)));
 }
 
+/** Returns those of `partners` who landed a submission in `range`, by `concededCount` descending. */
+async function listPartnerSubmissions(
+  reader: Reader,
+  range: DayRange,
+  partners: PartnerTotal[],
+): Promise<PartnerSubmissions[]> {
+  const { partnerKey, techniqueId } = entryTechniques;
+  const rows = await reader
+    .select({ partnerKey, name: techniqueName, concededCount })
+    .from(entryTechniques)
+    .where(matchesTechniqueRow({ range, kind: 'submission', outcome: 'conceded' }))
+    .groupBy(partnerKey, techniqueId)
+    .orderBy(desc(concededCount), techniqueId);
+
+  return partners
+    .map(({ name: partnerName }) => {
+      const key = getPartnerKey(partnerName);
+      const submissions = rows.filter((row) => row.partnerKey === key);
+      return {
+        partnerName,
+        concededCount: sumBy(submissions, (row) => row.concededCount),
+        submissions,
+      };
+    })
+    .filter(({ submissions }) => submissions.length > 0)
+    .sort((first, second) => second.concededCount - first.concededCount);
+}
+
 async function getCompetitionRecord(reader: Reader, range: DayRange): Promise<CompetitionRecord> {
   const events = await reader
     .select({ medal: journalEntries.medal, rounds: journalEntries.rounds })
@@ -104,10 +136,12 @@ async function getCompetitionRecord(reader: Reader, range: DayRange): Promise<Co
 }
 
 export async function getRankings(reader: Reader, range: DayRange): Promise<Rankings> {
+  const partnerTotals = await listPartnerTotals(reader, range);
   return {
     outcomeTotals: await listOutcomeTotals(reader, { range }),
     mostTrainedTechniques: await listMostTrainedTechniques(reader, range),
-    partnerTotals: await listPartnerTotals(reader, range),
+    partnerTotals,
+    partnerSubmissions: await listPartnerSubmissions(reader, range, partnerTotals),
     competitionRecord: await getCompetitionRecord(reader, range),
   };
 }

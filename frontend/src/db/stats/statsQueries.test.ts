@@ -2,7 +2,7 @@ import { buildEntry, buildEntryOnDay, buildTechnique } from '@test/builders/jour
 import { createTestDatabase } from '@test/testDatabase';
 import { TIME_ZONES } from '@test/timeZones';
 
-import { listOutcomeTotals, listPartnerTotals } from './rankingQueries';
+import { getRankings, listOutcomeTotals, listPartnerTotals } from './rankingQueries';
 import { getRangeStats, listWeekTotals } from './statsQueries';
 
 const TODAY = '2027-01-08';
@@ -98,5 +98,25 @@ it('totals each partner under the latest spelling', async () => {
   expect(await listPartnerTotals(database, JANUARY)).toMatchObject([
     { name: 'João', sessionCount: 2 },
     { name: 'Sam', sessionCount: 1 },
+  ]);
+});
+
+it('ranks partners and their submissions by concededCount', async () => {
+  const buildConceded = (name, concededCount) => buildTechnique(name, { concededCount });
+  const database = await createJournal([
+    buildEntry({ partner: 'Sam, Priya' }),
+    buildEntry({
+      partner: 'Sam',
+      techniques: [buildConceded('Kimura', 2), buildConceded('Pass', 9)],
+    }),
+    buildEntry({
+      partner: 'Marcus',
+      techniques: [buildConceded('Armbar', 1), buildConceded('Triangle', 2)],
+    }),
+  ]);
+
+  expect((await getRankings(database, JANUARY)).partnerSubmissions).toMatchObject([
+    { partnerName: 'Marcus', submissions: [{ name: 'Triangle' }, { name: 'Armbar' }] },
+    { partnerName: 'Sam', submissions: [{ name: 'Kimura' }] },
   ]);
 });

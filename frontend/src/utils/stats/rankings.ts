@@ -26,6 +26,14 @@ export interface PartnerTotal {
   roundCount: number;
 }
 
+/** The submissions conceded to one partner. */
+export interface PartnerSubmissions {
+  partnerName: string;
+  concededCount: number;
+  /** The most frequent first. */
+  submissions: { name: string; concededCount: number }[];
+}
+
 export interface CompetitionRecord {
   eventCount: number;
   resultCounts: Record<MatchResult, number>;
