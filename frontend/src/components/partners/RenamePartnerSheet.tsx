@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { renamePartner } from '@/db/partners/partnerQueries';
 import { usePartnerTotals } from '@/hooks/partners/usePartners';
-import { useDatabaseMutation } from '@/hooks/useDatabase';
+import { useDatabase } from '@/hooks/useDatabase';
 import { showToast } from '@/store/toastStore';
 import { getPartnerKey, suggestPartnerNames } from '@/utils/journal/partners';
-import { partnerFormSchema } from '@/utils/partners/renamePartner';
+import { partnerFormSchema, type PartnerRename } from '@/utils/partners/renamePartner';
 
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Field } from '../ui/Field';
@@ -36,7 +37,10 @@ export function RenamePartnerSheet(props: RenamePartnerSheetProps): ReactElement
     .filter((name) => getPartnerKey(name) !== getPartnerKey(oldName));
   const mergeName = otherNames.find((name) => getPartnerKey(name) === getPartnerKey(typedName));
 
-  const mutation = useDatabaseMutation(renamePartner, {
+  const database = useDatabase();
+  const mutation = useMutation({
+    networkMode: 'always',
+    mutationFn: (rename: PartnerRename) => renamePartner(database, rename),
     onSuccess(isRenamed, { newName }) {
       if (!isRenamed) return setError('name', { message: TOO_LONG_MESSAGE });
       visibilityProps.onClose();

@@ -4,15 +4,14 @@ import { createTestDatabase } from '@test/testDatabase';
 
 import { getPartnerStats, renamePartner } from './partnerQueries';
 import { findEntry } from '../journal/journalQueries';
+import { entryPartners, journalIndexState } from '../schema/journalIndex';
 
 const JANUARY = { startDay: '2027-01-01', endDay: '2027-01-31' };
 
 async function renameInJournal(entryFields, newName) {
   const records = entryFields.map((fields) => buildEntry(fields));
   const database = await createTestDatabase({ journal_entry: records });
-  const isRenamed = await database.runTransaction((transaction) =>
-    renamePartner(transaction, { oldName: 'João', newName }),
-  );
+  const isRenamed = await renamePartner(database, { oldName: 'João', newName });
   const entries = await Promise.all(records.map(({ id }) => findEntry(database, id)));
   return { database, isRenamed, entries };
 }
@@ -73,11 +72,21 @@ it('keeps the timestamp of deleted, so that a deletion on another device wins', 
   });
   const [{ updatedAt }] = await listRows(database);
 
-  await database.runTransaction((transaction) =>
-    renamePartner(transaction, { oldName: 'João', newName: 'John' }),
-  );
+  await renamePartner(database, { oldName: 'João', newName: 'John' });
 
   expect(await listRows(database)).toMatchObject([
     { partner: 'John', dirty: true, fieldUpdatedAt: { deleted: updatedAt } },
   ]);
+});
+
+it('renames the entries that a rebuild has not indexed yet', async () => {
+  const database = await createTestDatabase({ journal_entry: [buildEntry({ partner: 'João' })] });
+  await database.runSilentTransaction(async (transaction) => {
+    await transaction.delete(entryPartners);
+    await transaction.update(journalIndexState).set({ catalogueVersion: 0 });
+  });
+
+  await renamePartner(database, { oldName: 'João', newName: 'John' });
+
+  expect(await listRows(database)).toMatchObject([{ partner: 'John' }]);
 });

@@ -6,9 +6,10 @@ import { getPartnerKey } from '@/utils/journal/partners';
 import { type PartnerRename, renameEntryPartner } from '@/utils/partners/renamePartner';
 import type { OutcomeTotal, PartnerTotal } from '@/utils/stats/rankings';
 
-import type { Reader, Transaction } from '../database';
+import type { Database, Reader } from '../database';
 import { ENTITIES } from '../entities';
 import { isInDayRange, matchesFilter } from '../journal/journalFilter';
+import { rebuildOutdatedIndex } from '../journal/journalIndex';
 import { listEntries } from '../journal/journalQueries';
 import { entryPartners } from '../schema/journalIndex';
 import { listOutcomeTotals } from '../stats/rankingQueries';
@@ -37,16 +38,18 @@ export async function getPartnerStats(
  * Renames a training partner in every entry, which merges two partners if `newName` exists.
  * Returns false and writes nothing if an entry's `partner` would exceed its length limit.
  */
-export async function renamePartner(
-  transaction: Transaction,
-  rename: PartnerRename,
-): Promise<boolean> {
-  const condition = matchesFilter({ partnerName: rename.oldName });
-  const entries = await listEntries(transaction, { condition });
-  const renamedEntries = entries.map((entry) => renameEntryPartner(entry, rename));
-  if (renamedEntries.some(({ partner }) => (partner ?? '').length > MAX_SINGLE_LINE_LENGTH)) {
-    return false;
-  }
-  await rewriteRecords(transaction, ENTITIES.journal_entry, renamedEntries);
-  return true;
+export async function renamePartner(database: Database, rename: PartnerRename): Promise<boolean> {
+  // `matchesFilter` reads `entryPartners`, which is incomplete during a rebuild.
+  await rebuildOutdatedIndex(database);
+
+  return database.runTransaction(async (transaction) => {
+    const condition = matchesFilter({ partnerName: rename.oldName });
+    const entries = await listEntries(transaction, { condition });
+    const renamedEntries = entries.map((entry) => renameEntryPartner(entry, rename));
+    if (renamedEntries.some(({ partner }) => (partner ?? '').length > MAX_SINGLE_LINE_LENGTH)) {
+      return false;
+    }
+    await rewriteRecords(transaction, ENTITIES.journal_entry, renamedEntries);
+    return true;
+  });
 }
