@@ -67,13 +67,13 @@ export function RecapScreen({ initialPeriod }: { initialPeriod: RecapPeriod }): 
           <IconButton
             icon="caret-back"
             label={`Previous ${period.unit}`}
-            onPress={() => setPeriod(addRecapPeriods(period, -1))}
+            onPress={() => setPeriod(addRecapPeriods(period, -1, today))}
           />
           <IconButton
             icon="caret-forward"
             label={`Next ${period.unit}`}
             disabled={getRecapRange(period).endDay >= today}
-            onPress={() => setPeriod(addRecapPeriods(period, 1))}
+            onPress={() => setPeriod(addRecapPeriods(period, 1, today))}
           />
         </>
       }

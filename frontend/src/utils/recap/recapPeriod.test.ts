@@ -20,7 +20,11 @@ it.each([
   ['2027-01', '2026-12'],
   ['2027', '2026'],
 ])('precedes %s with %s', (text, expectedText) => {
-  expect(serializeRecapPeriod(addRecapPeriods(parseRecapPeriod(text, TODAY), -1))).toBe(
+  expect(serializeRecapPeriod(addRecapPeriods(parseRecapPeriod(text, TODAY), -1, TODAY))).toBe(
     expectedText,
   );
+});
+
+it('limits the month of the next year to the current month', () => {
+  expect(addRecapPeriods({ unit: 'year', month: '2026-12' }, 1, TODAY).month).toBe('2027-01');
 });

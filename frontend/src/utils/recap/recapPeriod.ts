@@ -42,6 +42,12 @@ export function getRecapRange(period: RecapPeriod): DayRange {
   return { startDay: `${year}-01-01`, endDay: `${year}-12-31` };
 }
 
-export function addRecapPeriods({ unit, month }: RecapPeriod, count: number): RecapPeriod {
-  return { unit, month: addMonthsToMonth(month, unit === 'month' ? count : count * monthsInYear) };
+/** Limits the resulting `month` to that of `today`, so that a change of `unit` stays in the past. */
+export function addRecapPeriods(
+  { unit, month }: RecapPeriod,
+  count: number,
+  today: Day,
+): RecapPeriod {
+  const newMonth = addMonthsToMonth(month, unit === 'month' ? count : count * monthsInYear);
+  return { unit, month: newMonth < getMonth(today) ? newMonth : getMonth(today) };
 }
