@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 
@@ -12,6 +12,9 @@ const LAYOUTS = {
   3: { className: 'flex-1', maxLargeLength: 3 },
 };
 
+// The window width, divided by the font scale, below which three tiles would clip their labels.
+const MIN_THREE_TILE_WIDTH = 300;
+
 interface FigureTileProps {
   label: string;
   valueText: string;
@@ -22,10 +25,12 @@ interface FigureTileProps {
   onPress(): void;
 }
 
-/** One figure in a row of tiles. */
+/** One figure in a wrapping row of tiles. */
 export function FigureTile(props: FigureTileProps): ReactElement {
   const { label, valueText, color, caption, tilesPerRow = 3, onPress } = props;
-  const { className, maxLargeLength } = LAYOUTS[tilesPerRow];
+  const { width, fontScale } = useWindowDimensions();
+  const { className, maxLargeLength } =
+    LAYOUTS[width / fontScale < MIN_THREE_TILE_WIDTH ? 2 : tilesPerRow];
   return (
     <PressableCard
       aria-label={`${label}: ${valueText}${caption ? `, ${caption}` : ''}`}

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { formatNumber } from '@/utils/numberFormat';
 import type { OutcomeCounts } from '@/utils/stats/trends';
 
 import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
 // The rest of a side's width is for its count.
@@ -42,33 +41,37 @@ export function OutcomeRow(props: OutcomeRowProps): ReactElement {
   const { landedCount, concededCount } = counts;
   const getBarWidth = (count: number): `${number}%` => `${(count / maxCount) * MAX_BAR_PERCENT}%`;
   return (
-    <ListRow
-      title={title}
+    <Pressable
+      role="button"
       aria-label={`${title}: ${landedLabel} ${landedCount}, ${concededLabel} ${concededCount}`}
       onPress={onPress}
-      trailing={
-        <View className="w-[58%] flex-row items-center gap-0.5">
-          <View className="flex-1 flex-row items-center justify-end gap-1.5">
-            <Text variant="number" color="brand">
-              {formatNumber(landedCount)}
-            </Text>
-            <View
-              className="h-2.5 shrink rounded-l-full bg-brand"
-              style={{ width: getBarWidth(landedCount) }}
-            />
-          </View>
-          <View className="flex-1 flex-row items-center gap-1.5">
-            <View
-              className="h-2.5 shrink rounded-r-full bg-destructive"
-              style={{ width: getBarWidth(concededCount) }}
-            />
-            <Text variant="number" color="destructive">
-              {formatNumber(concededCount)}
-            </Text>
-          </View>
-          <Icon name="chevron-forward" size={18} color="secondary" />
+      // The bars wrap below a `title` that needs their width.
+      className="min-h-11 flex-row flex-wrap content-center items-center gap-x-1 py-1 active:opacity-50"
+    >
+      <Text numberOfLines={2} className="shrink">
+        {title}
+      </Text>
+      <View className="ml-auto w-[52%] flex-row items-center gap-0.5">
+        <View className="flex-1 flex-row items-center justify-end gap-1.5">
+          <Text variant="number" color="brand">
+            {formatNumber(landedCount)}
+          </Text>
+          <View
+            className="h-2.5 shrink rounded-l-full bg-brand"
+            style={{ width: getBarWidth(landedCount) }}
+          />
         </View>
-      }
-    />
+        <View className="flex-1 flex-row items-center gap-1.5">
+          <View
+            className="h-2.5 shrink rounded-r-full bg-destructive"
+            style={{ width: getBarWidth(concededCount) }}
+          />
+          <Text variant="number" color="destructive">
+            {formatNumber(concededCount)}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={18} color="secondary" />
+      </View>
+    </Pressable>
   );
 }

@@ -25,7 +25,7 @@ function PartnerTiles({ stats }: StatsProps): ReactElement {
   const filter = { range, partnerName: name };
   const { landedCount, concededCount } = sumOutcomes(filterByKind(outcomeTotals, 'submission'));
   return (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row flex-wrap gap-2.5">
       <FigureTile
         label={roundCount > 0 ? 'Rounds' : 'Sessions'}
         valueText={formatNumber(roundCount || sessionCount)}

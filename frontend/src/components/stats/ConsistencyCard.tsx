@@ -29,10 +29,10 @@ const Streak = memo(function Streak(): ReactElement | null {
       role="button"
       accessibilityHint="Opens your belt and breaks"
       onPress={() => router.navigate('/belt')}
-      className="min-h-11 flex-row items-center gap-1 active:opacity-50"
+      className="min-h-11 shrink flex-row items-center gap-1 active:opacity-50"
     >
       <Icon name="flame" size={18} color={currentWeekCount > 0 ? 'destructive' : 'secondary'} />
-      <Text variant="caption" color="secondary">
+      <Text variant="caption" color="secondary" className="shrink">
         <Text variant="number">{currentWeekCount}</Text> week streak · best {bestWeekCount}
       </Text>
       <Icon name="chevron-forward" size={16} color="secondary" />

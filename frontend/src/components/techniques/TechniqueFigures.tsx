@@ -85,7 +85,7 @@ export function TechniqueFigures({ summary, span, today }: TechniqueFiguresProps
 
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {hasCounts && (
           <>
             <FigureTile
