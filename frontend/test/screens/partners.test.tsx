@@ -29,6 +29,15 @@ it('lists all partners', async () => {
   expect(screen.getAllByRole('button', { name: /: \d sessions?/ })).toHaveLength(6);
 });
 
+it('offers all partners after a search without a match', async () => {
+  await renderJournal('/partners');
+  await enterText('Search partners', 'Nobody');
+
+  await pressButton('Show all partners');
+
+  expect(screen.getByText('Marcus')).toBeOnTheScreen();
+});
+
 it('opens only the sessions in which a technique happened with the partner', async () => {
   await renderJournal('/partner?name=Marcus');
 

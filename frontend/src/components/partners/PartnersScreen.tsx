@@ -7,6 +7,7 @@ import { matchesSearch } from '@/utils/text';
 import { PartnerRow } from './PartnerRow';
 import { EmptyRange } from '../stats/EmptyRange';
 import { PeriodChips } from '../stats/PeriodChips';
+import { EmptyState } from '../ui/EmptyState';
 import { List } from '../ui/List';
 import { QueryView } from '../ui/QueryView';
 import { StackScreen } from '../ui/Screen';
@@ -29,12 +30,20 @@ export function PartnersScreen({ initialPeriod }: { initialPeriod: StatsPeriod }
             renderItem={({ item }) => <PartnerRow total={item} period={period} />}
             scrollResetKey={`${period}:${searchQuery}`}
             ListEmptyComponent={
-              <EmptyRange
-                icon="people"
-                title="No partners found"
-                period={period}
-                onChangePeriod={setPeriod}
-              />
+              searchQuery && period === 'all_time' ? (
+                <EmptyState
+                  icon="search"
+                  title="No partner has that name"
+                  action={{ label: 'Show all partners', onPress: () => setSearchQuery('') }}
+                />
+              ) : (
+                <EmptyRange
+                  icon="people"
+                  title="No partners found"
+                  period={period}
+                  onChangePeriod={setPeriod}
+                />
+              )
             }
           />
         )}
