@@ -2,7 +2,7 @@ import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { pressButton, selectOption } from './support/interactions';
 
-test('a promotion survives a restart', async ({ page }) => {
+test('a promotion persists across a restart', async ({ page }) => {
   await page.goto('/belt');
   await pressButton(page, 'Add your belt');
   await selectOption(page, 'Blue');

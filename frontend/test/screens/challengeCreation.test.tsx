@@ -53,7 +53,7 @@ it('keeps the form while the templates show', async () => {
   expect(screen.getByRole('button', { name: 'Technique: Kimura' })).toBeOnTheScreen();
 });
 
-it('opens the form on the technique in the link, worded by its kind', async () => {
+it('opens the form with the technique parameter and the noun of its kind', async () => {
   await renderApp('/challenges/new?technique=knee%20slice');
 
   await pressButton('Start challenge');
@@ -71,7 +71,7 @@ it('does not offer a position as a custom name', async () => {
   expect(screen.queryByRole('button', { name: /^(Use “)?Spider guard”?$/ })).toBeNull();
 });
 
-it('blocks a target above the limit', async () => {
+it('rejects a target above the limit', async () => {
   await renderCustomForm();
   await enterText('Target', '1001');
 

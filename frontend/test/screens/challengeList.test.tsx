@@ -10,7 +10,7 @@ const listChallengeLabels = () =>
     .map(({ props }) => props.accessibilityLabel);
 
 describe('list', () => {
-  it('leads from the empty state to the templates', async () => {
+  it('navigates from the empty state to the templates', async () => {
     await renderApp('/challenges');
 
     await pressButton('Choose a challenge');

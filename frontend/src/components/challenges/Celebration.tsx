@@ -46,16 +46,16 @@ function CelebrationOverlay({ progress, today }: ProgressProps): ReactElement | 
   );
 }
 
-/** Plays once for each completion, when the user is looking at the challenge. */
+/** Plays once for each completion, while the challenge's screen is focused. */
 export function Celebration({ progress, today }: ProgressProps): ReactElement | null {
   const { id } = progress.challenge;
   const status = getChallengeStatus(progress, today);
   const isFocused = useIsFocused();
-  // A restored history has no celebration marks on this device.
+  // `celebratedIds` is not synced, so it lacks the challenges of a restored backup.
   const isRecent = today <= addDaysToDay(getLastDay(progress.challenge), CELEBRATION_WINDOW_DAYS);
 
   useEffect(() => {
-    // After a mistaken completion is undone, the real one gets its own celebration.
+    // An undone completion leaves `celebratedIds`, so that the next completion plays again.
     if (status !== 'completed') unmarkCelebrated(id);
   }, [id, status]);
 

@@ -52,7 +52,7 @@ function EmptyLog({ isActive }: { isActive: boolean }): ReactElement {
   );
 }
 
-/** The log is the list, because it can have hundreds of rows. Everything else is its header. */
+/** Virtualises `progress.events`, which can have hundreds of rows. The cards are the list header. */
 export function ChallengeDetail({ progress, today }: ProgressProps): ReactElement {
   const { challenge, count, manualCount, events } = progress;
   const isActive = getChallengeStatus(progress, today) === 'active';

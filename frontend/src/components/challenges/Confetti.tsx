@@ -61,7 +61,7 @@ function ParticleView({ particle, elapsedFraction }: ParticleViewProps): ReactEl
   );
 }
 
-/** One burst over the whole screen, animated on the UI thread. Touches pass through it. */
+/** A full-screen animation that runs once on the UI thread and receives no pointer events. */
 export const Confetti = memo(function Confetti(): ReactElement {
   const [particles] = useState(createParticles);
   const elapsedFraction = useSharedValue(0);

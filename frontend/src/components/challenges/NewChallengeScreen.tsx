@@ -36,7 +36,7 @@ export function NewChallengeScreen({
   const [mode, setMode] = useState<Mode>(initialTechnique ? 'custom' : 'template');
   const startMutation = useStartChallenge();
   const getKind = useTechniqueKinds();
-  // Held here, so that a look at the templates keeps what was entered.
+  // Declared in the parent, so that the values persist while the templates replace the fields.
   const form = useForm<ChallengeFormValues, unknown, ChallengeGoal>({
     resolver: zodResolver(createChallengeFormSchema(getKind)),
     defaultValues: { ...DEFAULT_CHALLENGE_FORM_VALUES, technique: initialTechnique },

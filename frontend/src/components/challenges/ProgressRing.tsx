@@ -18,7 +18,7 @@ interface ProgressRingProps {
   children: ReactNode;
 }
 
-/** Decorative: the card that contains it carries the label. */
+/** Hidden from screen readers: the parent card has the accessible label. */
 export function ProgressRing({ fraction, color, children }: ProgressRingProps): ReactElement {
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: SIZE, height: SIZE }}>

@@ -20,7 +20,7 @@ import { ScrollBody } from '../ui/ScrollBody';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 
-/** One to three lit flames. */
+/** Three flame icons, of which one to three are highlighted. */
 function LevelMeter({ level }: { level: ChallengeLevel }): ReactElement {
   const levelIndex = CHALLENGE_LEVELS.indexOf(level);
   return (

@@ -22,8 +22,8 @@ import { deleteRecords, saveRecords } from '../syncedRecords';
 const MAX_EXCLUDED_ENTRY_COUNT = 200;
 
 /**
- * Returns the sessions in the range of `challenge` that a finished challenge with its technique
- * has counted or excluded. The latter keeps a chain of restarts intact if one of them is deleted.
+ * Returns the entry ids in the range of `challenge` that a finished challenge with its `technique`
+ * has counted or excluded. Copying `excludedEntryIds` keeps them after an earlier one is deleted.
  */
 async function listUsedEntryIds(reader: Reader, challenge: Challenge): Promise<string[]> {
   const { id, technique, startDate } = challenge;

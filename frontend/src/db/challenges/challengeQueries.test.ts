@@ -96,7 +96,7 @@ describe('findChallengeProgress', () => {
     expect(await findChallengeProgress(database, CHALLENGE_ID)).toMatchObject({ count: 0 });
   });
 
-  it('counts only its own logs, also those that arrived before it', async () => {
+  it('counts only its own logs, including those synced before the challenge', async () => {
     const database = await createTestDatabase({
       challenge_log: [buildLog(), buildLog({ challengeId: 'other' })],
     });

@@ -15,7 +15,7 @@ import { entryDay, isLiveEntryInRange, sessionTotalColumns } from '../journal/jo
 import { journalEntries } from '../schema/journal';
 import { listOutcomeTotals } from '../stats/rankingQueries';
 
-/** The user shares it in public, so it holds no partner name and no note. */
+/** The data of a public image. It must contain no partner name and no note. */
 export interface Recap extends SessionTotal {
   period: RecapPeriod;
   roundCount: number;

@@ -18,7 +18,7 @@ it.each([
   ['350', 350],
   ['٣٥٠', 350],
   ['', 0],
-])('reads the earlier hours "%s" as %i', (hours, expectedHours) => {
+])('parses the earlier hours "%s" as %i', (hours, expectedHours) => {
   expect(earlierMatTimeFormSchema.parse({ hours })).toEqual({ hours: expectedHours });
 });
 

@@ -72,7 +72,7 @@ it.each([
   ['silver', 'Winter Open', 'Silver at Winter Open'],
   ['gold', null, 'Gold medal'],
   [null, null, 'Competition'],
-])('titles a competition with medal %s and name %s "%s"', (medal, eventName, expectedTitle) => {
+])('formats the title for medal %s and eventName %s as "%s"', (medal, eventName, expectedTitle) => {
   const rounds = [buildRound(null, [], 'win')];
   const entry = buildEntryOnDay('2026-12-19', {
     sessionType: 'competition',

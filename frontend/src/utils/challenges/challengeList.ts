@@ -51,7 +51,7 @@ export function buildChallengeListItems(
   ];
 }
 
-/** Returns a completion that the user has not seen, else the active challenge that ends first. */
+/** Returns a completed challenge not in `celebratedIds`, else the active one that ends first. */
 export function findFeaturedChallenge(
   openChallenges: ChallengeProgress[],
   celebratedIds: string[],

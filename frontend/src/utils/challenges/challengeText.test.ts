@@ -6,7 +6,7 @@ it.each([
   ['submission', '3 submissions in 7 days'],
   ['sweep', '3 sweeps in 7 days'],
   ['pass', '3 passes in 7 days'],
-])('words the goal for a %s as "%s"', (kind, expectedText) => {
+])('formats the goal for a %s as "%s"', (kind, expectedText) => {
   expect(formatGoal({ targetCount: 3, days: 7 }, kind)).toBe(expectedText);
 });
 

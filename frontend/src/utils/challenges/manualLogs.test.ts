@@ -7,7 +7,7 @@ import { getNextLogTimestamp, listEffectiveLogs } from './manualLogs';
 const listEffectiveDeltas = (logs) => listEffectiveLogs(logs).map(({ delta }) => delta);
 
 describe('listEffectiveLogs', () => {
-  it('does not charge a duplicate −1 to a later +1', () => {
+  it('does not subtract a duplicate −1 from a later +1', () => {
     expect(listEffectiveDeltas(buildLogs([1, -1, -1, 1]))).toEqual([1, -1, 1]);
   });
 

@@ -50,8 +50,8 @@ function compareEvents(first: ChallengeEvent, second: ChallengeEvent): number {
 }
 
 /**
- * Returns `events` without the sessions that no longer count. A completed challenge leaves later
- * sessions to its restart, and a session that is logged late cannot complete an abandoned one.
+ * Returns `events` without the sessions after `targetCount` is reached, which count for a restart.
+ * If `abandonedAt` is set, it also omits each session that would reach `targetCount`.
  */
 function omitSurplusSessions(
   { targetCount, abandonedAt }: Challenge,

@@ -12,14 +12,14 @@ it.each([
   ['2026', '2026-01-01', '2026-12-31'],
   ['2026-13', '2027-01-01', '2027-01-31'],
   [undefined, '2027-01-01', '2027-01-31'],
-])('reads the period %s as %s to %s', (text, startDay, endDay) => {
+])('parses the period %s as %s to %s', (text, startDay, endDay) => {
   expect(getRecapRange(parseRecapPeriod(text, TODAY))).toEqual({ startDay, endDay });
 });
 
 it.each([
   ['2027-01', '2026-12'],
   ['2027', '2026'],
-])('precedes %s with %s', (text, expectedText) => {
+])('subtracts one period from %s to give %s', (text, expectedText) => {
   expect(serializeRecapPeriod(addRecapPeriods(parseRecapPeriod(text, TODAY), -1, TODAY))).toBe(
     expectedText,
   );
