@@ -64,6 +64,7 @@ export const SUBMISSIONS: Record<string, string[]> = {
   'Bulldog choke': [],
   'Short choke': [],
   'Punch choke': ['Thrust choke', 'Amassa pão'],
+  'Forearm choke': [],
   'Canto choke': [],
   'Single wing choke': ['Kata ha jime'],
   'Scissor choke': ['Head scissors'],

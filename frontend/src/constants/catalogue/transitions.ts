@@ -102,6 +102,7 @@ export const TAKEDOWNS: Record<string, string[]> = {
   'Mat return': [],
   'Slide-by': [],
   'Throw-by': [],
+  'Sacrifice throw': ['Sutemi waza'],
 };
 
 export const ESCAPES: Record<string, string[]> = {
@@ -125,6 +126,7 @@ export const ESCAPES: Record<string, string[]> = {
   'Peek-out': [],
   'Technical stand-up': ['Technical get-up'],
   Sprawl: [],
+  Breakfall: ['Ukemi'],
   'Knee on belly escape': [],
   'North-south escape': [],
   'Scarf hold escape': ['Kesa gatame escape'],

@@ -43,3 +43,12 @@ it('attributes no count to an opponent', () => {
 
   expect(rows).toMatchObject([{ partnerKey: '', landedCount: 1 }]);
 });
+
+it.each([
+  ['Ezekiel was too fast', []],
+  ['Caught Ezekiel with an ezekiel', ['Ezekiel choke']],
+])('tells the partner Ezekiel from the choke in "%s"', (notes, expectedNames) => {
+  const rows = buildTechniqueRows([buildEntry({ partner: 'Ezekiel Stone', notes })], []);
+
+  expect(rows.map(({ name }) => name)).toEqual(expectedNames);
+});

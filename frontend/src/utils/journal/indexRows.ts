@@ -4,7 +4,7 @@ import type { TechniqueKind } from '@/constants/techniques';
 
 import type { EntryTechnique, JournalEntry } from './journalEntry';
 import { getPartnerKey, listEntryPartners } from './partners';
-import { listMentionedNames } from '../techniques/mentions';
+import { findTechniqueMentions } from '../techniques/mentions';
 import { findCatalogueTechnique, getTechniqueId } from '../techniques/names';
 
 export interface TechniqueIdentity {
@@ -23,6 +23,7 @@ export interface TechniqueRow extends TechniqueIdentity, EntryTechnique {
 }
 
 const NO_PARTNER_KEY = '';
+const TRAILING_ARTICLE = /\b(?:an?|the) $/i;
 const ZERO_COUNTS = {
   landedCount: 0,
   concededCount: 0,
@@ -45,6 +46,19 @@ function identifyTechnique(name: string): TechniqueIdentity {
     name: technique?.name ?? name,
     catalogueKind: technique?.kind ?? null,
   };
+}
+
+/** Skips a partner's name: with the partner Ezekiel, "Ezekiel" is a person and "an Ezekiel" a choke. */
+function listNoteTechniqueNames(entry: JournalEntry, customNames: readonly string[]): string[] {
+  const { notes } = entry;
+  const firstNames = listEntryPartners(entry).map(({ name }) => name.toLowerCase().split(' ')[0]);
+  return findTechniqueMentions(notes, customNames)
+    .filter(
+      ({ startIndex, endIndex }) =>
+        !firstNames.includes(notes.slice(startIndex, endIndex).toLowerCase()) ||
+        TRAILING_ARTICLE.test(notes.slice(0, startIndex).slice(-' the '.length)),
+    )
+    .map(({ name }) => name);
 }
 
 function buildEntryRows(
@@ -92,7 +106,7 @@ function buildEntryRows(
   }
 
   const loggedIds = new Set([...rows.values()].map(({ techniqueId }) => techniqueId));
-  for (const name of listMentionedNames(entry.notes, customNames)) {
+  for (const name of listNoteTechniqueNames(entry, customNames)) {
     if (!loggedIds.has(getIdentity(name).techniqueId)) getOrAddRow(name, NO_PARTNER_KEY);
   }
   return [...rows.values()];

@@ -24,6 +24,14 @@ it.each([
   ['single leg X guard', 'Single leg X'],
   ['drilled the truck', 'Truck'],
   ['Truck', 'Truck'],
+  ['Did lockdown today.', 'Lockdown'],
+  ['Got stuck in bottom half again', 'Half guard'],
+  ['The Matrix explained', 'Matrix'],
+  ['a D´Arce or a d`arce', 'D’Arce choke'],
+  ['Finally got out of bottom side control', 'Side control escape'],
+  ['I got his back in the last round', 'Back control'],
+  ['outside sankaku', 'Outside sankaku'],
+  ['Americana armlock', 'Americana'],
   ['🔥armbar🔥', 'Armbar'],
 ])('finds in "%s" only %s', (text, expectedName) => {
   expect(listMentionedNames(text)).toEqual([expectedName]);
@@ -40,6 +48,11 @@ it.each([
   'Nearly passed out from the choke',
   'Bought a day pass to roll',
   'Swept the mats',
+  'Missed class because of lockdown',
+  'Pass the lapel to the other hand',
+  'Keep his arm locked',
+  'Grip from the back of the collar',
+  'Rolled with Ezekiel',
   'Rolled in a good frame of mind',
   'Drilled a lot. The bridge was closed.',
   'https://example.com/armbar',
@@ -77,6 +90,14 @@ it('returns indexes into the original text', () => {
 
 it('finds a custom name in another spelling', () => {
   expect(listMentionedNames('two sams-specials', ['Sam’s special'])).toEqual(['Sam’s special']);
+});
+
+it('finds no inflection of a two-letter custom name', () => {
+  expect(listMentionedNames('She has had enough', ['HA'])).toEqual([]);
+});
+
+it('joins no words into a short custom name', () => {
+  expect(listMentionedNames('Had a go at it', ['Goat'])).toEqual([]);
 });
 
 it('prefers a longer custom name to a catalogue name', () => {

@@ -4,6 +4,7 @@ import {
   AMBIGUOUS_PATTERNS,
   CONTEXT_PATTERNS,
   EXCLUDED_PATTERNS,
+  FILLER_PATTERNS,
 } from '@/constants/catalogue/wording';
 
 import { findCatalogueTechnique } from './names';
@@ -14,10 +15,12 @@ import {
   getSpellingKey,
   listStems,
 } from './spellings';
-import { splitWords, type TextRange, type Word } from './words';
+import { splitSentences, type TextRange, type Word } from './words';
 
 /** Words that join into a shorter key do so by accident: "up a" and "up as" are not "upa". */
 const ACCIDENTAL_KEY = /^[a-z]{1,4}$/;
+/** A shorter name has no inflections: "had" and "has" are not the custom name "HA". */
+const MIN_STEM_LENGTH = 3;
 const NO_CUSTOM_NAMES: readonly string[] = [];
 
 export interface TechniqueMention extends TextRange {
@@ -37,8 +40,7 @@ interface Meaning {
 }
 
 interface PhraseMatch extends Meaning, TextRange {
-  wordCount: number;
-  sentenceIndex: number;
+  words: Word[];
 }
 
 function collectPrefixes(keys: Iterable<string>): Set<string> {
@@ -57,6 +59,7 @@ const getCatalogueLookup = once(() => {
     excludedKeys,
     ambiguousKeys: new Set(AMBIGUOUS_PATTERNS.flatMap(expandPattern)),
     contextKeys: new Set(CONTEXT_PATTERNS.flatMap(expandPattern)),
+    fillerKeys: new Set(FILLER_PATTERNS.flatMap(expandPattern)),
     keyPrefixes: collectPrefixes([...getCatalogueBySpellingKey().keys(), ...excludedKeys]),
   };
 });
@@ -76,13 +79,13 @@ function getCustomLookup(customNames: readonly string[]): CustomLookup {
 function findMeaning(key: string, wordCount: number, custom: CustomLookup): Meaning | undefined {
   const { excludedKeys, ambiguousKeys } = getCatalogueLookup();
   for (const stem of listStems(key)) {
-    const customName = stem && custom.namesByKey.get(stem);
+    if (stem !== key && stem.length < MIN_STEM_LENGTH) continue;
+    if (wordCount > 1 && ACCIDENTAL_KEY.test(stem)) continue;
+    const customName = custom.namesByKey.get(stem);
     if (customName) return { name: customName, isAmbiguous: false };
     if (excludedKeys.has(stem)) return { name: null, isAmbiguous: false };
     const technique = findTechniqueByStem(stem);
-    if (technique && (wordCount === 1 || !ACCIDENTAL_KEY.test(stem))) {
-      return { name: technique.name, isAmbiguous: ambiguousKeys.has(stem) };
-    }
+    if (technique) return { name: technique.name, isAmbiguous: ambiguousKeys.has(stem) };
   }
   return undefined;
 }
@@ -102,8 +105,10 @@ function matchPhrase(
     if (!word?.key || (wordCount > 1 && !word.continuesPhrase)) return match;
     key += word.key;
     const meaning = findMeaning(key, wordCount, custom);
-    const { endIndex, sentenceIndex } = word;
-    if (meaning) match = { ...meaning, startIndex, endIndex, wordCount, sentenceIndex };
+    if (meaning) {
+      const phraseWords = words.slice(firstIndex, firstIndex + wordCount);
+      match = { ...meaning, startIndex, endIndex: word.endIndex, words: phraseWords };
+    }
     if (!keyPrefixes.has(key) && !custom.keyPrefixes.has(key)) return match;
   }
 }
@@ -114,35 +119,18 @@ function listPhraseMatches(words: Word[], customNames: readonly string[]): Phras
   for (let wordIndex = 0; wordIndex < words.length;) {
     const match = matchPhrase(words, wordIndex, custom);
     if (match?.name) matches.push(match);
-    wordIndex += match?.wordCount ?? 1;
+    wordIndex += match?.words.length ?? 1;
   }
   return matches;
 }
 
-/**
- * Returns the indexes of the sentences without grappling context: those that have an unmatched
- * word, no context word and no unambiguous match.
- */
-function findUnrelatedSentences(words: Word[], matches: PhraseMatch[]): Set<number> {
-  const { contextKeys } = getCatalogueLookup();
-  const unmatchedWordCounts = new Map<number, number>();
-  for (const { sentenceIndex, wordCount } of matches) {
-    unmatchedWordCounts.set(
-      sentenceIndex,
-      (unmatchedWordCounts.get(sentenceIndex) ?? 0) - wordCount,
-    );
-  }
-  for (const { sentenceIndex, isAmbiguous } of matches) {
-    if (!isAmbiguous) unmatchedWordCounts.delete(sentenceIndex);
-  }
-  for (const { sentenceIndex, key } of words) {
-    const wordCount = unmatchedWordCounts.get(sentenceIndex);
-    if (wordCount === undefined || key === 'and') continue;
-    if (listStems(key).some((stem) => contextKeys.has(stem)))
-      unmatchedWordCounts.delete(sentenceIndex);
-    else unmatchedWordCounts.set(sentenceIndex, wordCount + 1);
-  }
-  return new Set([...unmatchedWordCounts].filter(([, count]) => count > 0).map(([index]) => index));
+/** Returns whether a sentence, given as its `words` and their `matches`, is about grappling. */
+function hasGrapplingContext(words: Word[], matches: PhraseMatch[]): boolean {
+  const { contextKeys, fillerKeys } = getCatalogueLookup();
+  if (matches.some(({ isAmbiguous }) => !isAmbiguous)) return true;
+  if (words.some(({ key }) => listStems(key).some((stem) => contextKeys.has(stem)))) return true;
+  const matchedWords = new Set(matches.flatMap((match) => match.words));
+  return words.every((word) => matchedWords.has(word) || fillerKeys.has(word.key));
 }
 
 function buildMentions(matches: PhraseMatch[]): TechniqueMention[] {
@@ -159,18 +147,15 @@ export function findTechniqueMentions(
   text: string,
   customNames = NO_CUSTOM_NAMES,
 ): TechniqueMention[] {
-  const words = splitWords(text);
-  const matches = listPhraseMatches(words, customNames);
-  if (!matches.some(({ isAmbiguous }) => isAmbiguous)) return buildMentions(matches);
-  const unrelatedSentences = findUnrelatedSentences(words, matches);
-  return buildMentions(
-    matches.filter(({ sentenceIndex }) => !unrelatedSentences.has(sentenceIndex)),
-  );
+  return splitSentences(text).flatMap((words) => {
+    const matches = listPhraseMatches(words, customNames);
+    return matches.length > 0 && hasGrapplingContext(words, matches) ? buildMentions(matches) : [];
+  });
 }
 
 /** Like `findTechniqueMentions`, for a search query, where "truck" or "pass" needs no context. */
 export function findQueryMentions(query: string): TechniqueMention[] {
-  return buildMentions(listPhraseMatches(splitWords(query), NO_CUSTOM_NAMES));
+  return buildMentions(listPhraseMatches(splitSentences(query).flat(), NO_CUSTOM_NAMES));
 }
 
 /** Returns a fast test that is true for every text that mentions one of `customNames`, and some others. */

@@ -25,7 +25,7 @@ const KIND_NOUN_SUFFIX = new RegExp(`(?:${Object.values(KIND_NOUNS).flat().join(
 /** Returns a key that ignores case, accents, spaces and punctuation: "Arm-bar" gives "armbar". */
 export function getSpellingKey(name: string): string {
   return normalizeText(name)
-    .replace(/[\s'./\u2010-\u2013-]/g, '')
+    .replace(/[\s'`./\u2010-\u2013-]/g, '')
     .replaceAll('&', 'and');
 }
 

@@ -3,7 +3,7 @@ import { getSpellingKey } from './spellings';
 // Letters and digits of every script in the Basic Multilingual Plane, so an emoji ends a word.
 const LETTER =
   '[a-z0-9\\u00c0-\\u00d6\\u00d8-\\u1fff\\u3040-\\ud7ff\\uf900-\\ufdff\\uff21-\\uff5a]';
-const WORD = new RegExp(`https?://\\S+|${LETTER}+(?:['‘’]${LETTER}+)*|&`, 'gi');
+const WORD = new RegExp(`https?://\\S+|${LETTER}+(?:['‘’\`´]${LETTER}+)*|&`, 'gi');
 const ASCII_WORD = /^[a-z0-9]+$/i;
 const PHRASE_SEPARATOR = /^(?:[ \t\u00a0]*|[/\u2010-\u2013-])$/;
 const SENTENCE_SEPARATOR = /[.!?\n]/;
@@ -18,21 +18,19 @@ export interface Word extends TextRange {
   key: string;
   /** Only spaces, a hyphen or a slash separate this word from the previous one. */
   continuesPhrase: boolean;
-  sentenceIndex: number;
 }
 
-/** Splits `text` into words with their spelling keys. An http(s) URL is one word. */
-export function splitWords(text: string): Word[] {
-  const words: Word[] = [];
-  let sentenceIndex = 0;
+/** Returns the words of each sentence of `text`, with their spelling keys. An http(s) URL is one word. */
+export function splitSentences(text: string): Word[][] {
+  const sentences: Word[][] = [[]];
   let endIndex = 0;
   for (const { 0: word, index: startIndex } of text.matchAll(WORD)) {
     const separator = text.slice(endIndex, startIndex);
     const continuesPhrase = separator === ' ' || PHRASE_SEPARATOR.test(separator);
-    if (!continuesPhrase && SENTENCE_SEPARATOR.test(separator)) sentenceIndex += 1;
+    if (!continuesPhrase && SENTENCE_SEPARATOR.test(separator)) sentences.push([]);
     endIndex = startIndex + word.length;
     const key = ASCII_WORD.test(word) ? word.toLowerCase() : getSpellingKey(word);
-    words.push({ key, startIndex, endIndex, continuesPhrase, sentenceIndex });
+    sentences.at(-1)?.push({ key, startIndex, endIndex, continuesPhrase });
   }
-  return words;
+  return sentences;
 }
