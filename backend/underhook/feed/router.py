@@ -28,7 +28,9 @@ QueriesParameter = Annotated[
         alias="q",
         max_length=MAX_QUERY_COUNT,
         description="A video matches any `q` whose words all occur in its title or channel name."
-        " `|` separates the alternatives of one word: `darce|brabo escape|counter`.",
+        " `|` separates the alternatives of one word: `darce|brabo escape|counter`."
+        " An alternative in double quotes matches only whole words."
+        " A word that starts with `-` lists phrases to ignore in the title and channel name.",
     ),
 ]
 ChannelIdsParameter = Annotated[

@@ -1,6 +1,8 @@
 // The rules of the server's `feed/search.py`, for the offline copy. Both read `search_cases.json`
 // in their tests.
 
+import { partition } from 'es-toolkit/array/partition';
+
 import type { Video } from '@/types/api';
 
 import { normalizeText } from '../text';
@@ -22,38 +24,49 @@ export function buildSearchTerm(text: string): string {
   return splitNormalizedWords(text).join('');
 }
 
-/** A short term matches only a whole word. */
+/** A short term matches only at the start of a word. */
 export function isShortTerm(term: string): boolean {
   return SHORT_TERM.test(term);
 }
 
-function buildTermPattern(term: string): string {
+function buildTermPattern(alternative: string): string {
+  const term = buildSearchTerm(alternative);
   const spacedTerm = Array.from(term).join(' ?');
+  if (alternative.startsWith('"')) return ` ${spacedTerm} `;
   // A match that spans words must start at one, or "kesa" would match "mistakes and".
-  return isShortTerm(term) ? ` ${spacedTerm} ` : `${term}| ${spacedTerm}`;
+  return isShortTerm(term) ? ` ${spacedTerm}` : `${term}| ${spacedTerm}`;
 }
 
-function buildGroupPatterns(query: string): RegExp[] {
-  return query
-    .split(/\s+/)
-    .map((group) => group.split('|').map(buildSearchTerm).filter(Boolean))
-    .filter((terms) => terms.length > 0)
-    .map((terms) => new RegExp(terms.map(buildTermPattern).join('|')));
+function buildGroupPatterns(groups: string[]): string[] {
+  return groups
+    .map((group) => group.split('|').filter(buildSearchTerm).map(buildTermPattern).join('|'))
+    .filter(Boolean);
+}
+
+function createTextMatcher(query: string): (text: string) => boolean {
+  const [ignoredGroups, groups] = partition(query.split(/\s+/), (group) => group.startsWith('-'));
+  const patterns = buildGroupPatterns(groups).map((source) => new RegExp(source));
+  const ignoredSource = buildGroupPatterns(ignoredGroups).join('|');
+  const ignoredPattern = new RegExp(ignoredSource, 'g');
+
+  return (text) => {
+    const remainingText = ignoredSource ? text.replace(ignoredPattern, ' | ') : text;
+    return patterns.length > 0 && patterns.every((pattern) => pattern.test(remainingText));
+  };
 }
 
 /**
  * A video matches if any of `queries` does. Spaces separate the groups of a query, which must all
- * match, and "|" separates the terms of a group, of which one must match.
+ * match, and "|" separates the terms of a group, of which one must match. A quoted term matches
+ * only whole words. The terms of a group that starts with "-" are removed from the text instead.
  */
 export function createVideoMatcher(queries: string[]): VideoMatcher {
-  const patternsByQuery = queries.filter((query) => query.trim()).map(buildGroupPatterns);
-  if (patternsByQuery.length === 0) return () => true;
+  const textMatchers = queries.filter((query) => query.trim()).map(createTextMatcher);
+  if (textMatchers.length === 0) return () => true;
 
   return ({ title, channelName }) => {
     const words = [...splitNormalizedWords(title), '|', ...splitNormalizedWords(channelName)];
     const text = ` ${words.join(' ')} `;
-    return patternsByQuery.some(
-      (patterns) => patterns.length > 0 && patterns.every((pattern) => pattern.test(text)),
-    );
+    return textMatchers.some((matchesText) => matchesText(text));
   };
 }

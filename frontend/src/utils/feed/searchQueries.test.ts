@@ -24,6 +24,11 @@ it.each([
   ['stretches', 'A stretch for the neck'],
   ['hip', 'Tight hips'],
   ['arm', 'Armbar details'],
+  ['gua', 'Closed guard'],
+  ['dan armbar', 'Armbar by John Danaher'],
+  ['no g', 'No-Gi passing'],
+  ['RNC', 'Three RNCs'],
+  ['self defence', 'Self-defense basics'],
   ['三角', '三角絞め'],
 ])('the search %j finds %j', (searchText, title) => {
   expect(isTitleFound(searchText, title)).toBe(true);
@@ -32,6 +37,11 @@ it.each([
 it.each([
   ['Bridge and roll', 'An occupational hazard'],
   ['no gi', 'Nobody gives up'],
+  ['gi', 'Lachlan Giles on passing'],
+  ['ouchi', 'Stop touching the mat'],
+  ['Berimbolo', 'Bologna Open highlights'],
+  ['head', 'Heavy hips'],
+  ['armbar -mount', 'Armbar from guard'],
   ['armbar mount', 'Armbar from guard'],
   ['armbar|kimura', 'Kimura trap'],
   ['???', 'Armbar'],
@@ -47,6 +57,25 @@ it('finds each spelling of a technique by each other spelling', () => {
   expect(missedPairs).toEqual([]);
 });
 
+it.each(['Closed guard sweep by Danaher', 'Heel hook entries', 'Tight hips routine'])(
+  'finds %j after every keystroke of it',
+  (title) => {
+    const prefixes = Array.from(title, (_character, index) => title.slice(0, index + 1).trim());
+
+    expect(prefixes.filter((prefix) => !isTitleFound(prefix, title))).toEqual([]);
+  },
+);
+
+it('finds every technique after every keystroke of its name', () => {
+  const missedPrefixes = TECHNIQUE_CATALOGUE.flatMap(({ name }) =>
+    Array.from(name, (_character, index) => name.slice(0, index + 3).trim()).filter(
+      (prefix) => !isTitleFound(prefix, name),
+    ),
+  );
+
+  expect(missedPrefixes).toEqual([]);
+});
+
 it('keeps each query within 1,000 characters', () => {
   // NFKD expands this ligature to 15 letters.
   expect(buildSearchQueries('\ufdfa'.repeat(200)).map(({ length }) => length)).toEqual([1000]);
@@ -60,7 +89,12 @@ describe('a defence search', () => {
     ['Knee cut', 'How to stop the knee slice', true],
     ['Sam’s special', 'Defending Sam’s special', true],
     ['Armbar', 'Armbar from closed guard', false],
+    ['Armbar', 'Can’t escape the armbar? Do this', true],
     ['Armbar', 'Triangle escapes', false],
+    ['Armbar', 'The armbar nobody escapes', false],
+    ['Armbar', 'An inescapable armbar', false],
+    ['Kimura', 'A kimura they can’t defend', false],
+    ['Kimura', 'Kimura for self-defense', false],
   ])('for %j, on the title %j, returns %p', (name, title, expected) => {
     expect(isTitleFound(buildDefenceSearchText(name), title)).toBe(expected);
   });
