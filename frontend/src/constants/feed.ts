@@ -11,3 +11,6 @@ export const FEED_VIEW_LABELS: Record<FeedView, string> = {
 };
 
 export const FEED_PAGE_SIZE = 20;
+
+export const INVALID_LINK_MESSAGE =
+  'That isn’t a link to a YouTube video. On the video, tap Share, then Copy link.';

@@ -108,7 +108,20 @@ describe('a pasted link', () => {
 
     await enterText(SEARCH_LABEL, 'https://example.com/armbar');
 
-    expect(screen.getByText('That link isn’t a YouTube video')).toBeOnTheScreen();
+    expect(screen.getByText(/^That isn’t a link to a YouTube video/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    'See you at six https://youtu.be/aB3_x-9QzL0',
+    'youtube.com/playlist?list=PL123',
+    'Our rolls https://example.com/private?key=abc',
+  ])('in %j is not sent to the server', async (searchText) => {
+    const { feedApi } = await renderFeedApp();
+    feedApi.getFeedPage.mockClear();
+
+    await enterText(SEARCH_LABEL, searchText);
+
+    expect(feedApi.getFeedPage).not.toHaveBeenCalled();
   });
 });
 

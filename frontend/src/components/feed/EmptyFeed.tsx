@@ -7,8 +7,6 @@ import { selectsNoChannel } from '@/utils/feed/feedFilter';
 import { EmptySearch } from './EmptySearch';
 import { EmptyState } from '../ui/EmptyState';
 
-const WEB_LINK = /https?:\/\//i;
-
 interface EmptyFeedProps {
   feed: Feed;
   selection: FeedSelection;
@@ -29,16 +27,6 @@ export function EmptyFeed({ feed, selection, onOpenChannels }: EmptyFeedProps): 
     onPress: () => updateSelection({ searchText: '', channelId: null }),
   };
 
-  if (WEB_LINK.test(filter.searchQuery)) {
-    return (
-      <EmptyState
-        icon="link"
-        title="That link isn’t a YouTube video"
-        description="Use Share on the video in YouTube, and paste that link."
-        action={showAllAction}
-      />
-    );
-  }
   if (filter.searchQuery && view === 'following') {
     return (
       <EmptySearch

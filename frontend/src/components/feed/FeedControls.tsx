@@ -1,13 +1,15 @@
 import { memo, type ReactElement, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { FEED_VIEW_LABELS, FEED_VIEWS } from '@/constants/feed';
+import { FEED_VIEW_LABELS, FEED_VIEWS, INVALID_LINK_MESSAGE } from '@/constants/feed';
 import type { FeedSelection } from '@/hooks/feed/useFeedSelection';
 import type { Section } from '@/types/api';
+import { containsLink, parseYouTubeUrl } from '@/utils/feed/videoUrl';
 import { buildOptions, prependAllOption } from '@/utils/options';
 
 import { PastedLinkCard } from './PastedLinkCard';
 import { SearchSuggestions } from './SearchSuggestions';
+import { Banner } from '../ui/Banner';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -39,8 +41,9 @@ const ChannelChips = memo(function ChannelChips({
 });
 
 export function FeedControls({ section, selection }: FeedControlsProps): ReactElement {
-  const { view, searchText, videoLink, channels, channelId, updateSelection } = selection;
+  const { view, searchText, channels, channelId, updateSelection } = selection;
   const [isEditingSearch, setIsEditingSearch] = useState(false);
+  const videoLink = parseYouTubeUrl(searchText);
 
   function selectSuggestion(text: string): void {
     Keyboard.dismiss();
@@ -65,6 +68,9 @@ export function FeedControls({ section, selection }: FeedControlsProps): ReactEl
         onEndEditing={() => setIsEditingSearch(false)}
       />
       {videoLink && <PastedLinkCard {...videoLink} />}
+      {!videoLink && containsLink(searchText) && (
+        <Banner icon="link" message={INVALID_LINK_MESSAGE} />
+      )}
       {isEditingSearch && searchText === '' && (
         <SearchSuggestions section={section} onSelect={selectSuggestion} />
       )}

@@ -5,7 +5,7 @@ import { useFollows } from '@/store/followStore';
 import type { Channel, Section } from '@/types/api';
 import { resolveChannelSelection } from '@/utils/feed/channelSelection';
 import { sanitizeSearchText, type FeedFilter } from '@/utils/feed/feedFilter';
-import { parseYouTubeUrl, type VideoLink } from '@/utils/feed/videoUrl';
+import { containsLink } from '@/utils/feed/videoUrl';
 
 import { useChannels } from './useFeedCache';
 
@@ -19,8 +19,6 @@ export interface FeedSelection extends ControlValues {
   /** The channels that the current view offers. */
   channels: Channel[];
   filter: FeedFilter;
-  /** The YouTube link in `searchText`. Text with a link is not searched. */
-  videoLink: VideoLink | null;
   updateSelection(changes: Partial<ControlValues>): void;
 }
 
@@ -38,8 +36,8 @@ export function useFeedSelection(section: Section): FeedSelection {
     return resolveChannelSelection(sectionChannels, followedIds, values.channelId);
   }, [sectionChannels, follows, values.view, values.channelId]);
 
-  const videoLink = parseYouTubeUrl(values.searchText);
-  const searchQuery = videoLink ? '' : sanitizeSearchText(values.searchText);
+  // A pasted link or message can be private, so it is not sent to the server.
+  const searchQuery = containsLink(values.searchText) ? '' : sanitizeSearchText(values.searchText);
   const filter = useMemo(() => ({ searchQuery, channelIds }), [searchQuery, channelIds]);
 
   const updateSelection = useCallback(
@@ -47,5 +45,5 @@ export function useFeedSelection(section: Section): FeedSelection {
     [],
   );
 
-  return { ...values, channelId, channels, filter, videoLink, updateSelection };
+  return { ...values, channelId, channels, filter, updateSelection };
 }

@@ -1,4 +1,4 @@
-import { buildVideoUrl, parseYouTubeUrl } from './videoUrl';
+import { buildVideoUrl, containsLink, parseYouTubeUrl } from './videoUrl';
 
 const ID = 'aB3_x-9QzL0';
 
@@ -65,4 +65,13 @@ it('finds a link after a megabyte of incomplete links', () => {
   const text = `${'https://youtube.com/watch?t=1'.repeat(40_000)} youtu.be/${ID}`;
 
   expect(parseYouTubeUrl(text)?.videoId).toBe(ID);
+});
+
+it.each([
+  ['www.example.com', true],
+  ['youtu.be/aB3', true],
+  ['50/50', false],
+  ['R.N.C./short choke', false],
+])('containsLink(%j) returns %p', (text, expected) => {
+  expect(containsLink(text)).toBe(expected);
 });

@@ -11,6 +11,9 @@ const WATCH_PATH = /^\/watch\/?$/i;
 const ID_IN_PARAMETERS = /[?&;]v=([\w-]+)/;
 const TIME_IN_PARAMETERS = /[?&;#](?:t|start)=(?=\d)(?:(\d+)h)?(?:(\d+)m)?(?:(\d+)s?)?\b/i;
 
+// A scheme, `www.`, or a domain with a path.
+const WEB_LINK = /:\/\/|\bwww\.|\w\.[a-z]{2,6}\//i;
+
 const VIDEO_ID_LENGTH = 11;
 // These follow `/embed/` and have the length of an id.
 const RESERVED_PATH_SEGMENTS = ['videoseries', 'live_stream'];
@@ -25,6 +28,10 @@ export interface VideoLink {
 export function buildVideoUrl(videoId: string, startSec?: number | null): string {
   const url = `https://www.youtube.com/watch?v=${encodeURIComponent(videoId)}`;
   return startSec ? `${url}&t=${startSec}s` : url;
+}
+
+export function containsLink(text: string): boolean {
+  return WEB_LINK.test(text);
 }
 
 function extractVideoId(host: string, path: string, parameters: string): string | undefined {

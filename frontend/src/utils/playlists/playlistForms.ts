@@ -1,6 +1,7 @@
 import { secondsInMinute } from 'date-fns/constants';
 import * as z from 'zod/mini';
 
+import { INVALID_LINK_MESSAGE } from '@/constants/feed';
 import { MAX_MULTILINE_LENGTH, MAX_NAME_LENGTH } from '@/constants/limits';
 import { GAMEPLAN_CATEGORIES } from '@/constants/playlists';
 
@@ -29,9 +30,12 @@ export const linkFormSchema = z.pipe(
   z.transform(({ text }, context) => {
     const link = parseYouTubeUrl(text);
     if (link) return link;
-    const message =
-      'That isn’t a link to a YouTube video. On the video, tap Share, then Copy link.';
-    context.issues.push({ code: 'custom', path: ['text'], input: text, message });
+    context.issues.push({
+      code: 'custom',
+      path: ['text'],
+      input: text,
+      message: INVALID_LINK_MESSAGE,
+    });
     return z.NEVER;
   }),
 );
