@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 
 import { redirectSystemPath } from '@/app/+native-intent';
+import { UPDATE_START_DELAY_MS } from '@/components/playlists/SavedVideoUpdater';
 import { listItems } from '@/db/playlists/playlistItemQueries';
 import { buildPlaylist, buildPlaylistItem } from '@test/builders/playlists';
 import { listVideoTitles, renderFeedApp, SEARCH_LABEL, toggleCheckbox } from '@test/feedDevice';
-import { enterText, flushAsyncWork, pressButton } from '@test/interactions';
+import { advanceTimers, enterText, flushAsyncWork, pressButton } from '@test/interactions';
 
 const VIDEO_ID = 'aB3_x-9QzL0';
 const MESSAGE = `Try this https://youtu.be/${VIDEO_ID}?t=90`;
@@ -101,6 +103,7 @@ it('completes a link that was saved offline, also after a restart', async () => 
   await device.setAirplaneMode(true);
   await addLink(MESSAGE);
   await device.launchApp('/playlists/guard');
+  await advanceTimers(UPDATE_START_DELAY_MS);
   expect(listVideoTitles()).toEqual(['YouTube video']);
 
   await device.setAirplaneMode(false);
@@ -127,10 +130,16 @@ it('offers the start time of a link that the playlist already holds', async () =
   expect(await listItems(database)).toEqual([{ ...item, startSec: 90 }]);
 });
 
-it('clears an expired duration at launch', async () => {
-  const item = buildPlaylistItem({ addedAt: '2026-12-01T10:00:00.000Z' });
+it.each([
+  [0, 1],
+  [UPDATE_START_DELAY_MS, 544],
+])('%d ms after launch, an outdated durationSec of 1 is %d', async (delayMs, expectedSec) => {
+  const device = await renderWithPlaylist('/journal', [buildPlaylistItem({ durationSec: 1 })]);
+  jest.setSystemTime(addDays(new Date(), 15));
 
-  const { database } = await renderWithPlaylist('/playlists', [item]);
+  await device.launchApp('/journal');
+  await advanceTimers(delayMs);
+  await flushAsyncWork();
 
-  expect(await listItems(database)).toEqual([{ ...item, durationSec: null }]);
+  expect(await listItems(device.database)).toMatchObject([{ durationSec: expectedSec }]);
 });

@@ -1,24 +1,24 @@
 import { useQueries } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
-import { useEffect } from 'react';
+import { getTableName } from 'drizzle-orm';
+import { type ReactElement, useEffect, useState } from 'react';
 
-import {
-  clearExpiredDurations,
-  completeItem,
-  listIncompleteItems,
-} from '@/db/playlists/videoMetadataQueries';
+import { completeItem, listIncompleteItems } from '@/db/playlists/videoMetadataQueries';
 import { playlistItems } from '@/db/schema/playlists';
 import { useDatabase, useDatabaseQuery } from '@/hooks/useDatabase';
 import { useToday } from '@/hooks/useToday';
+import { updateSavedDurations } from '@/services/savedDurations';
 import { useServices } from '@/services/servicesContext';
 import { setVideoUnavailable } from '@/store/unavailableVideoStore';
 import { logError } from '@/utils/errorLog';
 import type { PlaylistItem, VideoMetadata } from '@/utils/playlists/playlist';
 
-/** Completes saved links from oEmbed once the device is online, and clears expired durations daily. */
-export function SavedVideoUpdater(): null {
+export const UPDATE_START_DELAY_MS = 10_000;
+
+/** Completes saved links from oEmbed once the device is online, and updates durations daily. */
+function ActiveUpdater(): null {
   const database = useDatabase();
-  const { oEmbedApi } = useServices();
+  const { api, oEmbedApi } = useServices();
   const today = useToday();
   const { data: incompleteItems = [] } = useDatabaseQuery({
     queryKey: ['incompletePlaylistItems'],
@@ -46,10 +46,29 @@ export function SavedVideoUpdater(): null {
   });
 
   useEffect(() => {
-    database
-      .runTransaction((transaction) => clearExpiredDurations(transaction, new Date()))
-      .catch((error: unknown) => logError('clearExpiredDurations', error));
-  }, [database, today]);
+    updateSavedDurations(database, api.feed).catch((error: unknown) =>
+      logError('updateSavedDurations', error),
+    );
+  }, [database, api.feed, today]);
 
   return null;
+}
+
+/** Starts after a delay, because launch needs none of this work, or when a playlist item changes. */
+export function SavedVideoUpdater(): ReactElement | null {
+  const database = useDatabase();
+  const [isActive, setIsActive] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsActive(true), UPDATE_START_DELAY_MS);
+    const unsubscribe = database.subscribeToCommits((tableNames) => {
+      if (tableNames.has(getTableName(playlistItems))) setIsActive(true);
+    });
+    return () => {
+      clearTimeout(timeoutId);
+      unsubscribe();
+    };
+  }, [database]);
+
+  return isActive ? <ActiveUpdater /> : null;
 }

@@ -1,6 +1,7 @@
-import { subDays } from 'date-fns/subDays';
-import { eq, isNotNull, lt } from 'drizzle-orm';
+import { eq, inArray, isNotNull, lt, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit/array/uniq';
 
+import type { Video } from '@/types/api';
 import type { PlaylistItem, VideoMetadata } from '@/utils/playlists/playlist';
 
 import type { Reader, Transaction } from '../database';
@@ -9,10 +10,9 @@ import { listItems } from './playlistItemQueries';
 import { playlistItems } from '../schema/playlists';
 import { saveRecords } from '../syncedRecords';
 
-// YouTube limits stored API data to 30 days, and the server's copy can already be 7 days old.
-const MAX_DURATION_AGE_DAYS = 21;
-
 const isIncomplete = eq(playlistItems.title, '');
+const durationUpdatedAt = sql`coalesce(
+  json_extract(${playlistItems.fieldUpdatedAt}, '$.durationSec'), ${playlistItems.updatedAt})`;
 
 /** Returns the items that were saved from a link and have no metadata yet. */
 export function listIncompleteItems(reader: Reader): Promise<PlaylistItem[]> {
@@ -29,13 +29,32 @@ export async function completeItem(
   if (item) await saveRecords(transaction, ENTITIES.playlist_item, [{ ...item, ...metadata }]);
 }
 
-/** Clears `durationSec` of the items added over `MAX_DURATION_AGE_DAYS` before `now`. */
-export async function clearExpiredDurations(transaction: Transaction, now: Date): Promise<void> {
+/** Returns the ids of the saved videos with a `durationSec` that was stored before `cutoff`. */
+export async function listVideoIdsWithOldDuration(reader: Reader, cutoff: Date): Promise<string[]> {
+  const items = await listItems(
+    reader,
+    isNotNull(playlistItems.durationSec),
+    lt(durationUpdatedAt, cutoff.toISOString()),
+  );
+  return uniq(items.map(({ videoId }) => videoId));
+}
+
+/** Sets `durationSec` of every item of `videos`, and renews its timestamp. */
+export async function saveDurations(
+  transaction: Transaction,
+  videos: Pick<Video, 'id' | 'durationSec'>[],
+): Promise<void> {
+  const durationsById = new Map(videos.map(({ id, durationSec }) => [id, durationSec]));
   const items = await listItems(
     transaction,
-    isNotNull(playlistItems.durationSec),
-    lt(playlistItems.addedAt, subDays(now, MAX_DURATION_AGE_DAYS).toISOString()),
+    inArray(playlistItems.videoId, [...durationsById.keys()]),
   );
-  const updatedItems = items.map((item) => ({ ...item, durationSec: null }));
+  // `saveRecords` stamps only changed fields, so the old value is cleared first.
+  const clearedItems = items.map((item) => ({ ...item, durationSec: null }));
+  await saveRecords(transaction, ENTITIES.playlist_item, clearedItems);
+  const updatedItems = items.map((item) => ({
+    ...item,
+    durationSec: durationsById.get(item.videoId) ?? null,
+  }));
   await saveRecords(transaction, ENTITIES.playlist_item, updatedItems);
 }

@@ -3,7 +3,7 @@ import {
   listItems,
   removePlaylistItem,
 } from '@/db/playlists/playlistItemQueries';
-import { clearExpiredDurations, completeItem } from '@/db/playlists/videoMetadataQueries';
+import { completeItem, saveDurations } from '@/db/playlists/videoMetadataQueries';
 import { buildPlaylist, buildPlaylistItem } from '@test/builders/playlists';
 import { createSignedInDevice, waitForChangeSync } from '@test/syncDevice';
 import { saveTestRecords } from '@test/testDatabase';
@@ -14,9 +14,9 @@ const METADATA = { title: 'Knee cut', channelName: 'Mat Notes', thumbnailUrl: 'h
 describe.each([
   ['completeItem', (transaction) => completeItem(transaction, ITEM.id, METADATA), METADATA],
   [
-    'clearExpiredDurations',
-    (transaction) => clearExpiredDurations(transaction, new Date('2027-03-01')),
-    { durationSec: null },
+    'saveDurations',
+    (transaction) => saveDurations(transaction, [{ id: ITEM.videoId, durationSec: 500 }]),
+    { durationSec: 500 },
   ],
 ])('%s', (_name, writeInBackground, expectedFields) => {
   /** One device runs `editItem`, and the other writes later without having seen that. */
