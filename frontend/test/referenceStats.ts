@@ -31,13 +31,17 @@ function listLoggedTechniques(entry) {
     techniques.map((item) => ({
       ...item,
       partner: listRoundPartners(entry)[index],
-      isRound: true,
     })),
   );
   return [
     ...entry.techniques.map((item) => ({ ...item, partner: solePartner })),
     ...roundTechniques,
-  ].map((item) => ({ ...item, ...resolveTechnique(item.name), id: entry.id }));
+  ].map((item) => ({
+    ...item,
+    ...resolveTechnique(item.name),
+    id: entry.id,
+    hasRounds: entry.rounds.length > 0,
+  }));
 }
 
 export function listTrainedNames(entry) {

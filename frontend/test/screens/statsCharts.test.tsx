@@ -48,7 +48,7 @@ it('limits the heat map to the range', async () => {
 describe('trend', () => {
   beforeEach(() =>
     renderStats([
-      buildEntryOnDay('2026-12-01'),
+      buildEntryOnDay('2026-12-01', { techniques: [buildTechnique('Sweep', { landedCount: 2 })] }),
       buildEntry({
         techniques: [buildTechnique('Armbar', { landedCount: 2 })],
         rounds: [
@@ -59,8 +59,14 @@ describe('trend', () => {
     ]),
   );
 
-  it('is per session for a kind that no round logs', () => {
-    expect(screen.getByText('Landed 2 · Caught in 0 per session')).toBeOnTheScreen();
+  it('is per session for a kind that only sessions without rounds log', async () => {
+    await pressTab('Sweeps');
+
+    expect(screen.getByText('Landed 2 · Conceded 0 per session')).toBeOnTheScreen();
+  });
+
+  it('divides the own counts of a session by its rounds', () => {
+    expect(screen.getByText('Landed 1 · Caught in 0 per round')).toBeOnTheScreen();
   });
 
   it('is per round for a kind that a round logs', async () => {

@@ -32,8 +32,8 @@ export function TrendCard({ range, totals }: TrendCardProps): ReactElement | nul
   const kinds = COUNTABLE_KINDS.filter((value) => filterByKind(totals, value).length > 0);
   const kind = kinds.find((value) => value === selectedKind) ?? kinds[0];
   if (!kind || getMonth(range.startDay) === getMonth(range.endDay)) return null;
-  const hasRoundOutcomes = filterByKind(totals, kind).some((total) => total.roundOutcomeCount > 0);
-  const denominator = hasRoundOutcomes ? selectedDenominator : 'session';
+  const hasRounds = filterByKind(totals, kind).some((total) => total.hasRounds);
+  const denominator = hasRounds ? selectedDenominator : 'session';
 
   return (
     <Card className="gap-2 px-4 pb-3 pt-4">
@@ -49,7 +49,7 @@ export function TrendCard({ range, totals }: TrendCardProps): ReactElement | nul
         />
       )}
       <OutcomeChart trend={{ range, kind, denominator }} />
-      {hasRoundOutcomes && (
+      {hasRounds && (
         <SegmentedControl
           label="Rate"
           options={DENOMINATOR_OPTIONS}

@@ -26,7 +26,7 @@ export interface JournalFilter {
   techniqueName?: string;
   kind?: TechniqueKind;
   outcome?: Outcome;
-  /** Requires a round, with `partnerName` if set. With `outcome`, only a round's counts match. */
+  /** Requires a round, with `partnerName` if set. */
   hasRounds?: boolean;
 }
 
@@ -53,13 +53,14 @@ export function matchesTechniqueRow(
   filter: Omit<JournalFilter, 'searchQuery' | 'category' | 'sessionType'>,
 ): SQL | undefined {
   const { range, partnerName, techniqueName, kind, outcome, hasRounds } = filter;
-  const landed = gt(entryTechniques[hasRounds ? 'roundLandedCount' : 'landedCount'], 0);
-  const conceded = gt(entryTechniques[hasRounds ? 'roundConcededCount' : 'concededCount'], 0);
+  const landed = gt(entryTechniques.landedCount, 0);
+  const conceded = gt(entryTechniques.concededCount, 0);
   return and(
     range && isInDayRange(entryTechniques.startedAt, range),
     techniqueName ? eq(entryTechniques.techniqueId, getTechniqueId(techniqueName)) : undefined,
     outcome && { landed, conceded, either: or(landed, conceded) }[outcome],
     outcome && partnerName ? eq(entryTechniques.partnerKey, getPartnerKey(partnerName)) : undefined,
+    hasRounds ? eq(entryTechniques.hasRounds, true) : undefined,
     kind && eq(techniqueKind, kind),
   );
 }

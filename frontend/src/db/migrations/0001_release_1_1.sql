@@ -66,8 +66,7 @@ CREATE TABLE `entry_technique` (
 	`is_logged` integer NOT NULL,
 	`landed_count` integer NOT NULL,
 	`conceded_count` integer NOT NULL,
-	`round_landed_count` integer NOT NULL,
-	`round_conceded_count` integer NOT NULL,
+	`has_rounds` integer NOT NULL,
 	PRIMARY KEY(`entry_id`, `technique_id`, `partner_key`)
 );
 --> statement-breakpoint

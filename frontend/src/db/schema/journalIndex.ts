@@ -28,9 +28,8 @@ export const entryTechniques = sqliteTable(
     isLogged: integer('is_logged', { mode: 'boolean' }).notNull(),
     landedCount: integer('landed_count').notNull(),
     concededCount: integer('conceded_count').notNull(),
-    /** The parts of `landedCount` and `concededCount` that were logged in rounds. */
-    roundLandedCount: integer('round_landed_count').notNull(),
-    roundConcededCount: integer('round_conceded_count').notNull(),
+    /** The entry has at least one round. */
+    hasRounds: integer('has_rounds', { mode: 'boolean' }).notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.entryId, table.techniqueId, table.partnerKey] }),

@@ -98,7 +98,7 @@ describe.each(CASES)('journal of seed %i in %s', (seed, period) => {
   it.each([
     [
       { denominator: 'round' },
-      { isRound: true },
+      { hasRounds: true },
       (items) => items.flatMap((item) => item.rounds).length,
     ],
     [{ denominator: 'session' }, {}, (items) => items.length],

@@ -43,14 +43,13 @@ export async function listOutcomeTotals(
   reader: Reader,
   filter: Pick<JournalFilter, 'range' | 'partnerName' | 'kind'>,
 ): Promise<OutcomeTotal[]> {
-  const { roundLandedCount, roundConcededCount } = entryTechniques;
   return reader
     .select({
       name: techniqueName,
       kind: techniqueKind,
       landedCount,
       concededCount,
-      roundOutcomeCount: sql<number>`sum(${roundLandedCount} + ${roundConcededCount})`,
+      hasRounds: sql`max(${entryTechniques.hasRounds})`.mapWith(Boolean),
     })
     .from(entryTechniques)
     .where(matchesTechniqueRow({ ...filter, outcome: 'either' }))

@@ -13,7 +13,7 @@ import { entryTechniques } from '../schema/journalIndex';
 
 export interface Trend extends Pick<JournalFilter, 'partnerName' | 'techniqueName' | 'kind'> {
   range: DayRange;
-  /** Without it, the trend is of plain counts. `round` counts only the outcomes of rounds. */
+  /** Without it, the trend is of plain counts. `round` counts only the sessions with rounds. */
   denominator?: Denominator;
 }
 
@@ -45,15 +45,11 @@ async function getDenominatorCounts(
 /** Returns the outcomes of every month that overlaps `trend.range`, oldest first. */
 export async function listMonthOutcomes(reader: Reader, trend: Trend): Promise<MonthOutcome[]> {
   const { range, denominator } = trend;
-  const [landedColumn, concededColumn] =
-    denominator === 'round'
-      ? [entryTechniques.roundLandedCount, entryTechniques.roundConcededCount]
-      : [entryTechniques.landedCount, entryTechniques.concededCount];
   const rows = await reader
     .select({
       month: selectMonth(entryTechniques.startedAt),
-      landedCount: sql<number>`sum(${landedColumn})`,
-      concededCount: sql<number>`sum(${concededColumn})`,
+      landedCount: sql<number>`sum(${entryTechniques.landedCount})`,
+      concededCount: sql<number>`sum(${entryTechniques.concededCount})`,
     })
     .from(entryTechniques)
     .where(matchesTechniqueRow(getTrendFilter(trend)))

@@ -10,7 +10,7 @@ it('adds the counts of rounds to the entry’s own', () => {
   const rounds = [buildRound('Sam', [ARMBAR]), buildRound('sam', [{ ...ARMBAR, name: 'arm bar' }])];
 
   expect(buildRows({ techniques: [ARMBAR], rounds })).toMatchObject([
-    { name: 'Armbar', partnerKey: 'sam', landedCount: 3, roundLandedCount: 2 },
+    { name: 'Armbar', partnerKey: 'sam', landedCount: 3, hasRounds: true },
   ]);
 });
 

@@ -18,18 +18,11 @@ export interface TechniqueRow extends TechniqueIdentity, EntryTechnique {
   startedAt: string;
   partnerKey: string;
   isLogged: boolean;
-  roundLandedCount: number;
-  roundConcededCount: number;
+  hasRounds: boolean;
 }
 
 const NO_PARTNER_KEY = '';
 const TRAILING_ARTICLE = /\b(?:an?|the) $/i;
-const ZERO_COUNTS = {
-  landedCount: 0,
-  concededCount: 0,
-  roundLandedCount: 0,
-  roundConcededCount: 0,
-};
 
 /** An entry's own counts belong to a partner only if it has one partner and no unnamed round. */
 function getSolePartnerKey(entry: JournalEntry): string {
@@ -77,19 +70,20 @@ function buildEntryRows(
       startedAt,
       partnerKey,
       isLogged: false,
+      landedCount: 0,
+      concededCount: 0,
+      hasRounds: entry.rounds.length > 0,
       ...identity,
-      ...ZERO_COUNTS,
     };
     rows.set(rowKey, row);
     return row;
   }
 
-  function addCounts(technique: EntryTechnique, partnerKey: string): TechniqueRow {
+  function addCounts(technique: EntryTechnique, partnerKey: string): void {
     const row = getOrAddRow(technique.name, partnerKey);
     row.isLogged = true;
     row.landedCount += technique.landedCount;
     row.concededCount += technique.concededCount;
-    return row;
   }
 
   const solePartnerKey = getSolePartnerKey(entry);
@@ -98,11 +92,7 @@ function buildEntryRows(
   for (const { partner, techniques } of entry.rounds) {
     const partnerKey =
       partner && entry.sessionType !== 'competition' ? getPartnerKey(partner) : NO_PARTNER_KEY;
-    for (const technique of techniques) {
-      const row = addCounts(technique, partnerKey);
-      row.roundLandedCount += technique.landedCount;
-      row.roundConcededCount += technique.concededCount;
-    }
+    for (const technique of techniques) addCounts(technique, partnerKey);
   }
 
   const loggedIds = new Set([...rows.values()].map(({ techniqueId }) => techniqueId));

@@ -11,8 +11,8 @@ export interface SubmissionTotal extends OutcomeCounts {
 
 export interface OutcomeTotal extends SubmissionTotal {
   kind: TechniqueKind;
-  /** The part of `landedCount + concededCount` that was logged in rounds. */
-  roundOutcomeCount: number;
+  /** At least one of the counted sessions has rounds. */
+  hasRounds: boolean;
 }
 
 export interface TechniqueFrequency {

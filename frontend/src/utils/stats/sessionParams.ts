@@ -58,6 +58,6 @@ export function listConditionLabels(params: SessionParams): string[] {
     sessionType && SESSION_TYPE_LABELS[sessionType],
     category && CATEGORY_LABELS[category],
     outcome && outcomeLabels[outcome],
-    hasRounds && (outcome ? 'In a round' : 'Rounds logged'),
+    hasRounds && 'Rounds logged',
   ].flatMap((label) => label || []);
 }
