@@ -1,7 +1,10 @@
+/** The spellings that are also people's names. */
+export const FIRST_NAMES = ['ezekiel', 'ezequiel', 'darcy'];
+
 // In a pattern, spaces separate words and "|" separates the alternatives for one word.
 const OWNER = 'the|my|his|her|their|your';
 const OBJECT = 'me|him|her|them';
-const FIRST_NAME = 'ezekiel|ezequiel|darcy';
+const FIRST_NAME = FIRST_NAMES.join('|');
 const GET = 'get|gets|got|getting';
 const TAKE = 'take|takes|took|taken|taking';
 const PASS = 'pass|passes|passed|passing';

@@ -1,11 +1,10 @@
 import { and, inArray, or, type SQL, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { filterByTechnique } from '@/utils/coach/coverage';
 import { findQueryMentions } from '@/utils/techniques/mentions';
-import { matchesSearch, normalizeText, splitSearchWords } from '@/utils/text';
+import { matchesSearch, splitSearchWords } from '@/utils/text';
 
-import { containsEveryWord, isLive } from '../conditions';
+import { containsEveryWord, containsPhrase, isLive } from '../conditions';
 import type { Reader } from '../database';
 import { listTrainers } from './liveRecords';
 import { listCustomTechniqueNames } from '../journal/journalIndex';
@@ -31,12 +30,6 @@ export async function buildTechniqueCondition(
   const customNames = await listCustomTechniqueNames(reader);
   const json = JSON.stringify(filterByTechnique(headings, technique, customNames));
   return sql`(${title}, ${focus}) in (select value ->> 'title', value ->> 'focus' from json_each(${json}))`;
-}
-
-/** Matches `phrase` at the start of a word, so that "mount" does not match "amount". */
-function containsPhrase(searchColumn: SQLiteColumn, phrase: string): SQL {
-  const literal = normalizeText(phrase).replace(/[*?[]/g, '[$&]');
-  return sql`(instr(${searchColumn}, ${normalizeText(phrase)}) > 0 and ' ' || ${searchColumn} glob ${`*[^a-z]${literal}*`})`;
 }
 
 /**

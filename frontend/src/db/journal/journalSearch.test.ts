@@ -75,6 +75,14 @@ it.each([
   }
 });
 
+it('finds every spelling of a technique that is part of a nickname', async () => {
+  const database = await createTestDatabase({
+    journal_entry: [buildEntry({ partner: 'Armbar Andy' }), buildEntry({ notes: 'Arm bar' })],
+  });
+
+  expect(await getJournalPage(database, { searchQuery: 'armbar' })).toHaveLength(2);
+});
+
 it.each([
   [{ searchQuery: 'Marcus RNC' }, 'journal_entry_search'],
   [{}, 'journal_entry_timeline'],

@@ -1,23 +1,15 @@
 import { and, like, not, or, type SQL, sql } from 'drizzle-orm';
 import { windowed } from 'es-toolkit/array/windowed';
 
+import { FIRST_NAMES } from '@/constants/catalogue/wording';
 import { parseSearchQuery, type SearchTerm } from '@/utils/journal/searchTerms';
 import { findCatalogueTechnique, getTechniqueId } from '@/utils/techniques/names';
 
+import { containsPhrase } from '../conditions';
 import { journalEntries } from '../schema/journal';
 import { entryPartners, entryTechniques } from '../schema/journalIndex';
 
-const WORD_BOUNDARY = '[^a-z0-9]';
-
-/** Matches `text` at the start of a word of `searchText`, followed by the GLOB pattern `suffix`. */
-function containsWordStart(text: string, suffix = ''): SQL {
-  const { searchText } = journalEntries;
-  const prefix = /^[a-z0-9]/.test(text) ? WORD_BOUNDARY : '';
-  const pattern = `*${prefix}${text.replace(/[*?[]/g, '[$&]')}${suffix}*`;
-  // `instr` is much faster than GLOB, which therefore starts at the first occurrence.
-  const position = sql`instr(${searchText}, ${text})`;
-  return sql`(${position} > 0 and substr(' ' || ${searchText} || ' ', ${position}) glob ${pattern})`;
-}
+const { searchText } = journalEntries;
 
 /** True if `words` are whole words of one partner's name. SQLite evaluates it once per statement. */
 function isPartnerName(words: string): SQL {
@@ -40,19 +32,23 @@ function hasAnyTechnique(names: string[]): SQL | undefined {
 }
 
 function matchesTerm({ text, techniqueNames, yearPrefix }: SearchTerm): SQL | undefined {
+  const canBeName = FIRST_NAMES.includes(text) || !findCatalogueTechnique(text);
+  const isPartner = canBeName ? isPartnerName(text) : sql`false`;
   return or(
     yearPrefix ? like(journalEntries.startedAt, `${yearPrefix}%`) : undefined,
     // A partner's name is a finished word: "Kim" is not the start of "Kimura".
-    and(isPartnerName(text), containsWordStart(text, WORD_BOUNDARY)),
-    and(not(isPartnerName(text)), or(containsWordStart(text), hasAnyTechnique(techniqueNames))),
+    and(isPartner, containsPhrase(searchText, text, { isWholeWord: true })),
+    and(not(isPartner), or(containsPhrase(searchText, text), hasAnyTechnique(techniqueNames))),
   );
 }
 
 /** Keeps adjacent terms together if they name a partner: "Ana Silva" is not "Ana Costa, Leo Silva". */
-function matchesFullNames(terms: SearchTerm[]): SQL[] {
+function matchesFullNames(terms: SearchTerm[]): (SQL | undefined)[] {
   return windowed(terms, 2)
     .map((pair) => pair.map(({ text }) => text).join(' '))
-    .map((name) => sql`(not ${isPartnerName(name)} or ${containsWordStart(name, WORD_BOUNDARY)})`);
+    .map((name) =>
+      or(not(isPartnerName(name)), containsPhrase(searchText, name, { isWholeWord: true })),
+    );
 }
 
 /** Matches the entries that log or mention the custom technique that `query` spells. */
