@@ -41,8 +41,8 @@ export function RunSummary({ run }: { run: TimerRun }): ReactElement {
   const { workSec, totalSec } = summarizeRun(run);
   return (
     <View className="grow justify-center gap-4">
-      <View className="items-center gap-2">
-        <IconTile icon="flag" color="brand" size={64} />
+      <View className="flex-row items-center justify-center gap-3">
+        <IconTile icon="flag" color="brand" size={52} />
         <Text role="heading" aria-level={2} variant="display">
           Time!
         </Text>
