@@ -129,6 +129,16 @@ describe('the summary', () => {
     expect(decodeURIComponent(screen.getPathname())).toBe(`/coach/taught/${CLASS_ID}`);
   });
 
+  it('keeps its rounds for the entry that is offered after Mark taught', async () => {
+    await openClassRun(61);
+    await pressButton('Mark taught');
+    await pressButton('Save to History');
+
+    await pressButton('Log in my journal');
+
+    expect(screen.getSearchParams()).toMatchObject({ roundCount: '8' });
+  });
+
   it('undoes the finish of a class that was saved before it ran', async () => {
     const taughtClass = buildTaughtClass('2027-01-08', { lessonPlanId: null });
     await openClassRun(26, {
