@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { type ImportPreview, useImportPreview } from '@/hooks/csv/useImportPreview';
 import type { PickedCsvFile } from '@/hooks/csv/usePickCsvFile';
 import { useSaveImport } from '@/hooks/csv/useSaveImport';
-import { useBottomInset } from '@/hooks/useBottomInset';
 import { type CsvOptions, DEFAULT_CATEGORY } from '@/utils/csv/csvOptions';
 import { formatMainCount, type RecordCounts } from '@/utils/csv/importSummary';
 import { selectEntries } from '@/utils/csv/matchSessions';
@@ -16,6 +15,7 @@ import { FieldError } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { QueryView } from '../ui/QueryView';
+import { ScreenFooter } from '../ui/ScreenFooter';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
@@ -47,7 +47,6 @@ export function ImportReview({
   onChooseFile,
   onImported,
 }: ImportReviewProps): ReactElement {
-  const bottomInset = useBottomInset();
   const [options, setOptions] = useState(INITIAL_OPTIONS);
   const [includedIds, setIncludedIds] = useState<ReadonlySet<string>>(new Set());
   const { query, progress } = useImportPreview(file, options);
@@ -88,7 +87,7 @@ export function ImportReview({
               onChangeOptions={setOptions}
               onChangeIncludedIds={setIncludedIds}
             />
-            <View className="gap-2.5" style={{ paddingBottom: bottomInset }}>
+            <ScreenFooter className="gap-2.5">
               {saveMutation.isError && (
                 <FieldError message="Nothing was imported, and your journal is unchanged. Check your phone’s free space and try again." />
               )}
@@ -97,7 +96,7 @@ export function ImportReview({
                 isLoading={query.isFetching || saveMutation.isPending}
                 onPress={() => saveMutation.mutate({ ...preview, includedIds })}
               />
-            </View>
+            </ScreenFooter>
           </>
         )}
       </QueryView>

@@ -5,9 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useTimerEngine } from '@/hooks/timer/useTimerEngine';
 import { useTimerPosition, useTimerRun } from '@/hooks/timer/useTimerRun';
-import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useToastClearance } from '@/hooks/useToastClearance';
 import { usePendingRunStore } from '@/store/timerRunStore';
 import { useTimerSetupStore } from '@/store/timerSetupStore';
 import type { TimerRun } from '@/utils/timer/timerRun';
@@ -26,6 +24,7 @@ import { SummaryActions } from './SummaryActions';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Screen, StackScreen } from '../ui/Screen';
+import { ScreenFooter } from '../ui/ScreenFooter';
 import { Text } from '../ui/Text';
 
 // A shorter frame, as in a split screen, has no room for the dial above the controls.
@@ -131,9 +130,6 @@ function RunView({ run }: { run: TimerRun }): ReactElement {
   const isFinished = useTimerPosition(run, (position) => position.isFinished);
   const isMatView = useTimerSetupStore((state) => state.isMatView);
   const hasPendingRequest = usePendingRunStore(({ request }) => request !== null);
-  const bottomInset = useBottomInset();
-  const [footerHeight, setFooterHeight] = useState(0);
-  useToastClearance(footerHeight);
 
   if (isMatView && !isFinished && !hasPendingRequest) return <MatView run={run} />;
   return (
@@ -147,12 +143,9 @@ function RunView({ run }: { run: TimerRun }): ReactElement {
       ) : (
         <RunCountdown run={run} />
       )}
-      <View
-        style={{ paddingBottom: bottomInset }}
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-      >
+      <ScreenFooter>
         <RunFooter run={run} isFinished={isFinished} />
-      </View>
+      </ScreenFooter>
     </Screen>
   );
 }
