@@ -1,6 +1,7 @@
 import { PAGE_SIZE } from '@/constants/limits';
 import {
   buildClosure,
+  buildCurriculum,
   buildCurriculumRecords,
   buildLessonPlan,
   buildOverride,
@@ -100,6 +101,14 @@ it('dates the plans of a curriculum around a closure', async () => {
     { id: 'week-2', nextDate: '2027-01-18' },
     { id: 'week-3', nextDate: '2027-01-25' },
     { id: 'week-1', nextDate: '2027-02-01' },
+  ]);
+});
+
+it('dates a plan by its past week in a curriculum that does not repeat', async () => {
+  const records = buildCurriculumRecords({ curriculum: [buildCurriculum({ repeats: false })] });
+
+  expect(await listPlans(records, { searchQuery: 'week 1' })).toMatchObject([
+    { nextDate: null, pastDate: '2027-01-04' },
   ]);
 });
 

@@ -1,22 +1,4 @@
-import {
-  and,
-  between,
-  desc,
-  eq,
-  exists,
-  gt,
-  gte,
-  inArray,
-  isNull,
-  lt,
-  max,
-  not,
-  notExists,
-  notInArray,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, between, desc, gt, inArray, isNull, lt, sql } from 'drizzle-orm';
 
 import { PAGE_SIZE } from '@/constants/limits';
 import type { LessonPlanSummary } from '@/utils/coach/lessonPlanSummary';
@@ -27,82 +9,16 @@ import { compareNames } from '@/utils/text';
 import { isLive } from '../conditions';
 import type { Reader } from '../database';
 import { getRecordColumns } from '../recordColumns';
+import { buildDateExpressions, buildLastTaughtDate } from './lessonPlanDates';
 import { listSlots } from './liveRecords';
 import { buildPlanSearchCondition } from './searchCondition';
-import { listUpcomingLessons } from './upcomingLessons';
-import {
-  classOverrides,
-  classSlots,
-  gymClosures,
-  lessonPlans,
-  taughtClasses,
-} from '../schema/coach';
+import { lessonPlans } from '../schema/coach';
 
 export interface LessonPlanFilter {
   searchQuery: string;
   today: Day;
   /** Lists the plans dated in this week first, and the unscheduled plans second. */
   preferredWeek?: DayRange;
-}
-
-function buildLastTaughtDate(reader: Reader): SQL<Day | null> {
-  const query = reader
-    .select({ date: max(taughtClasses.date) })
-    .from(taughtClasses)
-    .where(and(eq(taughtClasses.lessonPlanId, lessonPlans.id), isLive(taughtClasses)));
-  return sql`${query}`;
-}
-
-/** The last class before `today` that had the plan as its own lesson and took place. */
-function buildLastAssignedDate(reader: Reader, today: Day): SQL<Day | null> {
-  const { date, slotId, lessonPlanId, cancelled } = classOverrides;
-  const closures = reader
-    .select({ id: gymClosures.id })
-    .from(gymClosures)
-    .where(and(isLive(gymClosures), between(date, gymClosures.startDate, gymClosures.endDate)));
-  const slots = reader
-    .select({ id: classSlots.id })
-    .from(classSlots)
-    .where(
-      and(
-        eq(classSlots.id, slotId),
-        isLive(classSlots),
-        or(isNull(classSlots.endDate), gte(classSlots.endDate, date)),
-      ),
-    );
-  const hasOccurred = and(lt(date, today), not(cancelled), notExists(closures), exists(slots));
-  const query = reader
-    .select({ date: max(date) })
-    .from(classOverrides)
-    .where(and(eq(lessonPlanId, lessonPlans.id), isLive(classOverrides), hasOccurred));
-  return sql`${query}`;
-}
-
-async function buildDateExpressions(
-  reader: Reader,
-  today: Day,
-): Promise<Record<'nextDate' | 'pastDate', SQL.Aliased<Day | null>>> {
-  const { id, plannedFor } = lessonPlans;
-  // Null for a plan whose upcoming classes are all cancelled or taught.
-  const nextClassDates: Record<string, Day | null> = {};
-  for (const { lessonPlanId, status, date } of await listUpcomingLessons(reader, today)) {
-    if (lessonPlanId) nextClassDates[lessonPlanId] ??= status === 'scheduled' ? date : null;
-  }
-  const isUnused = notInArray(id, Object.keys(nextClassDates));
-  const assignments = reader
-    .select({ id: classOverrides.id })
-    .from(classOverrides)
-    .where(and(eq(classOverrides.lessonPlanId, id), isLive(classOverrides)));
-  return {
-    nextDate: sql<Day | null>`iif(${isUnused},
-      iif(${gte(plannedFor, today)}, ${plannedFor}, null),
-      ${JSON.stringify(nextClassDates)} ->> ('$.' || json_quote(${id})))`.as('next_date'),
-    pastDate:
-      sql<Day | null>`coalesce(${buildLastTaughtDate(reader)}, ${buildLastAssignedDate(reader, today)},
-      iif(${and(isUnused, lt(plannedFor, today), notExists(assignments))}, ${plannedFor}, null))`.as(
-        'past_date',
-      ),
-  };
 }
 
 /**

@@ -19,18 +19,9 @@ export function findClosure(closures: GymClosure[], date: Day): GymClosure | und
   return closures.find(({ startDate, endDate }) => startDate <= date && date <= endDate);
 }
 
-/** Returns every seventh day from `startDate` up to `endDate`. */
-export function listWeekStarts(startDate: Day, endDate: Day): Day[] {
-  const weekStarts: Day[] = [];
-  for (let day = startDate; day <= endDate; day = addDaysToDay(day, DAYS_PER_WEEK)) {
-    weekStarts.push(day);
-  }
-  return weekStarts;
-}
-
-/** Returns the weeks of `curriculum`, up to that of `endDate`, with none of its classes scheduled. */
+/** Returns the weeks with none of the curriculum's classes, up to `endDate` or its last lesson. */
 export function listWeeksWithoutClasses(
-  { slotIds, startDate }: Curriculum,
+  { slotIds, startDate, lessonPlanIds, repeats }: Curriculum,
   { slots, closures, cancelledClassIds }: Timetable,
   endDate: Day,
 ): Day[] {
@@ -46,9 +37,15 @@ export function listWeeksWithoutClasses(
     );
   }
 
-  return listWeekStarts(startDate, endDate).filter(
-    (weekStart) => !curriculumSlots.some((slot) => isScheduled(slot, weekStart)),
-  );
+  const weekStarts: Day[] = [];
+  let remainingLessonCount = repeats ? Infinity : lessonPlanIds.length;
+  let weekStart = startDate;
+  while (weekStart <= endDate && remainingLessonCount > 0) {
+    if (curriculumSlots.some((slot) => isScheduled(slot, weekStart))) remainingLessonCount -= 1;
+    else weekStarts.push(weekStart);
+    weekStart = addDaysToDay(weekStart, DAYS_PER_WEEK);
+  }
+  return weekStarts;
 }
 
 /**

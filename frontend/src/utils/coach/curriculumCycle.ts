@@ -1,6 +1,6 @@
 import { formatShortDay } from '../dateFormat';
 import { addDaysToDay, type Day, DAYS_PER_WEEK, listWeekDays } from '../dates';
-import { listWeekStarts, type ScheduledCurriculum } from './curriculum';
+import type { ScheduledCurriculum } from './curriculum';
 import type { Curriculum, GymClosure, LessonPlan } from './records';
 import type { ScheduledClass } from './schedule';
 
@@ -30,6 +30,15 @@ export interface CurriculumDetails extends CurriculumSummary {
   /** Its classes in the past and current `weeks`. */
   classes: ScheduledClass[];
   closures: GymClosure[];
+}
+
+/** Returns every seventh day from `startDate` up to `endDate`. */
+function listWeekStarts(startDate: Day, endDate: Day): Day[] {
+  const weekStarts: Day[] = [];
+  for (let day = startDate; day <= endDate; day = addDaysToDay(day, DAYS_PER_WEEK)) {
+    weekStarts.push(day);
+  }
+  return weekStarts;
 }
 
 /** Returns the pass that contains `today`, or the nearest one. No week starts after `endDate`. */
