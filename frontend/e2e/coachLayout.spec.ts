@@ -9,6 +9,7 @@ const SCREENS = [
   ['the lesson picker', 'Schedule', [/^More for/, /^Change lesson$/], 'Show more'],
   ['the substitute picker', 'Schedule', [/^More for/, /^Choose substitute/], 'No substitute'],
   ['the class form', 'Schedule', [/^Add class/], 'Save class'],
+  ['a timetable change', 'Schedule', [/^More for/, /^Edit weekly class/], 'Changes apply from'],
   ['the closure form', 'Schedule', [/^Close the gym/], 'Save closure'],
   ['the sheet of unmarked classes', 'Schedule', [/^Catch up/], 'Leave out last week'],
   ['the share menu', 'Schedule', [/^Share week/], 'All classes'],

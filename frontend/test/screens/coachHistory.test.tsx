@@ -5,7 +5,7 @@ import { listEntries } from '@/db/journal/journalQueries';
 import { ANA, buildLessonPlan, buildSlot, buildTaughtClass, MARCUS } from '@test/builders/coach';
 import { buildEntry } from '@test/builders/journal';
 import { chooseMenuAction, renderSchedule } from '@test/coachDevice';
-import { enterText, pressButton, pressTab, selectOption } from '@test/interactions';
+import { enterText, pressButton, pressElement, pressTab, selectOption } from '@test/interactions';
 
 const TODAY = '2027-01-08';
 
@@ -163,6 +163,12 @@ describe('History', () => {
     await pressButton('All positions');
 
     expect(screen.getByText('Not since Jan 1')).toBeOnTheScreen();
+  });
+
+  it('opens an untaught position', async () => {
+    await pressElement(screen.getByRole('link', { name: /^Open guard/ }));
+
+    expect(screen).toHavePathname('/technique');
   });
 
   it('filters by trainer', async () => {

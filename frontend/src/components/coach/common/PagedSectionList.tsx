@@ -1,7 +1,7 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import type { PagedRows } from '@/hooks/usePagedRows';
-import { buildSectionListItems } from '@/utils/coach/listSections';
 
 import { List } from '../../ui/List';
 import { QueryView } from '../../ui/QueryView';
@@ -15,6 +15,20 @@ interface PagedSectionListProps<Row> {
   header: ReactElement;
   errorTitle: string;
   emptyState: ReactNode;
+}
+
+type SectionListItem<Row> =
+  { type: 'header'; key: string; title: string } | { type: 'row'; key: string; row: Row };
+
+/** Flattens sorted `rows` into list items, with a header before each section. */
+function buildSectionListItems<Row extends { id: string }>(
+  rows: Row[],
+  getSectionTitle: (row: Row) => string,
+): SectionListItem<Row>[] {
+  return Object.entries(groupBy(rows, getSectionTitle)).flatMap(([title, sectionRows]) => [
+    { type: 'header' as const, key: title, title },
+    ...sectionRows.map((row) => ({ type: 'row' as const, key: row.id, row })),
+  ]);
 }
 
 export function PagedSectionList<Row extends { id: string }>(

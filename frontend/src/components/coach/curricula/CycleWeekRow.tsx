@@ -18,6 +18,9 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { openLesson } from '../common/navigation';
 
+/** The length of "Dec 14". Padding a monospaced date to it aligns the titles at any text size. */
+const DATE_LENGTH = 6;
+
 interface WeekTextProps {
   weekStart: Day | null;
   title: string;
@@ -39,8 +42,8 @@ function WeekText({
   return (
     <>
       {weekStart !== null && (
-        <Text variant="number" color={dateColor} className="min-w-[52px]">
-          {formatDay(weekStart, 'dayMonth')}
+        <Text variant="number" color={dateColor}>
+          {formatDay(weekStart, 'dayMonth').padEnd(DATE_LENGTH, '\u00a0')}
         </Text>
       )}
       <View className="flex-1">

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import type { HistoryFilter } from '@/db/coach/historyQueries';
 import { useCoverage } from '@/hooks/coach/useHistory';
@@ -9,6 +8,7 @@ import { formatShortDay } from '@/utils/dateFormat';
 import type { Day } from '@/utils/dates';
 import { formatCount, formatNumber } from '@/utils/numberFormat';
 
+import { openTechnique } from '../../techniques/openTechnique';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -111,7 +111,7 @@ export function UntaughtPositionsCard({ filter }: { filter: HistoryFilter }): Re
   if (rows.length === 0 || isPlaceholderData) return null;
 
   return (
-    <Card className="gap-1.5 px-4 pb-3">
+    <Card className="px-4 pb-1">
       <SectionHeader title="Longest untaught">
         <TextButton
           label={isExpanded ? 'Fewer' : 'All positions'}
@@ -121,18 +121,19 @@ export function UntaughtPositionsCard({ filter }: { filter: HistoryFilter }): Re
       {listPositionGaps(rows)
         .slice(0, isExpanded ? undefined : PREVIEW_ROW_COUNT)
         .map(({ name, lastTaughtDate }) => (
-          <View
+          <ListRow
             key={name}
-            accessible
-            className="flex-row flex-wrap items-center justify-between gap-x-3"
-          >
-            <Text>{name}</Text>
-            <Text variant="caption" color="secondary">
-              {lastTaughtDate
-                ? `Not since ${formatShortDay(lastTaughtDate, today)}`
-                : 'Never taught'}
-            </Text>
-          </View>
+            role="link"
+            title={name}
+            trailing={
+              <Text variant="caption" color="secondary">
+                {lastTaughtDate
+                  ? `Not since ${formatShortDay(lastTaughtDate, today)}`
+                  : 'Never taught'}
+              </Text>
+            }
+            onPress={() => openTechnique(name)}
+          />
         ))}
     </Card>
   );

@@ -60,21 +60,21 @@ export function ClassCard({
 
   return (
     <Card role="group" aria-label={accessibleName} className="gap-2 p-4" onLayout={onLayout}>
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Text
-          variant="heading"
-          color={status === 'cancelled' ? 'secondary' : 'foreground'}
-          numberOfLines={3}
-          className="max-w-full"
-        >
-          {classTitle}
-        </Text>
-        {timingLabel !== null && <Badge label={timingLabel} color="highlight" />}
-        {status === 'taught' && <Badge label="Taught" color="brand" />}
-        {status === 'cancelled' && <Badge label="Cancelled" color="destructive" />}
-        <Text variant="number" className="ml-auto">
-          {formatTimeRange(scheduledClass)}
-        </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Text
+            variant="heading"
+            color={status === 'cancelled' ? 'secondary' : 'foreground'}
+            numberOfLines={3}
+            className="max-w-full"
+          >
+            {classTitle}
+          </Text>
+          {timingLabel !== null && <Badge label={timingLabel} color="highlight" />}
+          {status === 'taught' && <Badge label="Taught" color="brand" />}
+          {status === 'cancelled' && <Badge label="Cancelled" color="destructive" />}
+        </View>
+        <Text variant="number">{formatTimeRange(scheduledClass)}</Text>
       </View>
       <View className="flex-row gap-2">
         {trainerBelt && (

@@ -31,6 +31,7 @@ export const WeekGrid = memo(function WeekGrid({
     (useWindowDimensions().width - GRID_INSET) / DAYS_PER_WEEK,
   );
   const unplannedCount = classes.filter((candidate) => needsLesson(candidate, today)).length;
+  const cancelledCount = classes.filter(({ status }) => status === 'cancelled').length;
   const rangeText = formatDayRange(getWeekRange(weekStart), today);
 
   return (
@@ -88,6 +89,7 @@ export const WeekGrid = memo(function WeekGrid({
       <View className="flex-row flex-wrap justify-center gap-x-4 px-2">
         <Text variant="caption" color="secondary">
           {formatCount(classes.length, 'class', 'classes')}
+          {cancelledCount > 0 && `, ${cancelledCount} cancelled`}
         </Text>
         {unplannedCount > 0 && (
           <View className="flex-row items-center gap-1.5">
