@@ -1,61 +1,87 @@
+import { omit } from 'es-toolkit/object/omit';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
-import { type ColorName, COLORS } from '@/constants/theme';
+import { type ColorName, COLORS, MONO_FONT_FAMILY } from '@/constants/theme';
+
+const BOLD = { fontWeight: '700' } as const;
+const MONOSPACED = { fontFamily: MONO_FONT_FAMILY };
 
 // `maxScale` limits the system text size, so that large type cannot push controls off the screen.
 const VARIANTS = {
-  display: { className: 'text-[34px] font-bold leading-[40px] tracking-[-1px]', maxScale: 1.2 },
-  title: { className: 'text-[24px] font-bold leading-[30px] tracking-[-0.5px]', maxScale: 1.3 },
-  heading: { className: 'text-[17px] font-bold leading-[22px]', maxScale: 1.8 },
-  prose: { className: 'text-[17px] leading-[26px]', maxScale: 2 },
-  body: { className: 'text-[15px] leading-[20px]', maxScale: 2 },
-  bodyBold: { className: 'text-[15px] font-bold leading-[20px]', maxScale: 2 },
-  caption: { className: 'text-[13px] leading-[18px]', maxScale: 2 },
-  captionBold: { className: 'text-[13px] font-bold leading-[18px]', maxScale: 1.6 },
-  small: { className: 'text-[11px] leading-[14px]', maxScale: 1.3 },
-  smallBold: { className: 'text-[11px] font-bold leading-[14px]', maxScale: 1.3 },
+  display: { ...BOLD, fontSize: 34, lineHeight: 40, letterSpacing: -1, maxScale: 1.2 },
+  title: { ...BOLD, fontSize: 24, lineHeight: 30, letterSpacing: -0.5, maxScale: 1.3 },
+  heading: { ...BOLD, fontSize: 17, lineHeight: 22, maxScale: 1.8 },
+  prose: { fontSize: 17, lineHeight: 26, maxScale: 2 },
+  body: { fontSize: 15, lineHeight: 20, maxScale: 2 },
+  bodyBold: { ...BOLD, fontSize: 15, lineHeight: 20, maxScale: 2 },
+  caption: { fontSize: 13, lineHeight: 18, maxScale: 2 },
+  captionBold: { ...BOLD, fontSize: 13, lineHeight: 18, maxScale: 1.6 },
+  small: { fontSize: 11, lineHeight: 14, maxScale: 1.3 },
+  smallBold: { ...BOLD, fontSize: 11, lineHeight: 14, maxScale: 1.3 },
   label: {
-    className: 'text-[11px] font-bold uppercase leading-[16px] tracking-[1.5px]',
+    ...BOLD,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 1.5,
+    textTransform: 'uppercase',
     maxScale: 1.6,
   },
   button: {
-    className: 'text-[15px] font-extrabold uppercase leading-[20px] tracking-[1px]',
+    fontWeight: '800',
+    fontSize: 15,
+    lineHeight: 20,
+    letterSpacing: 1,
+    textTransform: 'uppercase',
     maxScale: 1.4,
   },
-  number: { className: 'font-mono text-[14px] leading-[20px] tracking-[-0.5px]', maxScale: 1.6 },
-  numberMedium: {
-    className: 'font-mono text-[21px] leading-[28px] tracking-[-0.5px]',
-    maxScale: 1.3,
-  },
-  numberLarge: { className: 'font-mono text-[28px] leading-[36px] tracking-[-1px]', maxScale: 1.2 },
+  number: { ...MONOSPACED, fontSize: 14, lineHeight: 20, letterSpacing: -0.5, maxScale: 1.6 },
+  numberMedium: { ...MONOSPACED, fontSize: 21, lineHeight: 28, letterSpacing: -0.5, maxScale: 1.3 },
+  numberLarge: { ...MONOSPACED, fontSize: 28, lineHeight: 36, letterSpacing: -1, maxScale: 1.2 },
   /** The caller sets `fontSize` and `lineHeight`. */
-  numberDisplay: { className: 'font-mono', maxScale: 1 },
-};
+  numberDisplay: { ...MONOSPACED, maxScale: 1 },
+} satisfies Record<string, TextStyle & { maxScale: number }>;
 
-export type TextVariant = keyof typeof VARIANTS;
+type TextVariant = keyof typeof VARIANTS;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
 }
 
+const baseStyles: Record<string, TextStyle> = {};
+
+/** Returns the same object for the same `variant` and `color`. */
+function getBaseStyle(variant: TextVariant, color: ColorName): TextStyle {
+  const key = `${variant} ${color}`;
+  baseStyles[key] ??= StyleSheet.create({
+    text: { ...omit(VARIANTS[variant], ['maxScale']), color: COLORS[color] },
+  }).text;
+  return baseStyles[key];
+}
+
 export function Text({
   variant = 'body',
   color = 'foreground',
-  className = '',
   style,
   ...props
 }: TextProps): ReactElement {
+  const baseStyle = getBaseStyle(variant, color);
   // On a phone, NativeWind renders an element twice whenever its `style` changes identity.
   // It also appends to a style array in place, so the memoised style must be an object.
   const textStyle = useMemo(
-    () => StyleSheet.flatten([{ color: COLORS[color] }, style]),
-    [color, style],
+    () => (style ? StyleSheet.flatten([baseStyle, style]) : baseStyle),
+    [baseStyle, style],
   );
   return (
     <NativeText
-      className={`${VARIANTS[variant].className} ${className}`}
+      // Without `className`, NativeWind's wrapper component only adds render time.
+      cssInterop={props.className === undefined ? false : undefined}
       style={textStyle}
       maxFontSizeMultiplier={VARIANTS[variant].maxScale}
       {...props}
