@@ -104,6 +104,20 @@ test('a round’s outcome reaches the session page', async ({ page }) => {
   await expect(page.getByRole('button', { name: '−1 Triangle', exact: true })).toBeVisible();
 });
 
+test('the list fills again after the only match of a search is deleted', async ({ page }) => {
+  await page.goto('/journal?sample=20');
+  await logSession(page, { category: 'Judo', partner: 'Helio' });
+  await pressButton(page, 'Search journal');
+  await page.getByRole('searchbox').fill('Helio');
+  await page.getByText('1 session found').waitFor();
+  await getEntryCards(page).click();
+  await pressButton(page, 'Delete session');
+
+  await pressButton(page, 'Show all sessions');
+
+  await expect(getEntryCards(page).first()).toBeVisible();
+});
+
 test.describe('on a small phone', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 

@@ -118,8 +118,6 @@ export function TechniquesScreen(): ReactElement {
       <QueryView query={libraryQuery} errorTitle="Couldn’t load your techniques">
         {() => (
           <List
-            // A list that empties under another screen keeps a row height of 0 and stays blank.
-            key={items.length === 0 ? 'empty' : 'filled'}
             data={items}
             renderItem={renderItem}
             keyExtractor={(item) => (typeof item === 'string' ? `title:${item}` : item.name)}
