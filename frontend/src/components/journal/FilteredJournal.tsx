@@ -2,12 +2,8 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CATEGORIES, type Category, CATEGORY_LABELS } from '@/constants/journal';
-import type { JournalFilter } from '@/db/journal/journalFilter';
 import { useJournalFilter } from '@/hooks/journal/useJournalFilter';
 import { useUsedCategories } from '@/hooks/journal/useUsedCategories';
-import { useJournalTotal } from '@/hooks/stats/useStats';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { formatCount } from '@/utils/numberFormat';
 import { buildOptions, prependAllOption } from '@/utils/options';
 
 import { EmptyJournal } from './EmptyJournal';
@@ -15,10 +11,6 @@ import { JournalList } from './JournalList';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { EmptyState } from '../ui/EmptyState';
 import { SearchField } from '../ui/SearchField';
-import { Text } from '../ui/Text';
-
-// The total scans every entry, so one per keystroke would delay the next keystroke's first page.
-const TOTAL_DEBOUNCE_MS = 150;
 
 interface FilteredJournalProps {
   isSearchOpen: boolean;
@@ -42,17 +34,6 @@ const CategoryFilter = memo(function CategoryFilter(props: CategoryFilterProps):
   return <ChoiceChips label="Filter by category" layout="scroll" options={options} {...props} />;
 });
 
-function SearchTotal({ searchQuery, category }: JournalFilter): ReactElement {
-  const debouncedQuery = useDebouncedValue(searchQuery, TOTAL_DEBOUNCE_MS);
-  const { data: total } = useJournalTotal({ searchQuery: debouncedQuery, category });
-  const isCurrent = total !== undefined && debouncedQuery === searchQuery;
-  return (
-    <Text role="status" variant="captionBold" className="min-h-[18px]">
-      {isCurrent && formatCount(total.sessionCount, 'session') + (searchQuery ? ' found' : '')}
-    </Text>
-  );
-}
-
 /** The journal list with its search field and category filter. */
 export function FilteredJournal({ isSearchOpen, children }: FilteredJournalProps): ReactElement {
   const { filter, searchText, setSearchText, setCategory, clearFilter } =
@@ -73,7 +54,6 @@ export function FilteredJournal({ isSearchOpen, children }: FilteredJournalProps
           <View className="gap-2.5 pb-2.5">
             {children}
             <CategoryFilter value={filter.category} onChange={setCategory} />
-            {isSearchOpen && <SearchTotal {...filter} />}
           </View>
         }
         emptyState={

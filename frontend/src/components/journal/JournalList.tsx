@@ -55,6 +55,7 @@ const MonthHeader = memo(function MonthHeader(
 export function JournalList({ filter, header, emptyState }: JournalListProps): ReactElement {
   const query = useJournalPages(filter);
   const items = useMemo(() => buildJournalListItems(query.data ?? []), [query.data]);
+  const matchCount = query.data?.[0]?.matchCount;
 
   // The previous filter's rows stay, with their highlights, until the new ones have loaded.
   const [loadedFilter, setLoadedFilter] = useState(filter);
@@ -82,7 +83,16 @@ export function JournalList({ filter, header, emptyState }: JournalListProps): R
       getItemType={({ type }) => type}
       scrollResetKey={JSON.stringify(filter)}
       {...query.listProps}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          {matchCount !== undefined && (
+            <Text role="status" variant="captionBold" className="pb-2.5">
+              {`${formatCount(matchCount, 'session')} found`}
+            </Text>
+          )}
+        </>
+      }
       ListFooterComponent={
         // The padding lets the last row scroll clear of the add button.
         <View className="pb-16">

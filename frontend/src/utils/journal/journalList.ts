@@ -13,6 +13,8 @@ export interface MonthTotal extends SessionTotal {
 export interface JournalRow extends JournalEntry {
   /** Includes the month's entries on other pages. */
   monthTotal: MonthTotal | undefined;
+  /** The number of matches on all pages. Only the first page of a search has it. */
+  matchCount?: number;
 }
 
 export type JournalListItem =
@@ -38,7 +40,7 @@ export function getMonthSpan(entries: JournalEntry[]): DayRange | null {
 export function buildJournalListItems(rows: JournalRow[]): JournalListItem[] {
   const items: JournalListItem[] = [];
   let previousMonth: string | undefined;
-  for (const { monthTotal, ...entry } of rows) {
+  for (const { monthTotal, matchCount: _matchCount, ...entry } of rows) {
     if (monthTotal && monthTotal.month !== previousMonth) {
       items.push({ type: 'month', key: monthTotal.month, total: monthTotal });
       previousMonth = monthTotal.month;
