@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { listEntries, saveEntries } from '@/db/journal/journalQueries';
+import { findEntry, listEntries, saveEntries } from '@/db/journal/journalQueries';
 import { buildEntry, buildTechnique } from '@test/builders/journal';
 import { enterText, pressButton } from '@test/interactions';
 import { renderApp } from '@test/testDevice';
@@ -161,5 +161,19 @@ describe('the draft of a saved entry', () => {
         notes: 'Edited notes',
       },
     ]);
+  });
+});
+
+it('saves only the edited fields of a new entry after sync has delivered its id', async () => {
+  const syncedEntry = buildEntry({ id: 'class:slot', notes: 'Written on another phone' });
+  await device.launchApp('/entry/new?entryId=class:slot&durationMin=25&notes=Prefilled');
+  await device.database.runTransaction((transaction) => saveEntries(transaction, [syncedEntry]));
+  await enterText('Partner', 'Sam');
+
+  await pressButton('Save session');
+
+  expect(await findEntry(device.database, 'class:slot')).toEqual({
+    ...syncedEntry,
+    partner: 'Sam',
   });
 });

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Control } from 'react-hook-form';
 
-import { saveEntries, saveEntryChanges } from '@/db/journal/journalQueries';
+import type { Category } from '@/constants/journal';
+import { saveEntryChanges } from '@/db/journal/journalQueries';
 import { useCreatedEntryStore } from '@/store/createdEntryStore';
 import { type DraftStore, entryDraftStore } from '@/store/draftStore';
 import { showToast } from '@/store/toastStore';
@@ -12,6 +13,7 @@ import {
   type EntryFormValues,
   type ValidEntryFormValues,
 } from '@/utils/journal/entryForm';
+import type { JournalEntry } from '@/utils/journal/journalEntry';
 
 import type { EntryFormSource } from './useEntryFormSource';
 import { type ImagePicker, useImagePicker } from './useImagePicker';
@@ -32,6 +34,18 @@ function createSavedEntryDraftStore(savedValues: EntryFormValues): DraftStore {
   };
 }
 
+/** The base of a new entry's changes, in case sync delivers an entry with its prefilled `id`. */
+function buildInitialEntry(
+  { id, initialValues }: EntryFormSource,
+  chosenCategory: Category,
+): JournalEntry {
+  return convertFormValuesToEntry(id, {
+    ...initialValues,
+    category: initialValues.category ?? chosenCategory,
+    durationMin: Number(initialValues.durationMin),
+  });
+}
+
 export function useEntryForm(source: EntryFormSource): EntryForm {
   const { id, savedEntry } = source;
   const draftForm = useDraftForm<EntryFormValues, ValidEntryFormValues>({
@@ -39,10 +53,9 @@ export function useEntryForm(source: EntryFormSource): EntryForm {
     source,
     resolver: zodResolver(entryFormSchema),
     saveValues(transaction, values) {
-      const entry = convertFormValuesToEntry(id, clearHiddenFields(values), savedEntry?.startedAt);
-      return savedEntry
-        ? saveEntryChanges(transaction, { before: savedEntry, after: entry })
-        : saveEntries(transaction, [entry]);
+      const after = convertFormValuesToEntry(id, clearHiddenFields(values), savedEntry?.startedAt);
+      const before = savedEntry ?? buildInitialEntry(source, values.category);
+      return saveEntryChanges(transaction, { before, after });
     },
     closeForm: useReturnToList(),
     onSaved() {
