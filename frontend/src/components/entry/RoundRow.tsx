@@ -35,15 +35,15 @@ export function RoundRow({ round, index, isMatch, onPress }: RoundRowProps): Rea
       <Text variant="number" color="secondary" className="min-w-4">
         {index + 1}
       </Text>
-      <Text
-        variant="bodyBold"
-        color={partner ? 'foreground' : 'secondary'}
-        numberOfLines={1}
-        className="max-w-[45%]"
-      >
-        {partner || (isMatch ? 'Match' : 'No partner')}
-      </Text>
-      <View className="flex-1 flex-row flex-wrap justify-end gap-1">
+      <View className="flex-1 flex-row flex-wrap items-center gap-1">
+        <Text
+          variant="bodyBold"
+          color={partner ? 'foreground' : 'secondary'}
+          numberOfLines={1}
+          className="max-w-full grow"
+        >
+          {partner || (isMatch ? 'Match' : 'No partner')}
+        </Text>
         {badges.map(({ label, color }) => (
           <Badge key={label} label={label} color={color} />
         ))}

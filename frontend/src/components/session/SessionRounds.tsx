@@ -65,16 +65,16 @@ export function SessionRounds({ entry }: { entry: JournalEntry }): ReactElement 
                 <Badge label={label} color={color} />
               </Pressable>
             ))}
-            {round.result && (
-              <Text
-                variant="bodyBold"
-                color={MATCH_RESULT_COLORS[round.result]}
-                className="py-3 pl-1"
-              >
-                {MATCH_RESULT_LABELS[round.result]}
-              </Text>
-            )}
           </View>
+          {round.result && (
+            <Text
+              variant="bodyBold"
+              color={MATCH_RESULT_COLORS[round.result]}
+              className="py-3 pl-1"
+            >
+              {MATCH_RESULT_LABELS[round.result]}
+            </Text>
+          )}
         </View>
       ))}
     </Card>
