@@ -76,6 +76,16 @@ it('stops accepting rounds at the limit', async () => {
   expect(screen.queryByLabelText(/^Add round/)).not.toBeOnTheScreen();
 });
 
+it('keeps the row of an uncommon technique after its count is cleared', async () => {
+  const rounds = [buildRound('Sam', [buildTechnique('Knee cut', { landedCount: 3 })])];
+  await renderJournal([buildEntry({ id: 'entry', rounds })], '/entry/entry');
+  await pressButton(/^Round 1/);
+
+  await pressButton('Clear Knee cut');
+
+  expect(screen.getByLabelText('Increase Knee cut landed')).toBeOnTheScreen();
+});
+
 describe('a round’s sheet', () => {
   beforeEach(async () => {
     await renderForm();
@@ -114,6 +124,14 @@ describe('a round’s sheet', () => {
     await pressButton('Kimura');
 
     expect(screen.getByLabelText('Increase Kimura landed')).toBeOnTheScreen();
+  });
+
+  it('does not offer a position to count', async () => {
+    await pressButton('Another technique');
+
+    await enterText('Search or type your own', 'mount');
+
+    expect(screen.queryByRole('button', { name: 'Mount' })).not.toBeOnTheScreen();
   });
 
   it('takes a typed partner', async () => {
@@ -157,4 +175,13 @@ describe('a competition', () => {
       rounds: [buildRound(null), buildRound(null)],
     });
   });
+});
+
+it('shows typed partners as opponents in a competition', async () => {
+  await renderForm();
+  await enterText('Partner', 'Luca');
+
+  await selectOption('Competition');
+
+  expect(screen.getByLabelText('Opponents')).toHaveDisplayValue('Luca');
 });

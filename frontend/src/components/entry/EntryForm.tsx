@@ -26,6 +26,7 @@ import { ChoiceField } from '../ui/ChoiceField';
 import { DurationField } from '../ui/DurationField';
 import { FormBody } from '../ui/FormBody';
 import { SubmitButton } from '../ui/SubmitButton';
+import { TextField } from '../ui/TextField';
 
 const CATEGORY_OPTIONS = buildOptions(CATEGORIES, CATEGORY_LABELS);
 const SESSION_TYPE_OPTIONS = buildOptions(SESSION_TYPES, SESSION_TYPE_LABELS);
@@ -83,8 +84,11 @@ export function EntryForm({ source }: { source: EntryFormSource }): ReactElement
       />
       {isCompetition && <CompetitionFields control={control} />}
       <DurationField control={control} name="durationMin" />
+      {!isCompetition && <PartnerField control={control} />}
       {/* A competition names its opponents in its matches, but a typed name stays visible. */}
-      {(!isCompetition || hasPartner) && <PartnerField control={control} />}
+      {isCompetition && hasPartner && (
+        <TextField control={control} name="partner" label="Opponents" autoCapitalize="words" />
+      )}
       {/* The key ends a running dictation, which would write the discarded notes back. */}
       <NotesField key={String(restoredDraft !== undefined)} control={control} />
       <MentionChips control={control} />

@@ -71,11 +71,17 @@ export function RoundSheet(props: RoundSheetProps): ReactElement {
   const { techniques } = round;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [pickedNames, setPickedNames] = useState<string[]>([]);
+  // Keeps the row of a cleared technique, so that its count can be entered again.
+  const [initialUsedNames] = useState(usedNames);
   const { closeAndRun, runPendingAction } = useDeferredSheetAction(onClose);
   const getKind = useTechniqueKinds();
   const { techniqueNames } = useRecentNames();
   const recentSubmissionNames = techniqueNames.filter((name) => getKind(name) === 'submission');
-  const names = listOutcomeNames({ pickedNames, recentSubmissionNames, usedNames });
+  const names = listOutcomeNames({
+    pickedNames,
+    recentSubmissionNames,
+    usedNames: [...initialUsedNames, ...usedNames],
+  });
 
   function renderRow(name: string): ReactElement {
     const technique = findTechnique(techniques, name) ?? { name, landedCount: 0, concededCount: 0 };
@@ -132,6 +138,7 @@ export function RoundSheet(props: RoundSheetProps): ReactElement {
         )}
       </Sheet>
       <TechniquePickerSheet
+        isCountableOnly
         isVisible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}
         onHidden={props.onReopen}

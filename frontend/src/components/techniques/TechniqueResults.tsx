@@ -62,7 +62,8 @@ export function TechniqueResults({ query, kinds, onSelect }: TechniqueResultsPro
   const names = searchTechniqueNames(query, [...techniqueNames, ...customNames]).filter((name) =>
     kinds.includes(getKind(name)),
   );
-  const isNewName = getTechniqueKey(query) !== '' && !findKnownName(query, customNames);
+  const knownName = findKnownName(query, customNames);
+  const isNewName = getTechniqueKey(query) !== '' && !knownName;
 
   return (
     <>
@@ -95,7 +96,11 @@ export function TechniqueResults({ query, kinds, onSelect }: TechniqueResultsPro
         />
       )}
       {!isNewName && names.length === 0 && (
-        <Text color="secondary">“{query}” isn’t something you can land and count.</Text>
+        <Text color="secondary">
+          {knownName
+            ? `${knownName} isn’t something you can land and count.`
+            : 'No techniques match.'}
+        </Text>
       )}
     </>
   );
