@@ -167,3 +167,17 @@ it.each([
   expect(result).toEqual({ refusal });
   expect(await listRowsOfEveryEntity(database)).toEqual(expectedRows);
 });
+
+it.each([
+  ['journal_entry', buildEntry({ techniques: [HOUDINI] })],
+  ['challenge', buildChallenge({ technique: 'Houdini' })],
+])('does not stamp deleted on a %s, so that a remote deletion wins', async (entity, record) => {
+  const database = await createTestDatabase({ [entity]: [record] });
+  const [{ updatedAt }] = await listRows(database, entity);
+
+  await renameTechnique(database, { oldName: 'Houdini', newName: 'Vanish' });
+
+  expect(await listRows(database, entity)).toMatchObject([
+    { fieldUpdatedAt: { deleted: updatedAt } },
+  ]);
+});

@@ -10,10 +10,10 @@ import type { Database, Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';
 import { matchesFilter } from '../journal/journalFilter';
 import { listCustomTechniqueNames, rebuildOutdatedIndex } from '../journal/journalIndex';
-import { listEntries, saveEntries } from '../journal/journalQueries';
+import { listEntries } from '../journal/journalQueries';
 import { getRecordColumns } from '../recordColumns';
 import { challenges } from '../schema/challenges';
-import { saveRecords } from '../syncedRecords';
+import { rewriteRecords, saveRecords } from '../syncedRecords';
 
 export interface Renaming {
   /** A custom name. */
@@ -56,7 +56,7 @@ async function renameChallenges(
   const renamedRecords = records
     .filter(({ technique }) => getTechniqueId(technique) === techniqueId)
     .map((record) => ({ ...record, technique: newName }));
-  await saveRecords(transaction, ENTITIES.challenge, renamedRecords);
+  await rewriteRecords(transaction, ENTITIES.challenge, renamedRecords);
 }
 
 /** Renames or merges a custom technique in every entry, round and challenge, and moves its note. */
@@ -78,7 +78,7 @@ export async function renameTechnique(
     );
     if (!entries.every(isWithinTechniqueLimits)) return { refusal: 'entry_over_limit' };
 
-    await saveEntries(transaction, entries);
+    await rewriteRecords(transaction, ENTITIES.journal_entry, entries);
     await renameChallenges(transaction, source.id, target.name);
     await saveRecords(transaction, ENTITIES.technique_note, [target]);
     if (target.id !== source.id) await deleteTechniqueNote(transaction, source);
