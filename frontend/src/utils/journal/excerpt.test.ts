@@ -7,12 +7,18 @@ const listHighlights = ({ text, highlights }) =>
   highlights.map(({ startIndex, endIndex }) => text.slice(startIndex, endIndex));
 
 it('cuts whole words around a mention', () => {
-  const notes = 'Long warm-up and then\n\nthe knee slice again and again until the bell';
+  const notes = 'Long warm-up and then  the knee slice again and again until the bell';
 
   expect(findTechniqueExcerpt(notes, 'Knee cut', [], 40)).toEqual({
     text: '…then the knee slice again and again…',
     highlights: [{ startIndex: 10, endIndex: 20 }],
   });
+});
+
+it.each(['. ', '! ', '\n\n'])('omits an earlier sentence that ends with %j', (separator) => {
+  const notes = `Lost a scramble${separator}Hit the armbar`;
+
+  expect(findTechniqueExcerpt(notes, 'Armbar').text).toBe('…Hit the armbar');
 });
 
 it('returns null without a mention', () => {

@@ -13,6 +13,8 @@ const DEFAULT_EXCERPT_LENGTH = 120;
 /** The share of an excerpt that can precede its first highlight. */
 const LEADING_SHARE = 0.25;
 const WORD = /[^\s.,;:!?"“”()/、。-]+/g;
+/** Matches up to the end of the last complete sentence or line. */
+const COMPLETE_SENTENCES = /^[\s\S]*(?:[.!?]\s|[\n。])/;
 const ELLIPSIS = '…';
 /** Spaces, and kana and ideographs, which are written without spaces. None is part of an emoji. */
 const BREAK_CHARACTER = /[\s\u3001\u3002\u3041-\u3096\u30a1-\u30fa\u4e00-\u9fff]/;
@@ -41,10 +43,11 @@ function mergeRanges(ranges: TextRange[]): TextRange[] {
   return mergedRanges;
 }
 
-/** Returns up to `maxLength` characters of whole words around `match`, and all of `match`. */
+/** Returns up to `maxLength` characters of whole words with all of `match` and no earlier sentence. */
 function findWindow(notes: string, match: TextRange, maxLength: number): TextRange {
   const isBreak = (index: number): boolean => BREAK_CHARACTER.test(notes[index] ?? ' ');
   let startIndex = Math.max(0, match.startIndex - Math.floor(maxLength * LEADING_SHARE));
+  startIndex += COMPLETE_SENTENCES.exec(notes.slice(startIndex, match.startIndex))?.[0].length ?? 0;
   while (startIndex < match.startIndex && !isBreak(startIndex - 1)) startIndex += 1;
   let endIndex = Math.max(match.endIndex, Math.min(notes.length, startIndex + maxLength));
   while (endIndex > match.endIndex && !isBreak(endIndex)) endIndex -= 1;
