@@ -1,5 +1,11 @@
 import { type ReactElement, useRef } from 'react';
-import { Dimensions, type LayoutRectangle, type ScrollView, View } from 'react-native';
+import {
+  Dimensions,
+  type LayoutRectangle,
+  type ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { SCREEN_GUTTER } from '@/constants/theme';
 import type { Option } from '@/utils/options';
@@ -8,6 +14,8 @@ import { Chip } from './Chip';
 import { HorizontalScroll } from './HorizontalScroll';
 
 const CHIP_CLASS_NAMES = { scroll: '', wrap: '', fill: 'grow', threeColumns: 'grow basis-[30%]' };
+/** Above this system text scale, a third of a row truncates a label such as "Competition". */
+const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
 
 interface ChoiceChipsProps<Value> {
   /** Names the group for screen readers. */
@@ -26,7 +34,9 @@ export function ChoiceChips<Value>({
   onChange,
   layout = 'fill',
 }: ChoiceChipsProps<Value>): ReactElement {
-  const chipClassName = CHIP_CLASS_NAMES[layout];
+  const isTextLarge = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
+  const chipClassName =
+    CHIP_CLASS_NAMES[layout === 'threeColumns' && isTextLarge ? 'fill' : layout];
   const scrollRef = useRef<ScrollView>(null);
 
   function scrollIntoView({ x, width }: LayoutRectangle): void {
