@@ -46,6 +46,20 @@ it('keeps the player mounted when the start is marked', async () => {
   expect(player).toBeOnTheScreen();
 });
 
+it.each([
+  ['where it was', 25.6, 25],
+  ['at the start of a finished clip', 40.1, 10],
+])('resumes %s on Back from a technique page', async (_name, timeSec, expectedSec) => {
+  const { services } = await renderVideo('/video/knee-cut');
+  services.VideoPlayer.handle.getCurrentTime.mockResolvedValue(timeSec);
+  await emitPlayerEvent('stateChange', 'playing');
+  await pressButton('Knee cut');
+
+  await pressButton('Back');
+
+  expect(getPlayer().props.startSec).toBe(expectedSec);
+});
+
 it('restores a cleared clip on Undo', async () => {
   const device = await renderVideo();
   await pressButton('Clear clip');

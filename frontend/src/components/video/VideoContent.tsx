@@ -40,7 +40,11 @@ export function VideoContent(props: VideoContentProps): ReactElement {
   const [isLooping, setIsLooping] = useState(false);
   // Cleared by playback, because the player mounts again when the screen regains focus.
   const [isAutoplayPending, setIsAutoplayPending] = useState(props.autoplays);
-  const { player, playerProps } = useClipPlayback({ clip, isLooping, onClipEnd: advancePlaylist });
+  const { player, resumeSec, playerProps } = useClipPlayback({
+    clip,
+    isLooping,
+    onClipEnd: advancePlaylist,
+  });
 
   function advancePlaylist(): void {
     // The next video would unmount the sheet with its unsaved text.
@@ -58,7 +62,7 @@ export function VideoContent(props: VideoContentProps): ReactElement {
         {...playerProps}
         videoId={videoId}
         thumbnailUrl={snapshot.thumbnailUrl}
-        startSec={linkStartSec ?? clip.startSec ?? 0}
+        startSec={resumeSec ?? linkStartSec ?? clip.startSec ?? 0}
         autoplays={isAutoplayPending}
         initialRate={playbackRate}
         onStateChange={handleStateChange}

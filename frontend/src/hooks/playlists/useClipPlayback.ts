@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type {
   PlaybackState,
@@ -21,6 +21,8 @@ interface ClipPlaybackOptions {
 interface ClipPlayback {
   /** Null unless a player is mounted and ready. */
   player: VideoPlayerHandle | null;
+  /** Where the last player was in the clip when it unmounted. Null if it had not started or had finished. */
+  resumeSec: number | null;
   playerProps: Pick<VideoPlayerProps, 'ref' | 'onStateChange'>;
 }
 
@@ -32,8 +34,18 @@ export function useClipPlayback({ clip, isLooping, onClipEnd }: ClipPlaybackOpti
   const [isPlaying, setIsPlaying] = useState(false);
   // The `endSec` that was ahead at the last poll. An end marked at the current position never was.
   const upcomingEndSecRef = useRef<number | null>(null);
+  const positionSecRef = useRef<number | null>(null);
+  const [resumeSec, setResumeSec] = useState<number | null>(null);
+
+  const handlePlayerChange = useCallback((nextPlayer: VideoPlayerHandle | null) => {
+    setPlayer(nextPlayer);
+    if (nextPlayer) return;
+    setIsPlaying(false);
+    setResumeSec(positionSecRef.current);
+  }, []);
 
   const handlePosition = useEffectEvent((timeSec: number) => {
+    positionSecRef.current = timeSec < (endSec ?? Infinity) ? Math.floor(timeSec) : null;
     if (!endSec) return;
     const wasEndUpcoming = upcomingEndSecRef.current === endSec;
     upcomingEndSecRef.current = timeSec < endSec ? endSec : null;
@@ -47,20 +59,25 @@ export function useClipPlayback({ clip, isLooping, onClipEnd }: ClipPlaybackOpti
   });
 
   useEffect(() => {
-    if (!player || !isPlaying || !endSec) return;
+    if (!player || !isPlaying) return;
     const intervalId = setInterval(
       async () => handlePosition(await player.getCurrentTime()),
       POLL_INTERVAL_MS,
     );
     return () => clearInterval(intervalId);
-  }, [player, isPlaying, endSec]);
+  }, [player, isPlaying]);
 
   function handleStateChange(state: PlaybackState): void {
     setIsPlaying(state === 'playing');
     if (state !== 'ended') return;
+    positionSecRef.current = null;
     if (isLooping) player?.seekTo(startSec);
     else onClipEnd();
   }
 
-  return { player, playerProps: { ref: setPlayer, onStateChange: handleStateChange } };
+  return {
+    player,
+    resumeSec,
+    playerProps: { ref: handlePlayerChange, onStateChange: handleStateChange },
+  };
 }
