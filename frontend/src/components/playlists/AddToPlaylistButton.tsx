@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { usePlaylistIdsWithVideo } from '@/hooks/playlists/usePlaylists';
+import { useItemsOfVideo } from '@/hooks/playlists/usePlaylists';
 import { formatCount } from '@/utils/numberFormat';
 
 import { Button } from '../ui/Button';
@@ -11,7 +11,8 @@ interface AddToPlaylistButtonProps {
 }
 
 export function AddToPlaylistButton({ videoId, onPress }: AddToPlaylistButtonProps): ReactElement {
-  const playlistCount = usePlaylistIdsWithVideo(videoId).data?.length ?? 0;
+  // Video Detail has loaded this query already, so the label is correct in the first frame.
+  const playlistCount = useItemsOfVideo(videoId).data?.length ?? 0;
   const isSaved = playlistCount > 0;
   return (
     <Button
