@@ -12,6 +12,7 @@ import {
   pressButton,
   pressElement,
   pressTab,
+  selectOption,
 } from '@test/interactions';
 
 const spyOnOpenUrl = () => jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
@@ -29,9 +30,19 @@ it('sends one request for a burst of keystrokes', async () => {
   expect(feedApi.getFeedPage.mock.calls.map(([{ q }]) => q)).toEqual([['basic']]);
 });
 
-it('offers all videos when nothing matches', async () => {
+it('repeats a search without results in one channel in all channels', async () => {
   await renderFeedApp();
-  await enterText(SEARCH_LABEL, 'berimbolo');
+  await selectOption('Guard Lab');
+  await enterText(SEARCH_LABEL, 'armbar');
+
+  await pressButton('Search all channels');
+
+  expect(listVideoTitles()).toEqual(['Armbar defence']);
+});
+
+it('offers all videos for a channel that has none', async () => {
+  await renderFeedApp();
+  await selectOption('Open Mat');
 
   await pressButton('Show all videos');
 

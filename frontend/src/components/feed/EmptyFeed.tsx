@@ -21,17 +21,13 @@ function getFollowingDescription({ filter, status }: Feed): string {
 
 /** Explains why `selection` has no videos, and offers the next action. */
 export function EmptyFeed({ feed, selection, onOpenChannels }: EmptyFeedProps): ReactElement {
-  const { view, filter, updateSelection } = selection;
-  const showAllAction = {
-    label: 'Show all videos',
-    onPress: () => updateSelection({ searchText: '', channelId: null }),
-  };
+  const { view, channelId, filter, updateSelection } = selection;
 
-  if (filter.searchQuery && view === 'following') {
+  if (filter.searchQuery && filter.channelIds) {
     return (
       <EmptySearch
         feed={feed}
-        description="Nothing from your channels matches this search."
+        description={`Nothing from ${channelId ? 'this channel' : 'your channels'} matches this search.`}
         action={{
           label: 'Search all channels',
           onPress: () => updateSelection({ view: 'discover', channelId: null }),
@@ -39,7 +35,7 @@ export function EmptyFeed({ feed, selection, onOpenChannels }: EmptyFeedProps): 
       />
     );
   }
-  if (filter.searchQuery) return <EmptySearch feed={feed} action={showAllAction} />;
+  if (filter.searchQuery) return <EmptySearch feed={feed} />;
   if (view === 'following') {
     return (
       <EmptyState
@@ -58,7 +54,7 @@ export function EmptyFeed({ feed, selection, onOpenChannels }: EmptyFeedProps): 
         description={
           feed.status === 'offline' ? 'Only saved videos show while offline.' : undefined
         }
-        action={showAllAction}
+        action={{ label: 'Show all videos', onPress: () => updateSelection({ channelId: null }) }}
       />
     );
   }
