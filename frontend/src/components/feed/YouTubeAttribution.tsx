@@ -48,7 +48,7 @@ export function YouTubeTermsNotice(): ReactElement {
     <Pressable
       role="link"
       onPress={() => openLink(YOUTUBE_TERMS_URL)}
-      className="min-h-11 justify-center active:opacity-50"
+      className="min-h-11 justify-center py-2 active:opacity-50"
     >
       <Text variant="caption" color="secondary" className="text-center">
         By using this feed you accept{' '}

@@ -84,9 +84,9 @@ export function StudyControls(props: StudyControlsProps): ReactElement {
         />
       </View>
       {clipText !== null && (
-        <View aria-live="polite" className="flex-row items-center gap-2">
+        <View aria-live="polite" className="flex-row flex-wrap items-center gap-x-2">
           <Badge label={clipText} color="brand" />
-          <Text variant="caption" color="secondary" numberOfLines={2} className="flex-1">
+          <Text variant="caption" color="secondary" numberOfLines={3} className="grow basis-24">
             {playlistName ? `Saved in ${playlistName}` : 'Add to a playlist to keep it'}
           </Text>
           <TextButton label="Clear clip" onPress={() => onClipChange(EMPTY_CLIP)} />
