@@ -25,7 +25,7 @@ const SECTIONS = [
   {
     title: 'Videos',
     paragraphs: [
-      'The feed comes from the Underhook server. Its log can show your IP address, your searches and the channels and videos you asked for, but not your account.',
+      'The feed comes from the Underhook server. Its log can show your IP address, your searches and the channels and videos you asked for or saved, but not your account.',
       'Underhook uses YouTube API Services. Thumbnails and the player load straight from YouTube, and saving a YouTube link asks YouTube for its title. YouTube sees your IP address and those videos, and its player can set cookies and show ads.',
       'By using the videos you accept YouTube’s terms, and Google’s privacy policy applies. Both are linked below.',
     ],
