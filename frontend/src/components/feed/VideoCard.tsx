@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
-import { useAgeText } from '@/hooks/feed/useAgeText';
 import { usePlaylistIdsWithVideo } from '@/hooks/playlists/usePlaylists';
+import { subscribeToClock } from '@/hooks/useToday';
 import type { Video } from '@/types/api';
+import { formatAge } from '@/utils/dateFormat';
 import { formatSeconds } from '@/utils/numberFormat';
 
 import { VideoThumbnail } from './VideoThumbnail';
@@ -35,8 +36,8 @@ function BookmarkButton({ video, onAddToPlaylist }: VideoCardProps): ReactElemen
 
 export const VideoCard = memo(function VideoCard(props: VideoCardProps): ReactElement {
   const { video, avatarUrl } = props;
-  const { id, title, channelName, durationSec } = video;
-  const ageText = useAgeText(video.publishedAt);
+  const { id, title, channelName, durationSec, publishedAt } = video;
+  const ageText = useSyncExternalStore(subscribeToClock, () => formatAge(publishedAt, new Date()));
   const durationText = durationSec ? `, ${formatSeconds(durationSec)}` : '';
 
   return (

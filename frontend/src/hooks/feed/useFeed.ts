@@ -1,11 +1,11 @@
-import { useEffect, useMemo } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import type { Channel, Section, Video } from '@/types/api';
-import { type FeedFilter, filterVideos, isUnfiltered } from '@/utils/feed/feedFilter';
-import { mergeFeedVideos } from '@/utils/feed/feedVideos';
+import { type FeedFilter, filterVideos, getFilterKey, isUnfiltered } from '@/utils/feed/feedFilter';
+import { type ConnectionState, mergeFeedVideos } from '@/utils/feed/feedVideos';
 
 import { retryFailedLoads, useAutomaticRetry } from './useAutomaticRetry';
-import { useConnectionState } from './useConnectionState';
 import { useCachedVideos, useChannels, useIsFeedCacheRestored } from './useFeedCache';
 import { useFeedPages } from './useFeedPages';
 
@@ -23,6 +23,19 @@ export interface Feed {
   loadNextPage(): void;
   refreshFeed(): void;
   retryRequest(): void;
+}
+
+/** Returns whether the list for `filter` is offline, or has been. A failing server counts as offline. */
+function useConnectionState(filter: FeedFilter, hasLastRequestFailed: boolean): ConnectionState {
+  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  const isOffline = !isOnline || hasLastRequestFailed;
+
+  const filterKey = getFilterKey(filter);
+  const [offlineFilterKey, setOfflineFilterKey] = useState<string>();
+  if (isOffline && offlineFilterKey !== filterKey) setOfflineFilterKey(filterKey);
+
+  if (isOffline) return 'offline';
+  return offlineFilterKey === filterKey ? 'reconnected' : 'online';
 }
 
 /** Returns the videos for `filter`: from the server, or from the cache until the server answers. */
