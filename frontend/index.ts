@@ -1,3 +1,6 @@
+// Loading this module resets the iOS audio category, so it must load before a timer run starts.
+import 'react-native-volume-manager';
+
 import { create as createAxios } from 'axios';
 import { registerRootComponent } from 'expo';
 

@@ -1,6 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+const createMetroConfig = require('./createMetroConfig');
 
-const nativeWindOptions = require('./nativewind.config');
-
-module.exports = withNativeWind(getDefaultConfig(__dirname), nativeWindOptions);
+module.exports = createMetroConfig(__dirname);

@@ -1,10 +1,7 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+const createMetroConfig = require('../createMetroConfig');
 
-const nativeWindOptions = require('../nativewind.config');
-
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 
-module.exports = withNativeWind(config, nativeWindOptions);
+module.exports = config;
