@@ -3,7 +3,7 @@ const { withNativeWind } = require('nativewind/metro');
 
 const nativeWindOptions = require('./nativewind.config');
 
-/** Returns the Metro config that the phone and the preview share. */
+/** Returns the Metro config that the native and preview builds share. */
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   // `inlineRequires` evaluates a module at its first use. A bare `import 'name'` stays eager.

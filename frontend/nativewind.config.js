@@ -1,6 +1,6 @@
 const path = require('node:path');
 
-/** Options for `withNativeWind`, shared by the phone and preview Metro configs. */
+/** Options for `withNativeWind`, shared by the native and preview Metro configs. */
 module.exports = {
   input: path.join(__dirname, 'src/global.css'),
   configPath: path.join(__dirname, 'tailwind.config.js'),

@@ -23,7 +23,7 @@ const SCREENS = [
 test.use({ viewport: { width: 320, height: 568 } });
 
 for (const [url, expectedText] of SCREENS) {
-  test(`${url} is accessible on a small phone`, async ({ page }) => {
+  test(`${url} is accessible on a small screen`, async ({ page }) => {
     await page.goto(url);
     await page.getByText(expectedText).first().waitFor();
 
@@ -31,7 +31,7 @@ for (const [url, expectedText] of SCREENS) {
   });
 }
 
-test('a failed load is accessible on a small phone', async ({ page }) => {
+test('a failed load is accessible on a small screen', async ({ page }) => {
   await page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
   await page.goto('/');
   await page.getByText('Couldn’t load videos').waitFor();

@@ -14,7 +14,7 @@ test('a promotion persists across a restart', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Blue belt' })).toBeVisible();
 });
 
-test.describe('on a small phone', () => {
+test.describe('on a small screen', () => {
   test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: 'reduce' } });
 
   // A title, a URL, and the buttons to press in turn, each with the text that it shows.

@@ -66,7 +66,7 @@ test('the list scrolls to the oldest of several pages', async ({ page }) => {
   }).toPass({ intervals: [0], timeout: 30_000 });
 });
 
-test.describe('on a small phone', () => {
+test.describe('on a small screen', () => {
   test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: 'reduce' } });
 
   async function openAndCheckAccessibility(page, buttonName, expectedText) {

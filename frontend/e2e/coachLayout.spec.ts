@@ -44,7 +44,7 @@ test('the grid shows every class with unclipped, separate labels', async ({ page
 
   const illegibleLabels = await labels.evaluateAll((elements) => {
     const boxes = elements.map((element) => element.getBoundingClientRect());
-    const intersects = (first, second) =>
+    const areOverlapping = (first, second) =>
       first !== second &&
       first.left < second.right &&
       second.left < first.right &&
@@ -57,7 +57,7 @@ test('the grid shows every class with unclipped, separate labels', async ({ page
           parseFloat(getComputedStyle(element).fontSize) < 11 ||
           element.scrollWidth > Math.ceil(blockWidth) ||
           boxes[index].right > innerWidth ||
-          boxes.some((box) => intersects(box, boxes[index]))
+          boxes.some((box) => areOverlapping(box, boxes[index]))
         );
       })
       .map(({ textContent }) => textContent);

@@ -57,7 +57,7 @@ test('renders only the visible ones of 50,000 skipped rows', async ({ page }) =>
   expect(await page.getByText(/^Row \d+$/).count()).toBeLessThan(50);
 });
 
-test('every import step is accessible on a small phone', async ({ page }) => {
+test('every import step is accessible on a small screen', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/import');
   await page.getByText('Bring your mat time with you').waitFor();
@@ -81,7 +81,7 @@ test('every import step is accessible on a small phone', async ({ page }) => {
   await expectAccessibleScreen(page);
 });
 
-test('the corrections of an import are accessible on a small phone', async ({ page }) => {
+test('the corrections of an import are accessible on a small screen', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/import');
   await chooseCsvFile(page, TRACKER_TEXT);

@@ -119,7 +119,7 @@ test('a web page in place of the feed counts as offline', async ({ page }) => {
   await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
 });
 
-test('the feed screens are accessible on a small phone', async ({ page }) => {
+test('the feed screens are accessible on a small screen', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/');
   await getSearchField(page).focus();

@@ -58,7 +58,7 @@ test('acceptance 4: a denied microphone shows a tip and changes nothing', async 
   await expect(getTextbox(page, 'Notes')).toHaveValue('Good rounds.');
 });
 
-test('an entry survives a restart', async ({ page }) => {
+test('an entry persists across a restart', async ({ page }) => {
   await page.goto('/journal');
   await logSession(page, { category: 'Judo' });
 
@@ -67,7 +67,7 @@ test('an entry survives a restart', async ({ page }) => {
   await expect(getEntryCards(page)).toHaveAccessibleName(/^Judo Class/);
 });
 
-test('a draft with a photo survives a restart', async ({ page }) => {
+test('a draft with a photo persists across a restart', async ({ page }) => {
   await page.goto('/entry/new');
   await addPhoto(page);
 
@@ -118,7 +118,7 @@ test('the list fills again after the only match of a search is deleted', async (
   await expect(getEntryCards(page).first()).toBeVisible();
 });
 
-test.describe('on a small phone', () => {
+test.describe('on a small screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
   test.beforeEach(async ({ page }) => {

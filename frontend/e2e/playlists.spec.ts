@@ -29,7 +29,7 @@ async function getMenuButtonCenter(page, rowName) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Moves the pressed pointer one step per frame, as a finger would. */
+/** Moves the pressed pointer one step per animation frame. */
 async function dragPointer(page, start, { deltaX = 0, deltaY = 0 }) {
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();

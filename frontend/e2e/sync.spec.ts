@@ -15,7 +15,7 @@ import openapi from '../../backend/openapi.json';
 
 const ENTITY_NAMES = Object.keys(openapi.components.schemas.SyncRecord.discriminator.mapping);
 
-/** Together these screens show every entity. */
+/** Each synced entity is rendered by at least one of these screens. */
 const DATA_SCREENS = [
   { url: '/playlists', expectedText: /Half guard/ },
   { url: '/timer', expectedText: /Shark tank/ },
@@ -102,7 +102,7 @@ test('deleting the account is reported on another open device', async ({ page, o
   await expect(otherPage.getByText('Your backup no longer exists', { exact: true })).toBeVisible();
 });
 
-test('the account screens are accessible on a small phone', async ({ page }) => {
+test('the account screens are accessible on a small screen', async ({ page }) => {
   const email = generateEmail();
   const checkSheet = async (openLabel, confirmLabel) => {
     await pressButton(page, openLabel);

@@ -177,7 +177,7 @@ test('three devices converge and keep every edit to a field that no other device
   await fc.assert(fc.asyncProperty(historyArbitrary, checkConvergence), {
     seed: SEED,
     numRuns: HISTORY_COUNT,
-    // Shrinking against a server would outlast the timeout, which hides the failing history.
+    // Shrinking against a server would exceed the timeout, which hides the failing history.
     endOnFailure: true,
   });
 });

@@ -40,7 +40,7 @@ const test = accountTest.extend({
   storageState: ({ server }, runTest) => runTest(buildStorageState(server.url)),
 });
 
-// The production server sends no CORS headers, because a phone has no same-origin policy.
+// The production server sends no CORS headers, because a native app has no same-origin policy.
 test.use({
   launchOptions: { executablePath: findChromiumPath(), args: ['--disable-web-security'] },
 });

@@ -43,7 +43,7 @@ test('search works after a rename has removed its only match', async ({ page }) 
   await expect(page.getByRole('button', { name: /^Vanish,/ })).toBeVisible();
 });
 
-test.describe('accessibility on a small phone', () => {
+test.describe('accessibility on a small screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
   test('the list', async ({ page }) => {

@@ -66,7 +66,7 @@ test('typed digits fill a time from the right', async ({ page }) => {
   await expect(field).toHaveValue('7:30');
 });
 
-test('a saved preset survives a restart', async ({ page }) => {
+test('a saved preset persists across a restart', async ({ page }) => {
   await page.goto('/timer');
   await pressButton(page, 'Increase rounds');
   await pressButton(page, 'Save as preset');
@@ -112,7 +112,7 @@ test('a finished run becomes a journal entry', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Gi Roll, 29 minutes/ })).toBeVisible();
 });
 
-test('a double tap on Start leaves the run going', async ({ page }) => {
+test('a double tap on Start does not pause the run', async ({ page }) => {
   await page.goto('/timer');
 
   await page.getByRole('button', { name: 'Start' }).dblclick({ delay: 80 });

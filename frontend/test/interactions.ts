@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-// Each round lets one query resolve and render. Together they outlast two sheet animations.
+// Each round lets one query resolve and render. Their total exceeds two sheet animations.
 const FLUSH_ROUND_COUNT = 10;
 const FLUSH_ROUND_MS = 60;
 

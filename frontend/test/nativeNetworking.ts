@@ -1,4 +1,4 @@
-// Installs the networking globals of a phone, over mocks of their native modules. Import this file
+// Installs the networking globals of a device, over mocks of their native modules. Import this file
 // before axios, which selects its adapter when it loads. jest-expo already installs Expo's `fetch`.
 
 const requireClass = (path) => jest.requireActual(`react-native/Libraries/${path}`).default;

@@ -12,7 +12,7 @@ export const browserDocumentAccess: DocumentAccess = {
       name: file.name,
       byteCount: file.size,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-      // A browser reads the user's file in place.
+      // A browser makes no temporary copy of the file.
       deleteCopy: () => undefined,
     };
   },

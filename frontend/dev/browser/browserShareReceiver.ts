@@ -1,6 +1,6 @@
 import type { ShareReceiver } from '@/services/types/shareReceiver';
 
-/** `?share=text` stands in for a share that launches the app. */
+/** `?share=text` simulates a share that launches the app. */
 export function createBrowserShareReceiver(searchParams: URLSearchParams): ShareReceiver {
   return {
     subscribeToText(onText) {

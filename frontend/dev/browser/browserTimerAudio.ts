@@ -2,7 +2,7 @@ import { BELL_SOUNDS } from '@/constants/bellSounds';
 import type { TimerAudio } from '@/services/types/timerAudio';
 import { Asset } from 'expo-asset';
 
-// A page cannot read the system volume, so `?muted` simulates a muted phone.
+// A page cannot read the system volume, so `?muted` simulates a muted device.
 const isMuted = new URLSearchParams(location.search).has('muted');
 
 export const browserTimerAudio: TimerAudio = {

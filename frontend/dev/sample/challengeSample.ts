@@ -16,7 +16,7 @@ const NEWEST_PAST_CHALLENGE_AGE_DAYS = 120;
 /** Ages are in days before today. */
 interface SampleChallenge extends ChallengeGoal {
   startAge: number;
-  /** One +1 each. The sample journal adds to the count. */
+  /** Each element is one manual +1. The sample journal adds to the count. */
   logAges: number[];
   abandonedAge?: number;
 }

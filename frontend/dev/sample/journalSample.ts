@@ -19,7 +19,7 @@ const MAX_TRAINING_DAY_COUNT = 2000;
 // Only the newest sessions have rounds, as in a journal that began with plain notes.
 const ROUND_SESSION_COUNT = 130;
 
-// By weekday, where 0 is Sunday. `attendance` is the probability of going.
+// By weekday, where 0 is Sunday. `attendance` is the probability of a session.
 const WEEKLY_CLASSES = [
   { time: '10:00', sessionType: 'private', category: 'judo', durationMin: 45, attendance: 0.12 },
   { time: '18:30', sessionType: 'class', category: 'gi', durationMin: 60, attendance: 0.85 },

@@ -3,11 +3,11 @@ import { expect } from '@playwright/test';
 
 const MIN_TARGET_SIZE_PX = 44;
 
-// A figure, such as a chart or the schedule grid, counts as one target.
+// A figure, such as a chart or the schedule grid, counts as one touch target.
 const TARGET_SELECTOR =
   ':is(button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]):not([role=figure] *, [aria-hidden=true] *):visible';
 
-// A phone scrolls by touch or screen reader gesture, so scroll views need no keyboard focus.
+// A device scrolls by touch or screen reader gesture, so scroll views need no keyboard focus.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 
 async function listAxeViolations(page) {

@@ -37,7 +37,7 @@ function getTestDatabaseUrl() {
   return execFileSync(PYTHON_PATH, ['-c', script], { cwd: BACKEND_DIRECTORY }).toString().trim();
 }
 
-/** Controls `underhook.main:app` in a child process. Its data outlasts a restart. */
+/** Controls `underhook.main:app` in a child process. Its data persists across a restart. */
 export function createProductionServer({ host, port, smtpPort, mediaDirectory }) {
   const url = `http://${host}:${port}`;
   const env = {

@@ -24,7 +24,7 @@ export async function deleteUnreferencedImages(
   }
 }
 
-/** Brings the stored photos in line with the entries and drafts. Runs at startup. */
+/** Attaches a pending photo to its draft and deletes unreferenced photos. Runs at startup. */
 export async function reconcileImages(reader: Reader, imageStore: ImageStore): Promise<void> {
   await attachPendingImage(imageStore);
   await deleteUnreferencedImages(reader, imageStore);

@@ -10,7 +10,7 @@ export const useTimerSetupStore = createPersistedStore({
   schema: z.object({
     /** The last valid settings. */
     settings: timerSettingsSchema,
-    /** The last chosen preset, which tells presets with equal settings apart. */
+    /** The last chosen preset, which distinguishes presets with equal settings. */
     presetId: z.nullable(z.string()),
     hasLeadIn: z.prefault(z.boolean(), false),
     isMatView: z.prefault(z.boolean(), false),

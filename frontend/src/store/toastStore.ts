@@ -11,7 +11,7 @@ export interface ToastContent {
   action?: ToastAction;
 }
 
-/** Holds a toast until it expires or is hidden, so that it outlives the sheet that showed it. */
+/** Holds a toast until it expires or is hidden, even if the sheet that showed it unmounts. */
 export const usePendingToastStore = create<{ pendingToast: ToastContent | null }>(() => ({
   pendingToast: null,
 }));

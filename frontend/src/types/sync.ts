@@ -13,7 +13,7 @@ export type SyncProgress =
 export interface SyncActivity {
   /** Null while no sync is running. */
   progress: SyncProgress | null;
-  /** Why the last sync failed. The next successful one clears it. */
+  /** The failure of the last sync. The next successful one clears it. */
   failure: SyncFailure | null;
 }
 

@@ -79,15 +79,15 @@ export function formatDayRange({ startDay, endDay }: DayRange, today: Day): stri
 
 /** "just now", "2 min ago", "3 h ago", "5 days ago", up to years. */
 export function formatAge(timestamp: string, now: Date): string {
-  const ageMin = differenceInMinutes(now, timestamp);
-  const countUnits = (unitMin: number): number => Math.floor(ageMin / unitMin);
+  const ageMinutes = differenceInMinutes(now, timestamp);
+  const countUnits = (minutesPerUnit: number): number => Math.floor(ageMinutes / minutesPerUnit);
   const minutesInWeek = DAYS_PER_WEEK * minutesInDay;
 
-  if (ageMin < 1) return 'just now';
-  if (ageMin < minutesInHour) return `${ageMin} min ago`;
-  if (ageMin < minutesInDay) return `${countUnits(minutesInHour)} h ago`;
-  if (ageMin < minutesInWeek) return `${formatCount(countUnits(minutesInDay), 'day')} ago`;
-  if (ageMin < minutesInMonth) return `${formatCount(countUnits(minutesInWeek), 'week')} ago`;
-  if (ageMin < minutesInYear) return `${formatCount(countUnits(minutesInMonth), 'month')} ago`;
+  if (ageMinutes < 1) return 'just now';
+  if (ageMinutes < minutesInHour) return `${ageMinutes} min ago`;
+  if (ageMinutes < minutesInDay) return `${countUnits(minutesInHour)} h ago`;
+  if (ageMinutes < minutesInWeek) return `${formatCount(countUnits(minutesInDay), 'day')} ago`;
+  if (ageMinutes < minutesInMonth) return `${formatCount(countUnits(minutesInWeek), 'week')} ago`;
+  if (ageMinutes < minutesInYear) return `${formatCount(countUnits(minutesInMonth), 'month')} ago`;
   return `${formatCount(countUnits(minutesInYear), 'year')} ago`;
 }

@@ -12,8 +12,8 @@ it.each([
   [45, '45m'],
   [60, '1h 00m'],
   [330, '5h 30m'],
-])('formats %i minutes as "%s"', (totalMin, expectedText) => {
-  expect(formatMinutes(totalMin)).toBe(expectedText);
+])('formats %i minutes as "%s"', (totalMinutes, expectedText) => {
+  expect(formatMinutes(totalMinutes)).toBe(expectedText);
 });
 
 it.each([

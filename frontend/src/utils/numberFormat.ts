@@ -28,9 +28,9 @@ export function formatCount(count: number, singular: string, plural?: string): s
 }
 
 /** "45m", "5h 30m". */
-export function formatMinutes(totalMin: number): string {
-  const hours = Math.floor(totalMin / minutesInHour);
-  const minutes = totalMin % minutesInHour;
+export function formatMinutes(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / minutesInHour);
+  const minutes = totalMinutes % minutesInHour;
   return hours === 0 ? `${minutes}m` : `${formatNumber(hours)}h ${padToTwoDigits(minutes)}m`;
 }
 

@@ -41,7 +41,7 @@ it('shows a photo as soon as its download finishes', async () => {
   expect(screen.getByLabelText('Session photo')).toBeOnTheScreen();
 });
 
-it('summarises the backup on the More tab, and keeps its age current', async () => {
+it('updates the age of the backup on the More tab', async () => {
   const device = await renderSignedIn();
   await device.launchApp('/more');
 

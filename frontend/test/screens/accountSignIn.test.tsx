@@ -18,7 +18,7 @@ async function renderSettings(entries = []) {
 
 const expectBackedUp = () => expect(screen.getByText('Backed up just now')).toBeOnTheScreen();
 
-it('signs in with an address and a code as people paste them', async () => {
+it('normalises a pasted address and code', async () => {
   const { api } = await renderSettings();
 
   await requestCode(' Ana@Example.com ');
@@ -109,7 +109,7 @@ it('offers a new code after 30 seconds', async () => {
   expect(api.server.codesByEmail.get(EMAIL)).not.toBe(firstCode);
 });
 
-it('offers a new code at once when the attempts are used up', async () => {
+it('offers a new code at once when the attempts are exhausted', async () => {
   const { api } = await renderSettings();
   jest.spyOn(api.account, 'verifyCode').mockRejectedValue(new ApiError('code_attempts_exhausted'));
   await requestCode();
@@ -164,7 +164,7 @@ it('keeps the address when the user goes back to correct it', async () => {
 
 describe('signing in to a different account', () => {
   /** The previous account refused the device's only entry, so that entry has no backup. */
-  async function reachAccountChoice() {
+  async function renderAccountSwitchStep() {
     const device = await renderSettings([buildEntry()]);
     jest.spyOn(device.api.sync, 'getRejectionCode').mockReturnValueOnce('account_full');
     await signIn(device.api);
@@ -174,13 +174,13 @@ describe('signing in to a different account', () => {
   }
 
   it('warns of changes that were never backed up', async () => {
-    await reachAccountChoice();
+    await renderAccountSwitchStep();
 
     expect(screen.getByText('1 change on this phone never got backed up.')).toBeOnTheScreen();
   });
 
   it('changes nothing if the user leaves without a choice', async () => {
-    const { api, tokenStore } = await reachAccountChoice();
+    const { api, tokenStore } = await renderAccountSwitchStep();
 
     await pressButton('Close');
 
@@ -189,7 +189,7 @@ describe('signing in to a different account', () => {
   });
 
   it('merges the device’s data', async () => {
-    const { api } = await reachAccountChoice();
+    const { api } = await renderAccountSwitchStep();
 
     await pressButton('Merge');
 
@@ -197,7 +197,7 @@ describe('signing in to a different account', () => {
   });
 
   it('removes the device’s data only after a confirmation', async () => {
-    const { database } = await reachAccountChoice();
+    const { database } = await renderAccountSwitchStep();
 
     await pressButton('Remove');
     expect(await listEntries(database)).toHaveLength(1);

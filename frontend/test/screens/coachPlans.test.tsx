@@ -178,7 +178,7 @@ describe('unsaved text', () => {
     expect(screen.getByLabelText('Plan')).toHaveDisplayValue('Knee shield first.');
   });
 
-  it('of a new plan survives a restart', async () => {
+  it('of a new plan persists across a restart', async () => {
     const device = await renderApp('/coach/plan/new?classIds=fundamentals:2027-01-11');
     await enterText('Plan', 'Knee shield first.');
 

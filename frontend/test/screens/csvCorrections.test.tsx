@@ -28,7 +28,7 @@ it('lets a corrected column replace an open question', async () => {
   expect(screen.getByLabelText('Mat time: 1h 15m')).toBeOnTheScreen();
 });
 
-it('includes another sport once it is ticked', async () => {
+it('includes another sport once it is checked', async () => {
   await renderPreview('Date,Sport,Minutes\n2026-02-03,BJJ,60\n2026-02-04,Workout,45');
 
   await toggleCheckbox('Workout, 1 row');
@@ -36,7 +36,7 @@ it('includes another sport once it is ticked', async () => {
   expect(screen.getByRole('button', { name: 'Import 2 sessions' })).toBeEnabled();
 });
 
-it('imports a time in the morning once the user says so', async () => {
+it('imports an ambiguous time as AM once AM is selected', async () => {
   const { database } = await renderPreview('Date,Time,Minutes\n2026-02-03,6:30,60');
 
   await selectOption('6:30 AM');
@@ -45,7 +45,7 @@ it('imports a time in the morning once the user says so', async () => {
   expect((await listEntries(database))[0].startedAt).toMatch(/T06:30/);
 });
 
-it('imports a possible duplicate only once it is ticked', async () => {
+it('imports a possible duplicate only once it is checked', async () => {
   const { database } = await renderPreview('Date,Time,Minutes\n2027-01-04,07:00,60', [
     buildEntry(),
   ]);

@@ -20,14 +20,24 @@ it('imports a log from the empty journal', async () => {
   expect(screen.getByRole('button', { name: /^Judo Class, 90 minutes/ })).toBeOnTheScreen();
 });
 
-it('previews the count, hours, dates and skipped rows without saving', async () => {
-  const { database } = await renderPreview(LOG_TEXT);
+it('previews the totals of a file', async () => {
+  await renderPreview(LOG_TEXT);
 
   expect(screen.getByLabelText('New sessions: 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('Mat time: 2h 30m')).toBeOnTheScreen();
   expect(screen.getByText('Nov 10, 2025 – Feb 3, 2026')).toBeOnTheScreen();
+});
+
+it('previews a skipped row with its reason', async () => {
+  await renderPreview(LOG_TEXT);
+
   expect(screen.getByText('Row 4')).toBeOnTheScreen();
   expect(screen.getByText(/“Total” isn’t a date/)).toBeOnTheScreen();
+});
+
+it('saves nothing during the preview', async () => {
+  const { database } = await renderPreview(LOG_TEXT);
+
   expect(await listEntries(database)).toEqual([]);
 });
 
@@ -98,7 +108,7 @@ it('has nothing to import from the same file a second time', async () => {
   expect(screen.getByRole('button', { name: 'Nothing to import' })).toBeDisabled();
 });
 
-it('imports once on a double tap, and Undo removes that import', async () => {
+it('removes every entry on Undo after a double tap on Import', async () => {
   const { database } = await renderPreview(LOG_TEXT);
 
   const importButton = screen.getByRole('button', { name: 'Import 2 sessions' });
@@ -168,7 +178,7 @@ it.each([
     /Save it as CSV UTF-8/,
   ],
   ['without a date column', 'Name,Belt\nAna,Blue', /No Date column/],
-])('says why it refuses a file %s', async (_description, content, expectedMessage) => {
+])('shows the reason for rejecting a file %s', async (_description, content, expectedMessage) => {
   await renderPreview(content);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();

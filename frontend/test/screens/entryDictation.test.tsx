@@ -57,7 +57,7 @@ it('keeps typed and interim text after a recognition error', async () => {
   expect(getNotesInput()).toHaveDisplayValue('Drilled today. Then we rolled');
 });
 
-it('stops and says so at 5,000 characters', async () => {
+it('stops with a message at 5,000 characters', async () => {
   await pressButton('Dictate notes');
 
   await emitResult('x'.repeat(5000), false);

@@ -25,7 +25,7 @@ describe('the draft of a new entry', () => {
     await enterText('Notes', 'Half written');
   });
 
-  it('survives closing the form', async () => {
+  it('persists after the form closes', async () => {
     await pressButton('Close');
 
     await pressButton('Add session');
@@ -33,7 +33,7 @@ describe('the draft of a new entry', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Half written');
   });
 
-  it('survives process termination', async () => {
+  it('persists after process termination', async () => {
     await device.launchApp('/journal');
 
     await pressButton('Continue');
@@ -50,7 +50,7 @@ describe('the draft of a new entry', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
   });
 
-  it('comes back when Discard is undone', async () => {
+  it('is restored when Discard is undone', async () => {
     await device.launchApp('/entry/new');
     await pressButton('Discard draft');
 
@@ -59,7 +59,7 @@ describe('the draft of a new entry', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Half written');
   });
 
-  it('comes back when Discard is undone after the form has closed', async () => {
+  it('is restored when Discard is undone after the form has closed', async () => {
     await device.launchApp('/journal');
     await pressButton('Continue');
     await pressButton('Discard draft');
@@ -138,7 +138,7 @@ describe('the draft of a saved entry', () => {
     expect(await getNewestEntry()).toEqual({ ...syncedEntry, notes: 'Edited notes' });
   });
 
-  it('comes back when Delete is undone', async () => {
+  it('is restored when Delete is undone', async () => {
     await pressButton('Continue');
     await pressButton('Delete session');
 

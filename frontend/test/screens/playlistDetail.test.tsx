@@ -144,7 +144,7 @@ it('closes the screen when the playlist is deleted', async () => {
   expect(screen.getByText('No playlists yet')).toBeOnTheScreen();
 });
 
-it('says so when the playlist does not exist', async () => {
+it('shows a message when the playlist does not exist', async () => {
   await renderFeedApp(PLAYLIST_URL);
 
   expect(screen.getByText('This playlist was deleted')).toBeOnTheScreen();

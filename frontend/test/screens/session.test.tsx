@@ -45,7 +45,7 @@ it('totals only the submissions of the session and its rounds', async () => {
   expect(screen.getByText('7')).toBeOnTheScreen();
 });
 
-it('says so when the session does not exist', async () => {
+it('shows a message when the session does not exist', async () => {
   await renderJournal([], '/session/missing');
 
   expect(screen.getByText('This session was deleted')).toBeOnTheScreen();
@@ -102,7 +102,7 @@ it('names the session that Undo restores', async () => {
   expect(screen.getByText('Jan 4 session deleted')).toBeOnTheScreen();
 });
 
-it('keeps a press on Undo when the toast’s swipe gesture asks for the touch', async () => {
+it('keeps a press on Undo when the toast’s swipe gesture requests the responder', async () => {
   await renderJournal([buildEntry()]);
   await pressButton(/^Gi Class/);
   await pressButton('Delete session');

@@ -70,7 +70,7 @@ it('includes the error of a failed screen in the diagnostics', async () => {
   );
 });
 
-it('leads from an unknown link to the journal', async () => {
+it('navigates from an unknown link to the journal', async () => {
   await renderApp('/no-such-screen');
 
   await pressButton('Open the journal');

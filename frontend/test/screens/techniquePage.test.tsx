@@ -61,7 +61,7 @@ describe('a journal of plain notes from release 1.0.0', () => {
 it.each([
   ['Triangle', 'Caught in: 2'],
   ['Knee cut', 'Conceded: 2'],
-])('words the conceded count of %s by its kind', async (name, expectedLabel) => {
+])('labels the conceded count of %s by its kind', async (name, expectedLabel) => {
   const entry = buildEntry({ techniques: [buildTechnique(name, { concededCount: 2 })] });
 
   await renderApp(`/technique?name=${name}`, { records: { journal_entry: [entry] } });

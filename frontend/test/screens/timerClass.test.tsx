@@ -15,13 +15,13 @@ const CLASS_ID = 'fundamentals:2027-01-08';
 const lesson = { text: 'Frame, then attack the kimura.', classId: CLASS_ID };
 const classEntry = buildEntry({ id: `class:${CLASS_ID}` });
 
-/** Launches the app `elapsedMin` after the start of a stored class run. */
-async function openClassRun(elapsedMin, { blocks = STANDARD_CLASS_BLOCKS, records = {} } = {}) {
+/** Launches the app `elapsedMinutes` after the start of a stored class run. */
+async function openClassRun(elapsedMinutes, { blocks = STANDARD_CLASS_BLOCKS, records = {} } = {}) {
   const device = await createTestDevice({
     records: { trainer: [ANA], class_slot: [buildSlot({ weekday: 5 })], ...records },
   });
   const request = buildRunRequest({ name: 'Fundamentals', blocks, lesson });
-  const run = createRun(request, Date.now() - elapsedMin * 60_000);
+  const run = createRun(request, Date.now() - elapsedMinutes * 60_000);
   await AsyncStorage.setItem('store:timerRun', JSON.stringify({ state: { run }, version: 1 }));
   await device.launchApp('/timer-run');
   reportPortraitFrame();

@@ -138,7 +138,7 @@ it('keeps running when the reset is cancelled', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('4:59');
 });
 
-it('warns during a run when the phone is muted', async () => {
+it('warns during a run when the device is muted', async () => {
   const { services } = await startDefaultRun();
 
   act(() => services.timerAudio.setMuted(true));
@@ -152,7 +152,7 @@ it('renders only the digits on a tick', async () => {
   expect(new Set(await listTextsRenderedByTick())).toEqual(new Set(['4:59', '28:59 left']));
 });
 
-it('reopens at the right point after a restart', async () => {
+it('reopens at the elapsed offset after a restart', async () => {
   const device = await startDefaultRun();
   await advanceClock(437.5);
   // A new `timerAudio` gets a new engine, as a new process does.

@@ -89,7 +89,7 @@ it('rings a test bell', async () => {
   expect(services.timerAudio.playBell.mock.calls).toEqual([['start'], ['end']]);
 });
 
-it('warns only while the phone is muted', async () => {
+it('warns only while the device is muted', async () => {
   const { services } = await renderApp('/timer');
 
   act(() => services.timerAudio.setMuted(true));

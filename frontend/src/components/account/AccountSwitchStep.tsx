@@ -34,7 +34,7 @@ function describeRemoval({ email, isDeleted, unsyncedChangeCount }: PreviousAcco
   return `${lossWarning}You can get back only what is in the backup of ${email}, and nothing if that account was deleted.`;
 }
 
-/** Asks what to do with the data of the account that was signed in before. */
+/** Prompts to merge or remove the local data of the previous account. */
 export function AccountSwitchStep({ credentials, previousAccount }: AccountSwitch): ReactElement {
   const [isConfirmationVisible, setIsConfirmationVisible] = useState(false);
   const signIn = useSignIn();

@@ -23,7 +23,7 @@ interface FigureButtonProps {
   valueText: string;
   color: ColorName;
   isLarge: boolean;
-  /** The days of the sessions behind the figure. Undefined means all time. */
+  /** The range of the sessions that the figure counts. Undefined means all time. */
   range?: DayRange;
 }
 
@@ -54,12 +54,16 @@ function FigureButton({
 interface CurrentBeltCardProps {
   rank: Rank;
   period: Period;
-  lifetimeMin: number;
+  lifetimeMinutes: number;
 }
 
-export function CurrentBeltCard({ rank, period, lifetimeMin }: CurrentBeltCardProps): ReactElement {
-  const { range, untilDay, sessionCount, totalMin } = period;
-  const lifetimeText = formatMatTime(lifetimeMin);
+export function CurrentBeltCard({
+  rank,
+  period,
+  lifetimeMinutes,
+}: CurrentBeltCardProps): ReactElement {
+  const { range, untilDay, sessionCount, totalMinutes } = period;
+  const lifetimeText = formatMatTime(lifetimeMinutes);
   const isLarge =
     useWindowDimensions().width >= lifetimeText.length * LARGE_FIGURE_WIDTH_PER_CHARACTER;
   return (
@@ -83,7 +87,7 @@ export function CurrentBeltCard({ rank, period, lifetimeMin }: CurrentBeltCardPr
         />
         <FigureButton
           label={`At ${BELT_LABELS[rank.belt].toLowerCase()}`}
-          valueText={formatMatTime(totalMin)}
+          valueText={formatMatTime(totalMinutes)}
           color="orange"
           isLarge={isLarge}
           range={range}

@@ -54,7 +54,12 @@ export function BeltScreen(): ReactElement {
         errorTitle="Couldn’t load your belt"
         skeleton={{ rowCount: 2, rowHeight: 180 }}
       >
-        {({ latestPromotion, beltPeriods: [period, ...earlierPeriods], events, lifetimeMin }) => (
+        {({
+          latestPromotion,
+          beltPeriods: [period, ...earlierPeriods],
+          events,
+          lifetimeMinutes,
+        }) => (
           <List
             data={events}
             keyExtractor={({ key }) => key}
@@ -74,7 +79,7 @@ export function BeltScreen(): ReactElement {
                   <CurrentBeltCard
                     rank={latestPromotion}
                     period={period}
-                    lifetimeMin={lifetimeMin}
+                    lifetimeMinutes={lifetimeMinutes}
                   />
                 ) : (
                   <EmptyState

@@ -17,7 +17,7 @@ interface PeriodRowProps {
 
 /** The time, sessions and hours at a rank or a belt. */
 export function PeriodRow({ label, period, ...props }: PeriodRowProps): ReactElement {
-  const { range, untilDay, sessionCount, totalMin } = period;
+  const { range, untilDay, sessionCount, totalMinutes } = period;
   const hasSessions = sessionCount > 0;
   return (
     <ListRow
@@ -25,7 +25,7 @@ export function PeriodRow({ label, period, ...props }: PeriodRowProps): ReactEle
       title={`${label} · ${formatElapsedTime(range.startDay, untilDay)}`}
       subtitle={
         hasSessions
-          ? `${formatCount(sessionCount, 'session')} · ${formatMatTime(totalMin)}`
+          ? `${formatCount(sessionCount, 'session')} · ${formatMatTime(totalMinutes)}`
           : 'No sessions logged'
       }
       disabled={!hasSessions}

@@ -39,7 +39,7 @@ export function ChallengeCompletionNotifier(): null {
       today,
     );
     previousChallengesRef.current = challenges;
-    // The screen of a challenge plays the celebration instead.
+    // On a challenge's own route, `Celebration` replaces the toast.
     announceCompletions(completedChallenges.filter(({ id }) => pathname !== `/challenges/${id}`));
   }, [challenges, pathname, today]);
 

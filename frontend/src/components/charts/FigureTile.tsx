@@ -21,7 +21,7 @@ interface FigureTileProps {
   color: ColorName;
   caption?: string;
   tilesPerRow?: keyof typeof LAYOUTS;
-  /** Opens the sessions behind the figure. */
+  /** Opens the sessions that `valueText` counts. */
   onPress(): void;
 }
 

@@ -14,16 +14,16 @@ function formatUpcomingDay(day: Day, today: Day): string {
   return day === addDaysToDay(today, 1) ? 'tomorrow' : formatDay(day, 'weekdayLong');
 }
 
-function formatSummary(currentClass: ScheduledClass, today: Day, nowMin: number): string {
+function formatSummary(currentClass: ScheduledClass, today: Day, currentMinute: number): string {
   const { classTitle, date, startTime } = currentClass;
-  if (hasClassStarted(currentClass, nowMin)) return `On now: ${classTitle}`;
+  if (hasClassStarted(currentClass, currentMinute)) return `On now: ${classTitle}`;
   return `Next: ${classTitle}, ${formatUpcomingDay(date, today)} ${formatClockTime(startTime)}`;
 }
 
 export function CoachMenuCard(): ReactElement {
   const today = useToday();
-  const nowMin = useCurrentMinute();
-  const currentClass = findCurrentClass(useNearbyClasses().data ?? [], nowMin);
+  const currentMinute = useCurrentMinute();
+  const currentClass = findCurrentClass(useNearbyClasses().data ?? [], currentMinute);
   return (
     <MenuCard
       icon="school"
@@ -31,7 +31,7 @@ export function CoachMenuCard(): ReactElement {
       title="Coach"
       summary={
         currentClass
-          ? formatSummary(currentClass, today, nowMin)
+          ? formatSummary(currentClass, today, currentMinute)
           : 'Schedule, lesson plans and trainers'
       }
       onPress={() => router.navigate('/coach')}

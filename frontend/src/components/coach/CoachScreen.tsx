@@ -35,7 +35,7 @@ export function CoachScreen(): ReactElement {
   useEffect(() => () => selectScheduleDay(null), []);
 
   function addLessonPlan(): void {
-    // The search could hide the new plan.
+    // An active search query could filter out the new plan.
     setPlanSearchText('');
     openNewLessonPlan();
   }

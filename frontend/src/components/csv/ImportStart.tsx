@@ -15,7 +15,7 @@ const EXAMPLE_ROWS = [
 ];
 
 interface ImportStartProps {
-  /** Why the last file was refused. */
+  /** The error message for the last picked file. */
   errorMessage: string | null;
   isPicking: boolean;
   onChooseFile(): void;

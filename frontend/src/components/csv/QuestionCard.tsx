@@ -95,20 +95,20 @@ interface QuestionCardProps {
   onChangeOptions(options: CsvOptions): void;
 }
 
-/** Asks for each hour, because one log can hold 6:30 in the evening and 10:00 in the morning. */
+/** Sets `meridiems` per hour, because one file can contain both 6:30 PM and 10:00 AM. */
 function MeridiemsCard({
-  writtenMins,
+  writtenMinutes,
   options,
   onChangeOptions,
-}: Omit<QuestionCardProps, 'question'> & { writtenMins: number[] }): ReactElement {
+}: Omit<QuestionCardProps, 'question'> & { writtenMinutes: number[] }): ReactElement {
   return (
     <ReviewCard
       title="Morning or evening?"
       description="These times have no AM or PM. Each answer covers its whole hour."
     >
-      {writtenMins.map((writtenMin) => {
-        const hour = Math.floor(writtenMin / minutesInHour);
-        const timeText = formatMinuteOfDay(writtenMin).replace(/^0/, '');
+      {writtenMinutes.map((writtenMinute) => {
+        const hour = Math.floor(writtenMinute / minutesInHour);
+        const timeText = formatMinuteOfDay(writtenMinute).replace(/^0/, '');
         return (
           <ChoiceChips
             key={hour}
@@ -117,7 +117,7 @@ function MeridiemsCard({
               am: `${timeText} AM`,
               pm: `${timeText} PM`,
             })}
-            value={getMeridiem(writtenMin, options)}
+            value={getMeridiem(writtenMinute, options)}
             onChange={(meridiem) =>
               onChangeOptions({ ...options, meridiems: { ...options.meridiems, [hour]: meridiem } })
             }
@@ -136,7 +136,7 @@ export function QuestionCard({
   if (question.option === 'meridiems') {
     return (
       <MeridiemsCard
-        writtenMins={question.writtenMins}
+        writtenMinutes={question.writtenMinutes}
         options={options}
         onChangeOptions={onChangeOptions}
       />

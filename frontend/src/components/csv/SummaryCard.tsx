@@ -40,7 +40,7 @@ function formatFullDayRange({ startDay, endDay }: DayRange): string {
 }
 
 export function SummaryCard({ entries }: { entries: JournalEntry[] }): ReactElement {
-  const totalMin = sumBy(entries, ({ durationMin }) => durationMin);
+  const totalMinutes = sumBy(entries, ({ durationMin }) => durationMin);
   const dayRange = getEntryDayRange(entries);
   const categoryTotals = CATEGORIES.map((category) => ({
     category,
@@ -50,7 +50,7 @@ export function SummaryCard({ entries }: { entries: JournalEntry[] }): ReactElem
     <Card>
       <View className="flex-row flex-wrap gap-x-4 gap-y-2">
         <Metric label="New sessions" valueText={formatNumber(entries.length)} color="brand" />
-        <Metric label="Mat time" valueText={formatMinutes(totalMin)} color="orange" />
+        <Metric label="Mat time" valueText={formatMinutes(totalMinutes)} color="orange" />
       </View>
       {dayRange && (
         <View className="flex-row items-center gap-2">

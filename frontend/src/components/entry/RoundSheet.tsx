@@ -65,7 +65,7 @@ function PartnerInput({ round, isMatch, onChange }: RoundProps): ReactElement {
   );
 }
 
-/** Edits one round. Every change goes to the form at once, so closing the sheet loses nothing. */
+/** Edits one round. Each change is written to the parent form, so the sheet has no unsaved state. */
 export function RoundSheet(props: RoundSheetProps): ReactElement {
   const { round, index, isMatch, usedNames, isVisible, onChange, onClose } = props;
   const { techniques } = round;

@@ -5,7 +5,7 @@ import { entryDraftStore, NEW_ENTRY_DRAFT_PREFIX } from '@/store/draftStore';
 
 import { Banner } from '../ui/Banner';
 
-/** Leads back to the most recently edited draft. */
+/** Links to the most recently edited draft. */
 export function DraftBanner(): ReactElement | null {
   const draftKey = entryDraftStore.useDrafts((drafts) => Object.keys(drafts).at(-1));
   if (draftKey === undefined) return null;

@@ -31,12 +31,12 @@ interface JournalListProps {
 const MonthHeader = memo(function MonthHeader(
   props: MonthTotal & { hasRecapButton: boolean },
 ): ReactElement {
-  const { month, sessionCount, totalMin, hasRecapButton } = props;
+  const { month, sessionCount, totalMinutes, hasRecapButton } = props;
   const title = formatDay(`${month}-01`, 'monthYear');
   return (
     <SectionHeader title={title}>
       <Text variant="caption" color="secondary" className={hasRecapButton ? 'ml-auto pr-7' : ''}>
-        {`${formatCount(sessionCount, 'session')} · ${formatMinutes(totalMin)}`}
+        {`${formatCount(sessionCount, 'session')} · ${formatMinutes(totalMinutes)}`}
       </Text>
       {hasRecapButton && (
         <Pressable

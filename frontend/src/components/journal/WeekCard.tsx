@@ -87,7 +87,7 @@ export function WeekCard(): ReactElement {
               </Text>
               {` ${pluralizeNoun(weeklyGoal || sessionCount, 'session')} · `}
               <Text variant="number">
-                {formatMinutes(sumBy(dayTotals, (total) => total.totalMin))}
+                {formatMinutes(sumBy(dayTotals, (total) => total.totalMinutes))}
               </Text>
             </>
           )}

@@ -8,7 +8,7 @@ import { useServices } from '@/services/servicesContext';
 import { createAccountService } from '@/services/sync/accountService';
 import { showErrorToast } from '@/store/toastStore';
 
-/** Runs backup for as long as the app is open. */
+/** Provides `AccountContext`, and runs the account service while mounted. */
 export function AccountProvider({ children }: PropsWithChildren): ReactElement {
   const { api, imageStore, tokenStore } = useServices();
   const database = useDatabase();

@@ -19,7 +19,7 @@ const NAVIGATION_THEME = {
 };
 
 export function AppProviders({ children }: PropsWithChildren): ReactElement {
-  // The user leaves the app to change the device's clock setting.
+  // The device's 24-hour setting can change only while the app is in the background.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', resetClockFormatter);
     return () => subscription.remove();

@@ -57,11 +57,11 @@ function Glow(size: Size): ReactElement {
 
 /** The view that is captured and shared. */
 export function RecapCard({ recap, ref }: { recap: Recap; ref: Ref<View> }): ReactElement {
-  const { period, totalMin, topSubmission, rank } = recap;
+  const { period, totalMinutes, topSubmission, rank } = recap;
   const size = useCardSize();
   const padding = Math.round(size.width * 0.07);
   const fontSize = Math.round(size.width * 0.2);
-  const hours = totalMin / minutesInHour;
+  const hours = totalMinutes / minutesInHour;
   const figures = [
     { noun: 'Session', value: recap.sessionCount },
     { noun: 'Round', value: recap.roundCount },

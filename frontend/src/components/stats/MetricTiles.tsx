@@ -12,7 +12,7 @@ import { FigureTile } from '../charts/FigureTile';
 const TILES = [
   { metric: 'sessionCount', label: 'Sessions', unitSuffix: '', color: 'brand' },
   { metric: 'sessionsPerWeek', label: 'Per week', unitSuffix: '', color: 'highlight' },
-  { metric: 'averageMin', label: 'Average', unitSuffix: ' min', color: 'foreground' },
+  { metric: 'averageMinutes', label: 'Average', unitSuffix: ' min', color: 'foreground' },
   { metric: 'totalHours', label: 'Total time', unitSuffix: ' h', color: 'orange' },
 ] as const;
 
@@ -33,7 +33,7 @@ export function MetricTiles({ stats }: { stats: RangeStats }): ReactElement {
         const valueText = formatTileValue(metrics[metric]) + unitSuffix;
         // A range without sessions has no average to compare with.
         const isComparable =
-          previousMetrics && (metric !== 'averageMin' || previousMetrics.sessionCount > 0);
+          previousMetrics && (metric !== 'averageMinutes' || previousMetrics.sessionCount > 0);
         const changeText = isComparable
           ? formatMetricChange(metrics[metric], previousMetrics[metric], unitSuffix)
           : undefined;

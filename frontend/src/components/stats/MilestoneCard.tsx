@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 
 export function MilestoneCard(): ReactElement | null {
   const { data: lifetimeStats } = useLifetimeStats();
-  const totalHours = Math.floor((lifetimeStats?.totalMin ?? 0) / minutesInHour);
+  const totalHours = Math.floor((lifetimeStats?.totalMinutes ?? 0) / minutesInHour);
   if (totalHours === 0) return null;
   const milestoneHours = getNextMilestoneHours(totalHours);
 

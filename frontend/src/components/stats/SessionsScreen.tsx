@@ -68,7 +68,7 @@ function SessionList({ params, periodRanges, detailLabels }: SessionListProps): 
   );
 }
 
-/** The sessions behind a figure, with their range shown and changeable. */
+/** Lists the sessions that a figure counts, with a range selector. */
 export function SessionsScreen({ params }: { params: SessionParams }): ReactElement {
   const query = usePeriodRanges();
   const [title = 'Sessions', ...detailLabels] = listConditionLabels(params);

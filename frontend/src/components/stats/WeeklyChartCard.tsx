@@ -54,7 +54,7 @@ export function WeeklyChartCard({ range, weekTotals }: WeeklyChartCardProps): Re
         formatAxisLabel={({ weekStart }) => formatDay(weekStart, 'dayMonth')}
         describeColumn={(week) => ({
           title: formatDayRange(getCountedRange(week), range.endDay),
-          subtitle: `${formatCount(week.sessionCount, 'session')} · ${formatMinutes(week.totalMin)}`,
+          subtitle: `${formatCount(week.sessionCount, 'session')} · ${formatMinutes(week.totalMinutes)}`,
         })}
         onOpen={(week) => openSessions({ range: getCountedRange(week) })}
       />

@@ -30,7 +30,7 @@ function describeSession(entry: JournalEntry, techniqueName: string): string {
   return partners.map(({ name }) => name).join(', ') || getEntryTitle(entry);
 }
 
-/** What one session says and counts about a technique. */
+/** The notes excerpt and the counts of one technique in one entry. */
 export const ExcerptCard = memo(function ExcerptCard(props: ExcerptCardProps): ReactElement {
   const { entry, techniqueName, customNames, today } = props;
   const excerpt = findTechniqueExcerpt(entry.notes, techniqueName, customNames);

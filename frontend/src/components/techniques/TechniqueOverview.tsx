@@ -72,7 +72,7 @@ interface TechniqueOverviewProps {
   today: Day;
 }
 
-/** Everything on a technique's page above its sessions. */
+/** The list header of `TechniqueScreen`. */
 export const TechniqueOverview = memo(function TechniqueOverview({
   summary,
   today,

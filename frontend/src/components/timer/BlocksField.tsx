@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { MAX_BLOCKS_PER_LESSON } from '@/constants/limits';
 import { STANDARD_CLASS_BLOCKS, type TimerBlock } from '@/constants/timer';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
-import { calculateTotalMin } from '@/utils/timer/blocks';
+import { calculateTotalMinutes } from '@/utils/timer/blocks';
 import { formatBlockDetails, formatBlocks, formatClassFit } from '@/utils/timer/timerFormat';
 
 import { BlockSheet } from './BlockSheet';
@@ -38,7 +38,7 @@ function BlocksTotal({
       {classDurationMin !== null && (
         <Text
           variant="caption"
-          color={calculateTotalMin(value) > classDurationMin ? 'warning' : 'secondary'}
+          color={calculateTotalMinutes(value) > classDurationMin ? 'warning' : 'secondary'}
         >
           {formatClassFit(value, classDurationMin)}
         </Text>

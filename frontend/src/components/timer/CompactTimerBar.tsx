@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { COLORS } from '@/constants/theme';
 import { usePauseToggle } from '@/hooks/timer/usePauseToggle';
 import { usePhaseColor, useTimerPosition, useTimerRun } from '@/hooks/timer/useTimerRun';
-import { formatPhase, formatRound } from '@/utils/timer/timerFormat';
+import { formatPhase, formatRoundProgress } from '@/utils/timer/timerFormat';
 import { isRunWaiting, type TimerRun } from '@/utils/timer/timerRun';
 
 import { CountdownText } from './CountdownText';
@@ -18,7 +18,7 @@ function RunBar({ run }: { run: TimerRun }): ReactElement {
   const pauseToggle = usePauseToggle(run);
   const phaseColor = usePhaseColor(run);
   const phaseText = useTimerPosition(run, (position) => formatPhase(run, position));
-  const roundText = useTimerPosition(run, formatRound);
+  const roundText = useTimerPosition(run, formatRoundProgress);
   const blockTitle = useTimerPosition(run, ({ block }) => block.title);
   const isFinished = useTimerPosition(run, (position) => position.isFinished);
   const color = isFinished ? 'brand' : phaseColor;

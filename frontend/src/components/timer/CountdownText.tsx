@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { useTimerPosition } from '@/hooks/timer/useTimerRun';
 import { formatSeconds } from '@/utils/numberFormat';
-import { formatRound } from '@/utils/timer/timerFormat';
+import { formatRoundProgress } from '@/utils/timer/timerFormat';
 import { isRunPaused, type TimerRun } from '@/utils/timer/timerRun';
 
 import { Text } from '../ui/Text';
@@ -57,7 +57,7 @@ export function FittedCountdown({
 }
 
 export function RoundCounter({ run, fontSize }: { run: TimerRun; fontSize: number }): ReactElement {
-  const roundText = useTimerPosition(run, formatRound);
+  const roundText = useTimerPosition(run, formatRoundProgress);
   const label = useTimerPosition(run, ({ round, block }) => `Round ${round} of ${block.rounds}`);
   return (
     <Text role="status" aria-label={label} variant="numberDisplay" style={buildFontStyle(fontSize)}>

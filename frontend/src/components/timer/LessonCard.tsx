@@ -13,7 +13,7 @@ interface LessonCardProps {
   onToggle(): void;
 }
 
-/** The first lines of `lessonText`, or all of it. It is no sheet, which would cover the countdown. */
+/** Expands `lessonText` inline, because a sheet would cover the countdown. */
 export function LessonCard({ lessonText, isExpanded, onToggle }: LessonCardProps): ReactElement {
   const collapsedLineCount = useSafeAreaFrame().height < MIN_TALL_FRAME_HEIGHT ? 2 : 4;
   return (

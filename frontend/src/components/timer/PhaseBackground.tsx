@@ -6,7 +6,7 @@ import { COLORS } from '@/constants/theme';
 import { usePhaseColor } from '@/hooks/timer/useTimerRun';
 import type { TimerRun } from '@/utils/timer/timerRun';
 
-/** Tints the whole screen, so that the phase shows from farther away than any text. */
+/** Fills the screen with the phase colour, which is legible at a greater distance than text. */
 export function PhaseBackground({ run }: { run: TimerRun }): ReactElement {
   const color = usePhaseColor(run);
   return (

@@ -6,11 +6,11 @@ const DOUBLE_TAP_TIMEOUT_MS = 450;
 const styles = StyleSheet.create({ blocked: { pointerEvents: 'box-only' } });
 
 interface PressGuardProps extends Pick<ViewProps, 'className' | 'children'> {
-  /** A change blocks presses again. */
+  /** A new value restarts the timeout. */
   resetKey?: boolean;
 }
 
-/** Blocks presses just after mounting, as they were aimed at the control that it replaced. */
+/** Blocks presses for `DOUBLE_TAP_TIMEOUT_MS` after mounting: they target the replaced control. */
 export function PressGuard({ resetKey = false, ...props }: PressGuardProps): ReactElement {
   const [enabledKey, setEnabledKey] = useState<boolean>();
 

@@ -82,7 +82,7 @@ function TotalRemainingText({ run }: { run: TimerRun }): ReactElement {
   );
 }
 
-/** The segments, what comes next and the time left in the run. */
+/** The segments, next step and remaining time of `run`. */
 export function RunProgress({ run }: { run: TimerRun }): ReactElement {
   return (
     <View className="gap-2">

@@ -20,14 +20,14 @@ export function TestBellButton(): ReactElement {
   const { playBell } = useTimerEngine();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function testBell(): void {
+  function playTestBell(): void {
     playBell('start');
     setIsSheetVisible(true);
   }
 
   return (
     <>
-      <IconButton icon="volume-high" label="Test bell" onPress={testBell} />
+      <IconButton icon="volume-high" label="Test bell" onPress={playTestBell} />
       <Sheet title="Bells" isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>
         <Text color="secondary">
           They ring over your music at media volume, even with the phone locked.

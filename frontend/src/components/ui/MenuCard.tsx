@@ -18,7 +18,7 @@ interface MenuCardProps {
   children?: ReactNode;
 }
 
-/** A card that leads to another screen. */
+/** A card that navigates to another screen. */
 export function MenuCard({
   icon,
   color,

@@ -13,7 +13,7 @@ interface SubmitButtonProps<Values extends FieldValues, Output> {
   onPress(): void;
 }
 
-/** A form's save button. It says why saving failed and scrolls the form to the first error. */
+/** A form's save button. It shows the save error and scrolls the form to the first error. */
 export function SubmitButton<Values extends FieldValues, Output>({
   control,
   label,

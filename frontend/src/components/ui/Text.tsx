@@ -72,7 +72,7 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const baseStyle = getBaseStyle(variant, color);
-  // On a phone, NativeWind renders an element twice whenever its `style` changes identity.
+  // On a device, NativeWind renders an element twice whenever its `style` changes identity.
   // It also appends to a style array in place, so the memoised style must be an object.
   const textStyle = useMemo(
     () => (style ? StyleSheet.flatten([baseStyle, style]) : baseStyle),

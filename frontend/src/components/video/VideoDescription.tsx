@@ -5,7 +5,7 @@ import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
 const COLLAPSED_LINE_COUNT = 3;
-// About three lines on a phone. A shorter description shows in full, without the button.
+// About three lines of text. A shorter description shows in full, without the button.
 const MAX_UNCOLLAPSED_LENGTH = 160;
 
 export function VideoDescription({ description }: { description: string }): ReactElement {

@@ -19,7 +19,7 @@ interface VideoScreenProps {
   autoplays: boolean;
 }
 
-/** Holds the state that outlasts one video of a playlist. */
+/** Holds the state that persists across the videos of a playlist. */
 export function VideoScreen({
   videoId,
   playlistId,

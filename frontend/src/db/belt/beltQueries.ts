@@ -18,7 +18,7 @@ import { listWeekTotals } from '../stats/statsQueries';
 
 export interface LifetimeStats extends WeekStreaks {
   /** Includes `earlierMatMinutes`. */
-  totalMin: number;
+  totalMinutes: number;
 }
 
 export interface CurrentRank {
@@ -69,7 +69,7 @@ export async function getLifetimeStats(reader: Reader, today: Day): Promise<Life
   const breakRanges = (await listBreaks(reader, today)).map(({ range }) => range);
   return {
     ...calculateWeekStreaks(weekTotals, breakRanges, today, weekStartsOn),
-    totalMin: earlierMatMinutes + sumBy(weekTotals, ({ totalMin }) => totalMin),
+    totalMinutes: earlierMatMinutes + sumBy(weekTotals, ({ totalMinutes }) => totalMinutes),
   };
 }
 

@@ -23,7 +23,10 @@ const MILESTONE_HOURS = [10, 25, 50, 100, 250, 500, 750, 1000, 1500];
 
 const getDay = ({ startedAt }) => startedAt.slice(0, 10);
 const sumMinutes = (entries) => sumBy(entries, ({ durationMin }) => durationMin);
-const sumEntries = (entries) => ({ sessionCount: entries.length, totalMin: sumMinutes(entries) });
+const sumEntries = (entries) => ({
+  sessionCount: entries.length,
+  totalMinutes: sumMinutes(entries),
+});
 
 function drawEntry({ drawItem, drawBoolean }) {
   const drawTechniques = () => [
@@ -147,17 +150,17 @@ describe.each(range(1, 25))('the history of seed %i', (seed) => {
   });
 
   it('has the same lifetime minutes on Belt and Stats', async () => {
-    const { totalMin } = await getLifetimeStats(database, TODAY);
-    const expectedMin = earlierMatMinutes + sumMinutes(entries);
+    const { totalMinutes } = await getLifetimeStats(database, TODAY);
+    const expectedMinutes = earlierMatMinutes + sumMinutes(entries);
 
-    expect([overview.lifetimeMin, totalMin]).toEqual([expectedMin, expectedMin]);
+    expect([overview.lifetimeMinutes, totalMinutes]).toEqual([expectedMinutes, expectedMinutes]);
   });
 
   it('has each milestone on the day that reached it', () => {
-    const sumUntil = (day) =>
+    const sumMinutesUntil = (day) =>
       earlierMatMinutes + sumMinutes(entries.filter((entry) => getDay(entry) <= day));
     const expectedMilestones = MILESTONE_HOURS.filter((hours) => hours * 60 > earlierMatMinutes)
-      .map((hours) => ({ hours, day: DAYS.find((day) => sumUntil(day) >= hours * 60) }))
+      .map((hours) => ({ hours, day: DAYS.find((day) => sumMinutesUntil(day) >= hours * 60) }))
       .filter(({ day }) => day);
 
     expect(listEvents('milestone')).toMatchObject(expectedMilestones);

@@ -15,7 +15,7 @@ function saveEntryAt(time, entry) {
   return saveTestRecords(database, { journal_entry: [entry] });
 }
 
-function abandonAt(time) {
+function abandonChallengeAt(time) {
   return database.runTransaction((transaction) =>
     abandonChallenge(transaction, CHALLENGE_ID, new Date(`${TODAY}T${time}Z`)),
   );
@@ -27,7 +27,7 @@ beforeEach(async () => {
 });
 
 it('omits a session that is logged after abandonedAt with an earlier start', async () => {
-  await abandonAt('22:00');
+  await abandonChallengeAt('22:00');
 
   await saveEntryAt('22:05', buildLandedEntry(TODAY, 1));
 
@@ -37,7 +37,7 @@ it('omits a session that is logged after abandonedAt with an earlier start', asy
 it('keeps a counted session that is edited after abandonedAt', async () => {
   const entry = buildLandedEntry(TODAY, 1);
   await saveEntryAt('21:55', entry);
-  await abandonAt('22:00');
+  await abandonChallengeAt('22:00');
 
   await saveEntryAt('22:05', { ...entry, notes: 'Edited' });
 

@@ -32,10 +32,10 @@ export async function findClassSessionId(
       ),
     );
   const overlappingEntry = nearbyEntries.find((entry) => {
-    const offsetMin =
+    const offsetMinutes =
       getEpochMinute(getTimestampDay(entry.startedAt), getTimestampTime(entry.startedAt)) -
       getEpochMinute(date, startTime);
-    return -entry.durationMin < offsetMin && offsetMin < taughtClass.durationMin;
+    return -entry.durationMin < offsetMinutes && offsetMinutes < taughtClass.durationMin;
   });
   return overlappingEntry?.id ?? null;
 }

@@ -70,14 +70,14 @@ it('accepts simultaneous slots that link to a missing trainer', async () => {
 });
 
 describe('a slot at the time of its trainer’s substitution', () => {
-  const createWithSubstitution = (date, changes = {}, slot = buildWrestlingSlot()) =>
+  const createDatabaseWithSubstitution = (date, changes = {}, slot = buildWrestlingSlot()) =>
     createDatabase({
       class_slot: [slot],
       class_override: [buildOverride('wrestling', date, { trainerId: ANA.id, ...changes })],
     });
 
   it('is rejected when the substitution is upcoming', async () => {
-    const database = await createWithSubstitution('2027-03-29');
+    const database = await createDatabaseWithSubstitution('2027-03-29');
 
     await expect(saveTestSlots(database, buildSlot())).rejects.toMatchObject({
       otherClass: { date: '2027-03-29' },
@@ -86,7 +86,7 @@ describe('a slot at the time of its trainer’s substitution', () => {
 
   it('is rejected when the substitution runs past midnight into it', async () => {
     const lateSlot = buildWrestlingSlot({ weekday: 7, startTime: '23:30' });
-    const database = await createWithSubstitution('2027-01-17', {}, lateSlot);
+    const database = await createDatabaseWithSubstitution('2027-01-17', {}, lateSlot);
 
     await expect(saveTestSlots(database, buildSlot({ startTime: '00:00' }))).rejects.toMatchObject(
       WRESTLING_OVERLAP,
@@ -97,7 +97,7 @@ describe('a slot at the time of its trainer’s substitution', () => {
     ['past', LAST_MONDAY, {}],
     ['cancelled', NEXT_MONDAY, { cancelled: true }],
   ])('is accepted when the substitution is %s', async (_description, date, changes) => {
-    const database = await createWithSubstitution(date, changes);
+    const database = await createDatabaseWithSubstitution(date, changes);
 
     await saveTestSlots(database, buildSlot());
 

@@ -51,7 +51,7 @@ it('shows no class before the start date of its slot', async () => {
   expect(await listTwoWeeks(database)).toMatchObject([{ date: NEXT_MONDAY }]);
 });
 
-it('leaves the classes before a change alone', async () => {
+it('does not modify the classes before a change', async () => {
   const database = await createDatabase();
 
   await changeFundamentals(database, { startTime: '07:00', trainerId: MARCUS.id });

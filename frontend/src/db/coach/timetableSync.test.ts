@@ -67,7 +67,7 @@ describe.each([TODAY, NEXT_MONDAY])('a new time, and another device’s trainer 
     ]);
   });
 
-  it('leave the earlier class alone', async () => {
+  it('do not modify the earlier class', async () => {
     expect(await listConvergedWeek(await mergeEdits(), '2027-01-11')).toMatchObject([
       { startTime: '18:00', trainerName: 'Ana' },
     ]);

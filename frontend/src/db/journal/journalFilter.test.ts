@@ -48,6 +48,6 @@ it('totals an entry once when several of its rows match', async () => {
 
   expect(await getJournalTotal(database, { techniqueName: 'Triangle' })).toEqual({
     sessionCount: 1,
-    totalMin: 60,
+    totalMinutes: 60,
   });
 });

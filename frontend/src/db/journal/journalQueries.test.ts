@@ -36,7 +36,7 @@ describe('paging', () => {
     expect(monthTotal).toEqual({
       month: '2027-01',
       sessionCount: entries.length,
-      totalMin: entries.length * 60,
+      totalMinutes: entries.length * 60,
     });
   });
 

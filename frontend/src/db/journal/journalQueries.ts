@@ -29,7 +29,7 @@ export const entryDay = sql<Day>`substr(${journalEntries.startedAt}, 1, 10)`;
 
 export const sessionTotalColumns = {
   sessionCount: count(),
-  totalMin: sql<number>`coalesce(sum(${journalEntries.durationMin}), 0)`,
+  totalMinutes: sql<number>`coalesce(sum(${journalEntries.durationMin}), 0)`,
 };
 
 /** Matches the live entries whose day is in the range. */
@@ -132,7 +132,7 @@ export async function getJournalTotal(
     .select(sessionTotalColumns)
     .from(journalEntries)
     .where(and(isLive(journalEntries), matchesFilter(filter)));
-  return total ?? { sessionCount: 0, totalMin: 0 };
+  return total ?? { sessionCount: 0, totalMinutes: 0 };
 }
 
 /** Returns one page of the entries that match `filter`, starting at `offset`. */

@@ -76,10 +76,10 @@ export async function listSavedVideosOfTechnique(
 ): Promise<SavedVideo[]> {
   const techniqueKey = getTechniqueKey(techniqueName);
   const customNames = findCatalogueTechnique(techniqueName) ? [] : [techniqueName];
-  const namesTechnique = (text: string): boolean =>
+  const mentionsTechnique = (text: string): boolean =>
     listMentionedNames(text, customNames).some((name) => getTechniqueKey(name) === techniqueKey);
   const videos = await listSavedVideos(reader);
-  return videos.filter(({ title, note }) => namesTechnique(title) || namesTechnique(note));
+  return videos.filter(({ title, note }) => mentionsTechnique(title) || mentionsTechnique(note));
 }
 
 /** Does nothing if the item's playlist has been deleted. */

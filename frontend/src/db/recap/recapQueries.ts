@@ -48,7 +48,7 @@ export async function getRecap(reader: Reader, period: RecapPeriod): Promise<Rec
   return {
     period,
     sessionCount: sumBy(trainingDays, ({ sessionCount }) => sessionCount),
-    totalMin: sumBy(trainingDays, ({ totalMin }) => totalMin),
+    totalMinutes: sumBy(trainingDays, ({ totalMinutes }) => totalMinutes),
     roundCount: sumBy(trainingDays, ({ roundCount }) => roundCount),
     landedSubmissionCount: sumOutcomes(submissions).landedCount,
     topSubmission: maxBy(landedSubmissions, ({ landedCount }) => landedCount) ?? null,

@@ -26,7 +26,7 @@ export const playlistItems = sqliteTable(
     note: text('note').notNull(),
     startSec: integer('start_sec'),
     endSec: integer('end_sec'),
-    // Copied from the video, so that the item outlives the feed and its cache.
+    // Copied from the video, so that the item depends on neither the feed nor its cache.
     title: text('title').notNull(),
     channelName: text('channel_name').notNull(),
     thumbnailUrl: text('thumbnail_url').notNull(),

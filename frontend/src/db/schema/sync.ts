@@ -3,7 +3,7 @@ import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { RejectedRecord, SyncRecord } from '@/types/api';
 import type { TransferStatus } from '@/types/sync';
 
-/** At most one row: the account that this device's data belongs to. It outlasts a sign-out. */
+/** At most one row: the account that this device's data belongs to. A sign-out keeps it. */
 export const syncState = sqliteTable('sync_state', {
   userId: text('user_id').primaryKey(),
   email: text('email').notNull(),

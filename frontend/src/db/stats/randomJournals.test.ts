@@ -60,10 +60,10 @@ describe.each(CASES)('journal of seed %i in %s', (seed, period) => {
   it('totals and opens each day', async () => {
     const dayTotals = await listDayTotals(database, range);
     expect(new Set(dayTotals.map(({ day }) => day))).toEqual(new Set(entries.map(getDay)));
-    for (const { day, totalMin } of dayTotals) {
+    for (const { day, totalMinutes } of dayTotals) {
       const expected = entries.filter((entry) => getDay(entry) === day);
       const ids = await listOpenedIds({ range: { startDay: day, endDay: day } });
-      expect([totalMin, ids]).toEqual([sumField(expected, 'durationMin'), listIds(expected)]);
+      expect([totalMinutes, ids]).toEqual([sumField(expected, 'durationMin'), listIds(expected)]);
     }
   });
 
@@ -189,12 +189,12 @@ describe.each(CASES)('journal of seed %i in %s', (seed, period) => {
     const events = entries.filter(({ sessionType }) => sessionType === 'competition');
     const results = events.flatMap(({ rounds }) => rounds.map(({ result }) => result));
     const medals = events.map(({ medal }) => medal);
-    const countEach = (keys, values) =>
+    const countValuesByKey = (keys, values) =>
       Object.fromEntries(keys.map((key) => [key, countValue(values, key)]));
     expect(rankings.competitionRecord).toEqual({
       eventCount: events.length,
-      resultCounts: countEach(['win', 'loss', 'draw'], results),
-      medalCounts: countEach(['gold', 'silver', 'bronze'], medals),
+      resultCounts: countValuesByKey(['win', 'loss', 'draw'], results),
+      medalCounts: countValuesByKey(['gold', 'silver', 'bronze'], medals),
     });
     expect(await listOpenedIds({ sessionType: 'competition' })).toEqual(listIds(events));
   });
@@ -209,7 +209,7 @@ describe.each(CASES)('journal of seed %i in %s', (seed, period) => {
     const recap = await getRecap(database, { unit, month: '2026-12' });
     expect(recap).toMatchObject({
       sessionCount: expected.length,
-      totalMin: sumField(expected, 'durationMin'),
+      totalMinutes: sumField(expected, 'durationMin'),
       roundCount: expected.flatMap(({ rounds }) => rounds).length,
       landedSubmissionCount: sumField(submissions, 'landedCount'),
       trainingDays: [...new Set(expected.map(getDay))].sort().map((day) => ({ day })),

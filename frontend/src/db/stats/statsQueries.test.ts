@@ -25,8 +25,8 @@ it('splits the current and previous range at the first of the 28 days', async ()
   const days = ['2026-11-13', '2026-11-14', '2026-12-11', '2026-12-12', '2027-01-01', TODAY];
 
   expect(await getStatsOfDays('4_weeks', days)).toMatchObject({
-    total: { sessionCount: 3, totalMin: 180 },
-    previousTotal: { sessionCount: 2, totalMin: 120 },
+    total: { sessionCount: 3, totalMinutes: 180 },
+    previousTotal: { sessionCount: 2, totalMinutes: 120 },
   });
 });
 
@@ -35,7 +35,7 @@ it('counts an entry dated tomorrow', async () => {
 });
 
 it.each([
-  ['2026-11-14', { sessionCount: 1, totalMin: 60 }],
+  ['2026-11-14', { sessionCount: 1, totalMinutes: 60 }],
   ['2026-11-15', null],
   [TODAY, null],
 ])('gives a journal that starts on %s the previous total %j', async (firstDay, expectedTotal) => {
@@ -52,7 +52,7 @@ it.each([
 
 it('counts only the days in range of a partial first week', async () => {
   expect((await getStatsOfDays('4_weeks', ['2026-12-11', '2026-12-12'])).weekTotals).toEqual([
-    { weekStart: '2026-12-07', sessionCount: 1, totalMin: 60 },
+    { weekStart: '2026-12-07', sessionCount: 1, totalMinutes: 60 },
   ]);
 });
 

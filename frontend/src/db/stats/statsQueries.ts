@@ -112,7 +112,7 @@ export async function getRangeStats(
     range,
     total: {
       sessionCount: sumBy(weekTotals, ({ sessionCount }) => sessionCount),
-      totalMin: sumBy(weekTotals, ({ totalMin }) => totalMin),
+      totalMinutes: sumBy(weekTotals, ({ totalMinutes }) => totalMinutes),
     },
     previousTotal:
       journalSpan.startDay <= previousRange.startDay

@@ -115,7 +115,7 @@ it('merges a newer field into a row with an unsent change', async () => {
   ]);
 });
 
-it('dates a record after a received deletion whose row is gone', async () => {
+it('dates a record after a received deletion whose row was purged', async () => {
   const database = await createTestDatabase();
   await applyRecords(
     database,

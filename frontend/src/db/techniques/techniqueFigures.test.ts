@@ -63,15 +63,15 @@ beforeAll(async () => {
 });
 
 describe.each(Object.entries(SPELLINGS))('%s', (techniqueName, spellings) => {
-  const listLogged = (entry) =>
+  const listLoggedTechniques = (entry) =>
     [entry, ...entry.rounds]
       .flatMap(({ techniques }) => techniques)
       .filter(({ name }) => spellings.includes(name));
   const sumCounts = (entries, outcome) =>
-    sumBy(entries.flatMap(listLogged), (technique) => technique[`${outcome}Count`]);
+    sumBy(entries.flatMap(listLoggedTechniques), (technique) => technique[`${outcome}Count`]);
   const expectedEntries = ENTRIES.filter(
     (entry) =>
-      listLogged(entry).length > 0 ||
+      listLoggedTechniques(entry).length > 0 ||
       spellings.some((spelling) => entry.notes.includes(`the ${spelling}.`)),
   );
   const listMonthEntries = (month) =>

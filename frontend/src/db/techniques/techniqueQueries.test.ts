@@ -102,7 +102,7 @@ describe('listTaughtLessons', () => {
     ]);
   });
 
-  it('links the last class of a lesson whose plan is gone', async () => {
+  it('links the last class of a lesson whose plan is deleted', async () => {
     const database = await createTestDatabase({ taught_class: TAUGHT_CLASSES });
 
     expect(await listTaughtLessons(database, 'Underhook')).toMatchObject([

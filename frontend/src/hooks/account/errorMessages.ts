@@ -17,12 +17,12 @@ const MESSAGE_BY_CODE: Partial<Record<ApiErrorCode, string>> = {
 
 function formatRetryDelay(retryAfterSec: number | undefined): string {
   if (!retryAfterSec) return 'later';
-  const delayMin = Math.ceil(retryAfterSec / secondsInMinute);
-  if (delayMin <= minutesInHour) return `in ${formatCount(delayMin, 'minute')}`;
-  return `in ${formatCount(Math.ceil(delayMin / minutesInHour), 'hour')}`;
+  const delayMinutes = Math.ceil(retryAfterSec / secondsInMinute);
+  if (delayMinutes <= minutesInHour) return `in ${formatCount(delayMinutes, 'minute')}`;
+  return `in ${formatCount(Math.ceil(delayMinutes / minutesInHour), 'hour')}`;
 }
 
-/** Says why a sign-in, a sign-out or an account deletion failed. */
+/** Returns the user-facing message for a failed sign-in, sign-out or account deletion. */
 export function describeAccountError(error: Error): string {
   if (!(error instanceof ApiError)) {
     return isStorageFullError(error)

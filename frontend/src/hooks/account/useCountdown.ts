@@ -6,7 +6,7 @@ interface Countdown {
   restartCountdown(): void;
 }
 
-/** Counts from timestamps, because timers stop while the user is in their mail app. */
+/** Counts from timestamps, because timers stop while the app is in the background. */
 export function useCountdown(durationSec: number): Countdown {
   const [startMs, setStartMs] = useState(Date.now);
   const [remainingSec, setRemainingSec] = useState(durationSec);

@@ -6,7 +6,7 @@ import { isCelebrated, markCelebrated } from '@/store/celebrationStore';
 
 export const CELEBRATION_DURATION_MS = 3500;
 
-/** Starts the celebration on mount unless it has been shown. Returns whether it is playing. */
+/** Starts the celebration on mount unless it has already played. Returns whether it is playing. */
 export function useCelebration(challengeId: string): boolean {
   const [isPlaying, setIsPlaying] = useState(() => !isCelebrated(challengeId));
 

@@ -105,13 +105,13 @@ export function useCurrentMinute(): number {
   });
 }
 
-/** Returns the class that was on or next at mount, null for none, or undefined while it loads. */
+/** Returns the current or next class at mount, null for none, or undefined while it loads. */
 export function useOpeningClass(): ScheduledClass | null | undefined {
   const { data: classes = [], isPending } = useNearbyClasses();
-  const nowMin = useCurrentMinute();
+  const currentMinute = useCurrentMinute();
   const [openingClass, setOpeningClass] = useState<ScheduledClass | null>();
   if (openingClass === undefined && !isPending)
-    setOpeningClass(findCurrentClass(classes, nowMin) ?? null);
+    setOpeningClass(findCurrentClass(classes, currentMinute) ?? null);
   return openingClass;
 }
 

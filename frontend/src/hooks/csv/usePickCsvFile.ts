@@ -15,7 +15,7 @@ export interface PickedCsvFile {
 
 interface CsvFilePicker {
   file: PickedCsvFile | null;
-  /** Why the last file could not be read. */
+  /** The error message of the last failed read. */
   errorMessage: string | null;
   isPicking: boolean;
   /** Opens the document picker. Cancelling it keeps the current file. */

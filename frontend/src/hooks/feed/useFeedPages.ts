@@ -74,7 +74,7 @@ export function useFeedPages(section: Section, filter: FeedFilter): FeedPages {
 
   const query = useInfiniteQuery({
     ...queryOptions,
-    // After a failure, only a response from the server shows that it has returned.
+    // After a failure, only a response shows that the server is reachable.
     queryFn: ({ pageParam, signal }) =>
       getPage(pageParam, { signal, bypassesHttpCache: hasLastRequestFailed }),
     enabled: hasChannels && !isTyping,

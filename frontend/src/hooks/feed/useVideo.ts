@@ -64,7 +64,7 @@ export function useVideo(
   item: PlaylistItem | undefined,
 ): { snapshot: VideoSnapshot; detailsQuery: VideoQuery } {
   const feedQuery = useFeedVideo(videoId);
-  // A copy of `item.durationSec` in another playlist would outlast its expiry.
+  // A copy of `item.durationSec` in another playlist would be kept past its expiry.
   const savedSnapshot = item?.title ? { ...item, id: videoId, durationSec: null } : undefined;
   const needsMetadata = feedQuery.isError && !savedSnapshot;
   const metadataQuery = useVideoMetadata(videoId, { enabled: needsMetadata });

@@ -33,7 +33,7 @@ interface Dictation {
   abortListening(): void;
 }
 
-/** Inserts speech at the cursor. Interim text goes straight into the field, so nothing can lose it. */
+/** Inserts speech at the cursor. Interim results are written to the field, so the draft has them. */
 export function useDictation(target: DictationTarget): Dictation {
   const { speechRecognizer } = useServices();
   const [isListening, setIsListening] = useState(false);

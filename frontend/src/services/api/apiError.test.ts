@@ -38,7 +38,7 @@ it.each([
   await expect(request).rejects.toMatchObject(expectedError);
 });
 
-it('does not take a captive portal’s page for the result of a sync', async () => {
+it('rejects a captive portal’s page as the response to a sync', async () => {
   const request = createSyncApi(createStubHttp(WEB_PAGE), BASE_URL).exchangeRecords({}, session);
 
   await expect(request).rejects.toMatchObject({ code: 'captive_portal' });

@@ -192,7 +192,7 @@ describe('without Loop', () => {
     expect(onClipEnd).toHaveBeenCalledTimes(1);
   });
 
-  it('plays on when resumed at endSec', async () => {
+  it('continues playback when resumed at endSec', async () => {
     const player = await renderPlayer({ endSec: 12 });
     await advancePlayback(3);
     const pausedTimeSec = player.timeSec;
@@ -203,7 +203,7 @@ describe('without Loop', () => {
     expect(player.timeSec).toBe(pausedTimeSec + 1);
   });
 
-  it('plays on after a seek past endSec', async () => {
+  it('continues playback after a seek past endSec', async () => {
     const player = await renderPlayer({ endSec: 12 });
     await advancePlayback(1);
 
@@ -213,7 +213,7 @@ describe('without Loop', () => {
     expect(player.timeSec).toBe(31);
   });
 
-  it('plays on after "End here"', async () => {
+  it('continues playback after "End here"', async () => {
     const player = await renderPlayer({ endSec: 40 });
     await advancePlayback(2.5);
 

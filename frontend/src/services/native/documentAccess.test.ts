@@ -14,7 +14,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 const CANCELED_RESULT = { canceled: true, assets: null };
 
 /** The picker offers only files of the requested type, and copies one under a generated name. */
-function fakePickerSelection({ name = 'log.csv', content = 'Date', mimeType = 'text/csv' } = {}) {
+function mockPickerSelection({ name = 'log.csv', content = 'Date', mimeType = 'text/csv' } = {}) {
   const userFile = new File(Paths.document, name);
   userFile.write(content);
   getDocumentAsync.mockImplementation(
@@ -29,7 +29,7 @@ function fakePickerSelection({ name = 'log.csv', content = 'Date', mimeType = 't
 }
 
 /** Returns what the share sheet receives. Sharing rejects unless the URL is a readable file. */
-function fakeShareSheet() {
+function mockShareSheet() {
   const sharedFiles = [];
   shareAsync.mockImplementation(async (url, options) => {
     const file = new File(url);
@@ -42,7 +42,7 @@ beforeEach(resetFakeFileSystem);
 
 describe('pickDocument', () => {
   it('returns the original name, the size and the bytes', async () => {
-    fakePickerSelection({ name: 'Mat time.csv', content: 'João' });
+    mockPickerSelection({ name: 'Mat time.csv', content: 'João' });
 
     const document = await documentAccess.pickDocument();
 
@@ -51,7 +51,7 @@ describe('pickDocument', () => {
   });
 
   it('offers a CSV file that its provider reports under another type', async () => {
-    fakePickerSelection({ mimeType: 'application/octet-stream' });
+    mockPickerSelection({ mimeType: 'application/octet-stream' });
 
     expect(await documentAccess.pickDocument()).toMatchObject({ name: 'log.csv' });
   });
@@ -63,7 +63,7 @@ describe('pickDocument', () => {
   });
 
   it('deletes the copy and keeps the user’s file', async () => {
-    const userFile = fakePickerSelection();
+    const userFile = mockPickerSelection();
 
     (await documentAccess.pickDocument()).deleteCopy();
 
@@ -74,7 +74,7 @@ describe('pickDocument', () => {
 
 describe('shareCsvFile', () => {
   it('shares the text as a file with the CSV type of both platforms', async () => {
-    const sharedFiles = fakeShareSheet();
+    const sharedFiles = mockShareSheet();
 
     await documentAccess.shareCsvFile('journal.csv', '\ufeffJoão');
 
@@ -89,7 +89,7 @@ describe('shareCsvFile', () => {
   });
 
   it('replaces an earlier export of the same name', async () => {
-    const sharedFiles = fakeShareSheet();
+    const sharedFiles = mockShareSheet();
     await documentAccess.shareCsvFile('journal.csv', 'a longer first export');
 
     await documentAccess.shareCsvFile('journal.csv', 'second');

@@ -150,7 +150,7 @@ describe('transfers', () => {
   });
 });
 
-it('deletes a photo, and ignores a second deletion', async () => {
+it('deletes a photo idempotently', async () => {
   const { imageKey } = await pickFromLibrary();
 
   await imageStore.deleteImage(imageKey);

@@ -38,7 +38,7 @@ it.each([true, false])('reports the permission granted = %s', async (granted) =>
   expect(await speechRecognizer.requestPermission()).toBe(granted);
 });
 
-it('asks for continuous recognition with interim results and technique names', () => {
+it('requests continuous recognition with interim results and technique names', () => {
   expect(nativeModule.start.mock.calls).toMatchObject([
     [{ continuous: true, interimResults: true, contextualStrings: ['Kimura'] }],
   ]);
@@ -71,7 +71,7 @@ it('restarts when the recognizer ends at a pause', () => {
   expect(onEnd).not.toHaveBeenCalled();
 });
 
-it('ends when a restarted recognition hears nothing', () => {
+it('ends when a restarted recognition detects no speech', () => {
   emitResult('knee cut', true);
   nativeEvents.emit('end', null);
 

@@ -4,7 +4,7 @@ import type { TokenStore } from '../types/tokenStore';
 
 const TOKEN_KEY = 'sessionToken';
 
-// Sync can run while the phone is locked during a timer run.
+// Sync can run while the device is locked during a timer run.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStore: TokenStore = {

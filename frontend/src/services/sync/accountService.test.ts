@@ -32,7 +32,7 @@ describe('launch', () => {
     expect(await device.tokenStore.getToken()).toBeNull();
   });
 
-  it('reports a failed read of the session, and resumes by itself', async () => {
+  it('reports a failed read of the session, and retries automatically', async () => {
     const device = await createSignedInDevice();
     device.connection.failurePattern = /from "sync_state"/;
     await device.launchService();

@@ -86,7 +86,7 @@ export function createAccountService(
   async function endSession(account: Account): Promise<void> {
     stopSession();
     store.setState({ account });
-    // A token that stays behind is either invalid or ignored, and the next launch tries again.
+    // An undeleted token is either invalid or ignored, and the next launch retries the deletion.
     await tokenStore.deleteToken().catch((error: unknown) => logError('deleteToken', error));
   }
 

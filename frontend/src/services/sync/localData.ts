@@ -47,7 +47,7 @@ export async function findPreviousAccount(
   };
 }
 
-/** Removes what the purged records have left outside the database. */
+/** Removes the drafts and photo files of the purged records. */
 export async function removeDraftsAndImages({
   database,
   imageStore,

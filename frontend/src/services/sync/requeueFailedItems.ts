@@ -4,7 +4,7 @@ import { clearRejections } from '@/db/sync/outgoingRecords';
 
 import { runSessionTransaction, type SyncContext } from './syncContext';
 
-/** Gives rejected records, deferred records and incomplete or missing photos another attempt. */
+/** Requeues rejected records, deferred records, and incomplete or missing photos. */
 export async function requeueFailedItems(context: SyncContext): Promise<void> {
   const storedImageKeys = await context.imageStore.listImageKeys();
   await runSessionTransaction(context, async (transaction) => {

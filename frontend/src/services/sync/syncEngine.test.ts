@@ -52,7 +52,7 @@ it('starts a requested sync only after the running one', async () => {
   expect(requestSpy).toHaveBeenCalledTimes(2);
 });
 
-it('sends a waiting change when the app goes to the background', async () => {
+it('sends a pending change when the app enters the background', async () => {
   const device = await createSignedInDevice();
   await device.saveEntry(buildEntry());
 

@@ -91,7 +91,7 @@ export function startSyncEngine(
   const recordLoop: SyncLoop = createSyncLoop({
     signal,
     async runSync() {
-      // Runs once, at the start, when no Undo is on offer.
+      // Runs once at startup, when no Undo toast can reference a deleted row.
       if (!hasPurgedDeletions) {
         await runSessionTransaction(context, purgeSyncedDeletions);
         hasPurgedDeletions = true;

@@ -27,7 +27,7 @@ function failUploads({ api }, code) {
     });
 }
 
-it('brings a photo to another device', async () => {
+it('transfers a photo to another device', async () => {
   const { api } = await createSignedInDevice({ entries: [entry] });
 
   const device = await createSignedInDevice({ api });
@@ -90,7 +90,7 @@ it.each([
   expect((await device.getSummary()).imageCounts).toEqual(expectedCounts);
 });
 
-it('does not retry a refused photo by itself', async () => {
+it('does not retry a rejected photo automatically', async () => {
   const device = await createSyncDevice({ entries: [entry] });
   const uploadSpy = failUploads(device, 'too_large');
 
@@ -113,7 +113,7 @@ it('downloads a photo once the other device has uploaded it', async () => {
   expect(await receiver.imageStore.listImageKeys()).toEqual(['photo']);
 });
 
-it('downloads a photo whose local file is gone', async () => {
+it('downloads a photo whose local file is missing', async () => {
   const device = await createSignedInDevice({ entries: [entry] });
 
   await device.imageStore.deleteImage('photo');

@@ -64,7 +64,7 @@ async function transferImage(
       error instanceof ApiError ? STATUS_BY_ERROR_CODE[direction][error.code] : undefined;
     await saveAttempt(context, image, status ?? 'failed');
     if (!status) throw error;
-    // A photo that another device has yet to upload is retried often, and is no fault.
+    // A photo that another device has yet to upload is retried often, and is not an error.
     if (status !== 'not_on_server') logError('transferImage', error);
   }
 }

@@ -46,7 +46,7 @@ it('reports how many records it has restored so far', async () => {
   expect(progressReports).toContainEqual({ phase: 'records', restoredCount: 500 });
 });
 
-it('remembers that a restore was cut short', async () => {
+it('records that a restore is incomplete', async () => {
   const { api } = await createSignedInDevice({ entries: buildEntries(501) });
   const releaseResponse = holdNextResponse(api.sync, 'exchangeRecords');
   const device = await createSignedInDevice({ api });

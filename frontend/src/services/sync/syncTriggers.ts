@@ -23,7 +23,7 @@ export function subscribeToSyncTriggers(
     requestSync();
   }
 
-  // A socket can die silently in the background or on a change of network, so it is replaced.
+  // A socket can drop without a close event in the background or on a network change.
   function restartLiveUpdates(): void {
     liveUpdates?.unsubscribe();
     liveUpdates = focusManager.isFocused()
@@ -42,7 +42,7 @@ export function subscribeToSyncTriggers(
     }),
     focusManager.subscribe((isFocused) => {
       restartLiveUpdates();
-      // Timers stop in the background, so a waiting change is sent on the way there.
+      // Timers stop in the background, so a pending change is flushed on that transition.
       if (isFocused || changeTimer !== undefined) flushChanges();
     }),
     onlineManager.subscribe((isOnline) => {

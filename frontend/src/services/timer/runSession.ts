@@ -1,4 +1,4 @@
-import { formatPhase, formatRound } from '@/utils/timer/timerFormat';
+import { formatPhase, formatRoundProgress } from '@/utils/timer/timerFormat';
 import { getTimerPosition } from '@/utils/timer/timerPosition';
 import { isRunPaused, type TimerRun } from '@/utils/timer/timerRun';
 
@@ -14,7 +14,7 @@ export interface RunSession {
 function buildLockScreenText(run: TimerRun, offsetSec: number): LockScreenText {
   const position = getTimerPosition(run.blocks, offsetSec);
   if (position.isFinished) return { title: 'Finished', subtitle: run.name };
-  const title = `${formatPhase(run, position)} · Round ${formatRound(position)}`;
+  const title = `${formatPhase(run, position)} · Round ${formatRoundProgress(position)}`;
   return { title, subtitle: position.block.title };
 }
 

@@ -154,7 +154,7 @@ describe('after process termination', () => {
     return engine;
   }
 
-  it('continues at the right point', async () => {
+  it('continues at the elapsed offset', async () => {
     await runForOneSecond();
 
     await restoreRunAt(16);

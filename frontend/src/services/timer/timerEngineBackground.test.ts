@@ -90,7 +90,7 @@ describe('the Android lock screen', () => {
     });
   });
 
-  it('is cleared only once the last bell has rung out', async () => {
+  it('is cleared only once the last bell has finished', async () => {
     const device = await startLockedRun('android');
 
     await device.advanceTime(27.5);
@@ -157,7 +157,7 @@ describe('iOS interruptions', () => {
     expect(listRungBells(device)).toEqual(ALL_BELLS);
   });
 
-  it('survives more disconnects than the limit on consecutive restarts', async () => {
+  it('keeps playing after more disconnects than the limit on consecutive restarts', async () => {
     const device = await startLockedRun('ios');
 
     for (let count = 0; count < 10; count += 1) {
@@ -195,7 +195,7 @@ describe('iOS interruptions', () => {
     expect(listRungBells(device)).toEqual(['0 start', '22 warning', '25 end']);
   });
 
-  it('tells the user when a bell cannot ring', async () => {
+  it('reports a bell that cannot play', async () => {
     const { device } = await startRunOnDevice('ios');
     await device.advanceTime(3);
 

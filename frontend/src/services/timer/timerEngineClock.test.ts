@@ -62,7 +62,7 @@ it.each([
   },
 );
 
-it('catches up when the system clock jumps forward between two ticks', async () => {
+it('advances the run when the system clock jumps forward between two ticks', async () => {
   const { device } = await startRunOnDevice('android');
   await device.advanceTime(1);
 

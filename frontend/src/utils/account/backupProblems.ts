@@ -27,7 +27,7 @@ function describeInvalidRecords({
   return `Couldn’t back up ${descriptions}${others}. ${advice}`;
 }
 
-/** Returns a message for each thing that keeps the backup from being complete. */
+/** Returns a message for each cause of an incomplete backup. */
 export function listBackupProblems(summary: BackupSummary, failure: SyncFailure | null): string[] {
   const { imageCounts, deferredRecordCount } = summary;
   const problems: string[] = [];

@@ -10,7 +10,7 @@ function describeSession(startedAt: string): string {
   return `the session of ${formatDay(day, 'dayMonthYear')}`;
 }
 
-/** Names a record in the user's words, for use inside a sentence. */
+/** Returns the user-facing name of a record, for use inside a sentence. */
 export function describeRecord({ entity, data }: SyncRecord): string {
   if (data === null) return 'a deletion';
   switch (entity) {

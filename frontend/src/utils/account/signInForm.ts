@@ -7,7 +7,7 @@ export const CODE_TTL_MINUTES = 10;
 const INVALID_EMAIL_MESSAGE = 'Enter an email address, like name@example.com';
 
 const MAX_EMAIL_LENGTH = 254;
-// Only the outline: the server validates the address, international domains included.
+// Checks only the basic syntax: the server validates the address, international domains included.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
 
 export const emailFormSchema = z.object({

@@ -34,8 +34,8 @@ it.each([
   [0, '0 h'],
   [45, '45m'],
   [179, '2 h'],
-])('formats %i minutes of mat time as "%s"', (totalMin, expectedText) => {
-  expect(formatMatTime(totalMin)).toBe(expectedText);
+])('formats %i minutes of mat time as "%s"', (totalMinutes, expectedText) => {
+  expect(formatMatTime(totalMinutes)).toBe(expectedText);
 });
 
 it.each([
@@ -44,7 +44,7 @@ it.each([
   ['purple', 2, 'Purple, 2 stripes: Oct 6 · after 2 sessions'],
 ])('describes a first promotion to %s %i as "%s"', (belt, stripeCount, expectedText) => {
   const promotions = [buildPromotion('2026-10-06', belt, stripeCount)];
-  const dayTotals = [{ day: '2026-03-01', sessionCount: 2, totalMin: 180 }];
+  const dayTotals = [{ day: '2026-03-01', sessionCount: 2, totalMinutes: 180 }];
 
   expect(describeLatestEvent({ promotions, dayTotals })).toBe(expectedText);
 });

@@ -28,9 +28,9 @@ function joinDetails(...details: string[]): string {
 }
 
 /** "254 h" in whole hours, or "45m" within the first hour. */
-export function formatMatTime(totalMin: number): string {
-  if (totalMin > 0 && totalMin < minutesInHour) return formatMinutes(totalMin);
-  return `${formatNumber(Math.floor(totalMin / minutesInHour))} h`;
+export function formatMatTime(totalMinutes: number): string {
+  if (totalMinutes > 0 && totalMinutes < minutesInHour) return formatMinutes(totalMinutes);
+  return `${formatNumber(Math.floor(totalMinutes / minutesInHour))} h`;
 }
 
 /** "12 days", "5 months", "1 year 3 months". */
@@ -53,10 +53,10 @@ export function formatElapsedTime(startDay: Day, untilDay: Day): string {
 /** "after 71 sessions", "after 358 h at white", or the elapsed time if no session was logged. */
 function formatPreviousPeriod({ previousPeriod, isNewBelt }: PromotionDetails): string {
   if (!previousPeriod) return '';
-  const { belt, range, untilDay, sessionCount, totalMin } = previousPeriod;
+  const { belt, range, untilDay, sessionCount, totalMinutes } = previousPeriod;
   const beltText = isNewBelt && belt ? ` at ${BELT_LABELS[belt].toLowerCase()}` : '';
   if (sessionCount === 0) return `after ${formatElapsedTime(range.startDay, untilDay)}${beltText}`;
-  if (beltText) return `after ${formatMatTime(totalMin)}${beltText}`;
+  if (beltText) return `after ${formatMatTime(totalMinutes)}${beltText}`;
   return `after ${formatCount(sessionCount, 'session')}`;
 }
 
@@ -107,7 +107,7 @@ export function describeTimelineEvent(event: TimelineEvent, today: Day): EventTe
       return { title: `${formatCount(event.hours, 'hour')} on the mat`, subtitle: dayText };
     case 'earlierMatTime':
       return {
-        title: `${formatMatTime(event.totalMin)} before your journal`,
+        title: `${formatMatTime(event.totalMinutes)} before your journal`,
         subtitle: 'Counts toward lifetime hours',
       };
   }

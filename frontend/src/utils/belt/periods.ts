@@ -46,7 +46,7 @@ export function listRankPeriods(
       range: { startDay, endDay: nextStartDay ? addDaysToDay(nextStartDay, -1) : latestDay },
       untilDay,
       sessionCount: sumBy(totals, ({ sessionCount }) => sessionCount),
-      totalMin: sumBy(totals, ({ totalMin }) => totalMin),
+      totalMinutes: sumBy(totals, ({ totalMinutes }) => totalMinutes),
     };
   }
 
@@ -69,14 +69,14 @@ export function listRankPeriods(
 /** Joins the consecutive `periods` that have the same belt. */
 export function mergePeriodsByBelt(periods: Period[]): Period[] {
   const beltPeriods: Period[] = [];
-  for (const { belt, range, untilDay, sessionCount, totalMin } of periods) {
+  for (const { belt, range, untilDay, sessionCount, totalMinutes } of periods) {
     const previous = beltPeriods.at(-1)?.belt === belt ? beltPeriods.pop() : undefined;
     beltPeriods.push({
       belt,
       range: { ...range, startDay: previous?.range.startDay ?? range.startDay },
       untilDay,
       sessionCount: sessionCount + (previous?.sessionCount ?? 0),
-      totalMin: totalMin + (previous?.totalMin ?? 0),
+      totalMinutes: totalMinutes + (previous?.totalMinutes ?? 0),
     });
   }
   return beltPeriods;

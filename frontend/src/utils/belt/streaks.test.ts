@@ -4,7 +4,11 @@ const MONDAY = 1;
 const TODAY = '2027-01-08';
 
 function calculateStreaks(weekStarts, breakRanges = []) {
-  const weekTotals = weekStarts.map((weekStart) => ({ weekStart, sessionCount: 1, totalMin: 60 }));
+  const weekTotals = weekStarts.map((weekStart) => ({
+    weekStart,
+    sessionCount: 1,
+    totalMinutes: 60,
+  }));
   return calculateWeekStreaks(weekTotals, breakRanges, TODAY, MONDAY);
 }
 

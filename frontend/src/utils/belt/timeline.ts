@@ -23,7 +23,7 @@ export type TimelineEvent = { key: string; day: Day } & (
   | ({ type: 'break' } & ResolvedBreak)
   | { type: 'competition'; entry: JournalEntry }
   | { type: 'milestone'; hours: number; range: DayRange }
-  | { type: 'earlierMatTime'; totalMin: number }
+  | { type: 'earlierMatTime'; totalMinutes: number }
 );
 
 /** `promotions`, `competitions` and `dayTotals` are sorted oldest first. */
@@ -41,7 +41,7 @@ export interface BeltOverview {
   beltPeriods: Period[];
   events: TimelineEvent[];
   /** Includes `earlierMatMinutes`. */
-  lifetimeMin: number;
+  lifetimeMinutes: number;
 }
 
 function listPromotionEvents(periods: RankPeriod[]): TimelineEvent[] {
@@ -58,11 +58,11 @@ function listPromotionEvents(periods: RankPeriod[]): TimelineEvent[] {
 /** Omits the milestones within `earlierMatMinutes`, whose days are unknown. */
 function listMilestoneEvents({ dayTotals, earlierMatMinutes }: TrainingHistory): TimelineEvent[] {
   const events: TimelineEvent[] = [];
-  let lifetimeMin = earlierMatMinutes;
-  let hours = getNextMilestoneHours(lifetimeMin / minutesInHour);
-  for (const { day, totalMin } of dayTotals) {
-    lifetimeMin += totalMin;
-    while (lifetimeMin >= hours * minutesInHour) {
+  let lifetimeMinutes = earlierMatMinutes;
+  let hours = getNextMilestoneHours(lifetimeMinutes / minutesInHour);
+  for (const { day, totalMinutes } of dayTotals) {
+    lifetimeMinutes += totalMinutes;
+    while (lifetimeMinutes >= hours * minutesInHour) {
       const range = { startDay: dayTotals[0]?.day ?? day, endDay: day };
       events.push({ type: 'milestone', key: `milestone-${hours}`, day, hours, range });
       hours = getNextMilestoneHours(hours);
@@ -79,7 +79,7 @@ export function buildBeltOverview(history: TrainingHistory, today: Day): BeltOve
   const events: TimelineEvent[] = [];
   if (earlierMatMinutes > 0) {
     const day = dayTotals[0]?.day ?? today;
-    events.push({ type: 'earlierMatTime', key: 'earlier', day, totalMin: earlierMatMinutes });
+    events.push({ type: 'earlierMatTime', key: 'earlier', day, totalMinutes: earlierMatMinutes });
   }
   for (const entry of competitions) {
     const day = getTimestampDay(entry.startedAt);
@@ -95,6 +95,6 @@ export function buildBeltOverview(history: TrainingHistory, today: Day): BeltOve
     latestPromotion: promotions.at(-1),
     beltPeriods: mergePeriodsByBelt(rankPeriods).reverse(),
     events: sortBy(events, ['day']).reverse(),
-    lifetimeMin: earlierMatMinutes + sumBy(dayTotals, ({ totalMin }) => totalMin),
+    lifetimeMinutes: earlierMatMinutes + sumBy(dayTotals, ({ totalMinutes }) => totalMinutes),
   };
 }

@@ -4,7 +4,7 @@ import { getInitials, normalizeText } from '../text';
 
 const MAX_LINE_COUNT = 2;
 
-/** The short forms that gym timetables use. Any other word is shown whole or not at all. */
+/** Abbreviations by word. Any other word is shown whole or not at all. */
 const SHORT_FORMS = new Map(
   Object.entries({
     advanced: 'Adv.',

@@ -124,22 +124,22 @@ describe('findCurrentClass', () => {
 });
 
 describe('listUnmarkedClasses', () => {
-  const listUnmarked = (records, time = '19:00') =>
+  const listUnmarkedClassesAt = (records, time = '19:00') =>
     listUnmarkedClasses(listWeekClasses(records), getEpochMinute(MONDAY, time));
 
   it('returns a class that has ended', () => {
-    expect(listUnmarked({})).toHaveLength(1);
+    expect(listUnmarkedClassesAt({})).toHaveLength(1);
   });
 
   it('excludes a class that is still on', () => {
-    expect(listUnmarked({}, '18:59')).toEqual([]);
+    expect(listUnmarkedClassesAt({}, '18:59')).toEqual([]);
   });
 
   it.each([
     ['taught', { taughtClasses: [buildTaughtClass(MONDAY)] }],
     ['cancelled', { overrides: [buildOverride('fundamentals', MONDAY, { cancelled: true })] }],
   ])('excludes a %s class', (_description, records) => {
-    expect(listUnmarked(records)).toEqual([]);
+    expect(listUnmarkedClassesAt(records)).toEqual([]);
   });
 });
 

@@ -140,7 +140,7 @@ function resolveSlot(index: RecordIndex, slot: ClassSlot, day: ScheduleDay): Sch
 
 /**
  * Returns the classes of each of `dates`, by start time within a date. A taught record replaces its
- * slot and outlives it. A dangling link reads as no link.
+ * slot, even a deleted one. A dangling link reads as no link.
  */
 export function resolveClasses(records: ScheduleRecords, dates: Day[]): ScheduledClass[] {
   const index: RecordIndex = {
@@ -220,28 +220,31 @@ export function listSiblingClasses(
   );
 }
 
-/** `nowMin` is a value of `getEpochMinute`. */
-export function hasClassStarted({ date, startTime }: TaughtClass, nowMin: number): boolean {
-  return getEpochMinute(date, startTime) <= nowMin;
+/** `currentMinute` is a value of `getEpochMinute`. */
+export function hasClassStarted({ date, startTime }: TaughtClass, currentMinute: number): boolean {
+  return getEpochMinute(date, startTime) <= currentMinute;
 }
 
-export function hasClassEnded(scheduledClass: TaughtClass, nowMin: number): boolean {
-  return hasClassStarted(scheduledClass, nowMin - scheduledClass.durationMin);
+export function hasClassEnded(scheduledClass: TaughtClass, currentMinute: number): boolean {
+  return hasClassStarted(scheduledClass, currentMinute - scheduledClass.durationMin);
 }
 
-/** Returns the class that is on at `nowMin`, or the next. `classes` must be in chronological order. */
+/** Returns the class in progress at `currentMinute`, or the next. `classes` must be sorted by start. */
 export function findCurrentClass(
   classes: ScheduledClass[],
-  nowMin: number,
+  currentMinute: number,
 ): ScheduledClass | undefined {
   return classes.find(
-    (candidate) => candidate.status === 'scheduled' && !hasClassEnded(candidate, nowMin),
+    (candidate) => candidate.status === 'scheduled' && !hasClassEnded(candidate, currentMinute),
   );
 }
 
-/** Returns the classes that have ended by `nowMin` and are neither taught nor cancelled. */
-export function listUnmarkedClasses(classes: ScheduledClass[], nowMin: number): ScheduledClass[] {
+/** Returns the classes that have ended by `currentMinute` and are neither taught nor cancelled. */
+export function listUnmarkedClasses(
+  classes: ScheduledClass[],
+  currentMinute: number,
+): ScheduledClass[] {
   return classes.filter(
-    (candidate) => candidate.status === 'scheduled' && hasClassEnded(candidate, nowMin),
+    (candidate) => candidate.status === 'scheduled' && hasClassEnded(candidate, currentMinute),
   );
 }

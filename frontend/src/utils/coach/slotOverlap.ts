@@ -14,8 +14,8 @@ function getMinuteOfWeek({ weekday, startTime }: SlotInterval): number {
 
 /** The week wraps around, so a late Sunday slot can contain the start of a Monday slot. */
 function containsStart(slot: SlotInterval, otherSlot: SlotInterval): boolean {
-  const offsetMin = getMinuteOfWeek(otherSlot) - getMinuteOfWeek(slot);
-  return (offsetMin + MINUTES_PER_WEEK) % MINUTES_PER_WEEK < slot.durationMin;
+  const offsetMinutes = getMinuteOfWeek(otherSlot) - getMinuteOfWeek(slot);
+  return (offsetMinutes + MINUTES_PER_WEEK) % MINUTES_PER_WEEK < slot.durationMin;
 }
 
 /** Returns the first other slot of the same trainer that shares a minute with `candidate`. */

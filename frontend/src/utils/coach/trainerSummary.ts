@@ -50,7 +50,7 @@ export function formatTrainerLabel({ id, name, belt }: Trainer, trainers: Traine
   return `${name}${numberText} (${BELT_LABELS[belt].toLowerCase()} belt)`;
 }
 
-/** Says who teaches a class without its substitute. */
+/** Returns the message for removing a substitute, which names `defaultTrainerName` if set. */
 export function formatSubstituteRemoval({
   classTitle,
   date,

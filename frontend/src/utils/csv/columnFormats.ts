@@ -9,7 +9,7 @@ import type { CsvOptions, RowContext } from './csvOptions';
 import type { CsvTable } from './csvTable';
 import { inferDurationUnit } from './durationCell';
 import { hasExportColumns } from './formatJournalCsv';
-import { mixesSports } from './sports';
+import { hasMixedSports } from './sports';
 import { parseTimeCell } from './timeCell';
 
 const SAMPLE_SIZE = 200;
@@ -33,7 +33,8 @@ function isTrueOfMost(texts: string[], predicate: (text: string) => boolean): bo
 
 /** Returns the `role` from the header, unless the sampled `texts` contradict it. */
 function inferRole({ header, role }: Column, texts: string[], columns: Column[]): ColumnRole {
-  if ((role === 'unknown' || /^description$/i.test(header)) && mixesSports(texts)) return 'title';
+  if ((role === 'unknown' || /^description$/i.test(header)) && hasMixedSports(texts))
+    return 'title';
   if (role === 'unknown' || (role === 'eventName' && !hasExportColumns(columns))) {
     const isText = isTrueOfMost(texts, (text) => !isFlag(text) && !METRIC_PATTERN.test(text));
     return isText ? role : 'ignored';
@@ -74,6 +75,6 @@ export function inferClockFormats(table: CsvTable): ClockFormats {
   return {
     uses24HourClock: timeTexts.some((text) => !/[ap]m/i.test(text) && parseTimeCell(text).is24Hour),
     hasOnlyMidnightTimes:
-      dateTexts.length > 0 && dateTexts.every((text) => !parseTimeCell(text).startMins[0]),
+      dateTexts.length > 0 && dateTexts.every((text) => !parseTimeCell(text).startMinutes[0]),
   };
 }

@@ -61,7 +61,7 @@ export function* convertTable(
   let notesLength = 0;
 
   /** Calls `convert`, and adds `rows` to `skippedRows` if it throws a `CsvRowError`. */
-  function convertOrSkip(rows: CsvRow[], convert: () => void): void {
+  function convertOrSkipRows(rows: CsvRow[], convert: () => void): void {
     try {
       convert();
     } catch (error) {
@@ -79,7 +79,7 @@ export function* convertTable(
     if (sport?.isIncluded === false) throw new CsvRowError(`${quoteCell(sport.name)} isn’t ticked`);
     const hasSession = !isOnlyPromotion(cells);
     // An invalid promotion does not skip the session in its row.
-    convertOrSkip(hasSession ? [] : [row], () =>
+    convertOrSkipRows(hasSession ? [] : [row], () =>
       promotions.push(readPromotion(cells, promotionContext)),
     );
     if (!hasSession) return;
@@ -102,7 +102,7 @@ export function* convertTable(
     if (index % ROWS_PER_STEP === 0) yield index / table.rows.length / 2;
     // A date does not carry over an empty row.
     if (table.rows[index - 1]?.rowNumber !== row.rowNumber - 1) dateTextAbove = '';
-    convertOrSkip([row], () => readRow(row, rowSports[index], dateTextAbove));
+    convertOrSkipRows([row], () => readRow(row, rowSports[index], dateTextAbove));
     dateTextAbove = getDateText(row.cellTexts, table.columns) || dateTextAbove;
   }
 
@@ -112,7 +112,7 @@ export function* convertTable(
   for (const draft of merger.drainDrafts()) {
     if (drafts.length % ROWS_PER_STEP === 0) yield 1 - drafts.length / draftCount / 2;
     const rows = draft.rows.map(({ row }) => row);
-    convertOrSkip(rows, () => sessions.push(buildSession(draft, context)));
+    convertOrSkipRows(rows, () => sessions.push(buildSession(draft, context)));
   }
   return {
     sessions,

@@ -34,7 +34,7 @@ export interface CsvOptions {
 export type CsvQuestion =
   | { option: 'missingDate' }
   | { option: 'dateOrder'; cellText: string; readings: { order: DateOrder; day: Day }[] }
-  | { option: 'meridiems'; writtenMins: number[] }
+  | { option: 'meridiems'; writtenMinutes: number[] }
   | { option: 'durationUnit'; cellText: string }
   | { option: 'techniqueCounts'; cellText: string }
   | { option: 'defaultDurationMin' }

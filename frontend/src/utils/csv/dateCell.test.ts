@@ -65,7 +65,7 @@ it('infers the order despite a mistyped date', () => {
   ]);
 });
 
-it('asks instead of guessing when both orders fit', () => {
+it('raises a question when both orders fit', () => {
   const { entries, questions } = parseDates(['01/06/2025', '02/06/2025']);
 
   expect(entries).toEqual([]);
@@ -99,7 +99,7 @@ it('asks about the ambiguous dates of a column that mixes both orders', () => {
   expect(result.questions).toMatchObject([{ option: 'dateOrder', cellText: '07/01/2025' }]);
 });
 
-it('offers year first when the first of three two-digit parts barely changes', () => {
+it('offers year first when the first of three two-digit parts has few distinct values', () => {
   const [{ readings }] = parseDates(['25-06-14', '25-06-17']).questions;
 
   expect(readings).toContainEqual({ order: 'year_first', day: '2025-06-14' });

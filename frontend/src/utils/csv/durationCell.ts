@@ -115,15 +115,20 @@ function parseDuration({ column, text: cellText }: Cell, context: RowContext): n
 export function readDurationMin(cells: Cell[], context: RowContext): number | null {
   // Hours sort last, because they are the least precise.
   const sortedCells = sortBy(cells, [({ column }) => column.unit === 'hours']);
-  const [durationMin, ...otherMins] = sortedCells.map((cell) => parseDuration(cell, context));
+  const [durationMin, ...otherDurationsMin] = sortedCells.map((cell) =>
+    parseDuration(cell, context),
+  );
   if (durationMin === undefined) return null;
-  if (otherMins.every((value) => Math.abs(value - durationMin) <= ROUNDING_TOLERANCE_MINUTES)) {
+  if (
+    otherDurationsMin.every((value) => Math.abs(value - durationMin) <= ROUNDING_TOLERANCE_MINUTES)
+  ) {
     return Math.round(durationMin);
   }
   // Hours 1 and Minutes 30 are two parts of one duration.
   const hasWholeHours =
-    sortedCells[1]?.column.unit === 'hours' && sum(otherMins) % minutesInHour === 0;
-  if (hasWholeHours && durationMin < minutesInHour) return Math.round(sum(otherMins) + durationMin);
+    sortedCells[1]?.column.unit === 'hours' && sum(otherDurationsMin) % minutesInHour === 0;
+  if (hasWholeHours && durationMin < minutesInHour)
+    return Math.round(sum(otherDurationsMin) + durationMin);
   const quotedCells = cells.map(({ text }) => quoteCell(text)).join(' and ');
   throw new CsvRowError(`The durations ${quotedCells} disagree. Ignore one of their columns`);
 }

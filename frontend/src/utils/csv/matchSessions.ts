@@ -23,17 +23,19 @@ export interface SessionMatches {
 }
 
 /** Returns `startedAt` in minutes from 1970 without its offset, which most files do not state. */
-function getStartMin({ startedAt }: SavedEntry): number {
+function getStartMinute({ startedAt }: SavedEntry): number {
   return Date.parse(`${startedAt.slice(0, 16)}:00Z`) / millisecondsInMinute;
 }
 
 function getDayIndex(entry: SavedEntry): number {
-  return Math.floor(getStartMin(entry) / minutesInDay);
+  return Math.floor(getStartMinute(entry) / minutesInDay);
 }
 
-function calculateOverlapMin(first: SavedEntry, second: SavedEntry): number {
-  const offsetMin = getStartMin(second) - getStartMin(first);
-  return Math.min(first.durationMin, offsetMin + second.durationMin) - Math.max(0, offsetMin);
+function calculateOverlapMinutes(first: SavedEntry, second: SavedEntry): number {
+  const offsetMinutes = getStartMinute(second) - getStartMinute(first);
+  return (
+    Math.min(first.durationMin, offsetMinutes + second.durationMin) - Math.max(0, offsetMinutes)
+  );
 }
 
 function hasStatedValues(session: CsvSession, saved: SavedEntry): boolean {
@@ -59,18 +61,18 @@ function countStatedValues(session: CsvSession): number {
 /** Pairs `sessions` with `savedEntries` one to one: on equal stated values, then on overlap. */
 export function matchSessions(sessions: CsvSession[], savedEntries: SavedEntry[]): SessionMatches {
   const savedByDayIndex = groupBy(savedEntries, getDayIndex);
-  const listSaved = ({ entry }: CsvSession, dayOffset = 0): SavedEntry[] =>
+  const listSavedEntries = ({ entry }: CsvSession, dayOffset = 0): SavedEntry[] =>
     savedByDayIndex[getDayIndex(entry) + dayOffset] ?? [];
   const paired = new Set<CsvSession | SavedEntry>();
   const isUnpaired = (item: CsvSession | SavedEntry): boolean => !paired.has(item);
 
   // A session with fewer stated values matches more of `savedEntries`, so it is paired last.
   const sortedSessions = sessions
-    .filter((session) => listSaved(session).length > 0)
+    .filter((session) => listSavedEntries(session).length > 0)
     .sort((first, second) => countStatedValues(second) - countStatedValues(first));
   for (const isMatch of [hasStatedValuesAndText, hasStatedValues]) {
     for (const session of sortedSessions.filter(isUnpaired)) {
-      const match = listSaved(session).find(
+      const match = listSavedEntries(session).find(
         (saved) => isUnpaired(saved) && isMatch(session, saved),
       );
       if (match) paired.add(session).add(match);
@@ -81,21 +83,25 @@ export function matchSessions(sessions: CsvSession[], savedEntries: SavedEntry[]
     .filter((session) => isUnpaired(session) && session.statedTimes.length > 0)
     .flatMap((session) =>
       [-1, 0, 1]
-        .flatMap((dayOffset) => listSaved(session, dayOffset).filter(isUnpaired))
-        .map((saved) => ({ session, saved, overlapMin: calculateOverlapMin(session.entry, saved) }))
-        .filter(({ overlapMin }) => overlapMin > 0),
+        .flatMap((dayOffset) => listSavedEntries(session, dayOffset).filter(isUnpaired))
+        .map((saved) => ({
+          session,
+          saved,
+          overlapMinutes: calculateOverlapMinutes(session.entry, saved),
+        }))
+        .filter(({ overlapMinutes }) => overlapMinutes > 0),
     )
-    .sort((first, second) => second.overlapMin - first.overlapMin);
+    .sort((first, second) => second.overlapMinutes - first.overlapMinutes);
   // Maps a session to an already paired entry that overlaps more than half of it.
   const coveringEntries = new Map<CsvSession, SavedEntry>();
-  for (const { session, saved, overlapMin } of overlaps) {
+  for (const { session, saved, overlapMinutes } of overlaps) {
     if (isUnpaired(session) && isUnpaired(saved)) paired.add(session).add(saved);
-    else if (overlapMin > session.entry.durationMin / 2) coveringEntries.set(session, saved);
+    else if (overlapMinutes > session.entry.durationMin / 2) coveringEntries.set(session, saved);
   }
 
   const matches: SessionMatches = { newEntries: [], possibleDuplicates: [] };
   for (const session of sessions.filter(isUnpaired)) {
-    const savedEntry = coveringEntries.get(session) ?? listSaved(session).find(isUnpaired);
+    const savedEntry = coveringEntries.get(session) ?? listSavedEntries(session).find(isUnpaired);
     if (savedEntry) matches.possibleDuplicates.push({ entry: session.entry, savedEntry });
     else matches.newEntries.push(session.entry);
   }

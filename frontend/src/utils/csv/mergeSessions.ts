@@ -80,9 +80,9 @@ export class DraftMerger {
 function mergeDurations({ rows }: SessionDraft): number | null {
   const durationsMin = rows.flatMap(({ durationMin }) => durationMin ?? []);
   if (durationsMin.length === 0) return null;
-  const longestMin = durationsMin.reduce((first, second) => Math.max(first, second));
+  const longestMinutes = durationsMin.reduce((first, second) => Math.max(first, second));
   const areRounds = rows.every(({ roundKey }) => roundKey);
-  return areRounds && longestMin <= MAX_ROUND_MINUTES ? sum(durationsMin) : longestMin;
+  return areRounds && longestMinutes <= MAX_ROUND_MINUTES ? sum(durationsMin) : longestMinutes;
 }
 
 /** Applies the defaults and `entryFormSchema` to `draft`, or throws a `CsvRowError`. */

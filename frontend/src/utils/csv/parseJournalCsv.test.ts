@@ -11,7 +11,7 @@ const listFields = ({ entries }) =>
     durationMin,
   ]);
 
-it('reads a tidy log into journal entries', () => {
+it('reads a well-formed file into journal entries', () => {
   setTimeZone('America/Sao_Paulo');
 
   const result = parseLines(

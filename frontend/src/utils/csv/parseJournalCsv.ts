@@ -43,9 +43,9 @@ function addQuestion(questions: CountedQuestion[], question: CsvQuestion): void 
   if (existing) existing.rowCount += 1;
   else questions.push({ ...question, rowCount: 1 });
   if (existing?.option === 'meridiems' && question.option === 'meridiems') {
-    const getHour = (writtenMin: number): number => Math.floor(writtenMin / minutesInHour);
-    existing.writtenMins = unionBy(existing.writtenMins, question.writtenMins, getHour);
-    existing.writtenMins.sort((first, second) => first - second);
+    const getHour = (writtenMinute: number): number => Math.floor(writtenMinute / minutesInHour);
+    existing.writtenMinutes = unionBy(existing.writtenMinutes, question.writtenMinutes, getHour);
+    existing.writtenMinutes.sort((first, second) => first - second);
   }
 }
 

@@ -131,7 +131,7 @@ describe('a time without AM or PM', () => {
 
   it('raises a question with one time for each hour', () => {
     expect(parseTimes(['6:30', '1:00', '6:00', '8pm']).questions).toEqual([
-      { option: 'meridiems', writtenMins: [60, 390], rowCount: 3 },
+      { option: 'meridiems', writtenMinutes: [60, 390], rowCount: 3 },
     ]);
   });
 

@@ -55,29 +55,33 @@ function readUtcOffset(start: ParsedCell | undefined, cells: Cell[]): string | n
   return utcOffset;
 }
 
-/** Returns the minutes from `startMin` to the next of `endMins`, which may be after midnight. */
-function calculateElapsedMin(startMin: number, endMins: number[]): number {
-  return Math.min(...endMins.map((endMin) => (endMin - startMin + minutesInDay) % minutesInDay));
+/** Returns the minutes from `startMinute` to the next of `endMinutes`, which may be after midnight. */
+function calculateElapsedMinutes(startMinute: number, endMinutes: number[]): number {
+  return Math.min(
+    ...endMinutes.map((endMinute) => (endMinute - startMinute + minutesInDay) % minutesInDay),
+  );
 }
 
-/** Narrows `startMins` by `meridiemText` and `endMins`. Of two readings, the selected one is first. */
-function resolveStartMins(
-  [writtenMin, pmMin]: number[],
-  endMins: number[],
+/** Narrows `startMinutes` by `meridiemText` and `endMinutes`. Of two readings, the selected one is first. */
+function resolveStartMinutes(
+  [writtenMinute, pmMinute]: number[],
+  endMinutes: number[],
   meridiemText: string,
   context: RowContext,
 ): number[] {
-  if (writtenMin === undefined) return [];
-  if (/^p/i.test(meridiemText)) return [(writtenMin % NOON_MINUTES) + NOON_MINUTES];
-  if (pmMin === undefined || /^a/i.test(meridiemText)) return [writtenMin];
-  if (endMins.length === 1) {
-    return [calculateElapsedMin(writtenMin, endMins) < NOON_MINUTES ? writtenMin : pmMin];
+  if (writtenMinute === undefined) return [];
+  if (/^p/i.test(meridiemText)) return [(writtenMinute % NOON_MINUTES) + NOON_MINUTES];
+  if (pmMinute === undefined || /^a/i.test(meridiemText)) return [writtenMinute];
+  if (endMinutes.length === 1) {
+    return [
+      calculateElapsedMinutes(writtenMinute, endMinutes) < NOON_MINUTES ? writtenMinute : pmMinute,
+    ];
   }
-  if (context.uses24HourClock || context.isExport) return [writtenMin];
+  if (context.uses24HourClock || context.isExport) return [writtenMinute];
 
-  context.onQuestion({ option: 'meridiems', writtenMins: [writtenMin] });
-  const isPm = getMeridiem(writtenMin, context.options) === 'pm';
-  return isPm ? [pmMin, writtenMin] : [writtenMin, pmMin];
+  context.onQuestion({ option: 'meridiems', writtenMinutes: [writtenMinute] });
+  const isPm = getMeridiem(writtenMinute, context.options) === 'pm';
+  return isPm ? [pmMinute, writtenMinute] : [writtenMinute, pmMinute];
 }
 
 /** Converts to the device's time zone if `utcOffset` is `Z`, which can change the day. */
@@ -104,17 +108,23 @@ export function readSessionTiming(cells: Cell[], context: RowContext): SessionTi
   }
 
   const startCandidates = context.hasOnlyMidnightTimes ? [startTime] : [startTime, date];
-  const start = startCandidates.find((candidate) => candidate?.startMins.length);
-  const endMins = endTime?.startMins ?? start?.endMins ?? [];
+  const start = startCandidates.find((candidate) => candidate?.startMinutes.length);
+  const endMinutes = endTime?.startMinutes ?? start?.endMinutes ?? [];
   const meridiemText = getCellText(cells, 'meridiem');
-  const startMins = resolveStartMins(start?.startMins ?? [], endMins, meridiemText, context);
-  const [startMin = NOON_MINUTES] = startMins;
+  const startMinutes = resolveStartMinutes(
+    start?.startMinutes ?? [],
+    endMinutes,
+    meridiemText,
+    context,
+  );
+  const [startMinute = NOON_MINUTES] = startMinutes;
 
-  let elapsedMin = start && endMins.length > 0 ? calculateElapsedMin(startMin, endMins) : null;
-  if (elapsedMin !== null && start === date && endTime && splitDateCell(endTime.cell.text)) {
+  let elapsedMinutes =
+    start && endMinutes.length > 0 ? calculateElapsedMinutes(startMinute, endMinutes) : null;
+  if (elapsedMinutes !== null && start === date && endTime && splitDateCell(endTime.cell.text)) {
     const dayCount = countDays({ startDay: day, endDay: readDay(endTime.cell.text, context) });
-    elapsedMin =
-      (dayCount - 1) * minutesInDay + ((startMin + elapsedMin) % minutesInDay) - startMin;
+    elapsedMinutes =
+      (dayCount - 1) * minutesInDay + ((startMinute + elapsedMinutes) % minutesInDay) - startMinute;
   }
 
   // A remainder is a duration only with a unit, because a bare number can be an hour of the day.
@@ -128,9 +138,9 @@ export function readSessionTiming(cells: Cell[], context: RowContext): SessionTi
   ];
   const utcOffset = readUtcOffset(start, cells);
   return {
-    start: buildSessionStart(day, startMin, utcOffset),
-    statedTimes: startMins.map((reading) => buildSessionStart(day, reading, utcOffset).time),
-    durationMin: readDurationMin(durationCells, context) ?? elapsedMin,
+    start: buildSessionStart(day, startMinute, utcOffset),
+    statedTimes: startMinutes.map((reading) => buildSessionStart(day, reading, utcOffset).time),
+    durationMin: readDurationMin(durationCells, context) ?? elapsedMinutes,
     unusedCells: unparsedTimes.map(({ cell }) => cell),
   };
 }

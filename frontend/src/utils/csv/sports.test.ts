@@ -46,11 +46,11 @@ it('follows the choices of the user', () => {
   expect(entries).toMatchObject([{ notes: 'Sport: Yoga' }]);
 });
 
-it('leaves out an unfamiliar sport beside grappling', () => {
+it('excludes an unknown sport beside grappling', () => {
   expect(listIncludedNames(parseColumn('Sport', ['Curling', 'BJJ']))).toEqual(['BJJ']);
 });
 
-it('finds sports under an unfamiliar header', () => {
+it('finds sports under an unknown header', () => {
   expect(listIncludedNames(parseColumn('What', ['Golf', 'BJJ', 'Chores']))).toEqual(['BJJ']);
 });
 

@@ -53,7 +53,7 @@ function classifyLabel(text: string): LabelKind {
 }
 
 /** Returns whether the column values `texts` are short names of grappling and of other sports. */
-export function mixesSports(texts: string[]): boolean {
+export function hasMixedSports(texts: string[]): boolean {
   if (texts.some(({ length }) => length > MAX_SPORT_NAME_LENGTH)) return false;
   const kinds = texts.map(classifyLabel).filter((kind) => kind !== 'unknown');
   const hasBothKinds = kinds.includes('otherSport') && kinds.includes('grappling');

@@ -6,9 +6,9 @@ import { splitDateCell } from './dateCell';
 
 export interface TimeCell {
   /** The readings in minutes from midnight: none without a time, and AM and PM for "6:30". */
-  startMins: number[];
+  startMinutes: number[];
   /** The readings of the end of a range such as "6:30-8pm". */
-  endMins: number[];
+  endMinutes: number[];
   /** True for a start such as 18:30 or 07:00. */
   is24Hour: boolean;
   /** `±HH:mm`, or `Z` for a UTC time, whose local offset is unknown. */
@@ -35,7 +35,9 @@ const RANGE_END_PATTERN = /^(?:-|to|until|→) ?(.*)/;
 const TIME_ZONE_PATTERN =
   / ?\(?(?:(z|utc|gmt)|((?:utc|gmt)?[+-][\d:]{1,5})|\b[a-z]{1,2}[sde]t)\)?$/;
 
-function splitClockTime(text: string): { mins: number[]; is24Hour: boolean; rest: string } | null {
+function splitClockTime(
+  text: string,
+): { minutesOfDay: number[]; is24Hour: boolean; rest: string } | null {
   const match = CLOCK_PATTERNS.find((pattern) => pattern.test(text))?.exec(text);
   if (!match) return null;
   const [timeText, hourText, minuteText = '0', meridiem] = match;
@@ -43,15 +45,15 @@ function splitClockTime(text: string): { mins: number[]; is24Hour: boolean; rest
   const minuteOfDay = hour * minutesInHour + Number(minuteText);
   const isAmbiguous = !meridiem && /^(?:[1-9]|1[01])\b/.test(timeText);
   return {
-    mins: isAmbiguous ? [minuteOfDay, minuteOfDay + NOON_MINUTES] : [minuteOfDay],
+    minutesOfDay: isAmbiguous ? [minuteOfDay, minuteOfDay + NOON_MINUTES] : [minuteOfDay],
     is24Hour: !meridiem && (timeText.startsWith('0') || hour > 12),
     rest: text.slice(timeText.length).trim(),
   };
 }
 
-/** Returns `meridiems` for the hour of `writtenMin`. By default, 9–11 are AM and 1–8 are PM. */
-export function getMeridiem(writtenMin: number, { meridiems }: CsvOptions): Meridiem {
-  const hour = Math.floor(writtenMin / minutesInHour);
+/** Returns `meridiems` for the hour of `writtenMinute`. By default, 9–11 are AM and 1–8 are PM. */
+export function getMeridiem(writtenMinute: number, { meridiems }: CsvOptions): Meridiem {
+  const hour = Math.floor(writtenMinute / minutesInHour);
   return meridiems?.[hour] ?? (hour >= FIRST_MORNING_HOUR ? 'am' : 'pm');
 }
 
@@ -83,8 +85,8 @@ export function parseTimeCell(cellText: string): TimeCell {
   const end = splitClockTime(RANGE_END_PATTERN.exec(start?.rest ?? '')?.[1] ?? '');
   const isTimestamp = utcOffset !== null || /^t|^\d\d:\d\d:/.test(text);
   return {
-    startMins: start?.mins.slice(0, isTimestamp ? 1 : 2) ?? [],
-    endMins: end?.mins ?? [],
+    startMinutes: start?.minutesOfDay.slice(0, isTimestamp ? 1 : 2) ?? [],
+    endMinutes: end?.minutesOfDay ?? [],
     is24Hour: start?.is24Hour ?? false,
     utcOffset: start && utcOffset,
     remainder: (end ?? start)?.rest.replace(/^[ ,(/-]+|\)$|^(?:h|hrs|uhr)$/g, '') ?? text,

@@ -21,7 +21,7 @@ export function mergeFeedVideos(
   const hasNextPage = Boolean(pages.at(-1)?.nextCursor);
   if (connectionState === 'online' || !hasNextPage || !lastVideo) return loadedVideos;
 
-  // Without the offline banner, nothing would tell the user that videos are missing.
+  // Without the offline banner, a gap in the list would not be indicated.
   const hasGap = !cachedVideos.some(({ id }) => id === lastVideo.id);
   if (connectionState === 'reconnected' && hasGap) return loadedVideos;
 

@@ -83,7 +83,7 @@ export const entryFormSchema = z.object({
   medal: z.nullable(z.enum(MEDALS)),
 });
 
-/** What the form holds while it is being edited, valid or not. */
+/** The form's values before validation. */
 export type EntryFormValues = z.input<typeof entryFormSchema>;
 export type ValidEntryFormValues = z.output<typeof entryFormSchema>;
 

@@ -8,7 +8,7 @@ import { formatCount } from '../numberFormat';
 import type { EntryRound, JournalEntry } from './journalEntry';
 import { listEntryPartners } from './partners';
 
-/** More than two lines of a card hold. */
+/** Exceeds the number of characters in two lines of an `EntryCard`. */
 const MAX_PREVIEW_LENGTH = 140;
 /** The code units that can continue an emoji: surrogates, symbols, the joiner and the selector. */
 const EMOJI_CONTINUATION = /[\ud800-\udfff]|[\u20e3-\u2bff]|\u200d|\ufe0f/;

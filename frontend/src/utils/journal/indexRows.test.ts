@@ -47,7 +47,7 @@ it('attributes no count to an opponent', () => {
 it.each([
   ['Ezekiel was too fast', []],
   ['Caught Ezekiel with an ezekiel', ['Ezekiel choke']],
-])('tells the partner Ezekiel from the choke in "%s"', (notes, expectedNames) => {
+])('distinguishes the partner Ezekiel from the choke in "%s"', (notes, expectedNames) => {
   const rows = buildTechniqueRows([buildEntry({ partner: 'Ezekiel Stone', notes })], []);
 
   expect(rows.map(({ name }) => name)).toEqual(expectedNames);

@@ -38,7 +38,7 @@ it('puts the row at the target index, also among equal and adjacent sort indexes
   );
 });
 
-it('leaves distant rows unchanged when a gap is used up', () => {
+it('leaves distant rows unchanged when a gap is exhausted', () => {
   const rows = [0, 1, 5000, 9000].map((sortIndex, index) => ({ id: 'abcd'[index], sortIndex }));
 
   const updatedRows = calculateMoveUpdates(rows, { id: 'd', previousId: 'a' });

@@ -6,8 +6,8 @@ const SUNDAY = 0;
 const MONDAY = 1;
 const RANGE = { startDay: '2027-03-10', endDay: '2027-04-05' };
 
-function findCell({ totalMin = 60, weekStartsOn = MONDAY } = {}) {
-  const dayTotals = [{ day: '2027-04-04', sessionCount: 1, totalMin }];
+function findCell({ totalMinutes = 60, weekStartsOn = MONDAY } = {}) {
+  const dayTotals = [{ day: '2027-04-04', sessionCount: 1, totalMinutes }];
   return buildHeatMapGrid(RANGE, dayTotals, weekStartsOn).cells.find((cell) => cell.trainingDay);
 }
 
@@ -30,8 +30,8 @@ it('starts each column on weekStartsOn', () => {
 it.each([
   [119, 'short'],
   [120, 'long'],
-])('gives %i minutes the level %s', (totalMin, expectedLevel) => {
-  expect(findCell({ totalMin }).level).toBe(expectedLevel);
+])('gives %i minutes the level %s', (totalMinutes, expectedLevel) => {
+  expect(findCell({ totalMinutes }).level).toBe(expectedLevel);
 });
 
 it('labels the column in which each month starts', () => {

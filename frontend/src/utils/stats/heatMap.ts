@@ -23,7 +23,7 @@ export interface HeatMapGrid {
 
 function getHeatLevel(total: DayTotal | undefined): HeatLevel {
   if (!total) return 'none';
-  return total.totalMin < LONG_DAY_MINUTES ? 'short' : 'long';
+  return total.totalMinutes < LONG_DAY_MINUTES ? 'short' : 'long';
 }
 
 /** Lays out the days of `range` with one column per week and one row per weekday. */
@@ -34,16 +34,16 @@ export function buildHeatMapGrid(
 ): HeatMapGrid {
   const startDay = getWeekStart(range.startDay, weekStartsOn);
   // `Date.parse` reads a date-only string as UTC, in which all days have the same length.
-  const getIndex = (day: Day): number =>
+  const getDayIndex = (day: Day): number =>
     (Date.parse(day) - Date.parse(startDay)) / millisecondsInDay;
   const getColumn = (index: number): number => Math.max(0, Math.floor(index / DAYS_PER_WEEK));
-  const totalsByIndex = new Map(dayTotals.map((total) => [getIndex(total.day), total]));
+  const totalsByIndex = new Map(dayTotals.map((total) => [getDayIndex(total.day), total]));
   const monthStarts = listMonths(range)
     .map(getMonthStart)
-    .map((day) => ({ day, column: getColumn(getIndex(day)) }));
+    .map((day) => ({ day, column: getColumn(getDayIndex(day)) }));
   const firstMonthColumnCount = monthStarts[1]?.column ?? Infinity;
-  const startIndex = getIndex(range.startDay);
-  const endIndex = getIndex(range.endDay);
+  const startIndex = getDayIndex(range.startDay);
+  const endIndex = getDayIndex(range.endDay);
   const columnCount = Math.max(MIN_COLUMN_COUNT, getColumn(endIndex) + 1);
 
   return {

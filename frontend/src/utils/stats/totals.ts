@@ -8,7 +8,7 @@ import { formatNumber } from '../numberFormat';
 
 export interface SessionTotal {
   sessionCount: number;
-  totalMin: number;
+  totalMinutes: number;
 }
 
 export interface DayTotal extends SessionTotal {
@@ -31,20 +31,20 @@ export interface CategoryShare extends CategoryTotal {
 export interface SessionMetrics {
   sessionCount: number;
   sessionsPerWeek: number;
-  averageMin: number;
+  averageMinutes: number;
   totalHours: number;
 }
 
 /** A range shorter than one week counts as one week. */
 export function calculateSessionMetrics(
-  { sessionCount, totalMin }: SessionTotal,
+  { sessionCount, totalMinutes }: SessionTotal,
   dayCount: number,
 ): SessionMetrics {
   return {
     sessionCount,
     sessionsPerWeek: sessionCount / Math.max(1, dayCount / DAYS_PER_WEEK),
-    averageMin: sessionCount === 0 ? 0 : Math.round(totalMin / sessionCount),
-    totalHours: totalMin / minutesInHour,
+    averageMinutes: sessionCount === 0 ? 0 : Math.round(totalMinutes / sessionCount),
+    totalHours: totalMinutes / minutesInHour,
   };
 }
 

@@ -4,7 +4,7 @@ import { fillEmptyWeeks, getStartOfLastWeeks } from './weeks';
 
 const MONDAY = 1;
 
-const buildWeekTotal = (weekStart) => ({ weekStart, sessionCount: 1, totalMin: 60 });
+const buildWeekTotal = (weekStart) => ({ weekStart, sessionCount: 1, totalMinutes: 60 });
 
 it.each(TIME_ZONES)('fills the empty weeks across a DST change in %s', (timeZone) => {
   setTimeZone(timeZone);

@@ -24,7 +24,7 @@ export function fillEmptyWeeks(
     .map(getLocalDay)
     .map(
       (weekStart) =>
-        totalsByWeekStart.get(weekStart) ?? { weekStart, sessionCount: 0, totalMin: 0 },
+        totalsByWeekStart.get(weekStart) ?? { weekStart, sessionCount: 0, totalMinutes: 0 },
     );
 }
 

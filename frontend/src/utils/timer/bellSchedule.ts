@@ -4,7 +4,7 @@ import type { BellType, TimerBlock } from '@/constants/timer';
 
 import { listPeriods } from './blocks';
 
-// A later bell would mislead more than a missing one.
+// A bell that is overdue by more than this is skipped.
 export const MAX_BELL_DELAY_MS = 2000;
 
 export interface ScheduledBell {

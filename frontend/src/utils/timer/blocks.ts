@@ -71,6 +71,6 @@ export function calculateTotalSec(blocks: TimerBlock[]): number {
 }
 
 /** Rounds up, so that `blocks` always fit into the returned length. */
-export function calculateTotalMin(blocks: TimerBlock[]): number {
+export function calculateTotalMinutes(blocks: TimerBlock[]): number {
   return Math.ceil(calculateTotalSec(blocks) / secondsInMinute);
 }

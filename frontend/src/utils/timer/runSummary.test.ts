@@ -14,13 +14,13 @@ import { createRun } from './timerRun';
 const buildRun = (overrides = {}, startedAtMs = 0) =>
   createRun(buildRunRequest({ blocks: [buildTimerBlock(overrides)] }), startedAtMs);
 
-it('leaves skipped time out of the summary', () => {
+it('excludes skipped time from the summary', () => {
   const run = applySkip(applySkip(buildRun(), 4000), 5000);
 
   expect(summarizeRun(run)).toMatchObject({ workSec: 14, skippedWorkSec: 6, totalSec: 15 });
 });
 
-it('leaves pauses out of the summary', () => {
+it('excludes pauses from the summary', () => {
   const run = applyResume(applyPause(buildRun(), 4000), 600_000);
 
   expect(summarizeRun(run)).toMatchObject({ workSec: 20, totalSec: 25 });

@@ -9,7 +9,7 @@ import { formatSeconds } from '../numberFormat';
 
 export type SettingName = keyof TimerSettings;
 
-/** What the form holds while it is being edited, valid or not. */
+/** The form's values before validation. */
 export type TimerFormValues = Record<SettingName, string>;
 
 const WARNING_MESSAGE = 'Warning must be shorter than the round';
@@ -19,7 +19,7 @@ const buildRange = (length: number, step: number): number[] =>
 
 const ROUND_STEPS = buildRange(TIMER_LIMITS.rounds.max, 1);
 
-// Steps grow with the value, so that every usual length is a few presses away.
+// The step size increases with the value, which limits the presses for a long duration.
 const TIME_STEPS_SEC = [
   ...[0, 5, 10, 15, 20, 30, 45, 90, 150, 210, 270],
   ...buildRange(TIMER_LIMITS.workSec.max / secondsInMinute, secondsInMinute),

@@ -1,7 +1,7 @@
 import { PHASE_LABELS, type TimerBlock, type TimerSettings } from '@/constants/timer';
 
 import { formatCount, formatSeconds } from '../numberFormat';
-import { calculateTotalMin } from './blocks';
+import { calculateTotalMinutes } from './blocks';
 import type { TimerPosition } from './timerPosition';
 import { isRunPaused, isRunWaiting, type TimerRun } from './timerRun';
 
@@ -12,7 +12,7 @@ export function formatPhase(run: TimerRun, { phase }: TimerPosition): string {
 }
 
 /** "2/5". */
-export function formatRound({ round, block }: TimerPosition): string {
+export function formatRoundProgress({ round, block }: TimerPosition): string {
   return `${round}/${block.rounds}`;
 }
 
@@ -37,17 +37,17 @@ export function formatBlockDetails(block: TimerBlock): string {
 
 /** "4 blocks · 60 min". */
 export function formatBlocks(blocks: TimerBlock[]): string {
-  return `${formatCount(blocks.length, 'block')} · ${calculateTotalMin(blocks)} min`;
+  return `${formatCount(blocks.length, 'block')} · ${calculateTotalMinutes(blocks)} min`;
 }
 
 /** Compares the total of `blocks` with `classDurationMin`: "5 min over the 60 min class". */
 export function formatClassFit(blocks: TimerBlock[], classDurationMin: number): string {
-  const excessMin = calculateTotalMin(blocks) - classDurationMin;
+  const excessMinutes = calculateTotalMinutes(blocks) - classDurationMin;
   const classText = `the ${classDurationMin} min class`;
-  if (excessMin === 0) return `Fills ${classText}`;
-  return excessMin > 0
-    ? `${excessMin} min over ${classText}`
-    : `${-excessMin} min left in ${classText}`;
+  if (excessMinutes === 0) return `Fills ${classText}`;
+  return excessMinutes > 0
+    ? `${excessMinutes} min over ${classText}`
+    : `${-excessMinutes} min left in ${classText}`;
 }
 
 /** "Next: rest 1:00", "Next: round 3", "Last round". */

@@ -128,7 +128,7 @@ function LessonRow({ curriculum, week }: CycleWeekRowProps): ReactElement {
   );
 }
 
-/** One lesson of a curriculum, below the skipped weeks that moved it back. */
+/** One lesson of a curriculum, below the skipped weeks that postponed it. */
 export function CycleWeekRow(props: CycleWeekRowProps): ReactElement {
   return (
     <View className="gap-2.5">

@@ -104,7 +104,7 @@ export function LessonPickerSheet(props: LessonPickerSheetProps): ReactElement {
       {...sheetProps}
       isFullHeight
       onHidden={handleHidden}
-      // On a small phone, the keyboard and the footer together would cover the results.
+      // On a small screen, the keyboard and the footer together would cover the results.
       footer={!isKeyboardVisible && footer}
       header={
         <SearchField label="Search lesson plans" value={searchText} onChangeText={setSearchText} />

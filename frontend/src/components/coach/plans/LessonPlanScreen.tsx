@@ -48,7 +48,7 @@ function LessonPlanForm({ source }: { source: LessonPlanFormSource }): ReactElem
   const draftForm = useLessonPlanForm(source, offerNewPlan);
   const { control } = draftForm.form;
 
-  // The list is sorted by date, so a new plan can be far down it.
+  // The list is sorted by date, so a new plan can be outside the viewport.
   function offerNewPlan({ title }: LessonPlanFormValues): void {
     if (!source.isNew) return;
     showToast(`Added “${title}”`, { label: 'Open', onPress: () => openLesson(source.id) });

@@ -23,7 +23,7 @@ import { openLesson, openTaughtClass } from '../common/navigation';
 interface ClassCardProps extends Pick<ViewProps, 'onLayout'> {
   scheduledClass: ScheduledClass;
   today: Day;
-  /** Marks the class that is on now or next. */
+  /** Marks the current or next class. */
   timingLabel: string | null;
   /** Writes reject an overlap, but sync or the deletion of a substitute can still produce one. */
   overlappingClass: ScheduledClass | undefined;

@@ -94,9 +94,10 @@ export const DayClasses = memo(function DayClasses({
   const setSubstitute = useSetSubstitute();
   const runClass = useRunClass();
   const logClass = useLogClass();
-  const nowMin = useCurrentMinute();
-  const currentClass = findCurrentClass(useNearbyClasses().data ?? [], nowMin);
-  const timingLabel = currentClass && hasClassStarted(currentClass, nowMin) ? 'On now' : 'Next';
+  const currentMinute = useCurrentMinute();
+  const currentClass = findCurrentClass(useNearbyClasses().data ?? [], currentMinute);
+  const timingLabel =
+    currentClass && hasClassStarted(currentClass, currentMinute) ? 'On now' : 'Next';
   const dayClasses = week.classes.filter(({ date }) => date === day);
   const upcomingClasses = [...week.classes, ...week.adjacentClasses].filter(
     ({ status, date }) => status === 'scheduled' && date >= today,
@@ -121,7 +122,7 @@ export const DayClasses = memo(function DayClasses({
           overlappingClass={findOverlappingClass(scheduledClass.id, upcomingClasses)}
           mainAction={getMainAction(scheduledClass, today, handlers)}
           runAction={
-            hasClassEnded(scheduledClass, nowMin)
+            hasClassEnded(scheduledClass, currentMinute)
               ? null
               : findRunAction(scheduledClass, today, handlers)
           }

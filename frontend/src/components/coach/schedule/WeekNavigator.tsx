@@ -15,7 +15,7 @@ export interface DaySelectionProps {
   onSelectDay(day: Day): void;
 }
 
-/** Changes the week and keeps the weekday, so that one class can be planned week after week. */
+/** Changes the week and keeps the weekday, so that the same slot stays selected. */
 export function WeekNavigator({
   today,
   selectedDay,

@@ -26,7 +26,7 @@ async function monitorVolume(initialVolume) {
   return { listener, emitVolume, setAppState, subscribeToMuteState };
 }
 
-it('reports a phone that is already muted', async () => {
+it('reports a device that is already muted', async () => {
   const { listener } = await monitorVolume(0);
 
   expect(listener).toHaveBeenLastCalledWith(true);
