@@ -11,4 +11,3 @@ import m0001 from './0001_release_1_1.sql';
 m0001
     }
   }
-  // Checksum of the inlined SQL, which invalidates transform caches: e5ce86b6
