@@ -1,38 +1,64 @@
 // Each directory in test/dumps has the data of one release and is never edited.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { renderHook, screen } from '@testing-library/react-native';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { ENTITY_NAMES } from '@/db/entities';
 import { findEntry } from '@/db/journal/journalQueries';
 import { EPOCH } from '@/db/schema/syncColumns';
 import { findSyncState } from '@/db/sync/syncStateQueries';
+import { loadLastTabPath } from '@/services/lastTab';
+import { isCelebrated } from '@/store/celebrationStore';
+import { findPendingCodeEmail } from '@/store/codeRequestStore';
+import { useLastImportStore } from '@/store/lastImportStore';
+import { hydratePersistedStores } from '@/store/persistedStore';
+import { useIsVideoUnavailable } from '@/store/unavailableVideoStore';
+import { parseJournalCsv } from '@/utils/csv/parseJournalCsv';
 import { buildChannel } from '@test/builders/feed';
 import { FIELDS_ADDED_IN_1_1 } from '@test/builders/sync';
+import { listVideoTitles } from '@test/feedDevice';
 import { pressButton } from '@test/interactions';
 import { listRows, listRowsOfEveryEntity } from '@test/storedRecords';
 import { createTestDevice } from '@test/testDevice';
+import { reportPortraitFrame } from '@test/timerInteractions';
 
 const DUMPS_DIRECTORY = path.join(__dirname, '../dumps');
+const RELEASES = readdirSync(DUMPS_DIRECTORY);
 
-describe.each(readdirSync(DUMPS_DIRECTORY))('the data of release %s', (release) => {
-  const readDumpFile = (fileName) =>
-    readFileSync(path.join(DUMPS_DIRECTORY, release, fileName), 'utf8');
+function readDumpFile(release, fileName) {
+  return readFileSync(path.join(DUMPS_DIRECTORY, release, fileName), 'utf8');
+}
+
+async function loadStores(release, fileName) {
+  for (const [key, value] of Object.entries(JSON.parse(readDumpFile(release, fileName)))) {
+    await AsyncStorage.setItem(key, typeof value === 'string' ? value : JSON.stringify(value));
+  }
+}
+
+async function createReleaseDevice(release) {
+  const device = await createTestDevice({ databaseDump: readDumpFile(release, 'database.sql') });
+  await loadStores(release, 'asyncStorage.json');
+  return device;
+}
+
+it('has a dumped row of every entity', () => {
+  const rows = RELEASES.flatMap((release) =>
+    JSON.parse(readDumpFile(release, 'expectedRows.json')),
+  );
+
+  expect(new Set(rows.map(({ entity }) => entity))).toEqual(new Set(ENTITY_NAMES));
+});
+
+describe.each(RELEASES)('the data of release %s', (release) => {
   let device;
 
-  async function loadStores(fileName) {
-    for (const [key, value] of Object.entries(JSON.parse(readDumpFile(fileName)))) {
-      await AsyncStorage.setItem(key, JSON.stringify(value));
-    }
-  }
-
   beforeEach(async () => {
-    device = await createTestDevice({ databaseDump: readDumpFile('database.sql') });
-    await loadStores('asyncStorage.json');
+    device = await createReleaseDevice(release);
   });
 
   it('keeps every row', async () => {
-    const expectedRows = JSON.parse(readDumpFile('expectedRows.json'));
+    const expectedRows = JSON.parse(readDumpFile(release, 'expectedRows.json'));
 
     expect(await listRowsOfEveryEntity(device.database)).toMatchObject(expectedRows);
   });
@@ -61,7 +87,7 @@ describe.each(readdirSync(DUMPS_DIRECTORY))('the data of release %s', (release) 
 
   it('saves the draft of a saved entry', async () => {
     const entry = await findEntry(device.database, 'tokyo');
-    await loadStores('drafts.json');
+    await loadStores(release, 'drafts.json');
     await device.launchApp('/entry/tokyo');
 
     await pressButton(/^Save/);
@@ -69,7 +95,7 @@ describe.each(readdirSync(DUMPS_DIRECTORY))('the data of release %s', (release) 
     expect(await findEntry(device.database, 'tokyo')).toEqual({ ...entry, notes: 'Half edited' });
   });
 
-  it('saves the draft of a new entry, which lacks the newer fields', async () => {
+  it('saves the draft of a new entry, with defaults for the fields that it lacks', async () => {
     await device.launchApp('/entry/new');
 
     await pressButton(/^Save/);
@@ -90,7 +116,7 @@ describe.each(readdirSync(DUMPS_DIRECTORY))('the data of release %s', (release) 
     ['/coach/class/fundamentals', 'Basics'],
     ['/coach/taught/fundamentals:2027-01-04', 'Full mat'],
   ])('keeps the draft of %s', async (url, expectedValue) => {
-    await loadStores('drafts.json');
+    await loadStores(release, 'drafts.json');
 
     await device.launchApp(url);
 
@@ -112,8 +138,76 @@ describe.each(readdirSync(DUMPS_DIRECTORY))('the data of release %s', (release) 
   });
 });
 
+describe('the further data of release 1.1.0', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await createReleaseDevice('1.1.0');
+    await hydratePersistedStores();
+  });
+
+  it('keeps the position of a paused class run', async () => {
+    await device.launchApp('/timer-run');
+    reportPortraitFrame();
+
+    expect(screen.getByText('Drills')).toBeOnTheScreen();
+    expect(screen.getByRole('timer')).toHaveTextContent('2:00');
+  });
+
+  it('keeps the saved feed', async () => {
+    device.services.api.feed.isReachable = false;
+
+    await device.launchApp('/videos?technique=Knee cut');
+
+    expect(listVideoTitles()).toEqual(['Knee cut basics']);
+  });
+
+  it.each([
+    ['/coach/curriculum/new', 'Advanced'],
+    ['/coach/closure/new', 'Easter'],
+  ])('keeps the draft of %s', async (url, expectedValue) => {
+    await loadStores('1.1.0', 'drafts.json');
+
+    await device.launchApp(url);
+
+    expect(screen.getByDisplayValue(expectedValue)).toBeOnTheScreen();
+  });
+
+  it('keeps the last tab', async () => {
+    expect(await loadLastTabPath()).toBe('/journal');
+  });
+
+  it('keeps the celebrated challenges', () => {
+    expect(isCelebrated('first-armbar')).toBe(true);
+  });
+
+  it('keeps a request for a sign-in code', () => {
+    jest.setSystemTime(new Date('2027-01-05T10:10:00Z'));
+
+    expect(findPendingCodeEmail()).toBe('sam@example.com');
+  });
+
+  it('keeps the last import', () => {
+    expect(useLastImportStore.getState().lastImport.fileName).toBe('history.csv');
+  });
+
+  it('keeps the unavailable videos', () => {
+    const { result } = renderHook(() => useIsVideoUnavailable('removed-video'));
+
+    expect(result.current).toBe(true);
+  });
+
+  it('imports the CSV export with its rounds and competition', () => {
+    const expectedEntries = JSON.parse(readDumpFile('1.1.0', 'expectedImport.json'));
+
+    const { entries } = parseJournalCsv(readDumpFile('1.1.0', 'export.csv'));
+
+    expect(entries).toMatchObject(expectedEntries);
+  });
+});
+
 describe('the migration from release 1.0.0', () => {
-  const databaseDump = readFileSync(path.join(DUMPS_DIRECTORY, '1.0.0/database.sql'), 'utf8');
+  const databaseDump = readDumpFile('1.0.0', 'database.sql');
 
   it('resets the cursor, so that the fields which that release ignored arrive', async () => {
     const { database } = await createTestDevice({ databaseDump });
