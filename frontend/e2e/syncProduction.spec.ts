@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import {
   test as accountTest,
   expectDecodedPhoto,
@@ -14,7 +12,6 @@ import { selectOption } from './support/interactions';
 import { createProductionServer, startMailServer } from './support/productionServer';
 
 const FIRST_SERVER_PORT = API_PORT + 20;
-const REQUEST_TRANSIT_MS = 300;
 
 const test = accountTest.extend({
   serverHost: '127.0.0.1',
@@ -46,15 +43,25 @@ test.use({
 });
 test.slow();
 
+/** Resolves once Chromium has a connection to `serverUrl` and sends a request's headers on it. */
+function waitForSentRequest(cdpSession, serverUrl) {
+  return new Promise((resolve) => {
+    cdpSession.on('Network.requestWillBeSentExtraInfo', ({ headers }) => {
+      if (headers.Host === new URL(serverUrl).host) resolve();
+    });
+  });
+}
+
 /** Kills the server while the first request that satisfies `isTarget` waits for its response. */
-function killServerDuringRequest(page, server, isTarget) {
+async function killServerDuringRequest(page, server, isTarget) {
+  const cdpSession = await page.context().newCDPSession(page);
+  await cdpSession.send('Network.enable');
   let isKilled = false;
-  return page.route(`${server.url}/**`, async (route) => {
+  await page.route(`${server.url}/**`, async (route) => {
     if (isKilled || !isTarget(route.request())) return route.continue();
     isKilled = true;
     server.suspendProcess();
-    await route.continue();
-    await sleep(REQUEST_TRANSIT_MS);
+    await Promise.all([waitForSentRequest(cdpSession, server.url), route.continue()]);
     await server.killProcess();
   });
 }
