@@ -1,13 +1,12 @@
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { getTextbox, pressButton, pressTab } from './support/interactions';
+import { getButton, getTextbox, pressButton, pressTab } from './support/interactions';
 
 const MENU_LABEL_PREFIX = 'Options for ';
 const GESTURE_STEP_COUNT = 20;
 // From the centre of a row's menu button to the centre of the drag handle beside it.
 const HANDLE_OFFSET_PX = 44;
 
-const getButton = (page, name) => page.getByRole('button', { name });
 const getMenuButton = (page, rowName = '') => getButton(page, MENU_LABEL_PREFIX + rowName);
 
 async function listRowNames(page) {

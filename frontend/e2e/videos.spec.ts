@@ -1,10 +1,8 @@
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { getTextbox, pressButton } from './support/interactions';
+import { getButton, getTextbox, pressButton } from './support/interactions';
 
 const MESSAGE = 'Try this https://youtu.be/aB3_x-9QzL0?t=90';
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 async function openPlaylist(page) {
   await page.goto('/playlists?sample');

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 
 import { ANA, MARCUS } from './builders/coach';
-import { pressButton, pressElement } from './interactions';
+import { pressButton } from './interactions';
 import { renderApp } from './testDevice';
 
 /** Opens Coach on Friday 8 January 2027 at 18:30, with the trainers Ana and Marcus. */
@@ -10,10 +10,6 @@ export function renderSchedule(records = {}) {
     now: new Date(2027, 0, 8, 18, 30),
     records: { trainer: [ANA, MARCUS], ...records },
   });
-}
-
-export function toggleCheckbox(name) {
-  return pressElement(screen.getByRole('checkbox', { name }));
 }
 
 export async function chooseMenuAction(label) {

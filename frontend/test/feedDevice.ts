@@ -5,7 +5,7 @@ import { RefreshControl } from 'react-native';
 import { List } from '@/components/ui/List';
 
 import { buildChannel, buildVideo } from './builders/feed';
-import { flushAsyncWork, pressButton, pressElement } from './interactions';
+import { flushAsyncWork, pressButton, toggleCheckbox } from './interactions';
 import { createTestDevice } from './testDevice';
 
 export const SEARCH_LABEL = 'Search videos or channels';
@@ -89,10 +89,6 @@ export function countListedVideos() {
 export async function scrollToEnd() {
   fireEvent(screen.getByTestId('feed-list'), 'endReached');
   await flushAsyncWork();
-}
-
-export function toggleCheckbox(name) {
-  return pressElement(screen.getByRole('checkbox', { name }));
 }
 
 export async function toggleFollow(channelName) {

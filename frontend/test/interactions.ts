@@ -30,6 +30,10 @@ export function selectOption(name) {
   return pressElement(screen.getByRole('radio', { name }));
 }
 
+export function toggleCheckbox(name) {
+  return pressElement(screen.getByRole('checkbox', { name }));
+}
+
 export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await flushAsyncWork();

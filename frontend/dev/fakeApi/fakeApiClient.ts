@@ -6,7 +6,7 @@ import { createFakeMediaApi } from './fakeMediaApi';
 import { createFakeServer, type FakeServer } from './fakeServer';
 import { createFakeSyncApi, type FakeSyncApi } from './fakeSyncApi';
 
-export interface FakeApiClient extends ApiClient {
+interface FakeApiClient extends ApiClient {
   feed: FakeFeedApi;
   sync: FakeSyncApi;
   server: FakeServer;

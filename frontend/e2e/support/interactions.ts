@@ -2,6 +2,10 @@ import path from 'node:path';
 
 const PHOTO_PATH = path.join(__dirname, '../../assets/images/icon.png');
 
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name });
+}
+
 export function pressButton(scope, name) {
   return scope.getByRole('button', { name, exact: true }).click();
 }

@@ -12,7 +12,7 @@ import {
 import type { Transaction } from '@/db/database';
 import { playHaptic } from '@/services/haptics';
 import type { Draft, DraftStore } from '@/store/draftStore';
-import { showToast } from '@/store/toastStore';
+import { showUndoToast } from '@/store/toastStore';
 import { pickChanges } from '@/utils/objects';
 
 import { useCloseScreen } from './useCloseScreen';
@@ -123,7 +123,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
     form.reset(initialValues);
     draftStore.discardDraft(draftKey);
     setRestoredDraft(undefined);
-    if (draft) showToast('Draft discarded', { label: 'Undo', onPress: () => restoreDraft(draft) });
+    if (draft) showUndoToast('Draft discarded', () => restoreDraft(draft));
   }
 
   return {

@@ -8,7 +8,7 @@ const lastImportSchema = z.object({
   fileName: z.string(),
 });
 
-export type LastImport = z.output<typeof lastImportSchema>;
+type LastImport = z.output<typeof lastImportSchema>;
 
 /** The most recent import, which can be undone until the next one. */
 export const useLastImportStore = createPersistedStore({

@@ -36,6 +36,10 @@ export function showToast(message: string, action?: ToastAction): void {
   usePendingToastStore.setState({ pendingToast: { message, isError: false, action } });
 }
 
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showToast(message, { label: 'Undo', onPress: onUndo });
+}
+
 export function showErrorToast(message: string, action?: ToastAction): void {
   usePendingToastStore.setState({ pendingToast: { message, isError: true, action } });
 }

@@ -53,8 +53,13 @@ export function getWeekRange(weekStart: Day): DayRange {
   return { startDay: weekStart, endDay: addDaysToDay(weekStart, DAYS_PER_WEEK - 1) };
 }
 
+/** Returns `dayCount` consecutive days from `startDay`. */
+export function listDays(startDay: Day, dayCount: number): Day[] {
+  return Array.from({ length: dayCount }, (_, index) => addDaysToDay(startDay, index));
+}
+
 export function listWeekDays(weekStart: Day): Day[] {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDaysToDay(weekStart, index));
+  return listDays(weekStart, DAYS_PER_WEEK);
 }
 
 /** Returns `day` and `time` with the device's UTC offset: `2027-01-04T07:00:00+09:00`. */

@@ -1,4 +1,4 @@
-export type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in call order. */
 export function createMutex(): RunExclusive {

@@ -69,3 +69,8 @@ export function getInitials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+/** Joins the non-empty strings among `details`: "6:00 PM · Ana". */
+export function joinDetails(details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

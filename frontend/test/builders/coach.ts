@@ -73,7 +73,7 @@ export function buildTaughtClass(date, overrides = {}) {
 }
 
 /** The plans "Week 1" to "Week 3", with the ids `week-1` to `week-3`. */
-export const CURRICULUM_PLANS = [1, 2, 3].map((number) =>
+const CURRICULUM_PLANS = [1, 2, 3].map((number) =>
   buildLessonPlan({ id: `week-${number}`, title: `Week ${number}`, focus: '', body: '' }),
 );
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-export function buildTimerSettings(overrides = {}) {
+function buildTimerSettings(overrides = {}) {
   return { rounds: 2, workSec: 10, restSec: 5, warnSec: 3, ...overrides };
 }
 

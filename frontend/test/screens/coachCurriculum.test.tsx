@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { MAX_CURRICULUM_LESSONS } from '@/constants/coach';
 import { listCurricula } from '@/db/coach/liveRecords';
 import { listScheduledClasses } from '@/db/coach/scheduleQueries';
-import { listDays } from '@/utils/coach/classTimes';
+import { listDays } from '@/utils/dates';
 import {
   buildClosure,
   buildCurriculum,
@@ -11,8 +11,8 @@ import {
   buildSlot,
   buildTaughtClass,
 } from '@test/builders/coach';
-import { countTaps, renderSchedule, toggleCheckbox } from '@test/coachDevice';
-import { enterText, pickDateTime, pressButton, pressTab } from '@test/interactions';
+import { countTaps, renderSchedule } from '@test/coachDevice';
+import { enterText, pickDateTime, pressButton, pressTab, toggleCheckbox } from '@test/interactions';
 import { renderApp } from '@test/testDevice';
 
 const renderCurriculum = (path, records = {}) =>

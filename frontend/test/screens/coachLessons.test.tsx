@@ -4,8 +4,14 @@ import { listLessonPlans, listOverrides } from '@/db/coach/liveRecords';
 import { useTimerRunStore } from '@/store/timerRunStore';
 import { buildLessonPlan, buildOverride, buildSlot } from '@test/builders/coach';
 import { buildClassBlocks } from '@test/builders/timer';
-import { chooseMenuAction, renderSchedule, toggleCheckbox } from '@test/coachDevice';
-import { enterText, pickDateTime, pressButton, selectOption } from '@test/interactions';
+import { chooseMenuAction, renderSchedule } from '@test/coachDevice';
+import {
+  enterText,
+  pickDateTime,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+} from '@test/interactions';
 
 const PLAN = buildLessonPlan({ plannedFor: '2027-01-08', blocks: buildClassBlocks() });
 const OVERRIDE = buildOverride('fundamentals', '2027-01-08', { lessonPlanId: PLAN.id });

@@ -8,7 +8,7 @@ import {
   buildSlot,
   buildWrestlingSlot,
 } from '@test/builders/coach';
-import { chooseMenuAction, renderSchedule, toggleCheckbox } from '@test/coachDevice';
+import { chooseMenuAction, renderSchedule } from '@test/coachDevice';
 import {
   enterText,
   flushAsyncWork,
@@ -17,6 +17,7 @@ import {
   pressElement,
   pressTab,
   selectOption,
+  toggleCheckbox,
 } from '@test/interactions';
 import { renderApp } from '@test/testDevice';
 

@@ -2,11 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { listSlots, listTaughtClasses } from '@/db/coach/liveRecords';
 import { listScheduledClasses } from '@/db/coach/scheduleQueries';
-import { listDays } from '@/utils/coach/classTimes';
-import { listWeekDays } from '@/utils/dates';
+import { listDays, listWeekDays } from '@/utils/dates';
 import { buildSlot, buildWrestlingSlot } from '@test/builders/coach';
-import { chooseMenuAction, countTaps, renderSchedule, toggleCheckbox } from '@test/coachDevice';
-import { enterText, pickDateTime, pressButton, selectOption } from '@test/interactions';
+import { chooseMenuAction, countTaps, renderSchedule } from '@test/coachDevice';
+import {
+  enterText,
+  pickDateTime,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+} from '@test/interactions';
 
 const MONDAY_AND_FRIDAY = [buildSlot(), buildSlot({ id: 'friday', weekday: 5 })];
 

@@ -1,14 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listEntries, saveEntries } from '@/db/journal/journalQueries';
 import { buildEntry } from '@test/builders/journal';
 import { renderPreview } from '@test/csvInteractions';
-import { flushAsyncWork, pressButton, selectOption } from '@test/interactions';
-
-async function toggleCheckbox(name) {
-  fireEvent.press(screen.getByRole('checkbox', { name }));
-  await flushAsyncWork();
-}
+import { pressButton, selectOption, toggleCheckbox } from '@test/interactions';
 
 it('shows a corrected column in the previewed session', async () => {
   await renderPreview('Date,Minutes,Weight\n2026-02-03,60,81');

@@ -9,10 +9,15 @@ import {
   pullToRefresh,
   renderFeedApp,
   scrollToEnd,
-  toggleCheckbox,
   toggleFollow,
 } from '@test/feedDevice';
-import { advanceTimers, pressButton, pressTab, selectOption } from '@test/interactions';
+import {
+  advanceTimers,
+  pressButton,
+  pressTab,
+  selectOption,
+  toggleCheckbox,
+} from '@test/interactions';
 
 const FOLLOW_PROMPT = 'Follow channels to fill this feed';
 

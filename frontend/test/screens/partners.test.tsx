@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildEntry, buildRound, buildTechnique } from '@test/builders/journal';
 import { enterText, pressButton, selectOption } from '@test/interactions';
-import { renderApp } from '@test/testDevice';
+import { renderJournal } from '@test/journalInteractions';
 
 const ENTRIES = [
   buildEntry({
@@ -19,10 +19,8 @@ const ENTRIES = [
   buildEntry({ partner: 'Markus, Ana, Priya, Zoë' }),
 ];
 
-const renderJournal = (url) => renderApp(url, { records: { journal_entry: ENTRIES } });
-
 it('lists all partners', async () => {
-  await renderJournal('/stats');
+  await renderJournal(ENTRIES, '/stats');
 
   await pressButton('All 6 partners');
 
@@ -30,7 +28,7 @@ it('lists all partners', async () => {
 });
 
 it('offers all partners after a search without a match', async () => {
-  await renderJournal('/partners');
+  await renderJournal(ENTRIES, '/partners');
   await enterText('Search partners', 'Nobody');
 
   await pressButton('Show all partners');
@@ -39,7 +37,7 @@ it('offers all partners after a search without a match', async () => {
 });
 
 it('opens only the sessions in which a technique happened with the partner', async () => {
-  await renderJournal('/partner?name=Marcus');
+  await renderJournal(ENTRIES, '/partner?name=Marcus');
 
   await pressButton('Triangle: You 0, Marcus 2');
 
@@ -48,7 +46,7 @@ it('opens only the sessions in which a technique happened with the partner', asy
 });
 
 it('opens the sessions in which a partner landed a submission', async () => {
-  await renderJournal('/stats');
+  await renderJournal(ENTRIES, '/stats');
 
   await pressButton(/^Marcus caught you 2 times: Triangle/);
 
@@ -57,7 +55,7 @@ it('opens the sessions in which a partner landed a submission', async () => {
 });
 
 it('follows a renamed partner', async () => {
-  await renderJournal('/partner?name=Marcus');
+  await renderJournal(ENTRIES, '/partner?name=Marcus');
   await pressButton('Rename or merge');
 
   await enterText('Name', 'Big Marcus');
@@ -67,7 +65,7 @@ it('follows a renamed partner', async () => {
 });
 
 it('merges into another partner', async () => {
-  await renderJournal('/partner?name=Markus');
+  await renderJournal(ENTRIES, '/partner?name=Markus');
   await pressButton('Rename or merge');
 
   await selectOption('Marcus');
@@ -77,7 +75,7 @@ it('merges into another partner', async () => {
 });
 
 it('keeps the typed name when the rename fails', async () => {
-  const { connection } = await renderJournal('/partner?name=Marcus');
+  const { connection } = await renderJournal(ENTRIES, '/partner?name=Marcus');
   await pressButton('Rename or merge');
   await enterText('Name', 'Big Marcus');
   connection.failurePattern = /insert/;

@@ -2,8 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { buildPlaylist, buildPlaylistItem, buildPlaylists } from '@test/builders/playlists';
-import { renderFeedApp, toggleCheckbox } from '@test/feedDevice';
-import { enterText, flushAsyncWork, pressButton, selectOption } from '@test/interactions';
+import { renderFeedApp } from '@test/feedDevice';
+import {
+  enterText,
+  flushAsyncWork,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+} from '@test/interactions';
 
 const renderPlaylists = (playlist, url = '/playlists') =>
   renderFeedApp(url, { records: { playlist } });

@@ -2,14 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildEntryOnDay } from '@test/builders/journal';
 import { pressButton, pressTab } from '@test/interactions';
-import { renderApp } from '@test/testDevice';
+import { renderJournal } from '@test/journalInteractions';
 
 const ENTRIES = ['2026-03-02', '2026-12-01', '2027-01-04'].map((day) => buildEntryOnDay(day));
 
-const renderJournal = (url) => renderApp(url, { records: { journal_entry: ENTRIES } });
-
 it('reaches the previous year from Stats', async () => {
-  await renderJournal('/stats');
+  await renderJournal(ENTRIES, '/stats');
 
   await pressButton('Recap');
   await pressTab('Year');
@@ -19,7 +17,7 @@ it('reaches the previous year from Stats', async () => {
 });
 
 it('shares the captured image', async () => {
-  const { services } = await renderJournal('/recap?period=2026-12');
+  const { services } = await renderJournal(ENTRIES, '/recap?period=2026-12');
   services.imageSharing.capturePng.mockResolvedValue('cG5n');
 
   await pressButton('Share image');
@@ -28,7 +26,7 @@ it('shares the captured image', async () => {
 });
 
 it('reports a failed capture', async () => {
-  const { services } = await renderJournal('/recap?period=2026');
+  const { services } = await renderJournal(ENTRIES, '/recap?period=2026');
   services.imageSharing.capturePng.mockRejectedValue(new Error('Failed to capture view snapshot'));
 
   await pressButton('Share image');
@@ -37,7 +35,7 @@ it('reports a failed capture', async () => {
 });
 
 it('offers no image of a month without sessions', async () => {
-  await renderJournal('/recap?period=2026-11');
+  await renderJournal(ENTRIES, '/recap?period=2026-11');
 
   expect(screen.getByText('No sessions in November 2026')).toBeOnTheScreen();
   expect(screen.queryByText('Share image')).not.toBeOnTheScreen();

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildEntry, buildEntryOnDay, buildTechnique } from '@test/builders/journal';
 import { pressButton, selectOption } from '@test/interactions';
+import { renderJournal } from '@test/journalInteractions';
 import { renderApp } from '@test/testDevice';
 
-const renderStats = (entries) => renderApp('/stats', { records: { journal_entry: entries } });
+const renderStats = (entries) => renderJournal(entries, '/stats');
 
 it('acceptance 5: All time totals three sessions', async () => {
   await renderStats([

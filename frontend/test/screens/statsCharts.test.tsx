@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEntry, buildEntryOnDay, buildRound, buildTechnique } from '@test/builders/journal';
 import { pressButton, pressTab, selectOption } from '@test/interactions';
-import { renderApp } from '@test/testDevice';
+import { renderJournal } from '@test/journalInteractions';
 
-const renderStats = (entries) => renderApp('/stats', { records: { journal_entry: entries } });
+const renderStats = (entries) => renderJournal(entries, '/stats');
 
 describe('weekly chart', () => {
   function selectPreviousWeek() {

@@ -10,7 +10,7 @@ import { renderApp } from '@test/testDevice';
 
 const getToastArea = () => screen.getByTestId('toast-area');
 
-async function showUndoToast() {
+async function showToastWithAction() {
   const onPress = jest.fn();
   await act(async () => showToast('Session deleted', { label: 'Undo', onPress }));
   await flushAsyncWork();
@@ -35,7 +35,7 @@ it.each([
   await renderApp(url);
   emitLayout(screen.getByRole('tab', { name: 'Journal' }), 140);
 
-  await showUndoToast();
+  await showToastWithAction();
 
   expect(getToastArea()).toHaveStyle({ bottom: expectedBottom });
 });
@@ -47,7 +47,7 @@ it.each([
   await renderApp(url, { records: { journal_entry: [buildEntry({ id: 'entry' })] } });
   emitLayout(screen.getByRole('button', { name }), 130);
 
-  await showUndoToast();
+  await showToastWithAction();
 
   expect(getToastArea()).toHaveStyle({ bottom: 130 });
 });
@@ -57,7 +57,7 @@ it('places a toast above the controls of a running timer', async () => {
   await pressButton('Start');
   emitLayout(screen.getByRole('button', { name: 'Pause' }), 150);
 
-  await showUndoToast();
+  await showToastWithAction();
 
   expect(getToastArea()).toHaveStyle({ bottom: 150 });
 });
@@ -74,7 +74,7 @@ describe('on a form with a footer of 110 px', () => {
   ])('places a toast above the footer and a keyboard of %d px', async (height, expectedBottom) => {
     setKeyboardHeight(height);
 
-    await showUndoToast();
+    await showToastWithAction();
 
     expect(getToastArea()).toHaveStyle({ bottom: expectedBottom });
   });
@@ -82,13 +82,13 @@ describe('on a form with a footer of 110 px', () => {
   it('ignores the footer once another screen covers it', async () => {
     act(() => router.push('/privacy'));
 
-    await showUndoToast();
+    await showToastWithAction();
 
     expect(getToastArea()).toHaveStyle({ bottom: 72 });
   });
 
   it('marks a success with a check mark only', async () => {
-    await showUndoToast();
+    await showToastWithAction();
 
     expect(within(getToastArea()).UNSAFE_getByType(Icon).props.name).toBe('checkmark-circle');
   });
@@ -103,7 +103,7 @@ describe('on a form with a footer of 110 px', () => {
   });
 
   it('hides an Undo after 8 seconds', async () => {
-    await showUndoToast();
+    await showToastWithAction();
 
     await advanceTimers(8000);
 
@@ -112,7 +112,7 @@ describe('on a form with a footer of 110 px', () => {
 
   it('keeps an Undo after its sheet has closed', async () => {
     await pressButton(/Add technique/);
-    const onUndo = await showUndoToast();
+    const onUndo = await showToastWithAction();
     await pressElement(screen.getAllByRole('button', { name: 'Close' }).at(-1));
 
     await pressButton('Undo');
@@ -123,7 +123,7 @@ describe('on a form with a footer of 110 px', () => {
   it('leaves the Close button of a tall sheet uncovered', async () => {
     await pressButton(/Add technique/);
 
-    await showUndoToast();
+    await showToastWithAction();
 
     expect(getToastArea()).toHaveStyle({ right: 52 });
   });

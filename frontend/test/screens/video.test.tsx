@@ -4,8 +4,8 @@ import { screen as routerScreen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { buildVideo, buildVideos } from '@test/builders/feed';
-import { listVideoTitles, renderFeedApp, toggleCheckbox } from '@test/feedDevice';
-import { flushAsyncWork, pressButton, pressTab } from '@test/interactions';
+import { listVideoTitles, renderFeedApp } from '@test/feedDevice';
+import { flushAsyncWork, pressButton, pressTab, toggleCheckbox } from '@test/interactions';
 
 const VIDEO_URL = 'https://www.youtube.com/watch?v=knee-cut';
 

@@ -5,8 +5,14 @@ import { redirectSystemPath } from '@/app/+native-intent';
 import { UPDATE_START_DELAY_MS } from '@/components/playlists/SavedVideoUpdater';
 import { listItems } from '@/db/playlists/playlistItemQueries';
 import { buildPlaylist, buildPlaylistItem } from '@test/builders/playlists';
-import { listVideoTitles, renderFeedApp, SEARCH_LABEL, toggleCheckbox } from '@test/feedDevice';
-import { advanceTimers, enterText, flushAsyncWork, pressButton } from '@test/interactions';
+import { listVideoTitles, renderFeedApp, SEARCH_LABEL } from '@test/feedDevice';
+import {
+  advanceTimers,
+  enterText,
+  flushAsyncWork,
+  pressButton,
+  toggleCheckbox,
+} from '@test/interactions';
 
 const VIDEO_ID = 'aB3_x-9QzL0';
 const MESSAGE = `Try this https://youtu.be/${VIDEO_ID}?t=90`;

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listItems } from '@/db/playlists/playlistItemQueries';
 import { buildPlaylist, buildPlaylistItem } from '@test/builders/playlists';
-import { renderFeedApp, toggleCheckbox } from '@test/feedDevice';
-import { enterText, flushAsyncWork, pressButton } from '@test/interactions';
+import { renderFeedApp } from '@test/feedDevice';
+import { enterText, flushAsyncWork, pressButton, toggleCheckbox } from '@test/interactions';
 
 const ITEMS = [
   buildPlaylistItem({ startSec: 10, endSec: 40 }),

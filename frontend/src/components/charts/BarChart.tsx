@@ -21,7 +21,7 @@ const MIN_COLUMN_COUNT = 4;
 const BAR_WIDTH_RATIO = 0.72;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export interface BarColumn {
+interface BarColumn {
   key: string;
   upValue: number;
   /** A positive value, drawn below the zero line. */

@@ -5,7 +5,7 @@ import { useChartPage } from '@/hooks/charts/useChartPage';
 import { useMonthOutcomes } from '@/hooks/stats/useStats';
 import { formatDay } from '@/utils/dateFormat';
 import type { Day } from '@/utils/dates';
-import { addMonthsToMonth, getMonth, getMonthRange, getMonthStart } from '@/utils/stats/months';
+import { getMonthRange, getMonthStart, getStartOfLastMonths } from '@/utils/stats/months';
 import { intersectRanges } from '@/utils/stats/ranges';
 import { calculateRates, describeMonthOutcome, type MonthOutcome } from '@/utils/stats/trends';
 
@@ -20,7 +20,7 @@ const MAX_NAMED_MONTH_COUNT = 6;
 const AXIS_LABEL_WIDTHS = { monthInitial: 16, monthShort: 36 };
 
 function getPageStart(endDay: Day): Day {
-  return getMonthStart(addMonthsToMonth(getMonth(endDay), 1 - MONTHS_PER_PAGE));
+  return getStartOfLastMonths(endDay, MONTHS_PER_PAGE);
 }
 
 interface OutcomeBarsProps {

@@ -6,8 +6,9 @@ import type { Column } from '@/utils/csv/columns';
 import { quoteCell } from '@/utils/csv/csvErrors';
 import { buildOptions } from '@/utils/options';
 
-import { ExpandableRows, ReviewCard } from './ReviewCard';
+import { ReviewCard } from './ReviewCard';
 import { ChoiceChips } from '../ui/ChoiceChips';
+import { ExpandableRows } from '../ui/ExpandableRows';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';

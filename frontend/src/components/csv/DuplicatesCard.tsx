@@ -7,8 +7,9 @@ import { formatClockTime, formatDay } from '@/utils/dateFormat';
 import { getTimestampDay, getTimestampTime } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
 
-import { ExpandableRows, ReviewCard } from './ReviewCard';
+import { ReviewCard } from './ReviewCard';
 import { CheckRow } from '../ui/CheckRow';
+import { ExpandableRows } from '../ui/ExpandableRows';
 import { TextButton } from '../ui/TextButton';
 
 interface DuplicatesCardProps {

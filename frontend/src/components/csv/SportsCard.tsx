@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import type { Sport } from '@/utils/csv/sports';
 import { formatCount } from '@/utils/numberFormat';
 
-import { ExpandableRows, ReviewCard } from './ReviewCard';
+import { ReviewCard } from './ReviewCard';
 import { CheckRow } from '../ui/CheckRow';
+import { ExpandableRows } from '../ui/ExpandableRows';
 
 interface SportsCardProps {
   sports: Sport[];

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,8 +7,8 @@ import { useJournalFilter } from '@/hooks/journal/useJournalFilter';
 import { useUsedCategories } from '@/hooks/journal/useUsedCategories';
 import { buildOptions, prependAllOption } from '@/utils/options';
 
-import { EmptyJournal } from './EmptyJournal';
 import { JournalList } from './JournalList';
+import { Button } from '../ui/Button';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { EmptyState } from '../ui/EmptyState';
 import { SearchField } from '../ui/SearchField';
@@ -33,6 +34,24 @@ const CategoryFilter = memo(function CategoryFilter(props: CategoryFilterProps):
   const options = prependAllOption(buildOptions(categories, CATEGORY_LABELS));
   return <ChoiceChips label="Filter by category" layout="scroll" options={options} {...props} />;
 });
+
+function EmptyJournal(): ReactElement {
+  return (
+    <EmptyState
+      icon="book"
+      title="No sessions yet"
+      description="Log a class, a roll or an open mat, and watch the hours add up."
+      action={{ label: 'Log a session', onPress: () => router.navigate('/entry/new') }}
+    >
+      <Button
+        isCompact
+        variant="secondary"
+        label="Import history"
+        onPress={() => router.navigate('/import')}
+      />
+    </EmptyState>
+  );
+}
 
 /** The journal list with its search field and category filter. */
 export function FilteredJournal({ isSearchOpen, children }: FilteredJournalProps): ReactElement {

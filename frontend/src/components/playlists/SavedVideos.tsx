@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useSavedVideosOfTechnique } from '@/hooks/playlists/usePlaylists';
@@ -8,9 +8,9 @@ import { formatClip, formatVideoTitle } from '@/utils/playlists/playlistFormat';
 
 import { VideoThumbnail } from '../feed/VideoThumbnail';
 import { Badge } from '../ui/Badge';
+import { ExpandableRows } from '../ui/ExpandableRows';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
-import { TextButton } from '../ui/TextButton';
 
 const INITIAL_ROW_COUNT = 3;
 const ROWS_PER_BATCH = 10;
@@ -47,21 +47,18 @@ function SavedVideoRow({ video }: { video: SavedVideo }): ReactElement {
 /** The saved videos whose title or note names `techniqueName`. Renders nothing without any. */
 export function SavedVideos({ techniqueName }: { techniqueName: string }): ReactElement | null {
   const videos = useSavedVideosOfTechnique(techniqueName).data ?? [];
-  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
   if (videos.length === 0) return null;
 
   return (
     <View className="gap-2.5">
       <SectionHeader title="Saved videos" />
-      {videos.slice(0, rowLimit).map((video) => (
-        <SavedVideoRow key={video.id} video={video} />
-      ))}
-      {videos.length > rowLimit && (
-        <TextButton
-          label="More saved videos"
-          onPress={() => setRowLimit(rowLimit + ROWS_PER_BATCH)}
-        />
-      )}
+      <ExpandableRows
+        items={videos}
+        initialRowCount={INITIAL_ROW_COUNT}
+        rowsPerBatch={ROWS_PER_BATCH}
+        buttonLabel="More saved videos"
+        renderRow={(video) => <SavedVideoRow key={video.id} video={video} />}
+      />
     </View>
   );
 }

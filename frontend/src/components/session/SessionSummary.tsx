@@ -15,7 +15,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-interface FigureProps {
+interface SessionFigureProps {
   value: number;
   unit?: string;
   label: string;
@@ -23,7 +23,7 @@ interface FigureProps {
 }
 
 /** Renders nothing for a `value` of 0. */
-function Figure({ value, unit, label, color }: FigureProps): ReactElement | null {
+function SessionFigure({ value, unit, label, color }: SessionFigureProps): ReactElement | null {
   if (value === 0) return null;
   return (
     <View accessible className="max-w-[50%] grow">
@@ -73,10 +73,14 @@ export function SessionSummary({ entry }: { entry: JournalEntry }): ReactElement
         </View>
       )}
       <View className="flex-row flex-wrap gap-2">
-        <Figure value={entry.durationMin} unit="m" label="Mat time" />
-        <Figure value={rounds.length} label={roundsLabel} color="highlight" />
-        <Figure value={landedCount} label={pluralizeNoun(landedCount, 'Sub')} color="brand" />
-        <Figure value={concededCount} label="Caught" color="destructive" />
+        <SessionFigure value={entry.durationMin} unit="m" label="Mat time" />
+        <SessionFigure value={rounds.length} label={roundsLabel} color="highlight" />
+        <SessionFigure
+          value={landedCount}
+          label={pluralizeNoun(landedCount, 'Sub')}
+          color="brand"
+        />
+        <SessionFigure value={concededCount} label="Caught" color="destructive" />
       </View>
     </Card>
   );

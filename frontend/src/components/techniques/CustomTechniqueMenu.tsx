@@ -5,7 +5,7 @@ import type { TechniqueSummary } from '@/db/techniques/techniqueQueries';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDatabaseMutation } from '@/hooks/useDatabase';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
-import { showToast } from '@/store/toastStore';
+import { showUndoToast } from '@/store/toastStore';
 import { findCatalogueTechnique } from '@/utils/techniques/names';
 
 import { KindChips } from './KindChips';
@@ -30,10 +30,7 @@ export function CustomTechniqueMenu({ summary, disabled }: CustomTechniqueMenuPr
   const deleteNote = useDatabaseMutation(deleteTechniqueNote, {
     onSuccess(_result, deletedNote) {
       closeScreen();
-      showToast(`“${deletedNote.name}” deleted`, {
-        label: 'Undo',
-        onPress: () => updateNote(deletedNote),
-      });
+      showUndoToast(`“${deletedNote.name}” deleted`, () => updateNote(deletedNote));
     },
   }).mutate;
 

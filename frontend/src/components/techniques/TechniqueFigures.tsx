@@ -7,7 +7,7 @@ import { useMonthSessionCounts } from '@/hooks/techniques/useTechniques';
 import { formatDay } from '@/utils/dateFormat';
 import type { Day, DayRange } from '@/utils/dates';
 import { formatCount, formatNumber } from '@/utils/numberFormat';
-import { addMonthsToMonth, getMonth, getMonthRange, getMonthStart } from '@/utils/stats/months';
+import { getMonthRange, getMonthStart, getStartOfLastMonths } from '@/utils/stats/months';
 import { getConcededLabel } from '@/utils/stats/trends';
 
 import { BarChart } from '../charts/BarChart';
@@ -22,7 +22,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 const MONTHS_PER_PAGE = 12;
 
 function getPageStart(endDay: Day): Day {
-  return getMonthStart(addMonthsToMonth(getMonth(endDay), 1 - MONTHS_PER_PAGE));
+  return getStartOfLastMonths(endDay, MONTHS_PER_PAGE);
 }
 
 /** Returns at least one page that contains `span`. It ends `today`, unless that page is empty. */

@@ -13,7 +13,7 @@ interface HeaderProps extends PropsWithChildren {
   actions?: ReactNode;
 }
 
-export interface StackScreenProps extends HeaderProps {
+interface StackScreenProps extends HeaderProps {
   /** A form has a close button instead of a back button. */
   isForm?: boolean;
 }

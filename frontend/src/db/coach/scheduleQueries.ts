@@ -1,6 +1,5 @@
 import { and, between, eq } from 'drizzle-orm';
 
-import { listDays } from '@/utils/coach/classTimes';
 import { OverlapError } from '@/utils/coach/overlapError';
 import { type ClassOverride, parseClassId } from '@/utils/coach/records';
 import {
@@ -11,7 +10,7 @@ import {
   type WeekSchedule,
 } from '@/utils/coach/schedule';
 import { findCurrentSlot } from '@/utils/coach/slotVersions';
-import { type Day, DAYS_PER_WEEK, addDaysToDay } from '@/utils/dates';
+import { addDaysToDay, type Day, DAYS_PER_WEEK, listDays } from '@/utils/dates';
 
 import type { Reader, Transaction } from '../database';
 import { ENTITIES } from '../entities';

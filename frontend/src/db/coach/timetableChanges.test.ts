@@ -1,4 +1,4 @@
-import { listDays } from '@/utils/coach/classTimes';
+import { listDays } from '@/utils/dates';
 import {
   ANA,
   buildLessonPlan,

@@ -1,4 +1,4 @@
-import { listDays } from '@/utils/coach/classTimes';
+import { listDays } from '@/utils/dates';
 import { ANA, buildSlot, buildWrestlingSlot, MARCUS } from '@test/builders/coach';
 import { createTestDatabase } from '@test/testDatabase';
 

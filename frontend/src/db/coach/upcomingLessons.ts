@@ -1,8 +1,8 @@
 import { and, gte, max } from 'drizzle-orm';
 
-import { getLatestDay, listDays } from '@/utils/coach/classTimes';
+import { getLatestDay } from '@/utils/coach/classTimes';
 import { resolveClasses, type ScheduledClass } from '@/utils/coach/schedule';
-import { countDays, type Day, DAYS_PER_WEEK } from '@/utils/dates';
+import { countDays, type Day, DAYS_PER_WEEK, listDays } from '@/utils/dates';
 
 import { isLive } from '../conditions';
 import type { Reader } from '../database';

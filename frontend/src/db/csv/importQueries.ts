@@ -37,7 +37,7 @@ export interface ImportResult extends RecordCounts {
   idPrefix: string;
 }
 
-export interface UndoRequest {
+interface UndoRequest {
   idPrefix: string;
   /** The entries with unsaved changes, which count as edited. */
   draftIds: string[];

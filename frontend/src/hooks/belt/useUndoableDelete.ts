@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { deleteRecords, saveRecords, type SyncedEntity } from '@/db/syncedRecords';
-import { showToast } from '@/store/toastStore';
+import { showUndoToast } from '@/store/toastStore';
 
 import { useDatabaseMutation } from '../useDatabase';
 
@@ -19,7 +19,7 @@ export function useUndoableDelete<EntityRecord extends { id: string }>(
     {
       onSuccess() {
         onDeleted();
-        showToast(`${recordName} deleted`, { label: 'Undo', onPress: restoreRecord });
+        showUndoToast(`${recordName} deleted`, restoreRecord);
       },
     },
   ).mutate;

@@ -6,7 +6,7 @@ import {
   moveCurriculumLesson,
   removeCurriculumLesson,
 } from '@/db/coach/curriculumQueries';
-import { showToast } from '@/store/toastStore';
+import { showUndoToast } from '@/store/toastStore';
 import type { CurriculumDetails, CurriculumSummary } from '@/utils/coach/curriculumCycle';
 import type { Day } from '@/utils/dates';
 import type { Move } from '@/utils/playlists/sortOrder';
@@ -56,10 +56,7 @@ export function useLessonOrderActions(curriculumId: string): LessonOrderActions 
       removeCurriculumLesson(transaction, curriculumId, id, today),
     {
       onSuccess: (_result, removal) =>
-        showToast(`Removed “${removal.title}”`, {
-          label: 'Undo',
-          onPress: () => moveMutation.mutate(removal),
-        }),
+        showUndoToast(`Removed “${removal.title}”`, () => moveMutation.mutate(removal)),
     },
   );
   return {

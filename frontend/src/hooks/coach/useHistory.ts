@@ -11,7 +11,7 @@ import {
 } from '@/db/coach/historyQueries';
 import { taughtClasses, trainers } from '@/db/schema/coach';
 import { journalIndexState } from '@/db/schema/journalIndex';
-import { showToast } from '@/store/toastStore';
+import { showUndoToast } from '@/store/toastStore';
 import type { TechniqueCoverage } from '@/utils/coach/coverage';
 import type { TaughtClass } from '@/utils/coach/records';
 import { formatCount } from '@/utils/numberFormat';
@@ -50,10 +50,9 @@ export function useMarkClassesTaught(): (classIds: string[]) => void {
   return useDatabaseMutation(markClassesTaught, {
     onSuccess(markedIds) {
       if (markedIds.length === 0) return;
-      showToast(`Marked ${formatCount(markedIds.length, 'class', 'classes')} taught`, {
-        label: 'Undo',
-        onPress: () => unmarkClasses(markedIds),
-      });
+      showUndoToast(`Marked ${formatCount(markedIds.length, 'class', 'classes')} taught`, () =>
+        unmarkClasses(markedIds),
+      );
     },
   }).mutate;
 }

@@ -20,7 +20,7 @@ import {
 } from '@/db/schema/coach';
 import { useWeekStartsOn } from '@/store/preferencesStore';
 import { showErrorToast, type ToastAction } from '@/store/toastStore';
-import { getEpochMinute, listDays } from '@/utils/coach/classTimes';
+import { getEpochMinute } from '@/utils/coach/classTimes';
 import { canSwapTrainers, formatOverlapError, OverlapError } from '@/utils/coach/overlapError';
 import { findCurrentClass, type ScheduledClass, type WeekSchedule } from '@/utils/coach/schedule';
 import {
@@ -31,6 +31,7 @@ import {
   getLocalDay,
   getLocalTime,
   getWeekStart,
+  listDays,
 } from '@/utils/dates';
 
 import { useDatabaseMutation, useDatabaseQuery } from '../useDatabase';

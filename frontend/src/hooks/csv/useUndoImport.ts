@@ -8,7 +8,7 @@ import { formatCount } from '@/utils/numberFormat';
 
 import { useDatabaseMutation, useDatabaseQuery } from '../useDatabase';
 
-export interface UndoableImport {
+interface UndoableImport {
   fileName: string;
   counts: UndoCounts;
   isUndoing: boolean;

@@ -1,6 +1,6 @@
 import { deleteEntry, findEntry, saveEntries } from '@/db/journal/journalQueries';
 import { type Draft, entryDraftStore } from '@/store/draftStore';
-import { showErrorToast, showToast } from '@/store/toastStore';
+import { showErrorToast, showUndoToast } from '@/store/toastStore';
 import { formatDay } from '@/utils/dateFormat';
 import { getTimestampDay } from '@/utils/dates';
 import { logError } from '@/utils/errorLog';
@@ -38,10 +38,7 @@ export function useDeleteEntry(onDeleted: () => void): (entryId: string) => void
         entryDraftStore.discardDraft(entryId);
         if (deletedEntry) {
           const dayText = formatDay(getTimestampDay(deletedEntry.startedAt), 'dayMonth');
-          showToast(`${dayText} session deleted`, {
-            label: 'Undo',
-            onPress: () => restoreEntry(deletedEntry, draft),
-          });
+          showUndoToast(`${dayText} session deleted`, () => restoreEntry(deletedEntry, draft));
         }
         onDeleted();
       },

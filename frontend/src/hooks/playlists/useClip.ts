@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { annotatePlaylistItem } from '@/db/playlists/playlistItemQueries';
-import { showToast } from '@/store/toastStore';
+import { showUndoToast } from '@/store/toastStore';
 import { overwritesClip } from '@/utils/playlists/clip';
 import type { Clip, PlaylistItem } from '@/utils/playlists/playlist';
 import { formatClip } from '@/utils/playlists/playlistFormat';
@@ -23,10 +23,9 @@ export function useClip(
   function offerUndo(nextClip: Clip): void {
     if (!overwritesClip(clip, nextClip)) return;
     const verb = formatClip(nextClip) ? 'Replaced' : 'Cleared';
-    showToast(`${verb} the clip ${formatClip(clip)?.toLowerCase()}`, {
-      label: 'Undo',
-      onPress: () => annotateItem({ id, ...clip }),
-    });
+    showUndoToast(`${verb} the clip ${formatClip(clip)?.toLowerCase()}`, () =>
+      annotateItem({ id, ...clip }),
+    );
   }
 
   function saveClip(nextClip: Clip): void {

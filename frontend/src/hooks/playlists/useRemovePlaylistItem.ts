@@ -1,5 +1,5 @@
 import { removePlaylistItem, savePlaylistItem } from '@/db/playlists/playlistItemQueries';
-import { showToast } from '@/store/toastStore';
+import { showUndoToast } from '@/store/toastStore';
 import type { PlaylistItem } from '@/utils/playlists/playlist';
 import { formatVideoTitle } from '@/utils/playlists/playlistFormat';
 
@@ -13,10 +13,7 @@ export function useRemovePlaylistItem(
   return useDatabaseMutation(removePlaylistItem, {
     onSuccess(item) {
       if (!item) return;
-      showToast(`Removed “${formatVideoTitle(item)}”`, {
-        label: 'Undo',
-        onPress: () => restoreItem(item),
-      });
+      showUndoToast(`Removed “${formatVideoTitle(item)}”`, () => restoreItem(item));
       onRemoved?.(item);
     },
   }).mutate;

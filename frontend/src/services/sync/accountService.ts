@@ -34,7 +34,7 @@ export type Account =
 
 export type LocalDataChoice = 'merge' | 'remove';
 
-export interface AccountState extends SyncActivity {
+interface AccountState extends SyncActivity {
   account: Account;
 }
 

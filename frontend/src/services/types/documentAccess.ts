@@ -1,4 +1,4 @@
-export interface PickedDocument {
+interface PickedDocument {
   name: string;
   /** Known before reading, so that an oversized file is refused at once. */
   byteCount: number;

@@ -1,6 +1,6 @@
 export type ImageSource = 'camera' | 'library';
 
-export type ImagePickResult =
+type ImagePickResult =
   | { status: 'picked'; imageKey: string }
   | { status: 'cancelled' }
   | { status: 'permission_denied' };

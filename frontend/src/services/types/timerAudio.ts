@@ -14,7 +14,7 @@ export interface LockScreenText {
 }
 
 /** Keeps the app running in the background, without interrupting other audio. */
-export interface AudioSession {
+interface AudioSession {
   /** Call this at least once a second: it also retries whatever the system has refused. */
   update(state: LockScreenText & { isPaused: boolean }): void;
   /** No listener is called afterwards. */

@@ -13,6 +13,7 @@ import { formatRank } from './ranks';
 import type { PromotionDetails, TimelineEvent } from './timeline';
 import { getEntryTitle, listEntryDetails } from '../journal/entryText';
 import type { JournalEntry } from '../journal/journalEntry';
+import { joinDetails } from '../text';
 
 const STRIPE_ORDINALS = ['First', 'Second', 'Third', 'Fourth', 'Fifth', 'Sixth'];
 /** A longer break is given in months. */
@@ -21,10 +22,6 @@ const MAX_BREAK_WEEK_COUNT = 12;
 interface EventText {
   title: string;
   subtitle: string;
-}
-
-function joinDetails(...details: string[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 /** "254 h" in whole hours, or "45m" within the first hour. */
@@ -77,7 +74,7 @@ function describeBreak({ trainingBreak, range, isOpen }: ResolvedBreak, today: D
   const datesText = isOpen
     ? `From ${formatShortDay(range.startDay, today)}`
     : formatDayRange(range, today);
-  const subtitle = joinDetails(datesText, trainingBreak.reason);
+  const subtitle = joinDetails([datesText, trainingBreak.reason]);
   if (range.startDay > today) return { title: 'Planned break', subtitle };
   return { title: isOpen ? 'On a break' : `${formatBreakLength(range)} off`, subtitle };
 }
@@ -94,14 +91,14 @@ export function describeTimelineEvent(event: TimelineEvent, today: Day): EventTe
     case 'promotion':
       return {
         title: formatPromotionTitle(event),
-        subtitle: joinDetails(dayText, formatPreviousPeriod(event)),
+        subtitle: joinDetails([dayText, formatPreviousPeriod(event)]),
       };
     case 'break':
       return describeBreak(event, today);
     case 'competition':
       return {
         title: formatCompetitionTitle(event.entry),
-        subtitle: joinDetails(dayText, ...listEntryDetails({ ...event.entry, medal: null })),
+        subtitle: joinDetails([dayText, ...listEntryDetails({ ...event.entry, medal: null })]),
       };
     case 'milestone':
       return { title: `${formatCount(event.hours, 'hour')} on the mat`, subtitle: dayText };

@@ -5,7 +5,7 @@ import type { Challenge } from './challenge';
 import type { ChallengeProgress } from './progress';
 import { countDays, type Day } from '../dates';
 
-export interface PacePoint {
+interface PacePoint {
   dayIndex: number;
   /** The cumulative count at the end of the day. */
   count: number;

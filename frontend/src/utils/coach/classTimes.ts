@@ -5,11 +5,11 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { type DayStyle, formatClockTime, formatDay } from '../dateFormat';
 import {
+  addDaysToDay,
   type ClockTime,
   type Day,
   DAYS_PER_WEEK,
   formatMinuteOfDay,
-  addDaysToDay,
   type WeekdayIndex,
 } from '../dates';
 
@@ -36,11 +36,6 @@ export function sortByWeekTime<Slot extends { weekday: number; startTime: ClockT
   weekStartsOn: WeekdayIndex,
 ): Slot[] {
   return sortBy(slots, [({ weekday }) => getWeekdayOffset(weekday, weekStartsOn), 'startTime']);
-}
-
-/** Returns `dayCount` consecutive days from `startDay`. */
-export function listDays(startDay: Day, dayCount: number): Day[] {
-  return Array.from({ length: dayCount }, (_, index) => addDaysToDay(startDay, index));
 }
 
 export function getLatestDay(day: Day, otherDays: (Day | null | undefined)[]): Day {

@@ -10,7 +10,7 @@ import type { Day } from '../dates';
 import { listMentionedNames } from '../techniques/mentions';
 import { getTechniqueKey, listSpellings } from '../techniques/names';
 
-export interface LessonHeading {
+interface LessonHeading {
   title: string | null;
   focus: string | null;
 }
@@ -25,7 +25,7 @@ export interface TechniqueCoverage extends TaughtTotal {
   name: string;
 }
 
-export interface PositionGap {
+interface PositionGap {
   name: string;
   /** Null if it has never been taught. */
   lastTaughtDate: Day | null;

@@ -14,7 +14,7 @@ export interface CycleWeek {
 }
 
 /** One pass through the lessons of a curriculum. */
-export interface CurriculumCycle extends Curriculum {
+interface CurriculumCycle extends Curriculum {
   passIndex: number;
   weeks: CycleWeek[];
   /** The start of the next pass. */

@@ -12,8 +12,8 @@ export type TaughtClass = EntityRecord<'taught_class'>;
 export type Curriculum = EntityRecord<'curriculum'>;
 export type GymClosure = EntityRecord<'gym_closure'>;
 
-export type TrainerSnapshot = Pick<TaughtClass, 'trainerId' | 'trainerName'>;
-export type LessonSnapshot = Pick<
+type TrainerSnapshot = Pick<TaughtClass, 'trainerId' | 'trainerName'>;
+type LessonSnapshot = Pick<
   TaughtClass,
   'lessonPlanId' | 'lessonTitle' | 'lessonFocus' | 'lessonBody'
 >;

@@ -6,12 +6,13 @@ import { formatTimeRange } from './classTimes';
 import { type CurriculumSummary, findWeekPlan } from './curriculumCycle';
 import type { LessonPlan, Trainer } from './records';
 import type { ScheduledClass, WeekSchedule } from './schedule';
+import { joinDetails } from '../text';
 
 function formatClassLine(scheduledClass: ScheduledClass): string {
   const { classTitle, status, trainerName, hasSubstitute, lessonTitle } = scheduledClass;
   const trainerText = hasSubstitute ? `${trainerName} (substitute)` : trainerName;
   const details = status === 'cancelled' ? ['CANCELLED'] : [trainerText, lessonTitle];
-  return [formatTimeRange(scheduledClass), classTitle, ...details].filter(Boolean).join(' · ');
+  return joinDetails([formatTimeRange(scheduledClass), classTitle, ...details]);
 }
 
 function formatDayParagraphs(classes: ScheduledClass[]): string[] {

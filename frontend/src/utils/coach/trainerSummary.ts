@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array/groupBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { BELT_LABELS } from '@/constants/coach';
 
@@ -22,18 +22,12 @@ export function formatWeekdays(slots: ClassSlot[], weekStartsOn: WeekdayIndex): 
 
 /** Returns one line for each title and start time: "Fundamentals · Mon, Wed 6:00 PM". */
 export function formatWeeklyClasses(slots: ClassSlot[], weekStartsOn: WeekdayIndex): string[] {
-  const groups = groupBy(
-    sortByWeekTime(slots, weekStartsOn),
-    ({ title, startTime }) => `${startTime} ${title}`,
-  );
-  return Object.values(groups).flatMap((group) =>
-    group
-      .slice(0, 1)
-      .map(
-        ({ title, startTime }) =>
-          `${title} · ${formatWeekdays(group, weekStartsOn)} ${formatClockTime(startTime)}`,
-      ),
-  );
+  const getGroupKey = ({ title, startTime }: ClassSlot): string => `${startTime} ${title}`;
+  return uniqBy(sortByWeekTime(slots, weekStartsOn), getGroupKey).map((slot) => {
+    const group = slots.filter((other) => getGroupKey(other) === getGroupKey(slot));
+    const weekdaysText = formatWeekdays(group, weekStartsOn);
+    return `${slot.title} · ${weekdaysText} ${formatClockTime(slot.startTime)}`;
+  });
 }
 
 /** Returns the name, with the belt and then a number if another of `trainers` has the same. */

@@ -18,6 +18,7 @@ import { buildSession, type CsvSession, DraftMerger } from './mergeSessions';
 import { type CsvPromotion, isOnlyPromotion, readPromotion } from './promotions';
 import { listRowSports, type Sport } from './sports';
 import { formatRank } from '../belt/ranks';
+import { joinDetails } from '../text';
 
 const MAX_SESSION_COUNT = 50_000;
 // Rounds, techniques, partners and note lines take far more memory than their text in the file.
@@ -68,7 +69,7 @@ export function* convertTable(
       if (!(error instanceof CsvRowError)) throw error;
       for (const row of rows) {
         rejectSecondHeader(row, table.columns);
-        const excerpt = row.cellTexts.filter(Boolean).join(' · ').slice(0, MAX_EXCERPT_LENGTH);
+        const excerpt = joinDetails(row.cellTexts).slice(0, MAX_EXCERPT_LENGTH);
         skippedRows.push({ rowNumber: row.rowNumber, reason: error.message, excerpt });
       }
     }

@@ -4,7 +4,7 @@ export interface SpeechResult {
 }
 
 /** The text around the insertion point during a dictation. */
-export interface DictationState {
+interface DictationState {
   /** The text before the cursor, followed by every final result so far. */
   prefix: string;
   interimText: string;

@@ -7,7 +7,7 @@ import { getPartnerKey, listEntryPartners } from './partners';
 import { findTechniqueMentions } from '../techniques/mentions';
 import { findCatalogueTechnique, getTechniqueId } from '../techniques/names';
 
-export interface TechniqueIdentity {
+interface TechniqueIdentity {
   techniqueId: string;
   name: string;
   catalogueKind: TechniqueKind | null;

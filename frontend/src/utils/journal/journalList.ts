@@ -1,13 +1,10 @@
-import { endOfMonth } from 'date-fns/endOfMonth';
-import { parseISO } from 'date-fns/parseISO';
-
-import { type DayRange, getLocalDay, getTimestampDay } from '../dates';
+import { type DayRange, getTimestampDay } from '../dates';
 import type { JournalEntry } from './journalEntry';
+import { getMonth, getMonthRange, getMonthStart, type Month } from '../stats/months';
 import type { SessionTotal } from '../stats/totals';
 
 export interface MonthTotal extends SessionTotal {
-  /** `yyyy-MM`. */
-  month: string;
+  month: Month;
 }
 
 export interface JournalRow extends JournalEntry {
@@ -21,8 +18,8 @@ export type JournalListItem =
   | { type: 'month'; key: string; total: MonthTotal }
   | { type: 'entry'; key: string; entry: JournalEntry };
 
-export function getEntryMonth(entry: JournalEntry): string {
-  return entry.startedAt.slice(0, 7);
+export function getEntryMonth(entry: JournalEntry): Month {
+  return getMonth(getTimestampDay(entry.startedAt));
 }
 
 /** Returns the whole months that cover `entries`, which are sorted newest first. */
@@ -31,8 +28,8 @@ export function getMonthSpan(entries: JournalEntry[]): DayRange | null {
   const oldestEntry = entries.at(-1);
   if (!newestEntry || !oldestEntry) return null;
   return {
-    startDay: `${getEntryMonth(oldestEntry)}-01`,
-    endDay: getLocalDay(endOfMonth(parseISO(getTimestampDay(newestEntry.startedAt)))),
+    startDay: getMonthStart(getEntryMonth(oldestEntry)),
+    endDay: getMonthRange(getEntryMonth(newestEntry)).endDay,
   };
 }
 

@@ -6,7 +6,7 @@ import type { JournalEntry } from './journalEntry';
 const MAX_SUGGESTION_COUNT = 8;
 const MAX_COMPLETION_COUNT = 20;
 
-export interface EntryPartner {
+interface EntryPartner {
   partnerKey: string;
   name: string;
   roundCount: number;

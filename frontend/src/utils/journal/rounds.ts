@@ -5,6 +5,7 @@ import { GENERAL_TECHNIQUE_NAMES } from '@/constants/techniques';
 import type { EntryRound } from './journalEntry';
 import { getPartnerKey, splitPartnerNames } from './partners';
 import { getTechniqueKey } from '../techniques/names';
+import { joinDetails } from '../text';
 
 const MAX_RECENT_PARTNER_COUNT = 7;
 const SUBMISSION_ROW_COUNT = 3;
@@ -52,5 +53,5 @@ export function listOutcomeNames({
 
 /** "Round 2 · Marcus", or "Match 1" for a match without an opponent. */
 export function formatRoundTitle(round: EntryRound, index: number, isMatch: boolean): string {
-  return [`${isMatch ? 'Match' : 'Round'} ${index + 1}`, round.partner].filter(Boolean).join(' · ');
+  return joinDetails([`${isMatch ? 'Match' : 'Round'} ${index + 1}`, round.partner]);
 }

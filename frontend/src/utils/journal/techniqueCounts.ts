@@ -10,7 +10,7 @@ import { getTechniqueKey } from '../techniques/names';
 
 export type CountProperty = 'landedCount' | 'concededCount';
 
-export interface TechniqueBadge {
+interface TechniqueBadge {
   name: string;
   /** "+2 Armbar", "−1 Triangle", or only the name of a drilled technique. */
   label: string;

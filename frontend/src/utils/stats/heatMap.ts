@@ -12,7 +12,7 @@ const COLUMNS_PER_MONTH_LABEL = 3;
 /** `outside` is a cell that only completes the grid. */
 export type HeatLevel = 'outside' | 'none' | 'short' | 'long';
 
-export interface HeatMapGrid {
+interface HeatMapGrid {
   /** The first day of the first column, which can precede the range. */
   startDay: Day;
   columnCount: number;

@@ -31,3 +31,8 @@ export function listMonths({ startDay, endDay }: DayRange): Month[] {
   }
   return months;
 }
+
+/** Returns the first day of the `monthCount` months that end with the month of `endDay`. */
+export function getStartOfLastMonths(endDay: Day, monthCount: number): Day {
+  return getMonthStart(addMonthsToMonth(getMonth(endDay), 1 - monthCount));
+}

@@ -24,11 +24,11 @@ export interface CategoryTotal {
   sessionCount: number;
 }
 
-export interface CategoryShare extends CategoryTotal {
+interface CategoryShare extends CategoryTotal {
   percent: number;
 }
 
-export interface SessionMetrics {
+interface SessionMetrics {
   sessionCount: number;
   sessionsPerWeek: number;
   averageMinutes: number;

@@ -28,7 +28,7 @@ export interface LibraryTechnique {
 /** A string is a section title. */
 export type LibraryItem = LibraryTechnique | string;
 
-export interface LibraryFilter {
+interface LibraryFilter {
   /** A query searches every technique, whatever the `scope`. */
   query: string;
   scope: LibraryScope;

@@ -23,7 +23,7 @@ const ACCIDENTAL_KEY = /^[a-z]{1,4}$/;
 const MIN_STEM_LENGTH = 3;
 const NO_CUSTOM_NAMES: readonly string[] = [];
 
-export interface TechniqueMention extends TextRange {
+interface TechniqueMention extends TextRange {
   /** The catalogue name, or an item of `customNames`. */
   name: string;
 }

@@ -20,7 +20,7 @@ export const blocksSchema = z
   .check(z.maxLength(MAX_BLOCKS_PER_LESSON, `Use at most ${MAX_BLOCKS_PER_LESSON} blocks`));
 
 /** An interval of the schedule that belongs to `block`. Offset 0 is the first bell. */
-export interface BlockInterval {
+interface BlockInterval {
   block: TimerBlock;
   startSec: number;
   endSec: number;

@@ -9,6 +9,7 @@ import {
   formatCycleProgress,
 } from '@/utils/coach/curriculumCycle';
 import type { Day } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 
 import { CycleProgress } from './CycleProgress';
 import { Button } from '../../ui/Button';
@@ -28,9 +29,7 @@ function CurriculumCard({
     curriculum,
     weeks.find(({ status }) => status === 'current'),
   );
-  const summary = [formatCycleProgress(curriculum, today), currentPlan?.title]
-    .filter(Boolean)
-    .join(' · ');
+  const summary = joinDetails([formatCycleProgress(curriculum, today), currentPlan?.title]);
   return (
     <PressableCard
       aria-label={`${name} curriculum, ${summary}`}

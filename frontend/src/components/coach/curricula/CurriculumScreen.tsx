@@ -10,6 +10,7 @@ import { formatCurriculumText } from '@/utils/coach/shareText';
 import { formatShortDay } from '@/utils/dateFormat';
 import type { Day } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
+import { joinDetails } from '@/utils/text';
 
 import { CycleProgress } from './CycleProgress';
 import { CycleWeekRow } from './CycleWeekRow';
@@ -22,7 +23,7 @@ import { StackScreen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { RecordView } from '../common/RecordScreen';
 
-function ProgressCard({
+function CycleProgressCard({
   curriculum,
   today,
 }: {
@@ -44,7 +45,7 @@ function ProgressCard({
       </View>
       <CycleProgress weeks={weeks} />
       <Text variant="caption" color="secondary">
-        {details.filter(Boolean).join(' · ')}
+        {joinDetails(details)}
       </Text>
     </Card>
   );
@@ -78,7 +79,7 @@ export function CurriculumScreen({ id }: { id: string }): ReactElement {
             data={curriculum.weeks}
             renderItem={({ item }) => <CycleWeekRow curriculum={curriculum} week={item} />}
             keyExtractor={(_week, index) => String(index)}
-            ListHeaderComponent={<ProgressCard curriculum={curriculum} today={today} />}
+            ListHeaderComponent={<CycleProgressCard curriculum={curriculum} today={today} />}
             ListFooterComponent={
               <Button
                 label="Reorder lessons"

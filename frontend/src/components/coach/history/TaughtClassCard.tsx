@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { TaughtClass } from '@/utils/coach/records';
 import { formatClockTime, formatDay } from '@/utils/dateFormat';
+import { joinDetails } from '@/utils/text';
 
 import { PressableCard } from '../../ui/Card';
 import { DayLabel } from '../../ui/DayLabel';
@@ -17,7 +18,7 @@ export const TaughtClassCard = memo(function TaughtClassCard({
   record: TaughtClass;
 }): ReactElement {
   const { id, date, startTime, classTitle, trainerName, lessonTitle, notes } = record;
-  const detailText = [formatClockTime(startTime), trainerName].filter(Boolean).join(' · ');
+  const detailText = joinDetails([formatClockTime(startTime), trainerName]);
   const excerpt = notes.slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
   const labelParts = [
     classTitle,

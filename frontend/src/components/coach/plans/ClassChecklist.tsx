@@ -8,6 +8,7 @@ import { parseClassId } from '@/utils/coach/records';
 import { listSiblingClasses, type ScheduledClass } from '@/utils/coach/schedule';
 import { type Day, getWeekStart, listWeekDays } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
+import { joinDetails } from '@/utils/text';
 
 import { Card } from '../../ui/Card';
 import { CheckRow } from '../../ui/CheckRow';
@@ -27,13 +28,11 @@ interface ClassChecklistProps {
 function describeClass(scheduledClass: ScheduledClass, planId: string): string {
   const { status, trainerName, lessonPlanId, lessonTitle } = scheduledClass;
   const hasOtherLesson = lessonPlanId !== null && lessonPlanId !== planId;
-  return [
+  return joinDetails([
     formatClassStart(scheduledClass),
     status === 'cancelled' ? 'Cancelled' : trainerName,
     hasOtherLesson && `Now: ${lessonTitle}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 function ClassRows({

@@ -7,6 +7,7 @@ import { useWeekStartsOn } from '@/store/preferencesStore';
 import { formatPlanDates } from '@/utils/coach/lessonPlanSummary';
 import type { LessonPlan } from '@/utils/coach/records';
 import { type Day, getWeekRange, getWeekStart } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 
 import { CheckRow } from '../../ui/CheckRow';
 import { QueryView } from '../../ui/QueryView';
@@ -57,7 +58,7 @@ export function LessonOptions({
               key={plan.id}
               role={role}
               title={plan.title}
-              subtitle={[plan.focus, formatPlanDates(plan, today)].filter(Boolean).join(' · ')}
+              subtitle={joinDetails([plan.focus, formatPlanDates(plan, today)])}
               isChecked={checkedIds.includes(plan.id)}
               onPress={() => onSelect(plan)}
             />

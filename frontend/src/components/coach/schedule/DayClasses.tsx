@@ -23,6 +23,7 @@ import {
 import { findCurrentSlot } from '@/utils/coach/slotVersions';
 import { formatDay, formatDayRange } from '@/utils/dateFormat';
 import type { Day } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 
 import { ClassCard } from './ClassCard';
 import { ClassLessonSheet } from './ClassLessonSheet';
@@ -68,7 +69,7 @@ function DayHeader({ week, day, today }: DayProps): ReactElement {
       <Banner
         icon="lock-closed"
         color="gray"
-        message={[`Gym closed ${rangeText}`, closure.reason].filter(Boolean).join(' · ')}
+        message={joinDetails([`Gym closed ${rangeText}`, closure.reason])}
         action={{ label: 'Edit', onPress: () => openClosure(closure.id) }}
       />
     </>

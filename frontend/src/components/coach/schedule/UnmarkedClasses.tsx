@@ -10,6 +10,7 @@ import { formatClassStart } from '@/utils/coach/classTimes';
 import { listUnmarkedClasses, type ScheduledClass } from '@/utils/coach/schedule';
 import { getWeekStart } from '@/utils/dates';
 import { formatCount } from '@/utils/numberFormat';
+import { joinDetails } from '@/utils/text';
 
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -66,9 +67,7 @@ function MarkTaughtSheet({
               key={row.id}
               role="checkbox"
               title={row.classTitle}
-              subtitle={[formatClassStart(row), row.trainerName, row.lessonTitle]
-                .filter(Boolean)
-                .join(' · ')}
+              subtitle={joinDetails([formatClassStart(row), row.trainerName, row.lessonTitle])}
               isChecked={isChecked(row)}
               onPress={() => toggleClasses([row])}
             />
