@@ -1,8 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Icon } from '@/components/ui/Icon';
 import { showErrorToast, showToast } from '@/store/toastStore';
 import { buildEntry } from '@test/builders/journal';
 import { advanceTimers, flushAsyncWork, pressButton, pressElement } from '@test/interactions';
@@ -90,7 +90,7 @@ describe('on a form with a footer of 110 px', () => {
   it('marks a success with a check mark only', async () => {
     await showToastWithAction();
 
-    expect(within(getToastArea()).UNSAFE_getByType(Icon).props.name).toBe('checkmark-circle');
+    expect(within(getToastArea()).UNSAFE_getByType(Ionicons).props.name).toBe('checkmark-circle');
   });
 
   it.each([
