@@ -22,7 +22,7 @@ class ConsoleMailer:
 @router.get("/dev/sign-in-code")
 async def get_sign_in_code(request: Request, email: Email) -> dict[str, str]:
     """Return the last code sent to `email`, for end-to-end tests on this machine."""
-    # The dev server listens on every interface, so that a phone can reach it.
+    # The dev server listens on every interface, so that a device can reach it.
     if request.client is None or request.client.host not in LOOPBACK_HOSTS:
         raise NotFoundError("Sign-in codes are served only to loopback clients")
     mailer: ConsoleMailer = request.app.state.mailer

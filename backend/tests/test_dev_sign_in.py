@@ -42,7 +42,7 @@ def test_dev_app_raises_the_rate_limits(start_dev_app):
         assert {request_code(client).status_code for _ in range(11)} == {202}
 
 
-def test_token_survives_a_restart(start_dev_app):
+def test_token_stays_valid_after_a_restart(start_dev_app):
     with start_dev_app() as client:
         token = verify_code(client, request_last_code(client).json()["code"]).json()["token"]
 

@@ -8,7 +8,7 @@ VIDEO_PATH_PREFIXES = ("/feed", "/videos/")
 class RequestOriginMiddleware:
     """Replaces PLACEHOLDER_ORIGIN in video responses with the origin of the request.
 
-    A browser reaches the dev server on localhost and a phone by its network address, so no
+    A browser reaches the dev server on localhost and a device by its network address, so no
     stored thumbnail URL works for both.
     """
 

@@ -132,7 +132,7 @@ def test_new_code_has_its_own_attempts(client, mailer, code):
     assert verify_code(client, mailer.last_code).status_code == 200
 
 
-def test_stored_hash_is_useless_without_the_secret(app, client, settings, code):
+def test_stored_hash_depends_on_the_secret(app, client, settings, code):
     app.state.settings = settings.model_copy(update={"jwt_secret": SecretStr("another secret")})
 
     assert verify_code(client, code).status_code == 401

@@ -23,7 +23,7 @@ def test_email_gets_five_codes_an_hour(client, mailer):
     assert len(mailer.recipients) == 5
 
 
-def test_limited_request_says_when_to_retry(client, advance_clock):
+def test_limited_request_reports_the_retry_delay(client, advance_clock):
     request_codes(client, [EMAIL] * 5)
     advance_clock(timedelta(minutes=20))
 

@@ -1,4 +1,4 @@
-"""Brings the channel and video tables up to date with a video source."""
+"""Updates the channel and video tables from a video source."""
 
 import logging
 from collections.abc import Sequence

@@ -5,6 +5,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { PAGE_SIZE } from '@/constants/limits';
 import { addDaysToDay } from '@/utils/dates';
 import { getMonthRange, listMonths } from '@/utils/stats/months';
+import { createSeededRandom } from '@dev/sample/seededRandom';
 import { buildEntryOnDay, buildRound, buildTechnique } from '@test/builders/journal';
 import { buildTechniqueNote } from '@test/builders/techniques';
 import { createTestDatabase } from '@test/testDatabase';
@@ -15,7 +16,6 @@ import {
   listLibraryTechniques,
   listMonthSessionCounts,
 } from './techniqueQueries';
-import { createSeededRandom } from '../../../dev/sample/seededRandom';
 import { matchesFilter } from '../journal/journalFilter';
 import { deleteEntry, listEntries } from '../journal/journalQueries';
 import { listMonthOutcomes } from '../stats/trendQueries';
