@@ -146,6 +146,25 @@ describe('a round’s sheet', () => {
 
     expect((await saveEntry()).rounds).toEqual([]);
   });
+
+  it('restores a removed round with its outcomes on Undo', async () => {
+    await pressButton('Increase Sweep landed');
+    await pressButton('Remove round');
+
+    await pressButton('Undo');
+
+    const outcomes = [buildTechnique('Sweep', { landedCount: 1 })];
+    expect((await saveEntry()).rounds).toEqual([buildRound('Sam', outcomes)]);
+  });
+
+  it('keeps a round that was added between a removal and its Undo', async () => {
+    await pressButton('Remove round');
+    await pressButton('Add round with Aiko');
+
+    await pressButton('Undo');
+
+    expect((await saveEntry()).rounds).toEqual([buildRound('Sam'), buildRound('Aiko')]);
+  });
 });
 
 describe('a competition', () => {

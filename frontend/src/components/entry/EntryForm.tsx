@@ -92,7 +92,7 @@ export function EntryForm({ source }: { source: EntryFormSource }): ReactElement
       {/* The key ends a running dictation, which would write the discarded notes back. */}
       <NotesField key={String(restoredDraft !== undefined)} control={control} />
       <MentionChips control={control} />
-      <RoundsField control={control} isCompetition={isCompetition} />
+      <RoundsField form={form} isCompetition={isCompetition} />
       <TechniquesField control={control} />
       <PhotoField control={control} imagePicker={imagePicker} />
     </FormBody>

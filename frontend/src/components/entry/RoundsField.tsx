@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 
 import { MATCH_RESULT_LABELS, MATCH_RESULTS } from '@/constants/journal';
 import { MAX_ROUNDS_PER_ENTRY } from '@/constants/limits';
-import type { EntryFormControl } from '@/hooks/journal/useEntryForm';
+import type { EntryFormMethods } from '@/hooks/journal/useEntryForm';
 import { useRecentNames } from '@/hooks/journal/useRecentNames';
 import { useRoundsField } from '@/hooks/journal/useRoundsField';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
@@ -20,14 +20,14 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 
 interface RoundsFieldProps {
-  control: EntryFormControl;
+  form: EntryFormMethods;
   isCompetition: boolean;
 }
 
-export function RoundsField({ control, isCompetition }: RoundsFieldProps): ReactElement {
+export function RoundsField({ form, isCompetition }: RoundsFieldProps): ReactElement {
   const { rounds, errorMessage, nextIndex, addRound, updateRound, removeRound } =
-    useRoundsField(control);
-  const partner = useWatch({ control, name: 'partner' });
+    useRoundsField(form);
+  const partner = useWatch({ control: form.control, name: 'partner' });
   const names = listRoundPartnerNames(useRecentNames().partnerNames, { partner, rounds });
   const sheet = useSheetTarget<number>();
   const sheetIndex = sheet.target ?? -1;
@@ -109,7 +109,9 @@ export function RoundsField({ control, isCompetition }: RoundsFieldProps): React
           onChange={(changes) => updateRound(sheetIndex, changes)}
           onClose={sheet.closeSheet}
           onReopen={() => openRound(sheetIndex)}
-          onRemove={() => removeRound(sheetIndex)}
+          onRemove={() =>
+            removeRound(sheetIndex, isCompetition ? 'Match removed' : 'Round removed')
+          }
         />
       )}
     </Field>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 
 import type { Category } from '@/constants/journal';
 import { saveEntryChanges } from '@/db/journal/journalQueries';
@@ -20,7 +20,8 @@ import { type ImagePicker, useImagePicker } from './useImagePicker';
 import { useReturnToList } from './useReturnToList';
 import { type DraftForm, useDraftForm } from '../useDraftForm';
 
-export type EntryFormControl = Control<EntryFormValues, unknown, ValidEntryFormValues>;
+export type EntryFormMethods = UseFormReturn<EntryFormValues, unknown, ValidEntryFormValues>;
+export type EntryFormControl = EntryFormMethods['control'];
 
 interface EntryForm extends DraftForm<EntryFormValues, ValidEntryFormValues> {
   imagePicker: ImagePicker;

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
+import { showUndoToast } from '@/store/toastStore';
 import type { EntryRound } from '@/utils/journal/journalEntry';
 import { createEmptyRound } from '@/utils/journal/rounds';
 
-import type { EntryFormControl } from './useEntryForm';
+import type { EntryFormMethods } from './useEntryForm';
 
 interface RoundsField {
   rounds: EntryRound[];
@@ -13,10 +14,10 @@ interface RoundsField {
   nextIndex: number;
   addRound(fields: Partial<EntryRound>): void;
   updateRound(index: number, changes: Partial<EntryRound>): void;
-  removeRound(index: number): void;
+  removeRound(index: number, toastMessage: string): void;
 }
 
-export function useRoundsField(control: EntryFormControl): RoundsField {
+export function useRoundsField({ control, getValues }: EntryFormMethods): RoundsField {
   const {
     field: { value: rounds, onChange },
     fieldState: { error },
@@ -34,6 +35,13 @@ export function useRoundsField(control: EntryFormControl): RoundsField {
     onChange(nextRounds);
   }
 
+  function restoreRound(index: number, round: EntryRound): void {
+    // `rounds` is stale if the form was edited after the removal.
+    const currentRounds = getValues('rounds');
+    onChange([...currentRounds.slice(0, index), round, ...currentRounds.slice(index)]);
+    setLastAddedIndex((addedIndex) => (index <= addedIndex ? addedIndex + 1 : addedIndex));
+  }
+
   return {
     rounds,
     errorMessage: error?.message,
@@ -43,9 +51,12 @@ export function useRoundsField(control: EntryFormControl): RoundsField {
       updateRound(nextIndex, fields);
       setLastAddedIndex(nextIndex);
     },
-    removeRound(removedIndex) {
+    removeRound(removedIndex, toastMessage) {
+      const removedRound = rounds[removedIndex];
+      if (!removedRound) return;
       onChange(rounds.filter((_round, index) => index !== removedIndex));
       if (removedIndex <= lastAddedIndex) setLastAddedIndex(lastAddedIndex - 1);
+      showUndoToast(toastMessage, () => restoreRound(removedIndex, removedRound));
     },
   };
 }
