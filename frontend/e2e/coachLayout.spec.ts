@@ -71,6 +71,19 @@ test('Schedule scrolls to the class that is on now', async ({ page }) => {
   });
 });
 
+test('Schedule keeps the whole grid in view when the class nearly fits', async ({ page }) => {
+  const card = page.getByRole('group', { name: /^Fundamentals at 6:00/ });
+  await page.setViewportSize({ width: 390, height: 2000 });
+  await page.reload();
+  const { y, height } = await card.boundingBox();
+
+  await page.setViewportSize({ width: 390, height: Math.round(y + height) - 10 });
+  await page.reload();
+
+  await expect(card.getByRole('button', { name: /^More for/ })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('figure')).toBeInViewport({ ratio: 1 });
+});
+
 for (const [screenName, tabName, buttonNames, loadedText] of SCREENS) {
   test(`${screenName} is accessible`, async ({ page }) => {
     await pressTab(page, tabName);

@@ -11,6 +11,7 @@ import { listCurrentSlots } from '@/utils/coach/slotVersions';
 import type { Day } from '@/utils/dates';
 
 import { DayClasses } from './DayClasses';
+import { DAY_HEADER_HEIGHT } from './DayColumn';
 import { UnmarkedClasses } from './UnmarkedClasses';
 import { WeekGrid } from './WeekGrid';
 import { WeekNavigator } from './WeekNavigator';
@@ -44,7 +45,8 @@ function useOpeningScroll(
       const { viewport, card } = layoutRef.current;
       if (!viewport || !card) return;
       const overflowHeight = card.y + card.height + bottomInset - viewport.height;
-      if (overflowHeight > 0)
+      // A smaller overflow is mostly padding, and scrolling by it would clip the day headers.
+      if (overflowHeight > DAY_HEADER_HEIGHT)
         scrollRef.current?.scrollTo({ y: Math.min(overflowHeight, card.y), animated: false });
     },
     [bottomInset, scrollRef],
