@@ -8,7 +8,12 @@ import { addTechnique, hasCounts } from '@/utils/journal/techniqueCounts';
 import { parseISO } from 'date-fns/parseISO';
 import { partition } from 'es-toolkit/array/partition';
 
-import { COMPETITIONS, CONCEDED_REMARKS, LANDED_REMARKS, LESSONS } from './journalNotes';
+import {
+  COMPETITIONS,
+  CONCEDED_REMARKS,
+  LANDED_REMARKS,
+  LESSONS_BY_CATEGORY,
+} from './journalNotes';
 import type { SampleContext } from './sampleContext';
 import { storeSamplePhoto } from './samplePhoto';
 import { createSeededRandom, type SeededRandom } from './seededRandom';
@@ -110,8 +115,12 @@ function drawEntry(
   random: SeededRandom,
   day: Day,
   weeklyClass: NonNullable<(typeof WEEKLY_CLASSES)[number]>,
+  adjacentEntry: JournalEntry | undefined,
 ): JournalEntry {
-  const [drilledName, lessonNotes] = random.drawItem(LESSONS);
+  const lessons = LESSONS_BY_CATEGORY[weeklyClass.category].filter(
+    ([, notes]) => !adjacentEntry?.notes?.startsWith(notes),
+  );
+  const [drilledName, lessonNotes] = random.drawItem(lessons);
   const partnerName = random.drawItem(PARTNERS);
   const partnerNames = new Set([partnerName]);
   if (random.drawBoolean(0.3)) partnerNames.add(random.drawItem(PARTNERS));
@@ -145,7 +154,7 @@ function buildSampleEntries(sessionCount: number): JournalEntry[] {
     const weeklyClass = WEEKLY_CLASSES[parseISO(day).getDay()];
     if (!weeklyClass || !random.drawBoolean(weeklyClass.attendance)) continue;
     for (let index = 0; index < sessionsPerDay; index += 1) {
-      entries.push(drawEntry(random, day, weeklyClass));
+      entries.push(drawEntry(random, day, weeklyClass, entries.at(-1)));
     }
   }
   return entries.slice(0, sessionCount).map((entry, index) => {

@@ -1,6 +1,6 @@
 import { storeCanvasImage } from '../browser/browserImageStore';
 
-const WHITEBOARD_LINES = ['1. Underhook', '2. Head position', '3. Knee to the mat'];
+const WHITEBOARD_LINES = ['1. Underhook', '2. Head position', '3. Hips in close'];
 
 /** Draws a gym whiteboard, stores it as a photo and returns its key. */
 export async function storeSamplePhoto(): Promise<string> {
@@ -17,7 +17,7 @@ export async function storeSamplePhoto(): Promise<string> {
 
   context.fillStyle = '#c62828';
   context.font = 'bold 84px sans-serif';
-  context.fillText('KNEE CUT', 290, 270);
+  context.fillText('KEY POINTS', 290, 270);
   context.fillStyle = '#1a2a4a';
   context.font = '58px sans-serif';
   WHITEBOARD_LINES.forEach((line, index) => context.fillText(line, 290, 380 + index * 90));
