@@ -2,17 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import { redirectSystemPath } from '@/app/+native-intent';
-import { UPDATE_START_DELAY_MS } from '@/components/playlists/SavedVideoUpdater';
 import { listItems } from '@/db/playlists/playlistItemQueries';
 import { buildPlaylist, buildPlaylistItem } from '@test/builders/playlists';
 import { listVideoTitles, renderFeedApp, SEARCH_LABEL } from '@test/feedDevice';
-import {
-  advanceTimers,
-  enterText,
-  flushAsyncWork,
-  pressButton,
-  toggleCheckbox,
-} from '@test/interactions';
+import { enterText, flushAsyncWork, pressButton, toggleCheckbox } from '@test/interactions';
 
 const VIDEO_ID = 'aB3_x-9QzL0';
 const MESSAGE = `Try this https://youtu.be/${VIDEO_ID}?t=90`;
@@ -109,7 +102,6 @@ it('completes a link that was saved offline, also after a restart', async () => 
   await device.setAirplaneMode(true);
   await addLink(MESSAGE);
   await device.launchApp('/playlists/guard');
-  await advanceTimers(UPDATE_START_DELAY_MS);
   expect(listVideoTitles()).toEqual(['YouTube video']);
 
   await device.setAirplaneMode(false);
@@ -136,16 +128,12 @@ it('offers the start time of a link that the playlist already holds', async () =
   expect(await listItems(database)).toEqual([{ ...item, startSec: 90 }]);
 });
 
-it.each([
-  [0, 1],
-  [UPDATE_START_DELAY_MS, 544],
-])('%d ms after launch, an outdated durationSec of 1 is %d', async (delayMs, expectedSec) => {
+it('refreshes an outdated durationSec at launch', async () => {
   const device = await renderWithPlaylist('/journal', [buildPlaylistItem({ durationSec: 1 })]);
   jest.setSystemTime(addDays(new Date(), 15));
 
   await device.launchApp('/journal');
-  await advanceTimers(delayMs);
   await flushAsyncWork();
 
-  expect(await listItems(device.database)).toMatchObject([{ durationSec: expectedSec }]);
+  expect(await listItems(device.database)).toMatchObject([{ durationSec: 544 }]);
 });

@@ -1,7 +1,6 @@
 import { useQueries } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
-import { getTableName } from 'drizzle-orm';
-import { type ReactElement, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { completeItem, listIncompleteItems } from '@/db/playlists/videoMetadataQueries';
 import { playlistItems } from '@/db/schema/playlists';
@@ -13,10 +12,8 @@ import { setVideoUnavailable } from '@/store/unavailableVideoStore';
 import { logError } from '@/utils/errorLog';
 import type { PlaylistItem, VideoMetadata } from '@/utils/playlists/playlist';
 
-export const UPDATE_START_DELAY_MS = 10_000;
-
 /** Completes saved links from oEmbed once the device is online, and updates durations daily. */
-function ActiveUpdater(): null {
+export function SavedVideoUpdater(): null {
   const database = useDatabase();
   const { api, oEmbedApi } = useServices();
   const today = useToday();
@@ -52,23 +49,4 @@ function ActiveUpdater(): null {
   }, [database, api.feed, today]);
 
   return null;
-}
-
-/** Starts after a delay, because launch needs none of this work, or when a playlist item changes. */
-export function SavedVideoUpdater(): ReactElement | null {
-  const database = useDatabase();
-  const [isActive, setIsActive] = useState(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsActive(true), UPDATE_START_DELAY_MS);
-    const unsubscribe = database.subscribeToCommits((tableNames) => {
-      if (tableNames.has(getTableName(playlistItems))) setIsActive(true);
-    });
-    return () => {
-      clearTimeout(timeoutId);
-      unsubscribe();
-    };
-  }, [database]);
-
-  return isActive ? <ActiveUpdater /> : null;
 }

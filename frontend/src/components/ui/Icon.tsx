@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { type ColorName, COLORS } from '@/constants/theme';
 
@@ -12,10 +12,6 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains it carries the label. */
-export const Icon = memo(function Icon({
-  name,
-  size = 20,
-  color = 'foreground',
-}: IconProps): ReactElement {
+export function Icon({ name, size = 20, color = 'foreground' }: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={COLORS[color]} />;
-});
+}

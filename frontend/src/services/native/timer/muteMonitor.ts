@@ -1,6 +1,4 @@
 import { AppState, type EmitterSubscription } from 'react-native';
-// Loading this library resets the iOS audio category, so it must load at startup, before any run.
-// Its patch in patches/ makes sure that the category is one that keeps music playing.
 import { addVolumeListener, getVolume, type VolumeResult } from 'react-native-volume-manager';
 
 import { logError } from '@/utils/errorLog';
