@@ -22,6 +22,12 @@ it('acceptance 1: a new entry replaces the empty state', async () => {
   expect(listEntryLabels()).toEqual([expect.stringMatching(/^No-Gi Class, 60 minutes.*Sam$/)]);
 });
 
+it('has no Techniques button while the journal is empty', async () => {
+  await renderJournal([]);
+
+  expect(screen.queryByRole('button', { name: 'Techniques' })).not.toBeOnTheScreen();
+});
+
 it('hides the week card and the filters of an empty journal', async () => {
   await renderJournal([]);
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import {
   CATEGORIES,
@@ -39,6 +40,13 @@ export function EntryForm({ source }: { source: EntryFormSource }): ReactElement
   const draftDay = form.formState.defaultValues?.day ?? today;
   const isCompetition = useWatch({ control, name: 'sessionType' }) === 'competition';
   const hasPartner = useWatch({ control, name: 'partner', compute: (partner) => partner !== '' });
+  const hasTechniquesOrPhoto = useWatch({
+    control,
+    name: ['techniques', 'imageKey'],
+    compute: ([techniques, imageKey]) => techniques.length > 0 || imageKey !== null,
+  });
+  const needsFullWidth =
+    hasTechniquesOrPhoto || imagePicker.hasFailed || imagePicker.isPermissionDenied;
 
   return (
     <FormBody
@@ -93,8 +101,10 @@ export function EntryForm({ source }: { source: EntryFormSource }): ReactElement
       <NotesField key={String(restoredDraft !== undefined)} control={control} />
       <MentionChips control={control} />
       <RoundsField form={form} isCompetition={isCompetition} />
-      <TechniquesField control={control} />
-      <PhotoField control={control} imagePicker={imagePicker} />
+      <View className={needsFullWidth ? 'gap-3.5' : 'flex-row flex-wrap gap-3.5'}>
+        <TechniquesField control={control} />
+        <PhotoField control={control} imagePicker={imagePicker} />
+      </View>
     </FormBody>
   );
 }

@@ -30,11 +30,13 @@ export function JournalScreen(): ReactElement {
             label={isSearchOpen ? 'Close search' : 'Search journal'}
             onPress={() => setIsSearchOpen(!isSearchOpen)}
           />
-          <IconButton
-            icon="library"
-            label="Techniques"
-            onPress={() => router.navigate('/techniques')}
-          />
+          {!isJournalEmpty && (
+            <IconButton
+              icon="library"
+              label="Techniques"
+              onPress={() => router.navigate('/techniques')}
+            />
+          )}
           <StatsButton />
         </>
       }
