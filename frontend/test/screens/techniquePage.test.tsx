@@ -49,6 +49,15 @@ describe('a journal of plain notes from release 1.0.0', () => {
     expect(screen.getByRole('button', { name: /^Oct 15, 2026 .* Knee cuts/ })).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Knee cut', true],
+    ['Body triangle', false],
+  ])('charts a technique only if it has several sessions: %s', async (name, isChartExpected) => {
+    await pressButton(new RegExp(`^${name},`));
+
+    expect(screen.queryByText('Sessions by month') !== null).toBe(isChartExpected);
+  });
+
   it('opens as many sessions as the page counts', async () => {
     await pressButton(/^Knee cut,/);
 

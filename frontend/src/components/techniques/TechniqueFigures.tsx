@@ -117,14 +117,16 @@ export function TechniqueFigures({ summary, span, today }: TechniqueFiguresProps
           />
         )}
       </View>
-      <Card className="gap-2 px-4 pb-2 pt-3.5">
-        <SectionHeader title={hasCounts ? 'By month' : 'Sessions by month'} />
-        {hasCounts ? (
-          <OutcomeChart trend={{ ...filter, range: chartRange }} />
-        ) : (
-          <SessionChart techniqueName={note.name} range={chartRange} />
-        )}
-      </Card>
+      {sessionCount > 1 && (
+        <Card className="gap-2 px-4 pb-2 pt-3.5">
+          <SectionHeader title={hasCounts ? 'By month' : 'Sessions by month'} />
+          {hasCounts ? (
+            <OutcomeChart trend={{ ...filter, range: chartRange }} />
+          ) : (
+            <SessionChart techniqueName={note.name} range={chartRange} />
+          )}
+        </Card>
+      )}
     </>
   );
 }
