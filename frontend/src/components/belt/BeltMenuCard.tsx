@@ -13,7 +13,7 @@ export function BeltMenuCard(): ReactElement {
       icon="ribbon"
       color="blue"
       title="Belt"
-      summary={promotion ? formatRank(promotion) : 'Promotions, milestones and breaks'}
+      summary={promotion ? formatRank(promotion) : 'Promotions and milestones'}
       onPress={() => router.navigate('/belt')}
     />
   );

@@ -28,7 +28,7 @@ export function AboutSettings(): ReactElement {
         <PolicyLinks />
         <ListRow
           title="Share diagnostics"
-          subtitle="Versions and recent errors, nothing you wrote"
+          subtitle="Recent errors, nothing you wrote"
           leading={<IconTile icon="pulse" color="highlight" />}
           onPress={shareDiagnostics}
         />

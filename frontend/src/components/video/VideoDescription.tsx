@@ -13,14 +13,12 @@ export function VideoDescription({ description }: { description: string }): Reac
   const isCollapsible =
     description.length > MAX_UNCOLLAPSED_LENGTH ||
     description.split('\n').length > COLLAPSED_LINE_COUNT;
+  const isCollapsed = isCollapsible && !isExpanded;
 
   return (
     <Card className={isCollapsible ? 'px-4 pt-3.5' : 'px-4 py-3.5'}>
-      <Text
-        color="secondary"
-        numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
-      >
-        {description}
+      <Text color="secondary" numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>
+        {isCollapsed ? description.replace(/\n+/g, '\n') : description}
       </Text>
       {isCollapsible && (
         <TextButton
