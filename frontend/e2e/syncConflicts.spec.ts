@@ -102,7 +102,7 @@ test('a weekly class stays deleted when another device deletes its trainer', asy
 
 test('a saved video keeps its note when another device moves it up', async () => {
   await writeAndSync(deviceA, (transaction) =>
-    annotatePlaylistItem(transaction, item.id, { note: 'From A' }),
+    annotatePlaylistItem(transaction, { id: item.id, note: 'From A' }),
   );
   await writeOffline(deviceB, (transaction) =>
     movePlaylistItem(transaction, { id: item.id, previousId: null }),
@@ -162,7 +162,7 @@ test('a session keeps its notes when another device undoes a synced deletion', a
 
 test('the later edit wins after another record was saved with a clock a day ahead', async () => {
   await writeAtTime(deviceA, nowMs + DAY_MS, (transaction) =>
-    annotatePlaylistItem(transaction, item.id, { note: 'Tomorrow' }),
+    annotatePlaylistItem(transaction, { id: item.id, note: 'Tomorrow' }),
   );
   await writeOffline(deviceA, editEntry({ notes: 'Earlier' }));
   await writeOffline(deviceB, editEntry({ notes: 'Later' }));
