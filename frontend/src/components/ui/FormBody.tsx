@@ -51,12 +51,11 @@ export function FormBody({ footer, children }: FormBodyProps): ReactElement {
           <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
         </View>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insetBehindKeyboard }}>
-        <View
-          className="gap-2.5 bg-background px-4 pt-2.5"
-          style={{ paddingBottom: bottomInset }}
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        >
+      <KeyboardStickyView
+        offset={{ opened: insetBehindKeyboard }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        <View className="gap-2.5 bg-background px-4 pt-2.5" style={{ paddingBottom: bottomInset }}>
           <ScrollToErrorContext value={scrollToFirstError}>{footer}</ScrollToErrorContext>
         </View>
       </KeyboardStickyView>
