@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useFocusEffect } from 'expo-router';
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { type ReactElement, use, useCallback, useState } from 'react';
+import { memo, type ReactElement, use, useCallback, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
@@ -24,6 +24,52 @@ const TABS: { routeName: string; label: string; icon: IconName }[] = [
   { routeName: 'more', label: 'More', icon: 'grid' },
 ];
 
+interface TabListProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routes: BottomTabBarProps['state']['routes'];
+  activeRouteName: string | undefined;
+}
+
+// Memoised, because `TabBar` renders on every layout change and on navigation to any screen.
+const TabList = memo(function TabList({
+  routes,
+  activeRouteName,
+  navigation,
+}: TabListProps): ReactElement {
+  function selectTab(routeName: string): void {
+    playHaptic('press');
+    const target = routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (routeName !== activeRouteName) navigation.navigate(routeName);
+  }
+
+  return (
+    <View
+      role="tablist"
+      className="flex-row rounded-sheet border-2 border-b-6 border-border bg-card p-1"
+    >
+      {TABS.map(({ routeName, label, icon }) => {
+        const isActive = routeName === activeRouteName;
+        const color = isActive ? 'brand' : 'secondary';
+        return (
+          <Pressable
+            key={routeName}
+            role="tab"
+            aria-label={label}
+            aria-selected={isActive}
+            onPress={() => selectTab(routeName)}
+            className={`min-h-14 flex-1 items-center justify-center gap-1 rounded-card active:opacity-70 ${isActive ? 'bg-brand-tint' : 'bg-transparent'}`}
+          >
+            <Icon name={icon} size={22} color={color} />
+            <Text variant="smallBold" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+});
+
 /** Floats over the screens and reports its height, from which `useBottomInset` pads their lists. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
@@ -38,13 +84,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     }, [activeRouteName]),
   );
 
-  function selectTab(routeName: string): void {
-    playHaptic('press');
-    const target = state.routes.find(({ name }) => name === routeName)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    if (routeName !== activeRouteName) navigation.navigate(routeName);
-  }
-
   return (
     <View
       role="navigation"
@@ -57,30 +96,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     >
       <LinearGradient colors={FADE_COLORS} style={StyleSheet.absoluteFill} />
       <CompactTimerBar />
-      <View
-        role="tablist"
-        className="flex-row rounded-sheet border-2 border-b-6 border-border bg-card p-1"
-      >
-        {TABS.map(({ routeName, label, icon }) => {
-          const isActive = routeName === activeRouteName;
-          const color = isActive ? 'brand' : 'secondary';
-          return (
-            <Pressable
-              key={routeName}
-              role="tab"
-              aria-label={label}
-              aria-selected={isActive}
-              onPress={() => selectTab(routeName)}
-              className={`min-h-14 flex-1 items-center justify-center gap-1 rounded-card active:opacity-70 ${isActive ? 'bg-brand-tint' : 'bg-transparent'}`}
-            >
-              <Icon name={icon} size={22} color={color} />
-              <Text variant="smallBold" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                {label}
-              </Text>
-            </Pressable>
-          );
-        })}
-      </View>
+      <TabList routes={state.routes} activeRouteName={activeRouteName} navigation={navigation} />
     </View>
   );
 }
