@@ -14,7 +14,7 @@ import { createContext, use } from 'react';
 
 import type { Database, Reader, Transaction } from '@/db/database';
 import { showErrorToast } from '@/store/toastStore';
-import { isStorageFullError } from '@/utils/account/storageErrors';
+import { getRetryAdvice } from '@/utils/account/storageErrors';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -110,8 +110,7 @@ export function useDatabaseMutation<Variables = void, Result = void>(
     mutationFn: (variables) =>
       database.runTransaction((transaction) => write(transaction, variables)),
     onError(error) {
-      const advice = isStorageFullError(error) ? 'Free up some space and try again.' : 'Try again.';
-      showErrorToast(`Couldn’t save that. ${advice}`);
+      showErrorToast(`Couldn’t save that. ${getRetryAdvice(error)}`);
     },
     ...callbacks,
   });

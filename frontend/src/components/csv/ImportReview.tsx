@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { type ImportPreview, useImportPreview } from '@/hooks/csv/useImportPreview';
 import type { PickedCsvFile } from '@/hooks/csv/usePickCsvFile';
 import { useSaveImport } from '@/hooks/csv/useSaveImport';
+import { getRetryAdvice } from '@/utils/account/storageErrors';
 import { type CsvOptions, DEFAULT_CATEGORY } from '@/utils/csv/csvOptions';
 import { formatMainCount, type RecordCounts } from '@/utils/csv/importSummary';
 import { selectEntries } from '@/utils/csv/matchSessions';
@@ -89,7 +90,9 @@ export function ImportReview({
             />
             <ScreenFooter className="gap-2.5">
               {saveMutation.isError && (
-                <FieldError message="Nothing was imported, and your journal is unchanged. Check your phone’s free space and try again." />
+                <FieldError
+                  message={`Nothing was imported, and your journal is unchanged. ${getRetryAdvice(saveMutation.error)}`}
+                />
               )}
               <Button
                 {...getButtonProps(preview, includedIds)}

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { listEntries } from '@/db/journal/journalQueries';
 import { useServices } from '@/services/servicesContext';
 import { showErrorToast } from '@/store/toastStore';
+import { getRetryAdvice } from '@/utils/account/storageErrors';
 import { formatJournalCsv } from '@/utils/csv/formatJournalCsv';
 import { getLocalDay } from '@/utils/dates';
 
@@ -20,7 +21,6 @@ export function useExportJournal(): UseMutationResult<void, Error, void> {
       const fileName = `underhook-journal-${getLocalDay(new Date())}.csv`;
       await documentAccess.shareCsvFile(fileName, formatJournalCsv(entries.reverse()));
     },
-    onError: () =>
-      showErrorToast('Couldn’t export your journal. Check your phone’s free space and try again.'),
+    onError: (error) => showErrorToast(`Couldn’t export your journal. ${getRetryAdvice(error)}`),
   });
 }

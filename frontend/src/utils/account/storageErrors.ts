@@ -6,3 +6,8 @@ export function isStorageFullError(error: unknown): boolean {
   if (error instanceof Error && error.cause) return isStorageFullError(error.cause);
   return STORAGE_FULL_PATTERN.test(String(error));
 }
+
+/** Returns the sentence that follows a failure message. It names storage only if `error` does. */
+export function getRetryAdvice(error: unknown): string {
+  return isStorageFullError(error) ? 'Free up some space and try again.' : 'Try again.';
+}
