@@ -13,11 +13,11 @@ import {
 } from '@/utils/playlists/playlistRows';
 
 import { PlaylistRow } from './PlaylistRow';
-import { ReorderableList, type RowControls } from '../ui/ReorderableList';
-import type { RowAction } from '../ui/SwipeActions';
 import { listMoveActions } from './moveActions';
 import { ActionSheet } from '../ui/ActionSheet';
+import { ReorderableList, type RowControls } from '../ui/ReorderableList';
 import { SectionHeader } from '../ui/SectionHeader';
+import type { RowAction } from '../ui/SwipeActions';
 
 interface PlaylistListProps {
   playlists: PlaylistSummary[];

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import type { PlaylistSummary } from '@/utils/playlists/playlist';
 import { formatPlaylistSubtitle } from '@/utils/playlists/playlistFormat';
 
-import { ReorderableRow } from '../ui/ReorderableRow';
-import { areRowPropsEqual, type RowProps } from '../ui/rowProps';
 import { VideoThumbnail } from '../feed/VideoThumbnail';
 import { Icon } from '../ui/Icon';
+import { ReorderableRow } from '../ui/ReorderableRow';
 import { Text } from '../ui/Text';
+import { areRowPropsEqual, type RowProps } from '../ui/rowProps';
 
 export const PlaylistRow = memo(function PlaylistRow(
   props: RowProps<PlaylistSummary>,

@@ -7,8 +7,8 @@ import { showToast } from '@/store/toastStore';
 import type { Playlist, PlaylistDraft } from '@/utils/playlists/playlist';
 
 import { PlaylistFormSheet } from './PlaylistFormSheet';
-import type { RowAction } from '../ui/SwipeActions';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import type { RowAction } from '../ui/SwipeActions';
 
 interface PlaylistActions {
   /** Returns Pin or Unpin, Rename and Delete. */

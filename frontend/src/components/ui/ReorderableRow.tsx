@@ -4,11 +4,11 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import { COLORS } from '@/constants/theme';
 
-import { SwipeActions } from './SwipeActions';
-import type { RowProps } from './rowProps';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { SwipeActions } from './SwipeActions';
+import type { RowProps } from './rowProps';
 
 // Leaves the left edge of the screen to the back gesture of iOS.
 const SWIPE_AREA = { left: -32 };
